@@ -1,0 +1,29 @@
+/** The three choices on Restore. `words24` is BIP39, with 12 words too, or 25 words less the last. */
+export type SeedType = 'polyseed16' | 'words24' | 'words25';
+
+export type SeedScheme = 'polyseed' | 'monero' | 'bip39';
+
+export const DERIVATIONS = ['direct', 'ledger', 'trezor'] as const;
+
+/** How a BIP39 phrase becomes a Monero key. Nothing in the words tells. */
+export type Derivation = (typeof DERIVATIONS)[number];
+
+/** A wallet's secret, as plain JSON. It goes into the vault, and never into the store. */
+export interface Seed {
+  readonly type: SeedType;
+  readonly scheme: SeedScheme;
+  /** Spelt as in their list, however they were typed. */
+  readonly words: readonly string[];
+  /** Empty when there is none. */
+  readonly passphrase: string;
+  /** For BIP39 alone. */
+  readonly derivation: Derivation | null;
+  /** What all of the above derive, in hex. Rebuilding a wallet needs nothing else. */
+  readonly spendKey: string;
+}
+
+/**
+ * What a wallet's restore height still waits for: to be compared with a node's tip (`created`,
+ * `restored`), to be applied by the engine (`rescan`), or nothing.
+ */
+export type StartCheck = 'created' | 'restored' | 'rescan' | 'done';
