@@ -1,0 +1,47 @@
+const publishedAsModules = [
+  '@noble',
+  '@scure',
+  'crypto-es',
+  'immer',
+  '@reduxjs',
+  'react-redux',
+  'zxing-wasm',
+];
+const reactNativePackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  'standard-navigation',
+];
+const transformOnly = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
+
+const inNode = {
+  testEnvironment: 'node',
+  transform: { '\\.m?[jt]sx?$': '<rootDir>/tests/support/nodeTransform.js' },
+  transformIgnorePatterns: transformOnly(['@noble', '@scure', 'crypto-es']),
+};
+
+module.exports = {
+  // Generous, since tests wait on conditions and must pass on a busy machine.
+  testTimeout: 240_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/{src,server,tools,plugins,modules}/**/*.test.ts'],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+      moduleNameMapper: { '\\.svg$': '<rootDir>/tests/support/svgStandIn.js' },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: transformOnly([...reactNativePackages, ...publishedAsModules]),
+    },
+    { ...inNode, displayName: 'engine', testMatch: ['<rootDir>/tests/engine/**/*.test.ts'] },
+  ],
+};

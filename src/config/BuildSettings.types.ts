@@ -1,0 +1,14 @@
+import type { NodeStatus } from '../services/engine/networkCalls';
+
+/** What the maker fixes when the app is built. */
+export interface BuildSettings {
+  /** Unset, the app starts on the first public node. */
+  readonly defaultNodeUrl?: string;
+  /** Unset, the app shows no price until the user names a backend. */
+  readonly priceUrl?: string;
+  /** Where the claim page is hosted. Unset, links use `scheme`. */
+  readonly linkOrigin?: string;
+  readonly scheme: string;
+  /** The only network that a node may report. */
+  readonly nodeNetwork: NodeStatus['network'];
+}

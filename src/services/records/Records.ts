@@ -1,0 +1,54 @@
+/** A kind of record. Its name and version are part of the stored format. */
+export interface Collection<Value> {
+  readonly name: string;
+  readonly version: number;
+  /** Never set: it only carries the type. */
+  readonly value?: Value;
+}
+
+/** The owner of records that belong to no wallet. */
+export const NO_WALLET = '';
+
+export interface RecordChange {
+  readonly collection: Collection<unknown>;
+  readonly walletId: string;
+  readonly id: string;
+  /** Undefined removes the record. */
+  readonly value: unknown;
+}
+
+/**
+ * What grows with use and what the chain cannot give back, as JSON sealed by the sync key.
+ * Ids may be addresses or transaction ids: only keyed hashes of them are stored.
+ * Calls take effect in the order in which they were made.
+ */
+export interface Records {
+  get<Value>(
+    collection: Collection<Value>,
+    walletId: string,
+    id: string,
+  ): Promise<Value | undefined>;
+  /** In no order. Without `walletId`, those of every wallet. */
+  list<Value>(collection: Collection<Value>, walletId?: string): Promise<Value[]>;
+  /** All or nothing, and on disk when it resolves. */
+  write(changes: readonly RecordChange[]): Promise<void>;
+  /** Removes all of a wallet's records at once. Later writes for that wallet are dropped. */
+  eraseWallet(walletId: string): Promise<void>;
+}
+
+export function putRecord<Value>(
+  collection: Collection<Value>,
+  walletId: string,
+  id: string,
+  value: NoInfer<Value>,
+): RecordChange {
+  return { collection, walletId, id, value };
+}
+
+export function removeRecord(
+  collection: Collection<unknown>,
+  walletId: string,
+  id: string,
+): RecordChange {
+  return { collection, walletId, id, value: undefined };
+}
