@@ -1,0 +1,85 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { equalBytes } from '@noble/curves/utils.js';
+import { keccak_256 } from '@noble/hashes/sha3.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { base58xmr } from '@scure/base';
+
+import { INVISIBLE_MARKS } from './invisibleMarks';
+import { WalletError } from './WalletError';
+
+/** A valid mainnet address. Only this file makes one. */
+export type Address = string & { readonly checked: 'address' };
+
+export type AddressKind = 'standard' | 'integrated' | 'subaddress';
+
+const MAINNET_PREFIXES: Record<AddressKind, number> = {
+  standard: 18,
+  integrated: 19,
+  subaddress: 42,
+};
+const TEST_PREFIXES = [53, 54, 63, 24, 25, 36];
+
+const PLAIN_LENGTH = 95;
+const INTEGRATED_LENGTH = 106;
+const CHECKSUM_BYTES = 4;
+const KEY_BYTES = 32;
+
+/** Spaces, line breaks and invisible marks anywhere in the text are ignored. */
+export function parseAddress(input: string): Address {
+  const text = input.replace(/\s/g, '').replace(INVISIBLE_MARKS, '');
+  if (text === '') throw new WalletError('addressMissing');
+  const foreign = /[^1-9A-HJ-NP-Za-km-z]/u.exec(text);
+  if (foreign) throw new WalletError('addressCharacter', { character: foreign[0] });
+  if (text.length !== PLAIN_LENGTH && text.length !== INTEGRATED_LENGTH) {
+    throw new WalletError('addressLength', { length: text.length });
+  }
+
+  const body = checkedBody(text);
+  const prefix = body[0] ?? 0;
+  if (TEST_PREFIXES.includes(prefix)) throw new WalletError('addressNetwork');
+  const length = prefix === MAINNET_PREFIXES.integrated ? INTEGRATED_LENGTH : PLAIN_LENGTH;
+  const isPayable =
+    Object.values(MAINNET_PREFIXES).includes(prefix) &&
+    text.length === length &&
+    [1, 1 + KEY_BYTES].every((start) => isSoundKey(body.subarray(start, start + KEY_BYTES)));
+  if (!isPayable) throw new WalletError('addressUnusable');
+  return text as Address;
+}
+
+export function addressKind(address: Address): AddressKind {
+  if (address.length === INTEGRATED_LENGTH) return 'integrated';
+  return base58xmr.decode(address)[0] === MAINNET_PREFIXES.subaddress ? 'subaddress' : 'standard';
+}
+
+export function standardAddress(publicSpendKey: Uint8Array, publicViewKey: Uint8Array): Address {
+  const body = concatBytes(Uint8Array.of(MAINNET_PREFIXES.standard), publicSpendKey, publicViewKey);
+  return base58xmr.encode(concatBytes(body, checksumOf(body))) as Address;
+}
+
+function checksumOf(body: Uint8Array): Uint8Array {
+  return keccak_256(body).subarray(0, CHECKSUM_BYTES);
+}
+
+function checkedBody(text: string): Uint8Array {
+  let bytes: Uint8Array;
+  try {
+    bytes = base58xmr.decode(text);
+  } catch {
+    throw new WalletError('addressChecksum');
+  }
+  const body = bytes.subarray(0, -CHECKSUM_BYTES);
+  if (!equalBytes(checksumOf(body), bytes.subarray(-CHECKSUM_BYTES))) {
+    throw new WalletError('addressChecksum');
+  }
+  return body;
+}
+
+/** Money sent to a key outside the prime-order subgroup is lost, or open to anyone. */
+function isSoundKey(key: Uint8Array): boolean {
+  try {
+    const point = ed25519.Point.fromBytes(key);
+    return !point.is0() && point.isTorsionFree();
+  } catch {
+    return false;
+  }
+}

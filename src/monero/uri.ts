@@ -1,0 +1,90 @@
+import { type Address, parseAddress } from './address';
+import { type AtomicText, atomicText, formatXmr, MAX_ATOMIC, XMR_DECIMALS } from './amount';
+import { scaleDigits } from './amountInput';
+import { INVISIBLE_MARKS } from './invisibleMarks';
+import { WalletError } from './WalletError';
+
+/** The name and description are the other party's words, and nothing vouches for them. */
+export interface PaymentRequest {
+  address: Address;
+  amount: AtomicText | null;
+  recipientName: string | null;
+  description: string | null;
+}
+
+/** More than the largest QR code holds. */
+export const MAX_REQUEST_LENGTH = 4096;
+
+/** The one parser for an address or a `monero:` URI, whether typed, pasted, scanned or opened. */
+export function parsePaymentRequest(input: string): PaymentRequest {
+  if (input.length > MAX_REQUEST_LENGTH) throw new WalletError('requestTooLong');
+  // No URL class: it would lower-case an address that follows "//".
+  const [, head = '', query = ''] = /^([^?]*)\??([^]*)$/.exec(input.trim()) ?? [];
+  const [, scheme = 'monero', target = ''] =
+    /^(?:([a-z][\w+.-]*):(?:\/\/)?)?([^]*)$/i.exec(head.replace(INVISIBLE_MARKS, '').trim()) ?? [];
+  if (scheme.toLowerCase() !== 'monero') throw new WalletError('requestScheme');
+  if (target.includes(';')) throw new WalletError('requestSeveralRecipients');
+
+  const address = parseAddress(target.replace(/\/$/, ''));
+  const parameters = readQuery(query);
+  // Dropping the id could leave a deposit uncredited.
+  if (parameters.get('tx_payment_id')) throw new WalletError('requestPaymentId');
+  return {
+    address,
+    amount: parseRequestedAmount(parameters.get('tx_amount') ?? ''),
+    recipientName: parameters.get('recipient_name') || null,
+    description: parameters.get('tx_description') || null,
+  };
+}
+
+export function makeUri(request: {
+  address: string;
+  amount?: AtomicText | null;
+  recipientName?: string | null;
+  description?: string | null;
+}): string {
+  const query = Object.entries({
+    tx_amount: request.amount && formatXmr(request.amount),
+    recipient_name: request.recipientName,
+    tx_description: request.description,
+  })
+    .flatMap(([key, value]) => (value ? `${key}=${encodeText(value)}` : []))
+    .join('&');
+  return `monero:${request.address}${query && `?${query}`}`;
+}
+
+/** An amount that a program wrote: digits and a point, nothing else. Zero and empty mean none. */
+export function parseRequestedAmount(text: string): AtomicText | null {
+  if (text === '') return null;
+  const digits = /^(?=.*\d)(\d*)\.?(\d{0,12})0*$/.exec(text.length <= 64 ? text : '');
+  const value = digits && scaleDigits(digits[1] ?? '', digits[2] ?? '', XMR_DECIMALS);
+  if (value === null || value > MAX_ATOMIC) throw new WalletError('requestAmount');
+  return value === 0n ? null : atomicText(value);
+}
+
+function readQuery(query: string): Map<string, string> {
+  const parameters = new Map<string, string>();
+  for (const pair of query.split('&').filter(Boolean)) {
+    const [, key, value = ''] = /^([^=]+)=([^]*)$/.exec(pair) ?? [];
+    if (key === undefined) throw new WalletError('requestMalformed');
+    if (parameters.has(key)) throw new WalletError('requestRepeats');
+    parameters.set(key, decodeText(value));
+  }
+  return parameters;
+}
+
+/** A percent sign that starts no valid escape stays as it is. */
+function decodeText(text: string): string {
+  return text.replace(/(?:%[0-9a-f]{2})+/gi, (escapes) => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
+}
+
+/** A length limit can cut an emoji in half, and `encodeURIComponent` throws on the half. */
+function encodeText(text: string): string {
+  return encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, ''));
+}
