@@ -1,0 +1,7 @@
+import english from '../locales/en';
+import type { Language } from './languages';
+
+export { english };
+
+/** Each is parsed only when its language is chosen. */
+export const TRANSLATIONS: Partial<Record<Language, () => object>> = {};
