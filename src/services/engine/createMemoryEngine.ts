@@ -1,0 +1,138 @@
+import { keccak_256 } from '@noble/hashes/sha3.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { primaryAddressOf, reduceToKey } from '../../monero/keys';
+import { WalletError } from '../../monero/WalletError';
+import { FakeNode } from './memory/FakeNode';
+import { addressOf, type MemoryWallet } from './memory/MemoryWallet';
+import { prepareMemoryPayment } from './memory/prepareMemoryPayment';
+import { outputsOf, readMemoryWallet } from './memory/readMemoryWallet';
+import type { NetworkCalls } from './networkCalls';
+import type { EngineEvent, WalletEngine } from './WalletEngine';
+
+export interface MemoryEngine extends WalletEngine {
+  readonly node: FakeNode;
+  /** Hand these to a new engine to restart. */
+  readonly files: Map<string, MemoryWallet>;
+}
+
+/** For tests of screens and rules. It has no word lists, and no network but its node. */
+export function createMemoryEngine(
+  node = new FakeNode(),
+  files = new Map<string, MemoryWallet>(),
+): MemoryEngine {
+  const access = new Map<string, 'view' | 'full'>();
+  const listeners = new Set<(event: EngineEvent) => void>();
+  const stoppers = new Set<() => void>();
+  let network: Parameters<NetworkCalls['setNetwork']>[0] | undefined;
+
+  const emit = (event: EngineEvent) => listeners.forEach((listener) => listener(event));
+
+  function opened(walletId: string): MemoryWallet {
+    const wallet = files.get(walletId);
+    if (!wallet || !access.has(walletId)) throw new WalletError('walletClosed');
+    return wallet;
+  }
+
+  function unlocked(walletId: string): MemoryWallet {
+    const wallet = opened(walletId);
+    if (access.get(walletId) !== 'full') throw new WalletError('walletLocked');
+    return wallet;
+  }
+
+  function reach(endpoint = network?.node): FakeNode {
+    if (!network || !endpoint) throw new WalletError('offline');
+    node.reach();
+    return node;
+  }
+
+  async function scan(walletId: string): Promise<void> {
+    const wallet = opened(walletId);
+    const chainHeight = reach().height;
+    if (wallet.height < chainHeight) {
+      const height = Math.floor((wallet.height + chainHeight) / 2);
+      emit({
+        event: 'syncProgress',
+        walletId,
+        height,
+        chainHeight,
+        fraction: 0.5,
+        secondsLeft: null,
+      });
+    }
+    await new Promise((resolve, reject) => {
+      const stop = () => reject(new WalletError('stopped'));
+      stoppers.add(stop);
+      node.scanGate.then(resolve, reject).finally(() => stoppers.delete(stop));
+    });
+    if (!access.has(walletId)) return;
+    const known = new Set(outputsOf(node, wallet).map(({ txid }) => txid));
+    wallet.height = reach().height;
+    wallet.seen = node.transactions
+      .filter(({ height }) => (height ?? Infinity) >= wallet.restoreHeight)
+      .map((transaction) => ({ ...transaction }));
+    const found = outputsOf(node, wallet).filter(({ txid }) => !known.has(txid));
+    const awaitingUnlock = access.get(walletId) === 'full' ? 0 : found.length;
+    emit({ event: 'walletSynced', walletId, height: wallet.height, awaitingUnlock });
+  }
+
+  return {
+    node,
+    files,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    setNetwork: async (setting) => void (network = setting),
+    probeNode: async (params) => ({ ...node.status, height: reach(params.node).height }),
+    httpGet: () => Promise.reject(new WalletError('offline')),
+    lookUpTxt: () => Promise.reject(new WalletError('offline')),
+
+    seedWordLists: async () => [],
+    // Monero's offset needs CryptoNight, so this one only gives each passphrase a key of its own.
+    applySeedOffset: async ({ spendKey, passphrase }) => ({
+      spendKey: bytesToHex(reduceToKey(keccak_256(utf8ToBytes(spendKey + passphrase)))),
+    }),
+    async createWallet({ walletId, ...keys }) {
+      const address = primaryAddressOf(keys.spendKey);
+      files.set(walletId, { ...keys, address, height: keys.restoreHeight, seen: [] });
+      node.owners.set(address, { primary: address, account: 0, index: 0 });
+      access.set(walletId, 'full');
+      return { address };
+    },
+    async openWallet({ walletId, syncPassword }) {
+      const wallet = files.get(walletId);
+      if (wallet?.syncPassword !== syncPassword) throw new WalletError('walletDamaged');
+      if (!access.has(walletId)) access.set(walletId, 'view');
+      return { height: wallet.height };
+    },
+    async unlockWallet({ walletId, password }) {
+      if (opened(walletId).password !== password) throw new WalletError('walletDamaged');
+      access.set(walletId, 'full');
+    },
+    lockWallets: async () => access.forEach((_level, walletId) => access.set(walletId, 'view')),
+    async deleteWallet({ walletId }) {
+      access.delete(walletId);
+      files.delete(walletId);
+    },
+    listWallets: async () => [...files.keys()],
+    subaddresses: async ({ walletId, account, from, count }) =>
+      Array.from({ length: count }, (_, step) =>
+        addressOf(node, opened(walletId), account, from + step),
+      ),
+    readWallet: async (params) => readMemoryWallet(node, unlocked(params.walletId), params),
+
+    sync: async ({ walletIds }) => void (await Promise.all(walletIds.map(scan))),
+    stopSync: async () => stoppers.forEach((stop) => stop()),
+    async rescan({ walletId, height }) {
+      Object.assign(unlocked(walletId), { restoreHeight: height, height, seen: [] });
+    },
+
+    async preparePayment(order) {
+      const wallet = unlocked(order.walletId);
+      return prepareMemoryPayment(reach(), wallet, order);
+    },
+    broadcast: async ({ blob }) => reach().submit(blob),
+  };
+}
