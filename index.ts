@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { listenForLinks } from './src/services/incomingLinks/listenForLinks';
+
+listenForLinks();

@@ -1,0 +1,38 @@
+import type { CameraView } from 'expo-camera';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { decodeQr } from '../services/scanner/decodeQr';
+import { takePhoto } from '../services/scanner/takePhoto';
+
+/** Leaves the JS thread time for taps between two pictures. */
+const PAUSE_MS = 200;
+
+/** While `active`, reads picture after picture from the camera that holds the returned ref. */
+export function useQrScanner(active: boolean, onText: (text: string) => void) {
+  const camera = useRef<CameraView>(null);
+  const report = useEffectEvent(onText);
+
+  useEffect(() => {
+    if (!active) return;
+    let stopped = false;
+    let timer = setTimeout(look, 0);
+
+    async function look() {
+      // A camera that is still focusing fails a picture now and then, and the next one works.
+      const text =
+        camera.current &&
+        (await takePhoto(camera.current)
+          .then(decodeQr)
+          .catch(() => null));
+      if (stopped) return;
+      if (text) report(text);
+      timer = setTimeout(look, PAUSE_MS);
+    }
+
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
+    };
+  }, [active]);
+
+  return camera;
+}
