@@ -1,9 +1,18 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { programPath } from '../support/programPath';
 import { endChild } from '../support/spawnChild';
 import { callJsonRpc } from './rpc';
 import { startMoneroProgram, type MoneroProgram } from './startMoneroProgram';
 
 const FILE = { filename: 'wallet', password: '' };
+
+/** Debian 12's build lacks this flag, and later ones refuse regtest without it. */
+function versionFlags(program: string): string[] {
+  const flag = 'allow-mismatched-daemon-version';
+  // Asking for --help would cost a second of CPU.
+  return readFileSync(programPath(program)).includes(flag) ? [`--${flag}`] : [];
+}
 
 export interface Destination {
   address: string;
@@ -37,8 +46,7 @@ export class RpcWallet {
       '--trusted-daemon',
       '--disable-rpc-login',
       '--no-dns',
-      // Debian's 0.18.0.0 lacks this flag and later builds need it.
-      ...(program === 'monero-wallet-rpc' ? [] : ['--allow-mismatched-daemon-version']),
+      ...versionFlags(program),
     ]);
     const wallet = new RpcWallet(running);
     await wallet.call('auto_refresh', { enable: false });

@@ -1,12 +1,8 @@
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
-import { homedir } from 'node:os';
 import { join } from 'node:path';
+import { CACHE_DIRECTORY } from '../setup/cacheRoot.mjs';
 
-/** Outside the checkout, so that every clone shares it. */
-export const CACHE_DIRECTORY = join(
-  process.env.XDG_CACHE_HOME || join(homedir(), '.cache'),
-  'tacit-wallet',
-);
+export { CACHE_DIRECTORY };
 
 /** The cached folder of this name, filled at first use. It appears whole or not at all. */
 export async function cachedDirectory(

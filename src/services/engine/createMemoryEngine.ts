@@ -30,7 +30,7 @@ export function createMemoryEngine(
 
   function opened(walletId: string): MemoryWallet {
     const wallet = files.get(walletId);
-    if (!wallet || !access.has(walletId)) throw new WalletError('walletClosed');
+    if (!wallet || !access.has(walletId)) throw new WalletError('walletNotOpen');
     return wallet;
   }
 

@@ -1,0 +1,13 @@
+import { describeEngineContract } from '../../../tests/support/engineContract';
+import { createMemoryEngine } from './createMemoryEngine';
+
+const { node, files } = createMemoryEngine();
+
+describeEngineContract(() => ({
+  nodeUrl: 'http://node.test:18081',
+  restart: () => createMemoryEngine(node, files),
+  height: () => node.height,
+  pay: (address, amount) => node.pay(address, amount),
+  mine: (blocks) => node.mine(blocks),
+  popBlocks: (count) => node.popBlocks(count),
+}));
