@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+import { startChain } from '../chain/Chain';
+import { buildAddon } from '../engine/buildAddon';
+import { startPreview } from '../preview/startPreview';
+import { webBuild } from '../preview/webBuild';
+import { runCommand } from '../support/runCommand';
+import { panelRoutes } from './panelRoutes';
+
+const BLOCK_INTERVAL_MS = 4000;
+
+function openInBrowser(url: string): void {
+  spawn('xdg-open', [url], { stdio: 'ignore', detached: true })
+    .on('error', () => console.error('xdg-open is missing, so open the address yourself.'))
+    .unref();
+}
+
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: { open: { type: 'boolean', default: true } },
+    allowNegative: true,
+  });
+  process.env.TACIT_ENGINE = await buildAddon();
+  const build = webBuild();
+
+  const stopping = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
+
+  console.error('Starting a private test chain.');
+  const chain = await startChain();
+  try {
+    const [payee] = await Promise.all([chain.wallet(), chain.faucet()]);
+    const preview = await startPreview({
+      webBuild: build,
+      settings: { defaultNodeUrl: chain.url },
+      routes: panelRoutes(chain, payee),
+    });
+    try {
+      const url = `${preview.origin}/demo?token=${preview.token}`;
+      console.log(`\nTacit is running at ${url}\nIts coins are not real. Press Ctrl-C to stop.\n`);
+      if (values.open) openInBrowser(url);
+      const { signal } = stopping;
+      while (await sleep(BLOCK_INTERVAL_MS, true, { signal }).catch(() => false))
+        await chain.mine();
+    } finally {
+      await preview.stop();
+    }
+  } finally {
+    await chain.stop();
+  }
+});
