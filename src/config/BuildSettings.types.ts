@@ -11,4 +11,7 @@ export interface BuildSettings {
   readonly scheme: string;
   /** The only network that a node may report. */
   readonly nodeNetwork: NodeStatus['network'];
+  /** For private chains, whose fees and block times are not mainnet's. */
+  readonly maxFeeRate?: number;
+  readonly pollMs?: number;
 }

@@ -1,0 +1,14 @@
+export const BLOCK_SECONDS = 120;
+
+/** Outputs can be spent, and a payment counts as final, from this many confirmations on. */
+export const UNLOCK_CONFIRMATIONS = 10;
+
+/** `chainHeight` counts blocks, so a transaction in the newest block has one confirmation. */
+export function confirmationsOf(height: number | null, chainHeight: number): number {
+  return height === null ? 0 : Math.max(chainHeight - height, 0);
+}
+
+/** The expected wait until the chain has `height` blocks. */
+export function minutesUntil(height: number, chainHeight: number): number {
+  return (Math.max(height - chainHeight, 0) * BLOCK_SECONDS) / 60;
+}

@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '../types';
+import { isReceiving, type Subaddress } from './AddressBook';
+
+const NONE: Subaddress[] = [];
+
+/** Of every account, the primary address included once it is paid. */
+export const selectSubaddresses = (state: RootState, walletId: string) =>
+  state.receive[walletId] ?? NONE;
+
+/** Receive's list, newest first. */
+export const selectReceivingSubaddresses = createSelector([selectSubaddresses], (subaddresses) =>
+  subaddresses.filter(isReceiving).reverse(),
+);
+
+/** The one that Receive opens on. Undefined only for the moment in which a new wallet opens. */
+export const selectCurrentSubaddress = createSelector(
+  [selectReceivingSubaddresses],
+  (subaddresses) => subaddresses.find(({ used }) => !used) ?? subaddresses[0],
+);

@@ -1,0 +1,18 @@
+import { selectLedger } from '../ledger/ledgerSelectors';
+import { selectNodeProblem } from '../network/networkSelectors';
+import type { RootState } from '../types';
+
+/** Null until a synchronized node has answered. */
+export const selectChainHeight = (state: RootState) => state.sync.chainHeight;
+
+/** Undefined until the wallet's scan has begun. */
+export const selectWalletSync = (state: RootState, walletId: string) =>
+  state.sync.wallets[walletId];
+
+/** Whether the wallet may pay. A new block does not change that; a lock, a node fault or a long lag does. */
+export const selectIsSynced = (state: RootState, walletId: string) =>
+  selectWalletSync(state, walletId)?.settled === true && !selectNodeProblem(state);
+
+/** The height to count a wallet's confirmations from: the one that its figures belong to. */
+export const selectSettledHeight = (state: RootState, walletId: string) =>
+  selectLedger(state, walletId).height;
