@@ -1,0 +1,32 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { lock } from 'proper-lockfile';
+
+import { CACHE_DIRECTORY } from '../support/cacheDirectory';
+
+/** A folder in the cache whose name changes with any of the inputs. */
+export function folderFor(name: string, inputs: unknown): string {
+  const hash = createHash('sha256').update(JSON.stringify(inputs)).digest('hex');
+  return join(CACHE_DIRECTORY, `${name}-${hash.slice(0, 16)}`);
+}
+
+/** Runs `build` unless it has finished before. One process at a time builds in a folder. */
+export async function buildOnce(folder: string, step: string, build: () => Promise<void>) {
+  const stamp = join(folder, `${step}.done`);
+  if (existsSync(stamp)) return;
+  mkdirSync(folder, { recursive: true });
+  const release = await lock(folder, {
+    stale: 60_000,
+    update: 5_000,
+    retries: { forever: true, retries: 1, minTimeout: 500, maxTimeout: 500 },
+  });
+  try {
+    if (existsSync(stamp)) return;
+    await build();
+    writeFileSync(stamp, '');
+  } finally {
+    await release();
+  }
+}

@@ -1,0 +1,44 @@
+import type { DebianSource } from './fetchDebianSource';
+
+/**
+ * The version of Monero's library. To move it, change this file, review
+ * modules/wallet-engine/cpp/wallet/Wallet2Access.h, and run the tests.
+ */
+export const MONERO_VERSION = '0.18.5.3';
+
+/** Each archive with the folder of Monero's source tree that it fills. */
+export const MONERO_ARCHIVES: readonly (DebianSource & { folder: string })[] = [
+  {
+    folder: '.',
+    package: 'monero',
+    suite: 'forky',
+    file: 'monero_0.18.5.3+~0+20260428.orig.tar.gz',
+    sha256: '4e5ddc6a04b22c93088f53b9f443710f55739d907f712ff8739b7bbf75118b80',
+  },
+  {
+    folder: 'external/supercop',
+    package: 'monero',
+    suite: 'forky',
+    file: 'monero_0.18.5.3+~0+20260428.orig-Xsupercop.tar.gz',
+    sha256: '28b09708cd979124a9d5fe81d097d68b69085d57fc5a6663187dd342ef0c3486',
+  },
+  {
+    folder: 'external/randomx',
+    package: 'librandomx',
+    suite: 'trixie',
+    file: 'librandomx_1.1.10.orig.tar.gz',
+    sha256: '051cee65700a10adef84e7946416068bc805757683378a854a1b168ec18da783',
+  },
+];
+
+/** For every platform. */
+export const MONERO_OPTIONS = [
+  '-DCMAKE_BUILD_TYPE=Release',
+  '-DMANUAL_SUBMODULES=1',
+  '-DUSE_DEVICE_TREZOR=OFF',
+  '-DBUILD_TESTS=OFF',
+  '-DBUILD_DOCUMENTATION=OFF',
+  '-DUSE_READLINE=OFF',
+  '-DSTACK_TRACE=OFF',
+  '-DCMAKE_POSITION_INDEPENDENT_CODE=ON',
+];
