@@ -21,6 +21,9 @@ export interface RecordChange {
  * What grows with use and what the chain cannot give back, as JSON sealed by the sync key.
  * Ids may be addresses or transaction ids: only keyed hashes of them are stored.
  * Calls take effect in the order in which they were made.
+ *
+ * A read rejects with `storageDamaged` rather than leave a record out. A record of a newer version
+ * than its collection's is neither read nor replaced: both reject with `storageTooNew`.
  */
 export interface Records {
   get<Value>(
@@ -30,10 +33,14 @@ export interface Records {
   ): Promise<Value | undefined>;
   /** In no order. Without `walletId`, those of every wallet. */
   list<Value>(collection: Collection<Value>, walletId?: string): Promise<Value[]>;
+  /** The wallets that have records of this kind. Needs no key. */
+  owners(collection: Collection<unknown>): Promise<string[]>;
   /** All or nothing, and on disk when it resolves. */
   write(changes: readonly RecordChange[]): Promise<void>;
   /** Removes all of a wallet's records at once. Later writes for that wallet are dropped. */
   eraseWallet(walletId: string): Promise<void>;
+  /** The same for every wallet at once, and for the records that belong to none. Needs no key. */
+  eraseAll(): Promise<void>;
 }
 
 export function putRecord<Value>(

@@ -1,0 +1,31 @@
+import type { BuildSettings } from '../config/BuildSettings.types';
+import type { Biometrics } from './biometrics/Biometrics';
+import type { Clipboard } from './clipboard/Clipboard';
+import type { Clock } from './clock/Clock';
+import type { WalletEngine } from './engine/WalletEngine';
+import type { PinGuard } from './pin/PinGuard';
+import type { Presence } from './presence/Presence';
+import type { Random } from './random/Random';
+import type { Records } from './records/Records';
+import type { ScreenGuard } from './screenGuard/ScreenGuard';
+import type { SettingsStorage } from './settings/SettingsStorage';
+import type { StoredKey } from './vault/StoredKey';
+
+/** Everything outside the app. The store is handed one of these, and a test hands it another. */
+export interface Services {
+  config: BuildSettings;
+  engine: WalletEngine;
+  clock: Clock;
+  random: Random;
+  /** Seals what could spend or prove a payment. Loaded only while unlocked and in front. */
+  vault: StoredKey;
+  /** Seals records and settings. Loaded from the start, in the background too. */
+  syncKey: StoredKey;
+  records: Records;
+  settings: SettingsStorage;
+  pin: PinGuard;
+  biometrics: Biometrics;
+  clipboard: Clipboard;
+  presence: Presence;
+  screenGuard: ScreenGuard;
+}

@@ -1,0 +1,43 @@
+import { randomBytes } from '@noble/hashes/utils.js';
+
+import { nodeCipher } from '../../tools/support/nodeCipher';
+import { openSqlFile } from '../../tools/support/openSqlFile';
+import { MemoryBiometrics } from './biometrics/MemoryBiometrics';
+import { MemoryClipboard } from './clipboard/MemoryClipboard';
+import { MemoryClock } from './clock/MemoryClock';
+import { createStorageServices, type StoragePorts } from './createStorageServices';
+import { createMemoryEngine } from './engine/createMemoryEngine';
+import { MemoryPresence } from './presence/MemoryPresence';
+import { MemoryScreenGuard } from './screenGuard/MemoryScreenGuard';
+import type { Services } from './Services';
+import { MemoryItems } from './settings/MemoryItems';
+
+/** What a phone keeps between runs. Hand the same one to new services to restart the app. */
+export function createMemoryPorts() {
+  const sqlite = openSqlFile(':memory:');
+  return {
+    keystore: new MemoryItems(),
+    keyValue: new MemoryItems(),
+    database: { run: async (statements) => sqlite.run(statements) },
+    cipher: nodeCipher,
+    randomBytes: async (count) => randomBytes(count),
+    clock: new MemoryClock(),
+  } satisfies StoragePorts;
+}
+
+/** For tests and tools, in Node. The vault, the records and the PIN rules are the real ones. */
+export function createMemoryServices<Overrides extends Partial<Services> = object>(
+  overrides?: Overrides,
+  ports: StoragePorts = createMemoryPorts(),
+) {
+  const defaults = {
+    ...createStorageServices(ports),
+    config: { scheme: 'tacit', nodeNetwork: 'fakechain' } as Services['config'],
+    engine: createMemoryEngine(),
+    biometrics: new MemoryBiometrics(),
+    clipboard: new MemoryClipboard(),
+    presence: new MemoryPresence(),
+    screenGuard: new MemoryScreenGuard(),
+  } satisfies Services;
+  return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
+}

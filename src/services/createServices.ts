@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytesAsync } from 'expo-crypto';
+
+import { createEngineClient } from '../../modules/wallet-engine/src/createEngineClient';
+import { buildSettings } from '../config/buildSettings';
+import { deviceBiometrics } from './biometrics/deviceBiometrics';
+import { deviceCipher } from './cipher/deviceCipher';
+import { deviceClipboard } from './clipboard/deviceClipboard';
+import { deviceClock } from './clock/deviceClock';
+import { createStorageServices } from './createStorageServices';
+import { deviceDatabase } from './database/deviceDatabase';
+import { createEnginePort } from './engine/enginePort';
+import { deviceKeystore } from './keystore/deviceKeystore';
+import { devicePresence } from './presence/devicePresence';
+import { deviceScreenGuard } from './screenGuard/deviceScreenGuard';
+import type { Services } from './Services';
+
+/** The phone's services. In the preview, the bundler puts each one's `.web.ts` twin in its place. */
+export function createServices(): Services {
+  return {
+    ...createStorageServices({
+      keystore: deviceKeystore,
+      cipher: deviceCipher,
+      database: deviceDatabase,
+      keyValue: AsyncStorage,
+      randomBytes: getRandomBytesAsync,
+      clock: deviceClock,
+    }),
+    config: buildSettings,
+    engine: createEngineClient(createEnginePort()),
+    biometrics: deviceBiometrics,
+    clipboard: deviceClipboard,
+    presence: devicePresence,
+    screenGuard: deviceScreenGuard,
+  };
+}

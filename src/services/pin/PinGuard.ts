@@ -1,0 +1,113 @@
+import { PBKDF2 } from 'crypto-es';
+
+import { WalletError } from '../../monero/WalletError';
+import { createQueue } from '../../utils/createQueue';
+import type { Clock } from '../clock/Clock';
+import type { Keystore } from '../keystore/Keystore';
+import type { Random } from '../random/Random';
+
+export const PIN_LENGTH = 6;
+
+const FORMAT = 1;
+const FREE_ATTEMPTS = 5;
+const FIRST_WAIT_MS = 30_000;
+const SAVE_WAIT_EVERY_MS = 10_000;
+// No count of rounds protects a million PINs. The keystore and the waits do.
+const ROUNDS = 1000;
+
+/** One keystore item, so that a change to any part of it is atomic. */
+interface StoredPin {
+  format: number;
+  salt: string;
+  hash: string;
+  failures: number;
+  /** What is left to wait. It is never a time of day, which the user could set. */
+  waitMs: number;
+}
+
+export type PinVerdict = { right: true } | { right: false; waitMs: number };
+
+/** Every call but `set` and `clear` rejects with `keysLost` when there is no PIN. */
+export interface PinGuard {
+  set(pin: string): Promise<void>;
+  /** During a wait, no PIN is looked at and none is counted. */
+  check(pin: string): Promise<PinVerdict>;
+  /** Also saves the time served, so call it now and then while a wait is shown. */
+  waitLeft(): Promise<number>;
+  clear(): Promise<void>;
+}
+
+const hashOf = (pin: string, salt: string) =>
+  PBKDF2(pin, salt, { keySize: 8, iterations: ROUNDS }).toString();
+
+const waitAfter = (failures: number) =>
+  failures < FREE_ATTEMPTS ? 0 : FIRST_WAIT_MS * 2 ** (failures - FREE_ATTEMPTS);
+
+export function createPinGuard({
+  keystore,
+  random,
+  clock,
+}: {
+  keystore: Keystore;
+  random: Random;
+  clock: Clock;
+}): PinGuard {
+  const queue = createQueue();
+  /** When the stored wait began to run in this process. */
+  let waitingSince: number | null = null;
+
+  async function read(): Promise<StoredPin> {
+    const text = await keystore.get('pin');
+    if (text === null) throw new WalletError('keysLost');
+    const stored = JSON.parse(text) as StoredPin;
+    if (stored.format > FORMAT) throw new WalletError('storageTooNew');
+    return stored;
+  }
+
+  async function write(stored: StoredPin) {
+    await keystore.set('pin', JSON.stringify(stored));
+    waitingSince = clock.elapsed();
+  }
+
+  function timeLeft(stored: StoredPin) {
+    waitingSince ??= clock.elapsed();
+    return Math.max(0, Math.ceil(stored.waitMs - (clock.elapsed() - waitingSince)));
+  }
+
+  return {
+    set: (pin) =>
+      queue(async () => {
+        if (pin.length !== PIN_LENGTH || /\D/.test(pin)) throw new WalletError('unexpected');
+        const salt = await random.hex(16);
+        await write({ format: FORMAT, salt, hash: hashOf(pin, salt), failures: 0, waitMs: 0 });
+      }),
+
+    check: (pin) =>
+      queue(async () => {
+        const stored = await read();
+        const left = timeLeft(stored);
+        if (left > 0) return { right: false, waitMs: left };
+
+        // Counted first: killing the app at the sight of the verdict gains nothing.
+        const failures = stored.failures + 1;
+        const waitMs = waitAfter(failures);
+        await write({ ...stored, failures, waitMs });
+        if (hashOf(pin, stored.salt) !== stored.hash) return { right: false, waitMs };
+        await write({ ...stored, failures: 0, waitMs: 0 });
+        return { right: true };
+      }),
+
+    waitLeft: () =>
+      queue(async () => {
+        const stored = await read();
+        const left = timeLeft(stored);
+        const served = stored.waitMs - left;
+        if (served >= SAVE_WAIT_EVERY_MS || (served > 0 && left === 0)) {
+          await write({ ...stored, waitMs: left });
+        }
+        return left;
+      }),
+
+    clear: () => queue(() => keystore.remove('pin')),
+  };
+}

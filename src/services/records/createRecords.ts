@@ -1,0 +1,146 @@
+import { WalletError } from '../../monero/WalletError';
+import { createQueue } from '../../utils/createQueue';
+import type { Database, Statement } from '../database/Database';
+import type { StoredKey } from '../vault/StoredKey';
+import { type Collection, NO_WALLET, type RecordChange, type Records } from './Records';
+
+const SCHEMA_VERSION = 1;
+
+const SCHEMA = [
+  `CREATE TABLE records (collection TEXT NOT NULL, wallet TEXT NOT NULL, id TEXT NOT NULL,
+     version INTEGER NOT NULL, sealed TEXT NOT NULL, PRIMARY KEY (collection, wallet, id))`,
+  `PRAGMA user_version = ${SCHEMA_VERSION}`,
+];
+
+const ONE_RECORD = 'collection = ? AND wallet = ? AND id = ?';
+
+interface Row {
+  collection: string;
+  wallet: string;
+  id: string;
+  version: number;
+  sealed: string;
+}
+
+const placeOf = (row: Omit<Row, 'sealed'>) =>
+  `record/${row.collection}/${row.version}/${row.wallet}/${row.id}`;
+
+export function createRecords(database: Database, syncKey: StoredKey): Records {
+  const queue = createQueue();
+  const erasedWallets = new Set<string>();
+  /** Collections in which this process has found no record of a newer version. */
+  const writable = new Set<string>();
+  let prepared = false;
+
+  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    return queue(async () => {
+      try {
+        if (!prepared) await prepare(database);
+        prepared = true;
+        return await task();
+      } catch (error) {
+        throw error instanceof WalletError ? error : new WalletError('storageFailed');
+      }
+    });
+  }
+
+  const keyOf = (collection: Collection<unknown>, wallet: string, id: string) =>
+    [collection.name, wallet, syncKey.disguise(`${collection.name}/${wallet}/${id}`)] as const;
+
+  async function read<Value>(
+    collection: Collection<Value>,
+    where: string,
+    params: Statement['params'],
+  ): Promise<Value[]> {
+    const rows = await select<Row>(database, `SELECT * FROM records WHERE ${where}`, params);
+    if (rows.some((row) => row.version > collection.version))
+      throw new WalletError('storageTooNew');
+    return Promise.all(
+      rows.map(async (row) => JSON.parse(await syncKey.open(placeOf(row), row.sealed)) as Value),
+    );
+  }
+
+  async function checkWritable({ name, version }: Collection<unknown>) {
+    if (writable.has(name)) return;
+    const newer = await select(
+      database,
+      'SELECT 1 FROM records WHERE collection = ? AND version > ? LIMIT 1',
+      [name, version],
+    );
+    if (newer.length > 0) throw new WalletError('storageTooNew');
+    writable.add(name);
+  }
+
+  async function statementFor(change: RecordChange, text: string | undefined): Promise<Statement> {
+    const key = keyOf(change.collection, change.walletId, change.id);
+    if (text === undefined)
+      return { sql: `DELETE FROM records WHERE ${ONE_RECORD}`, params: [...key] };
+    const [collection, wallet, id] = key;
+    const { version } = change.collection;
+    const sealed = await syncKey.seal(placeOf({ collection, wallet, id, version }), text);
+    return {
+      sql: 'REPLACE INTO records VALUES (?, ?, ?, ?, ?)',
+      params: [...key, version, sealed],
+    };
+  }
+
+  async function walletsWhere(where: string, params: Statement['params']) {
+    const sql = `SELECT DISTINCT wallet FROM records WHERE wallet != ? AND ${where}`;
+    const rows = await select<Pick<Row, 'wallet'>>(database, sql, [NO_WALLET, ...params]);
+    return rows.map((row) => row.wallet);
+  }
+
+  return {
+    get: (collection, walletId, id) =>
+      inTurn(
+        async () => (await read(collection, ONE_RECORD, [...keyOf(collection, walletId, id)]))[0],
+      ),
+
+    list: (collection, walletId) =>
+      inTurn(() =>
+        walletId === undefined
+          ? read(collection, 'collection = ?', [collection.name])
+          : read(collection, 'collection = ? AND wallet = ?', [collection.name, walletId]),
+      ),
+
+    owners: (collection) => inTurn(() => walletsWhere('collection = ?', [collection.name])),
+
+    async write(changes) {
+      // Taken now, since the caller may change its values while this waits for its turn.
+      const taken = changes.map((change) => ({ change, text: JSON.stringify(change.value) }));
+      await inTurn(async () => {
+        const kept = taken.filter(({ change }) => !erasedWallets.has(change.walletId));
+        if (kept.length === 0) return;
+        for (const { change } of kept) await checkWritable(change.collection);
+        await database.run(
+          await Promise.all(kept.map(({ change, text }) => statementFor(change, text))),
+        );
+      });
+    },
+
+    eraseWallet: (walletId) =>
+      inTurn(async () => {
+        await database.run([{ sql: 'DELETE FROM records WHERE wallet = ?', params: [walletId] }]);
+        erasedWallets.add(walletId);
+      }),
+
+    eraseAll: () =>
+      inTurn(async () => {
+        const walletIds = await walletsWhere('TRUE', []);
+        await database.run([{ sql: 'DELETE FROM records', params: [] }]);
+        walletIds.forEach((walletId) => erasedWallets.add(walletId));
+      }),
+  };
+}
+
+async function select<Result>(database: Database, sql: string, params: Statement['params']) {
+  const [rows] = await database.run([{ sql, params }]);
+  return rows as Result[];
+}
+
+async function prepare(database: Database) {
+  const [schema] = await select<{ user_version: number }>(database, 'PRAGMA user_version', []);
+  const version = schema?.user_version ?? 0;
+  if (version > SCHEMA_VERSION) throw new WalletError('storageTooNew');
+  if (version === 0) await database.run(SCHEMA.map((sql) => ({ sql, params: [] })));
+}

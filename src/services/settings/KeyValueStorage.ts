@@ -1,0 +1,6 @@
+/** The part of AsyncStorage that the app uses. Each write replaces its value as a whole. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import { perStore } from '../perStore';
+import type { AppThunk } from '../types';
+import { approvalChanged, type ApprovalReason } from './securitySlice';
+
+export const approvalOf = perStore(() => ({
+  answer: null as ((approved: boolean) => void) | null,
+}));
+
+/**
+ * Asks for the PIN or biometrics afresh. False when the user declines, when the keys are or get
+ * dropped, and when another request is waiting, so that a double tap is approved once.
+ */
+export const requestApproval =
+  (reason: ApprovalReason): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, services) => {
+    const approval = approvalOf(services);
+    if (approval.answer || !getState().security.keysOpen) return false;
+    return new Promise((resolve) => {
+      approval.answer = (approved) => {
+        approval.answer = null;
+        dispatch(approvalChanged(null));
+        resolve(approved);
+      };
+      dispatch(approvalChanged(reason));
+    });
+  };
+
+export const declineApproval = (): AppThunk => (_dispatch, _getState, services) =>
+  approvalOf(services).answer?.(false);

@@ -1,0 +1,16 @@
+import type { RootState } from '../types';
+
+export const selectSecurity = (state: RootState) => state.security;
+export const selectStarted = (state: RootState) => state.security.started;
+export const selectHasPin = (state: RootState) => state.security.hasPin;
+export const selectLocked = (state: RootState) => state.security.locked;
+export const selectKeysOpen = (state: RootState) => state.security.keysOpen;
+export const selectInBackground = (state: RootState) => state.security.presence === 'background';
+
+/** A system prompt of our own leaves the screen behind it as it is. */
+export const selectCovered = ({ security }: RootState) =>
+  security.presence === 'background' || (security.presence === 'inactive' && !security.errands);
+
+export const selectBiometricsAccepted = ({ security }: RootState) =>
+  security.biometrics &&
+  (security.locked || security.approval === 'pay' || security.approval === 'reveal');

@@ -1,0 +1,87 @@
+import { hasCode, toProblem, WalletError } from '../monero/WalletError';
+import type { Services } from '../services/Services';
+import { createQueue } from '../utils/createQueue';
+import { restoreSettings, saveSettings } from './persistence';
+import { perStore } from './perStore';
+import { lockApp } from './security/keys';
+import { watchPresence } from './security/leaving';
+import { appErased, appStarted, storageRefused } from './security/securitySlice';
+import type { AppThunk } from './types';
+import { removeOrphanFiles, removePin } from './wallets/deleteWallet';
+import { openWallets } from './wallets/openWallets';
+import type { Wallet } from './wallets/Wallet';
+import { readWalletRecord, recordQueueOf, WALLETS } from './wallets/walletRecord';
+import { walletDeleted, walletsListed } from './wallets/walletsSlice';
+
+const startQueueOf = perStore(createQueue);
+
+/**
+ * Restores the settings and the wallet list, and sets the wallets opening with their view keys. It
+ * reads the sync key alone, so it serves a background start too. A second call does nothing, unless
+ * there is a problem in `security`, which it then tries to get past. Never rejects.
+ */
+export const startApp = (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
+  startQueueOf(services)(async () => {
+    const { started, problem } = getState().security;
+    if (started && !problem) return;
+    try {
+      void dispatch(lockApp());
+      dispatch(watchPresence());
+      const walletIds = await services.records.owners(WALLETS);
+      await loadSyncKey(services, walletIds.length > 0);
+      const wallets = await readWallets(services, walletIds);
+      await dispatch(restoreSettings());
+      dispatch(walletsListed(wallets));
+      dispatch(appStarted({ hasWallets: walletIds.length > 0 }));
+    } catch (error) {
+      dispatch(storageRefused(toProblem(error)));
+      return;
+    }
+    void dispatch(openWallets());
+    // Files that stay are met again at the next start, and hold nothing that can be opened.
+    dispatch(removeOrphanFiles()).catch(() => undefined);
+  });
+
+/** Erases every wallet and record without a PIN, for those who have lost it or the keystore. */
+export const eraseApp = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+  await recordQueueOf(services)(async () => {
+    // First, so that a kill leaves either every wallet behind its PIN, or none.
+    await services.records.eraseAll();
+    for (const { id } of getState().wallets.list) dispatch(walletDeleted({ walletId: id }));
+    dispatch(appErased());
+    if (!getState().security.started) {
+      await services.settings.erase();
+      await services.syncKey.destroy();
+    }
+    await dispatch(removePin());
+  });
+  await dispatch(removeOrphanFiles());
+  await dispatch(saveSettings());
+  await dispatch(startApp());
+};
+
+async function loadSyncKey({ syncKey, records, settings }: Services, hasWallets: boolean) {
+  if (await syncKey.load()) return;
+  if (hasWallets) throw new WalletError('keysLost');
+  // Nothing can ever open what an earlier key sealed.
+  await records.eraseAll();
+  await settings.erase();
+  await syncKey.renew();
+  await syncKey.load();
+}
+
+/** One damaged record does not keep the user from the other wallets. */
+async function readWallets(services: Services, walletIds: string[]) {
+  const list: Wallet[] = [];
+  const unreadableIds: string[] = [];
+  for (const walletId of walletIds) {
+    try {
+      list.push((await readWalletRecord(services, walletId)).wallet);
+    } catch (error) {
+      if (!hasCode(error, 'storageDamaged', 'walletGone')) throw error;
+      unreadableIds.push(walletId);
+    }
+  }
+  if (list.length === 0 && unreadableIds.length > 0) throw new WalletError('storageDamaged');
+  return { list, unreadableIds };
+}

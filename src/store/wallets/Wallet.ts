@@ -1,0 +1,19 @@
+import type { Address } from '../../monero/address';
+import type { SeedType, StartCheck } from '../../monero/seed/Seed';
+
+export const WALLET_NAME_LIMIT = 40;
+
+export interface Wallet {
+  readonly id: string;
+  readonly name: string;
+  readonly seedType: SeedType;
+  /** The primary address. */
+  readonly address: Address;
+  readonly restoreHeight: number;
+  readonly startCheck: StartCheck;
+  /** Milliseconds since 1970. */
+  readonly createdAt: number;
+}
+
+/** What the engine holds of a wallet: nothing, its view key, or its spend key too. */
+export type WalletAccess = 'closed' | 'view' | 'full';

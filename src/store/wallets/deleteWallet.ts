@@ -1,0 +1,46 @@
+import { saveSettings } from '../persistence';
+import { requestApproval } from '../security/approval';
+import { dropKeys } from '../security/keys';
+import { pinRemoved } from '../security/securitySlice';
+import type { AppThunk } from '../types';
+import { fileQueueOf, recordQueueOf, WALLETS } from './walletRecord';
+import { walletDeleted } from './walletsSlice';
+
+/** Asks for the PIN, and gives false when it was not given. The last wallet takes the PIN with it. */
+export const deleteWallet =
+  (walletId: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, services) => {
+    if (!(await dispatch(requestApproval('deleteWallet')))) return false;
+    await recordQueueOf(services)(async () => {
+      // This one write decides. Whatever a kill leaves after it is cleared at the next start.
+      await services.records.eraseWallet(walletId);
+      dispatch(walletDeleted({ walletId }));
+      const { list, unreadableIds } = getState().wallets;
+      if (list.length + unreadableIds.length === 0) await dispatch(removePin());
+    });
+    await dispatch(removeOrphanFiles());
+    await dispatch(saveSettings());
+    return true;
+  };
+
+/** Only for when no wallet is left. */
+export const removePin = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+  const dropped = dispatch(dropKeys());
+  dispatch(pinRemoved());
+  await Promise.all([
+    dropped,
+    services.vault.destroy(),
+    services.pin.clear(),
+    services.biometrics.forget(),
+  ]);
+};
+
+/** Erases the engine's files of wallets that have no record. */
+export const removeOrphanFiles = (): AppThunk<Promise<void>> => (_dispatch, _getState, services) =>
+  fileQueueOf(services)(async () => {
+    const withFiles = await services.engine.listWallets();
+    const recorded = await services.records.owners(WALLETS);
+    for (const walletId of withFiles.filter((id) => !recorded.includes(id))) {
+      await services.engine.deleteWallet({ walletId });
+    }
+  });

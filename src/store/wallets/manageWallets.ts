@@ -1,0 +1,106 @@
+import { primaryAddressOf } from '../../monero/keys';
+import type { Seed, StartCheck } from '../../monero/seed/Seed';
+import { WalletError } from '../../monero/WalletError';
+import { requestApproval } from '../security/approval';
+import type { AppThunk } from '../types';
+import { openWallets, takeStep } from './openWallets';
+import { selectAccess, selectWallets } from './walletSelectors';
+import { type Wallet, WALLET_NAME_LIMIT } from './Wallet';
+import {
+  fileQueueOf,
+  openSeed,
+  readWalletRecord,
+  recordQueueOf,
+  sealWalletRecord,
+  writeWalletRecord,
+} from './walletRecord';
+import { walletAdded, walletUpdated } from './walletsSlice';
+
+export interface NewWallet {
+  name: string;
+  seed: Seed;
+  restoreHeight: number;
+  startCheck: StartCheck;
+}
+
+/**
+ * Stores the seed, and only then lists the wallet, as the active one, and builds its files. Needs
+ * open keys, so the first PIN comes before it. Rejects with `walletExists`.
+ */
+export const addWallet =
+  ({ name, seed, restoreHeight, startCheck }: NewWallet): AppThunk<Promise<Wallet>> =>
+  async (dispatch, getState, services) => {
+    const { wallet, built } = await recordQueueOf(services)(async () => {
+      const address = primaryAddressOf(seed.spendKey);
+      const wallets = selectWallets(getState());
+      const twin = wallets.find((listed) => listed.address === address);
+      if (twin) throw new WalletError('walletExists', { name: twin.name });
+
+      const added: Wallet = {
+        id: await services.random.id(),
+        name: parseWalletName(name),
+        seedType: seed.type,
+        address,
+        restoreHeight,
+        startCheck,
+        // Wallets are listed by this time, whatever the clock has done since the last one.
+        createdAt: Math.max(services.clock.now(), (wallets.at(-1)?.createdAt ?? 0) + 1),
+      };
+      await writeWalletRecord(services, await sealWalletRecord(services, added, seed));
+      dispatch(walletAdded(added));
+      return { wallet: added, built: dispatch(buildNewWallet(added.id)) };
+    });
+    await built;
+    void dispatch(openWallets());
+    return wallet;
+  };
+
+const buildNewWallet =
+  (walletId: string): AppThunk<Promise<void>> =>
+  (dispatch, getState, services) =>
+    fileQueueOf(services)(async () => {
+      if (getState().security.keysOpen && selectAccess(getState(), walletId) === 'closed') {
+        await dispatch(takeStep({ walletId, kind: 'build' }));
+      }
+    });
+
+/** On disk when it resolves. */
+export const updateWallet =
+  (
+    walletId: string,
+    changes: Partial<Pick<Wallet, 'name' | 'restoreHeight' | 'startCheck'>>,
+  ): AppThunk<Promise<void>> =>
+  (dispatch, _getState, services) =>
+    recordQueueOf(services)(async () => {
+      const record = await readWalletRecord(services, walletId);
+      const wallet = { ...record.wallet, ...changes };
+      await writeWalletRecord(services, { ...record, wallet });
+      dispatch(walletUpdated(wallet));
+    });
+
+export const renameWallet =
+  (walletId: string, name: string): AppThunk<Promise<void>> =>
+  async (dispatch) =>
+    dispatch(updateWallet(walletId, { name: parseWalletName(name) }));
+
+/** Asks for the PIN. Null when it was not given. */
+export const revealSeed =
+  (walletId: string): AppThunk<Promise<Seed | null>> =>
+  async (dispatch, _getState, services) =>
+    (await dispatch(requestApproval('viewSeed')))
+      ? openSeed(services, await readWalletRecord(services, walletId))
+      : null;
+
+/** For deriving other keys. Rejects with `walletLocked` unless the keys are open. */
+export const openSpendKey =
+  (walletId: string): AppThunk<Promise<string>> =>
+  async (_dispatch, _getState, services) =>
+    (await openSeed(services, await readWalletRecord(services, walletId))).spendKey;
+
+export function parseWalletName(text: string): string {
+  const name = text.replace(/\s+/g, ' ').trim();
+  if (name === '' || [...name].length > WALLET_NAME_LIMIT) {
+    throw new WalletError('walletNameLength', { limit: WALLET_NAME_LIMIT });
+  }
+  return name;
+}

@@ -1,0 +1,92 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Problem } from '../../monero/WalletError';
+import { keysDropped, keysOpened } from '../security/securitySlice';
+import type { Wallet, WalletAccess } from './Wallet';
+
+export interface WalletsState {
+  /** Oldest first. A copy of the records. */
+  list: Wallet[];
+  activeId: string | null;
+  access: Record<string, WalletAccess>;
+  /** Why a wallet did not open. It is tried again at the next unlock. */
+  problems: Record<string, Problem>;
+  /** Wallets whose record is there and cannot be read. Nothing of theirs is touched. */
+  unreadableIds: string[];
+}
+
+const initialState: WalletsState = {
+  list: [],
+  activeId: null,
+  access: {},
+  problems: {},
+  unreadableIds: [],
+};
+
+function keepActiveListed(state: WalletsState) {
+  if (!state.list.some(({ id }) => id === state.activeId)) {
+    state.activeId = state.list[0]?.id ?? null;
+  }
+}
+
+const slice = createSlice({
+  name: 'wallets',
+  initialState,
+  reducers: {
+    walletsListed(state, { payload }: PayloadAction<Pick<WalletsState, 'list' | 'unreadableIds'>>) {
+      state.list = [...payload.list].sort((first, second) => first.createdAt - second.createdAt);
+      state.unreadableIds = payload.unreadableIds;
+      for (const { id } of state.list) state.access[id] ??= 'closed';
+      keepActiveListed(state);
+    },
+    walletAdded(state, { payload: wallet }: PayloadAction<Wallet>) {
+      state.list.push(wallet);
+      state.access[wallet.id] = 'closed';
+      state.activeId = wallet.id;
+    },
+    walletUpdated(state, { payload: wallet }: PayloadAction<Wallet>) {
+      state.list = state.list.map((listed) => (listed.id === wallet.id ? wallet : listed));
+    },
+    walletSelected(state, { payload }: PayloadAction<{ walletId: string }>) {
+      if (payload.walletId in state.access) state.activeId = payload.walletId;
+    },
+    /** After `rebuilt`, the engine knows nothing of the chain and scans from the restore height. */
+    walletOpened(
+      state,
+      { payload }: PayloadAction<{ walletId: string; access: 'view' | 'full'; rebuilt: boolean }>,
+    ) {
+      state.access[payload.walletId] = payload.access;
+      delete state.problems[payload.walletId];
+    },
+    walletFailed(state, { payload }: PayloadAction<{ walletId: string; problem: Problem }>) {
+      state.problems[payload.walletId] = payload.problem;
+      if (payload.problem.code === 'walletDamaged') state.access[payload.walletId] = 'closed';
+    },
+    walletDeleted(state, { payload: { walletId } }: PayloadAction<{ walletId: string }>) {
+      state.list = state.list.filter(({ id }) => id !== walletId);
+      delete state.access[walletId];
+      delete state.problems[walletId];
+      keepActiveListed(state);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(keysDropped, ({ list, access }) => {
+        for (const { id } of list) if (access[id] === 'full') access[id] = 'view';
+      })
+      .addCase(keysOpened, (state) => {
+        const damaged = ([, { code }]: [string, Problem]) => code === 'walletDamaged';
+        state.problems = Object.fromEntries(Object.entries(state.problems).filter(damaged));
+      }),
+});
+
+export const walletsReducer = slice.reducer;
+export const {
+  walletAdded,
+  walletDeleted,
+  walletFailed,
+  walletOpened,
+  walletSelected,
+  walletsListed,
+  walletUpdated,
+} = slice.actions;
