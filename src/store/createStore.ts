@@ -2,12 +2,17 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
 
 import type { Services } from '../services/Services';
+import { listenForContacts } from './contacts/manageContacts';
+import { listenForLedgers } from './ledger/ledgerListeners';
 import { withPersistence } from './persistence';
 import { PERSISTED, rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, StartListening } from './types';
 
 /** Each subject's effects. */
-const LISTENERS: ((startListening: StartListening) => void)[] = [];
+const LISTENERS: ((startListening: StartListening) => void)[] = [
+  listenForLedgers,
+  listenForContacts,
+];
 
 /** Does nothing until `startApp()` is dispatched. */
 export function createStore(services: Services) {

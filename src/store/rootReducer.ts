@@ -1,13 +1,27 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { contactsSlice } from './contacts/contactsSlice';
+import { historySlice } from './history/historySlice';
+import { ledgerSlice } from './ledger/ledgerSlice';
+import { namesSlice } from './names/namesSlice';
+import { paymentsSlice } from './payments/paymentsSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { receiveSlice } from './receive/receiveSlice';
 import { appErased, securityReducer } from './security/securitySlice';
+import { syncSlice } from './sync/syncSlice';
 import { walletsReducer } from './wallets/walletsSlice';
 
 const slices = combineReducers({
   preferences: preferencesSlice.reducer,
   security: securityReducer,
   wallets: walletsReducer,
+  ledger: ledgerSlice.reducer,
+  history: historySlice.reducer,
+  payments: paymentsSlice.reducer,
+  receive: receiveSlice.reducer,
+  sync: syncSlice.reducer,
+  contacts: contactsSlice.reducer,
+  names: namesSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -17,6 +31,13 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   preferences: 'all',
   security: ['autoLockMinutes', 'biometrics'],
   wallets: ['activeId'],
+  ledger: [],
+  history: [],
+  payments: [],
+  receive: [],
+  sync: [],
+  contacts: [],
+  names: 'all',
 };
 
 /** Erasing the app resets every other slice. */

@@ -5,7 +5,7 @@ import { perStore } from '../perStore';
 import { ADDRESS_BOOKS } from '../receive/AddressBook';
 import { addressBookStored } from '../receive/receiveSlice';
 import type { AppThunk } from '../types';
-import { selectWallets } from '../wallets/selectors';
+import { selectWallets } from '../wallets/walletSelectors';
 import { LEDGERS } from './Ledger';
 import { ledgerStored } from './ledgerSlice';
 
