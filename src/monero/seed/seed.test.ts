@@ -1,6 +1,7 @@
 import { entropyToMnemonic } from '@scure/bip39';
 import fc from 'fast-check';
 import vectors from '../../../tests/vectors/seeds.json';
+import { primaryAddressOf } from '../keys';
 import { createSeed, deriveSeed } from './deriveSeed';
 import { decodePolyseed, encodePolyseed, newPolyseed, polyseedIndices } from './polyseed';
 import { parsePhrase, phraseBirthday } from './readPhrase';
@@ -90,4 +91,12 @@ test('reads Polyseeds and 12-word BIP39 phrases in all ten languages', () => {
       words: twelve.normalize('NFC').split(/\s/),
     });
   }
+});
+
+test("12 words give the address that a Trezor shows for BIP39's test phrase", async () => {
+  const phrase = parsePhrase(`${'abandon '.repeat(11)}about`, lists);
+  const { spendKey } = await deriveSeed(phrase, { ...PLAIN, derivation: 'trezor' }, jest.fn());
+  expect(primaryAddressOf(spendKey)).toBe(
+    '44jKQv6ZKMd5ecLLmkNJGi7azgSptEq8ki7TFiat1TfLfdDQ1tQ7ZYa3cRh7X2uRwvLDjddWh97ajeyhR2seKSECQeDx1WR',
+  );
 });

@@ -1,0 +1,3 @@
+import { phoneSupport } from '../../../modules/wallet-engine/src/phoneSupport';
+
+export const phoneResolvers = (): string[] => phoneSupport.dnsServers();

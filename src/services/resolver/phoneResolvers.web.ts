@@ -1,0 +1,2 @@
+/** The preview's engine is started with a resolver of its own, on loopback. */
+export const phoneResolvers = (): string[] => [];

@@ -1,0 +1,38 @@
+import type { Address } from '../../monero/address';
+import { looksLikeAlias, parseAlias, type Alias } from '../../monero/openAlias/alias';
+import { parsePaymentRequest } from '../../monero/uri';
+import { WalletError } from '../../monero/WalletError';
+import type { Collection } from '../../services/records/Records';
+import { foldText } from '../history/filterHistory';
+
+export const CONTACT_NAME_LIMIT = 60;
+
+export interface Contact {
+  readonly id: string;
+  readonly name: string;
+  /** A name is kept as a name, and resolved afresh for each payment. */
+  readonly destination: Address | Alias;
+  readonly createdAt: number;
+}
+
+export const CONTACTS: Collection<Contact> = { name: 'contacts', version: 1 };
+
+/** Two contacts of one name would let the user pay the wrong one. */
+export function parseContactName(text: string, others: readonly Contact[]): string {
+  const name = text.replace(/\s+/g, ' ').trim();
+  if (foldText(name).trim() === '') throw new WalletError('contactNameMissing');
+  if ([...name].length > CONTACT_NAME_LIMIT) {
+    throw new WalletError('contactNameTooLong', { limit: CONTACT_NAME_LIMIT });
+  }
+  if (others.some((other) => foldText(other.name) === foldText(name))) {
+    throw new WalletError('contactNameTaken');
+  }
+  return name;
+}
+
+export function parseDestination(text: string, others: readonly Contact[]): Contact['destination'] {
+  const destination = looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text).address;
+  const twin = others.find((other) => other.destination === destination);
+  if (twin) throw new WalletError('contactExists', { name: twin.name });
+  return destination;
+}

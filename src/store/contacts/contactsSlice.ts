@@ -1,0 +1,29 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RootState } from '../types';
+import type { Contact } from './Contact';
+
+/** A copy of the records. */
+const initialState: { list: Contact[] } = { list: [] };
+
+export const contactsSlice = createSlice({
+  name: 'contacts',
+  initialState,
+  reducers: {
+    contactsListed: (_state, { payload }: PayloadAction<Contact[]>) => ({
+      list: [...payload].sort((first, second) => first.name.localeCompare(second.name)),
+    }),
+  },
+});
+
+export const { contactsListed } = contactsSlice.actions;
+
+export const selectContacts = (state: RootState) => state.contacts.list;
+
+/** Gives the look-up of a contact's name for a payment or a history row. */
+export const selectContactNameOf = createSelector([selectContacts], (contacts) => {
+  const names = new Map<string | undefined, string>(
+    contacts.map(({ destination, name }) => [destination, name]),
+  );
+  return (payee: { address?: string; alias?: string }) =>
+    names.get(payee.alias) ?? names.get(payee.address);
+});
