@@ -69,11 +69,15 @@ export const COMMANDS = new Map(
       bench: { summary: 'Run the benchmarks', run: ['tools/bench/run.ts'], needs: TESTS },
       'check-phones': {
         summary: 'Check what can be checked of the phone builds without an SDK',
-        run: ['tools/phones/check.ts'],
+        run: ['tools/phones/check/run.ts'],
         needs: [],
       },
-      android: { summary: 'Build and run on Android', run: ['tools/phones/android.ts'], needs: [] },
-      ios: { summary: 'Build and run on iOS', run: ['tools/phones/ios.ts'], needs: [] },
+      android: {
+        summary: 'Build and run on Android',
+        run: ['tools/phones/runApp.ts', 'android'],
+        needs: [],
+      },
+      ios: { summary: 'Build and run on iOS', run: ['tools/phones/runApp.ts', 'ios'], needs: [] },
     }),
   ),
 );
