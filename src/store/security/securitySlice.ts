@@ -1,4 +1,4 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../monero/WalletError';
 import type { PresenceState } from '../../services/presence/Presence';
@@ -20,6 +20,7 @@ export interface SecurityState {
   keysOpen: boolean;
   /** Goes up whenever the keys are dropped. What was allowed under another number no longer is. */
   session: number;
+  erasures: number;
   presence: PresenceState;
   /** A prompt, dialog or sheet of the system is up, at our request. */
   errands: number;
@@ -37,6 +38,7 @@ const initialState: SecurityState = {
   locked: false,
   keysOpen: false,
   session: 0,
+  erasures: 0,
   presence: 'active',
   errands: 0,
   approval: null,
@@ -44,9 +46,6 @@ const initialState: SecurityState = {
   biometrics: false,
   biometricsChanged: false,
 };
-
-/** Every wallet and record is gone. It follows a `walletDeleted` for each wallet. */
-export const appErased = createAction('security/appErased');
 
 const slice = createSlice({
   name: 'security',
@@ -62,13 +61,18 @@ const slice = createSlice({
     storageRefused(state, { payload }: PayloadAction<Problem>) {
       state.problem = payload;
     },
+    /** Every wallet and record is gone. It follows a `walletDeleted` for each wallet. */
+    appErased(state) {
+      state.erasures += 1;
+    },
     pinChosen(state) {
       state.hasPin = true;
     },
-    pinRemoved: ({ started, session, presence, errands }) => ({
+    pinRemoved: ({ started, session, erasures, presence, errands }) => ({
       ...initialState,
       started,
       session,
+      erasures,
       presence,
       errands,
     }),
@@ -111,6 +115,7 @@ const slice = createSlice({
 
 export const securityReducer = slice.reducer;
 export const {
+  appErased,
   appLocked,
   appStarted,
   approvalChanged,
