@@ -7,6 +7,7 @@ import type { PinGuard } from './pin/PinGuard';
 import type { Presence } from './presence/Presence';
 import type { Random } from './random/Random';
 import type { Records } from './records/Records';
+import type { NameResolver } from './resolver/NameResolver';
 import type { ScreenGuard } from './screenGuard/ScreenGuard';
 import type { SettingsStorage } from './settings/SettingsStorage';
 import type { StoredKey } from './vault/StoredKey';
@@ -28,4 +29,5 @@ export interface Services {
   clipboard: Clipboard;
   presence: Presence;
   screenGuard: ScreenGuard;
+  resolver: NameResolver;
 }

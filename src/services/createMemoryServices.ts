@@ -8,6 +8,7 @@ import { MemoryClock } from './clock/MemoryClock';
 import { createStorageServices, type StoragePorts } from './createStorageServices';
 import { createMemoryEngine } from './engine/createMemoryEngine';
 import { MemoryPresence } from './presence/MemoryPresence';
+import { createMemoryResolver } from './resolver/createMemoryResolver';
 import { MemoryScreenGuard } from './screenGuard/MemoryScreenGuard';
 import type { Services } from './Services';
 import { MemoryItems } from './settings/MemoryItems';
@@ -38,6 +39,7 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
     clipboard: new MemoryClipboard(),
     presence: new MemoryPresence(),
     screenGuard: new MemoryScreenGuard(),
+    resolver: createMemoryResolver(),
   } satisfies Services;
   return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
 }

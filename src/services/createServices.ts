@@ -12,11 +12,14 @@ import { deviceDatabase } from './database/deviceDatabase';
 import { createEnginePort } from './engine/enginePort';
 import { deviceKeystore } from './keystore/deviceKeystore';
 import { devicePresence } from './presence/devicePresence';
+import { createNameResolver } from './resolver/createNameResolver';
+import { phoneResolvers } from './resolver/phoneResolvers';
 import { deviceScreenGuard } from './screenGuard/deviceScreenGuard';
 import type { Services } from './Services';
 
 /** The phone's services. In the preview, the bundler puts each one's `.web.ts` twin in its place. */
 export function createServices(): Services {
+  const engine = createEngineClient(createEnginePort());
   return {
     ...createStorageServices({
       keystore: deviceKeystore,
@@ -27,10 +30,11 @@ export function createServices(): Services {
       clock: deviceClock,
     }),
     config: buildSettings,
-    engine: createEngineClient(createEnginePort()),
+    engine,
     biometrics: deviceBiometrics,
     clipboard: deviceClipboard,
     presence: devicePresence,
     screenGuard: deviceScreenGuard,
+    resolver: createNameResolver(engine, phoneResolvers),
   };
 }
