@@ -5,6 +5,7 @@ import type { Clock } from './clock/Clock';
 import type { WalletEngine } from './engine/WalletEngine';
 import type { PinGuard } from './pin/PinGuard';
 import type { Presence } from './presence/Presence';
+import type { PriceSource } from './prices/PriceSource';
 import type { Random } from './random/Random';
 import type { Records } from './records/Records';
 import type { NameResolver } from './resolver/NameResolver';
@@ -30,4 +31,5 @@ export interface Services {
   presence: Presence;
   screenGuard: ScreenGuard;
   resolver: NameResolver;
+  prices: PriceSource;
 }

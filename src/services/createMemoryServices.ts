@@ -8,6 +8,7 @@ import { MemoryClock } from './clock/MemoryClock';
 import { createStorageServices, type StoragePorts } from './createStorageServices';
 import { createMemoryEngine } from './engine/createMemoryEngine';
 import { MemoryPresence } from './presence/MemoryPresence';
+import { MemoryPrices } from './prices/MemoryPrices';
 import { createMemoryResolver } from './resolver/createMemoryResolver';
 import { MemoryScreenGuard } from './screenGuard/MemoryScreenGuard';
 import type { Services } from './Services';
@@ -40,6 +41,7 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
     presence: new MemoryPresence(),
     screenGuard: new MemoryScreenGuard(),
     resolver: createMemoryResolver(),
+    prices: new MemoryPrices(),
   } satisfies Services;
   return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
 }

@@ -12,6 +12,7 @@ import { deviceDatabase } from './database/deviceDatabase';
 import { createEnginePort } from './engine/enginePort';
 import { deviceKeystore } from './keystore/deviceKeystore';
 import { devicePresence } from './presence/devicePresence';
+import { createPriceSource } from './prices/createPriceSource';
 import { createNameResolver } from './resolver/createNameResolver';
 import { phoneResolvers } from './resolver/phoneResolvers';
 import { deviceScreenGuard } from './screenGuard/deviceScreenGuard';
@@ -36,5 +37,6 @@ export function createServices(): Services {
     presence: devicePresence,
     screenGuard: deviceScreenGuard,
     resolver: createNameResolver(engine, phoneResolvers),
+    prices: createPriceSource(engine),
   };
 }

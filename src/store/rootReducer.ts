@@ -6,6 +6,7 @@ import { ledgerSlice } from './ledger/ledgerSlice';
 import { namesSlice } from './names/namesSlice';
 import { paymentsSlice } from './payments/paymentsSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { pricesSlice } from './prices/pricesSlice';
 import { receiveSlice } from './receive/receiveSlice';
 import { appErased, securityReducer } from './security/securitySlice';
 import { syncSlice } from './sync/syncSlice';
@@ -22,6 +23,7 @@ const slices = combineReducers({
   sync: syncSlice.reducer,
   contacts: contactsSlice.reducer,
   names: namesSlice.reducer,
+  prices: pricesSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -38,6 +40,7 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   sync: [],
   contacts: [],
   names: 'all',
+  prices: ['currency', 'backendUrl', 'quotes', 'alerts'],
 };
 
 /** Erasing the app resets every other slice. */
