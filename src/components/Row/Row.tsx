@@ -13,11 +13,14 @@ export interface RowProps extends Pick<
   title: string;
   caption?: string;
   captionColor?: ColorName;
+  /** Cuts a caption that the next screen shows whole. */
+  captionLines?: number;
   icon?: IconName;
   iconColor?: ColorName;
   value?: string;
   valueColor?: ColorName;
   valueCaption?: string;
+  valueCaptionColor?: ColorName;
   /** Decoration at the end, inside the row's own target. */
   trailing?: ReactNode;
   /** A control of its own, beside the row's target. */
@@ -34,11 +37,13 @@ export function Row({
   title,
   caption,
   captionColor = 'muted',
+  captionLines,
   icon,
   iconColor = 'primary',
   value,
   valueColor = 'text',
   valueCaption,
+  valueCaptionColor = 'muted',
   trailing,
   action,
   chevron,
@@ -57,7 +62,7 @@ export function Row({
             {title}
           </Text>
           {!!caption && (
-            <Text variant="caption" color={shade(captionColor)} numberOfLines={4}>
+            <Text variant="caption" color={shade(captionColor)} numberOfLines={captionLines}>
               {caption}
             </Text>
           )}
@@ -68,7 +73,7 @@ export function Row({
               {value}
             </Text>
             {!!valueCaption && (
-              <Text variant="small" color={shade('muted')} align="right">
+              <Text variant="small" color={shade(valueCaptionColor)} align="right">
                 {valueCaption}
               </Text>
             )}

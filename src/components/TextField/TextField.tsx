@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../styles/theme';
@@ -17,7 +17,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   action?: ReactNode;
   /** Small Roboto, for addresses and ids. */
   figures?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function TextField({
@@ -93,6 +93,11 @@ export function TextField({
     </Column>
   );
 }
+
+/** The unit of an amount, as a field's `action`. */
+export const FieldUnit = styled(Text).attrs({ variant: 'captionBold', color: 'muted' })`
+  margin: 0 ${({ theme }) => theme.space.sm}px;
+`;
 
 const Box = styled.View<{ $border: ColorName }>`
   flex-direction: row;

@@ -1,0 +1,5 @@
+import { ScreenStack } from '../../components/ScreenStack/ScreenStack';
+
+export default function SetupLayout() {
+  return <ScreenStack />;
+}

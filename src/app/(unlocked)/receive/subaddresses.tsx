@@ -1,0 +1,1 @@
+export { SubaddressesScreen as default } from '../../../components/SubaddressesScreen/SubaddressesScreen';

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes';
+import { Icon } from '../Icon/Icon';
+import { IconButton } from '../IconButton/IconButton';
+import { Inline } from '../Layout/Layout';
+import { ScreenHeader } from '../Screen/ScreenHeader';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+
+export function HomeHeader({ name }: { name: string }) {
+  const { t } = useTranslation();
+  return (
+    <ScreenHeader
+      left={
+        <IconButton
+          icon="settings"
+          label={t('settings.title')}
+          onPress={() => router.navigate(ROUTES.settings)}
+        />
+      }
+      right={
+        <IconButton
+          icon="scan"
+          label={t('scan.title')}
+          onPress={() => router.navigate(ROUTES.scan)}
+        />
+      }
+    >
+      <Touchable
+        aria-label={t('home.switchWallet', { name })}
+        style={{ maxWidth: '100%' }}
+        onPress={() => router.navigate(ROUTES.wallets)}
+      >
+        <Inline $gap="xs">
+          <Text variant="label" role="heading" numberOfLines={1}>
+            {name}
+          </Text>
+          <Icon name="chevronDown" size={20} color="text" />
+        </Inline>
+      </Touchable>
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes';
+import { useFormat } from '../../hooks/useFormat';
+import type { Problem } from '../../monero/WalletError';
+import { Notice } from '../Notice/Notice';
+
+const NODE_FAULT = /^(node|feeTooHigh$)/;
+const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough|fundsReserved)$/;
+
+/** A failure's sentence, with a way to the screen that mends it where there is one. */
+export function ProblemNotice({ problem }: { problem: Problem }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function action() {
+    if (NODE_FAULT.test(problem.code))
+      return { label: t('common.switchNode'), onPress: () => router.navigate(ROUTES.nodes) };
+    if (SEE_HISTORY.test(problem.code))
+      return { label: t('history.title'), onPress: () => router.navigate(ROUTES.history) };
+    return undefined;
+  }
+
+  return <Notice tone="danger" message={format.problem(problem)} action={action()} />;
+}

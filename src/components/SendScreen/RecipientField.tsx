@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import type { SendForm } from '../../hooks/payment/useSendForm';
+import { useAppSelector, useServices } from '../../hooks/store';
+import { selectContactNameOf } from '../../store/contacts/contactsSlice';
+import { ContactPicker } from '../ContactPicker/ContactPicker';
+import { IconButton } from '../IconButton/IconButton';
+import { Button } from '../Button/Button';
+import { TextField } from '../TextField/TextField';
+
+export function RecipientField({ form }: { form: SendForm }) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const { recipient, claimedName } = form.values;
+  const contactName = useAppSelector(selectContactNameOf)({ address: recipient });
+  const claim = claimedName ? t('send.claimedName', { name: claimedName.slice(0, 80) }) : undefined;
+  const isLong = recipient.length > 24;
+
+  return (
+    <TextField
+      figures
+      multiline
+      numberOfLines={isLong ? 4 : 1}
+      submitBehavior="blurAndSubmit"
+      label={t('send.recipient')}
+      placeholder={t('send.recipientHint')}
+      value={recipient}
+      error={form.errorOf('recipient')}
+      hint={contactName ? t('send.contact', { name: contactName }) : claim}
+      onChangeText={form.editRecipient}
+      onBlur={form.leaveRecipient}
+      action={
+        recipient === '' ? (
+          <>
+            <Button
+              compact
+              variant="text"
+              label={t('common.paste')}
+              onPress={() =>
+                clipboard.paste().then(form.takeRecipient, () => form.touch('recipient'))
+              }
+            />
+            <ContactPicker onPick={form.takeRecipient} />
+          </>
+        ) : (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('common.clear')}
+            onPress={() => form.takeRecipient('')}
+          />
+        )
+      }
+    />
+  );
+}

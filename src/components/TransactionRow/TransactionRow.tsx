@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { ROUTES } from '../../constants/routes';
+import { useAmountMask } from '../../hooks/useAmountMask';
+import { useFormat } from '../../hooks/useFormat';
+import { useRowWording } from '../../hooks/useRowWording';
+import type { HistoryRow } from '../../store/history/HistoryRow';
+import { shorten } from '../../utils/shorten';
+import { Row } from '../Row/Row';
+
+export const TransactionRow = memo(function TransactionRow({
+  walletId,
+  row,
+}: {
+  walletId: string;
+  row: HistoryRow;
+}) {
+  const format = useFormat();
+  const mask = useAmountMask();
+  const { title, progress, amount, icon, iconColor, amountColor } = useRowWording(walletId, row);
+  const paidTo = row.kind === 'normal' && row.address ? shorten(row.address) : undefined;
+  return (
+    <Row
+      icon={icon}
+      iconColor={iconColor}
+      title={title}
+      caption={row.memo || paidTo}
+      captionLines={1}
+      value={mask(amount)}
+      valueColor={amountColor}
+      valueCaption={progress ?? format.moment(row.time)}
+      valueCaptionColor={progress && row.status !== 'dropped' ? 'warning' : 'muted'}
+      onPress={() => router.navigate({ pathname: ROUTES.transaction, params: { txid: row.txid } })}
+    />
+  );
+});

@@ -1,0 +1,14 @@
+import { useAppSelector } from '../../hooks/store';
+import { useFormat } from '../../hooks/useFormat';
+import { selectWalletSync } from '../../store/sync/syncSelectors';
+import { selectWalletProblem } from '../../store/wallets/walletSelectors';
+import { Notice } from '../Notice/Notice';
+
+/** What keeps a wallet from being up to date: the node, or its own files. */
+export function WalletNotices({ walletId }: { walletId: string }) {
+  const format = useFormat();
+  const problem = useAppSelector(
+    (state) => selectWalletProblem(state, walletId) ?? selectWalletSync(state, walletId)?.problem,
+  );
+  return <>{problem && <Notice tone="danger" message={format.problem(problem)} />}</>;
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { ROUTES } from '../constants/routes';
+import { type ConfirmOutcome, confirmPayment } from '../store/payments/confirmPayment';
+import type { PaymentIntent } from '../store/payments/Payment';
+import { useAppDispatch } from './store';
+
+/** Confirms the payment on Review. Once it has left, the form is gone, so it cannot be sent again by mistake. */
+export function useConfirmPayment() {
+  const dispatch = useAppDispatch();
+  return async ({ kind }: PaymentIntent): Promise<ConfirmOutcome> => {
+    const outcome = await dispatch(confirmPayment());
+    if (outcome === 'declined') return outcome;
+    const endsInLinks = outcome === 'sent' && (kind === 'link' || kind === 'reclaim');
+    router.dismissTo(ROUTES.home);
+    router.push(endsInLinks ? ROUTES.links : ROUTES.history);
+    return outcome;
+  };
+}
