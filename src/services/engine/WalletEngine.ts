@@ -1,3 +1,4 @@
+import type { LinkCalls } from './linkCalls';
 import type { NetworkCalls } from './networkCalls';
 import type { PaymentCalls } from './paymentCalls';
 import type { SyncCalls, SyncEvent } from './syncCalls';
@@ -10,7 +11,8 @@ import type { WalletCalls } from './walletCalls';
  * in decimal strings. A "height" of a chain or wallet is a count of blocks, so the newest block is
  * `height - 1` and a transaction has `height - transaction.height` confirmations.
  */
-export interface WalletEngine extends NetworkCalls, WalletCalls, SyncCalls, PaymentCalls {
+export interface WalletEngine
+  extends NetworkCalls, WalletCalls, SyncCalls, PaymentCalls, LinkCalls {
   /** Returns the function that ends the subscription. */
   subscribe(listener: (event: EngineEvent) => void): () => void;
 }

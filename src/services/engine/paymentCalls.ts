@@ -26,6 +26,7 @@ export interface SignedTransaction {
   fee: AtomicText;
   change: AtomicText;
   weight: number;
+  /** In the order of its inputs. */
   keyImages: string[];
 }
 

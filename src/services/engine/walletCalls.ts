@@ -59,7 +59,7 @@ export interface WalletSnapshot {
   /** How many confirmed transactions there are in all. */
   transactionCount: number;
   pool: ChainTransaction[];
-  /** Those of `reservedKeyImages` that the wallet knows. */
+  /** Those of `reservedKeyImages` that the wallet owns or watches. */
   reserved: ReservedOutput[];
 }
 
