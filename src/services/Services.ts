@@ -1,8 +1,11 @@
 import type { BuildSettings } from '../config/BuildSettings.types';
+import type { Background } from './background/Background';
 import type { Biometrics } from './biometrics/Biometrics';
 import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
+import type { Connection } from './connection/Connection';
 import type { WalletEngine } from './engine/WalletEngine';
+import type { Notifier } from './notifier/Notifier';
 import type { PinGuard } from './pin/PinGuard';
 import type { Presence } from './presence/Presence';
 import type { PriceSource } from './prices/PriceSource';
@@ -32,4 +35,7 @@ export interface Services {
   screenGuard: ScreenGuard;
   resolver: NameResolver;
   prices: PriceSource;
+  notifier: Notifier;
+  connection: Connection;
+  background: Background;
 }

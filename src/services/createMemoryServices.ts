@@ -2,11 +2,14 @@ import { randomBytes } from '@noble/hashes/utils.js';
 
 import { nodeCipher } from '../../tools/support/nodeCipher';
 import { openSqlFile } from '../../tools/support/openSqlFile';
+import { createMemoryBackground } from './background/createMemoryBackground';
 import { MemoryBiometrics } from './biometrics/MemoryBiometrics';
 import { MemoryClipboard } from './clipboard/MemoryClipboard';
 import { MemoryClock } from './clock/MemoryClock';
+import { createMemoryConnection } from './connection/createMemoryConnection';
 import { createStorageServices, type StoragePorts } from './createStorageServices';
 import { createMemoryEngine } from './engine/createMemoryEngine';
+import { createMemoryNotifier } from './notifier/createMemoryNotifier';
 import { MemoryPresence } from './presence/MemoryPresence';
 import { MemoryPrices } from './prices/MemoryPrices';
 import { createMemoryResolver } from './resolver/createMemoryResolver';
@@ -42,6 +45,9 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
     screenGuard: new MemoryScreenGuard(),
     resolver: createMemoryResolver(),
     prices: new MemoryPrices(),
+    notifier: createMemoryNotifier(),
+    connection: createMemoryConnection(),
+    background: createMemoryBackground(),
   } satisfies Services;
   return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
 }

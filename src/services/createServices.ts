@@ -3,14 +3,17 @@ import { getRandomBytesAsync } from 'expo-crypto';
 
 import { createEngineClient } from '../../modules/wallet-engine/src/createEngineClient';
 import { buildSettings } from '../config/buildSettings';
+import { deviceBackground } from './background/deviceBackground';
 import { deviceBiometrics } from './biometrics/deviceBiometrics';
 import { deviceCipher } from './cipher/deviceCipher';
 import { deviceClipboard } from './clipboard/deviceClipboard';
 import { deviceClock } from './clock/deviceClock';
+import { deviceConnection } from './connection/deviceConnection';
 import { createStorageServices } from './createStorageServices';
 import { deviceDatabase } from './database/deviceDatabase';
 import { createEnginePort } from './engine/enginePort';
 import { deviceKeystore } from './keystore/deviceKeystore';
+import { deviceNotifier } from './notifier/deviceNotifier';
 import { devicePresence } from './presence/devicePresence';
 import { createPriceSource } from './prices/createPriceSource';
 import { createNameResolver } from './resolver/createNameResolver';
@@ -38,5 +41,8 @@ export function createServices(): Services {
     screenGuard: deviceScreenGuard,
     resolver: createNameResolver(engine, phoneResolvers),
     prices: createPriceSource(engine),
+    notifier: deviceNotifier,
+    connection: deviceConnection,
+    background: deviceBackground,
   };
 }

@@ -2,16 +2,24 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
 
 import type { Services } from '../services/Services';
+import { listenForBackground } from './background/backgroundListeners';
 import { listenForContacts } from './contacts/manageContacts';
 import { listenForLedgers } from './ledger/ledgerListeners';
+import { listenForNetwork } from './network/applyNetwork';
 import { withPersistence } from './persistence';
 import { PERSISTED, rootReducer } from './rootReducer';
+import { listenForSync } from './sync/syncLoop';
 import type { AppDispatch, RootState, StartListening } from './types';
 
 /** Each subject's effects. */
 const LISTENERS: ((startListening: StartListening) => void)[] = [
+  // First, so that the Tor setting is in force before any other effect reaches the network.
+  listenForNetwork,
+
   listenForLedgers,
   listenForContacts,
+  listenForSync,
+  listenForBackground,
 ];
 
 /** Does nothing until `startApp()` is dispatched. */

@@ -1,9 +1,11 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { backgroundReducer, PERSISTED_BACKGROUND } from './background/backgroundSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { historySlice } from './history/historySlice';
 import { ledgerSlice } from './ledger/ledgerSlice';
 import { namesSlice } from './names/namesSlice';
+import { networkReducer, PERSISTED_NETWORK } from './network/networkSlice';
 import { paymentsSlice } from './payments/paymentsSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { pricesSlice } from './prices/pricesSlice';
@@ -24,6 +26,8 @@ const slices = combineReducers({
   contacts: contactsSlice.reducer,
   names: namesSlice.reducer,
   prices: pricesSlice.reducer,
+  network: networkReducer,
+  background: backgroundReducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -41,10 +45,12 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   contacts: [],
   names: 'all',
   prices: ['currency', 'backendUrl', 'quotes', 'alerts'],
+  network: PERSISTED_NETWORK,
+  background: PERSISTED_BACKGROUND,
 };
 
-/** Erasing the app resets every other slice. */
-const KEPT_ON_ERASE: (keyof RootState)[] = ['preferences', 'security'];
+/** Erasing the app resets every other slice. Tor stays on for the restore that follows. */
+const KEPT_ON_ERASE: (keyof RootState)[] = ['network', 'preferences', 'security'];
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (!state || !appErased.match(action)) return slices(state, action);
