@@ -24,24 +24,36 @@ export interface NodeStatus {
 export interface NetworkCalls {
   /**
    * Chooses where bytes go, and closes every open connection if that changes. Until the first call,
-   * everything that needs the network rejects with `offline`.
+   * and with `offline`, everything that needs the network rejects with `offline`.
    */
-  setNetwork(params: { node: NodeEndpoint | null; proxy: ProxyEndpoint | null }): Promise<void>;
+  setNetwork(params: {
+    node: NodeEndpoint | null;
+    proxy: ProxyEndpoint | null;
+    offline?: true;
+  }): Promise<void>;
 
   /** Asks the given node, or else the chosen one, through the client that sync uses. */
   probeNode(params: { node?: NodeEndpoint }): Promise<NodeStatus>;
 
-  /** With a proxy, the time limit counts from when the proxy has connected. */
+  /**
+   * With a proxy, the time limit counts from when the proxy has connected. Follows no redirect.
+   * Rejects with `serverUnreachable` or the proxy's fault.
+   */
   httpGet(params: {
     url: string;
     timeoutMs: number;
     maxBytes: number;
   }): Promise<{ status: number; body: string }>;
 
-  /** Each record is its DNS strings joined, in hex. `validated` is DNSSEC's verdict on this device. */
+  /**
+   * Each record is its DNS strings joined, in hex. `validated` is DNSSEC's verdict on this device.
+   * Rejects with `nameTimedOut`, `nameLookupFailed` or the proxy's fault.
+   */
   lookUpTxt(params: {
     name: string;
     /** `host:port` of the resolvers to ask through the proxy. Empty means Monero's own list. */
     resolvers: string[];
+    /** The phone's own DNS servers, which are asked when there is no proxy. */
+    phoneResolvers?: string[];
   }): Promise<{ records: string[]; validated: boolean }>;
 }

@@ -2,9 +2,10 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { Problem } from '../../monero/WalletError';
 import type { SyncEvent } from '../../services/engine/syncCalls';
+import { networkApplied } from '../network/networkSlice';
 import { walletRescanned } from '../restore/actions';
 import { keysDropped } from '../security/securitySlice';
-import { walletDeleted } from '../wallets/walletsSlice';
+import { walletDeleted, walletOpened } from '../wallets/walletsSlice';
 
 export interface WalletSync {
   height: number;
@@ -22,14 +23,40 @@ interface SyncState {
   /** The height that a synchronized node last gave since the app started. */
   chainHeight: number | null;
   wallets: Record<string, WalletSync>;
+  /** Where each wallet stood before its scan began. */
+  startHeights: Record<string, number>;
+  /** Wallets whose scan began far from the tip and has not reached it. */
+  longScans: Record<string, true>;
+  /** Why a wallet's last scan failed, and how far it had come. */
+  faults: Record<string, { problem: Problem; height: number }>;
 }
 
 /** A few new blocks are scanned in moments, and must not turn Send off under the user's hands. */
 const TOLERATED_LAG = 20;
 
+/** Worth a notification, and worth going on with in the background. */
+const LONG_SCAN_BLOCKS = 2000;
+
 const NOT_BEGUN = { height: 0, chainHeight: 0, fraction: 0, secondsLeft: null };
 
-const initialState: SyncState = { chainHeight: null, wallets: {} };
+const initialState: SyncState = {
+  chainHeight: null,
+  wallets: {},
+  startHeights: {},
+  longScans: {},
+  faults: {},
+};
+
+function forgetScan(state: SyncState, walletId: string): void {
+  delete state.wallets[walletId];
+  delete state.startHeights[walletId];
+  delete state.longScans[walletId];
+  delete state.faults[walletId];
+}
+
+function unsettle(state: SyncState): void {
+  for (const wallet of Object.values(state.wallets)) wallet.settled = false;
+}
 
 /** Asks for a turn of the sync loop now, and not at the next poll. */
 export const syncRequested = createAction('sync/requested');
@@ -46,6 +73,8 @@ export const syncSlice = createSlice({
       { payload }: PayloadAction<Extract<SyncEvent, { event: 'syncProgress' }>>,
     ) {
       const { walletId, height, chainHeight, fraction, secondsLeft } = payload;
+      if (height > (state.faults[walletId]?.height ?? Infinity)) delete state.faults[walletId];
+      if (chainHeight - height >= LONG_SCAN_BLOCKS) state.longScans[walletId] = true;
       if (state.wallets[walletId]?.settled && chainHeight - height <= TOLERATED_LAG) return;
       state.wallets[walletId] = { height, chainHeight, fraction, secondsLeft, settled: false };
     },
@@ -64,6 +93,19 @@ export const syncSlice = createSlice({
         settled,
       };
     },
+    /** These wallets have no scan under way that could be at fault. */
+    scansEnded(state, { payload }: PayloadAction<string[]>) {
+      for (const walletId of payload) {
+        delete state.faults[walletId];
+        delete state.longScans[walletId];
+      }
+    },
+    scansFailed(state, { payload }: PayloadAction<{ walletIds: string[]; problem: Problem }>) {
+      for (const walletId of payload.walletIds) {
+        const height = state.wallets[walletId]?.height ?? state.startHeights[walletId] ?? Infinity;
+        state.faults[walletId] = { problem: payload.problem, height };
+      }
+    },
     settleFailed(state, { payload }: PayloadAction<{ walletId: string; problem: Problem }>) {
       const before = state.wallets[payload.walletId] ?? NOT_BEGUN;
       state.wallets[payload.walletId] = { ...before, settled: false, problem: payload.problem };
@@ -71,15 +113,27 @@ export const syncSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(keysDropped, (state) => {
-        for (const wallet of Object.values(state.wallets)) wallet.settled = false;
+      .addCase(keysDropped, unsettle)
+      .addCase(networkApplied, (state) => {
+        unsettle(state);
+        state.faults = {};
+      })
+      .addCase(walletOpened, (state, { payload: { walletId, rebuilt, height } }) => {
+        if (rebuilt) forgetScan(state, walletId);
+        if (height !== undefined) state.startHeights[walletId] = height;
       })
       .addCase(walletRescanned, (state, { payload }) => {
-        delete state.wallets[payload.walletId];
+        forgetScan(state, payload.walletId);
+        state.startHeights[payload.walletId] = payload.height;
       })
-      .addCase(walletDeleted, (state, { payload }) => {
-        delete state.wallets[payload.walletId];
-      }),
+      .addCase(walletDeleted, (state, { payload }) => forgetScan(state, payload.walletId)),
 });
 
-export const { chainHeightSeen, settleFailed, syncProgressed, tipReached } = syncSlice.actions;
+export const {
+  chainHeightSeen,
+  scansEnded,
+  scansFailed,
+  settleFailed,
+  syncProgressed,
+  tipReached,
+} = syncSlice.actions;

@@ -1,0 +1,42 @@
+import {
+  addExpirationListener,
+  BackgroundTaskResult,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from 'expo-background-task';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+import type { Background } from './Background';
+
+const TASK = 'sync';
+const INTERVAL_MINUTES = 15;
+/** Android gives a task ten minutes and no warning. */
+const RUN_LIMIT_MS = 9 * 60_000;
+
+export const deviceBackground: Background = {
+  hasService: Platform.OS === 'android',
+  schedule: (wanted) =>
+    (wanted
+      ? registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES })
+      : unregisterTaskAsync(TASK)
+    ).catch(() => undefined),
+  keepAwake: (awake) =>
+    (awake ? activateKeepAwakeAsync(TASK) : deactivateKeepAwake(TASK)).catch(() => undefined),
+};
+
+/** Call it as the bundle loads: a background start draws no screen. `run` resolves to its success. */
+export function defineBackgroundTask(run: (toldToStop: Promise<void>) => Promise<boolean>): void {
+  defineTask(TASK, async () => {
+    let stop = () => {};
+    const toldToStop = new Promise<void>((resolve) => (stop = resolve));
+    const timer = setTimeout(stop, RUN_LIMIT_MS);
+    const expiry = Platform.OS === 'ios' ? addExpirationListener(stop) : undefined;
+
+    const succeeded = await run(toldToStop).catch(() => false);
+    clearTimeout(timer);
+    expiry?.remove();
+    return succeeded ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+  });
+}

@@ -1,0 +1,10 @@
+import type { Background } from './Background';
+
+/** A browser tab has no background work. */
+export const deviceBackground: Background = {
+  hasService: false,
+  schedule: async () => undefined,
+  keepAwake: async () => undefined,
+};
+
+export function defineBackgroundTask(_run: (toldToStop: Promise<void>) => Promise<boolean>): void {}

@@ -1,0 +1,76 @@
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import { i18n } from '../../i18n/i18n';
+import type { Notifier } from './Notifier';
+
+const SCAN_ID = 'scan';
+const LOOK = { smallIcon: 'notification_icon', pressAction: { id: 'default' } };
+
+let endService: (() => void) | undefined;
+
+// The service does no work of its own: it keeps the process, and so the engine's scan, alive.
+notifee.registerForegroundService(() => new Promise<void>((resolve) => (endService = resolve)));
+// A tap opens the app by itself, but the library warns unless there is a handler.
+notifee.onBackgroundEvent(async () => undefined);
+
+/** A notification that the system turns down must not stop the work that it tells of. */
+const ignoreRefusal = () => undefined;
+
+export const deviceNotifier: Notifier = {
+  askPermission: () =>
+    notifee.requestPermission().then(
+      ({ authorizationStatus }) => authorizationStatus >= AuthorizationStatus.AUTHORIZED,
+      () => false,
+    ),
+  notify: (notification) => showAlert(notification).catch(ignoreRefusal),
+  showScan: (scan) => showScan(scan).catch(ignoreRefusal),
+  hideScan: () => hideScan().catch(ignoreRefusal),
+};
+
+async function showAlert(notification: Parameters<Notifier['notify']>[0]): Promise<void> {
+  const channelId = await notifee.createChannel({
+    id: 'alerts',
+    name: i18n.t('notifications.alerts'),
+    vibration: false,
+  });
+  await notifee.displayNotification({ ...notification, android: { ...LOOK, channelId } });
+}
+
+async function showScan({ percent, asService }: Parameters<Notifier['showScan']>[0]) {
+  // iOS has no notification that shows progress without announcing each step.
+  if (Platform.OS !== 'android') return;
+  const channelId = await notifee.createChannel({
+    id: SCAN_ID,
+    name: i18n.t('notifications.sync'),
+    importance: AndroidImportance.LOW,
+    vibration: false,
+    badge: false,
+  });
+  await notifee.displayNotification({
+    id: SCAN_ID,
+    title: i18n.t('notifications.syncing', { percent }),
+    android: {
+      ...LOOK,
+      channelId,
+      progress: { max: 100, current: percent },
+      onlyAlertOnce: true,
+      ongoing: asService,
+      visibility: AndroidVisibility.SECRET,
+      asForegroundService: asService,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC],
+    },
+  });
+}
+
+async function hideScan(): Promise<void> {
+  if (endService) await notifee.stopForegroundService();
+  endService?.();
+  endService = undefined;
+  await notifee.cancelNotification(SCAN_ID);
+}

@@ -1,0 +1,36 @@
+import { saveSettings } from '../persistence';
+import { startApp } from '../startApp';
+import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncTurn';
+import type { AppThunk } from '../types';
+import { openWallets } from '../wallets/openWallets';
+import { selectMayPoll } from './backgroundSelectors';
+
+/**
+ * One run of the periodic task, in a cold process or a live one. It needs the sync key alone: what the
+ * view keys find waits in the engine for the next unlock. Resolves to false if something failed.
+ */
+export const runBackgroundSync =
+  (toldToStop: Promise<unknown>): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, services) => {
+    await dispatch(startApp());
+    const { security, network, background } = getState();
+    if (!security.started) return false;
+    if (!background.enabled || !network.allowed) return true;
+
+    let isStopped = false;
+    const stopped = toldToStop.then(() => (isStopped = true));
+    const scan = async () => {
+      await dispatch(openWallets());
+      const walletIds = await dispatch(findWalletsToScan());
+      return isStopped || (await dispatch(scanWallets(walletIds))) !== 'failed';
+    };
+    const succeeded = await Promise.race([scan().catch(() => false), stopped]);
+
+    // The user may have opened the app meanwhile, and then the scans are the loop's.
+    if (!selectMayPoll(getState())) {
+      await dispatch(stopScans());
+      await services.notifier.hideScan();
+    }
+    await dispatch(saveSettings());
+    return succeeded;
+  };

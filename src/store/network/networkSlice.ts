@@ -1,0 +1,128 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Problem } from '../../monero/WalletError';
+import type { ProxyEndpoint } from '../../services/engine/networkCalls';
+
+/** A node is known by its URL. */
+export interface SavedNode {
+  url: string;
+  /** The password is sealed by the sync key and bound to the URL. */
+  login?: { username: string; sealedPassword: string };
+}
+
+export interface NetworkState {
+  /**
+   * The user has had the chance to choose a node and Tor. It is stored with those choices and never
+   * inferred, so that settings which get lost cannot turn into the clear net.
+   */
+  allowed: boolean;
+  customNodes: SavedNode[];
+  /** Null means the build's default. */
+  selectedUrl: string | null;
+  /** The certificates that the user accepted, by URL. */
+  fingerprints: Record<string, string>;
+  torEnabled: boolean;
+  proxy: ProxyEndpoint;
+  /** How many node tests are under way. */
+  tests: number;
+  /** Rises whenever the engine is given another setting. */
+  revision: number;
+  /** What the last probe of the node in use found wrong. */
+  problem: Problem | null;
+  /** The latest good answer of each node since the app started, by URL. */
+  readings: Record<string, { height: number; latencyMs: number }>;
+}
+
+export const PERSISTED_NETWORK: (keyof NetworkState)[] = [
+  'allowed',
+  'customNodes',
+  'selectedUrl',
+  'fingerprints',
+  'torEnabled',
+  'proxy',
+];
+
+const initialState: NetworkState = {
+  allowed: false,
+  customNodes: [],
+  selectedUrl: null,
+  fingerprints: {},
+  torEnabled: false,
+  proxy: { host: '127.0.0.1', port: 9050 },
+  tests: 0,
+  revision: 0,
+  problem: null,
+  readings: {},
+};
+
+function forgetNode(state: NetworkState, url: string): void {
+  state.customNodes = state.customNodes.filter((node) => node.url !== url);
+  delete state.fingerprints[url];
+  delete state.readings[url];
+}
+
+const slice = createSlice({
+  name: 'network',
+  initialState,
+  reducers: {
+    networkAllowed(state) {
+      state.allowed = true;
+    },
+    nodeSelected(state, { payload }: PayloadAction<string>) {
+      state.selectedUrl = payload;
+    },
+    nodeSaved(state, { payload }: PayloadAction<{ node: SavedNode; replaces?: string }>) {
+      const { node, replaces = node.url } = payload;
+      if (replaces !== node.url) forgetNode(state, replaces);
+      if (state.selectedUrl === replaces) state.selectedUrl = node.url;
+      const index = state.customNodes.findIndex(({ url }) => url === node.url);
+      state.customNodes[index < 0 ? state.customNodes.length : index] = node;
+    },
+    nodeDeleted(state, { payload }: PayloadAction<string>) {
+      forgetNode(state, payload);
+      if (state.selectedUrl === payload) state.selectedUrl = null;
+    },
+    fingerprintAccepted(state, { payload }: PayloadAction<{ url: string; fingerprint: string }>) {
+      state.fingerprints[payload.url] = payload.fingerprint;
+    },
+    torSwitched(state, { payload }: PayloadAction<boolean>) {
+      state.torEnabled = payload;
+    },
+    proxyChosen(state, { payload }: PayloadAction<ProxyEndpoint>) {
+      state.proxy = payload;
+    },
+    testsChanged(state, { payload }: PayloadAction<1 | -1>) {
+      state.tests = Math.max(0, state.tests + payload);
+    },
+    /** The engine has been given a new setting. Work that should follow a change follows this. */
+    networkApplied(state) {
+      state.revision += 1;
+      state.problem = null;
+    },
+    nodeChecked(state, { payload }: PayloadAction<Problem | null>) {
+      state.problem = payload;
+    },
+    nodeRead(
+      state,
+      { payload }: PayloadAction<{ url: string; height: number; latencyMs: number }>,
+    ) {
+      const { url, ...reading } = payload;
+      state.readings[url] = reading;
+    },
+  },
+});
+
+export const networkReducer = slice.reducer;
+export const {
+  fingerprintAccepted,
+  networkAllowed,
+  networkApplied,
+  nodeChecked,
+  nodeDeleted,
+  nodeRead,
+  nodeSaved,
+  nodeSelected,
+  proxyChosen,
+  testsChanged,
+  torSwitched,
+} = slice.actions;

@@ -1,0 +1,94 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { selectMayPoll } from '../background/backgroundSelectors';
+import { wifiOnlySwitched } from '../background/backgroundSlice';
+import { selectNodeProblem } from '../network/networkSelectors';
+import { networkApplied } from '../network/networkSlice';
+import { perStore } from '../perStore';
+import { walletRescanned } from '../restore/actions';
+import type { AppThunk, StartListening } from '../types';
+import { walletOpened } from '../wallets/walletsSlice';
+import { syncRequested } from './syncSlice';
+import { findWalletsToScan, scanWallets, stopScans } from './syncTurn';
+
+const POLL_MS = 20_000;
+
+const loopOf = perStore(() => ({
+  timer: undefined as ReturnType<typeof setTimeout> | undefined,
+  turning: false,
+  wokenMeanwhile: false,
+  failures: 0,
+  ended: false,
+}));
+
+/** A tenth of the poll interval after one failure, doubling up to three intervals. */
+export function delayAfter(failures: number, pollMs: number): number {
+  return failures === 0 ? pollMs : Math.min((pollMs / 10) * 2 ** (failures - 1), 3 * pollMs);
+}
+
+export function listenForSync(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(
+      syncRequested,
+      networkApplied,
+      walletOpened,
+      walletRescanned,
+      wifiOnlySwitched,
+    ),
+    effect(action, { dispatch, extra: services }) {
+      if (networkApplied.match(action)) loopOf(services).failures = 0;
+      return dispatch(takeTurn());
+    },
+  });
+  startListening({
+    predicate: (_action, now, before) => selectMayPoll(now) !== selectMayPoll(before),
+    effect: (_action, { dispatch, getState }) =>
+      dispatch(selectMayPoll(getState()) ? takeTurn() : pause()),
+  });
+}
+
+/** Ends the loop for good, for a process that is about to close its engine. */
+export const endSync = (): AppThunk<Promise<void>> => (dispatch, _getState, services) => {
+  loopOf(services).ended = true;
+  return dispatch(pause());
+};
+
+const pause = (): AppThunk<Promise<void>> => (dispatch, _getState, services) => {
+  clearTimeout(loopOf(services).timer);
+  return dispatch(stopScans());
+};
+
+const mayTurn = (): AppThunk<boolean> => (_dispatch, getState, services) =>
+  !loopOf(services).ended && selectMayPoll(getState());
+
+const planTurn =
+  ({ failed }: { failed: boolean }): AppThunk =>
+  (dispatch, _getState, services) => {
+    const loop = loopOf(services);
+    clearTimeout(loop.timer);
+    if (failed) loop.failures += 1;
+    if (!dispatch(mayTurn())) return;
+    const delay = delayAfter(failed ? loop.failures : 0, services.config.pollMs ?? POLL_MS);
+    loop.timer = setTimeout(() => void dispatch(takeTurn()), delay);
+  };
+
+/** Does not wait for its scans, so that the node is still checked during a long one. Never rejects. */
+const takeTurn = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+  const loop = loopOf(services);
+  if (!dispatch(mayTurn())) return;
+  loop.wokenMeanwhile = loop.turning;
+  if (loop.turning) return;
+
+  clearTimeout(loop.timer);
+  loop.turning = true;
+  const walletIds = await dispatch(findWalletsToScan()).catch(() => null);
+  loop.turning = false;
+  if (walletIds && !selectNodeProblem(getState())) loop.failures = 0;
+  dispatch(planTurn({ failed: !walletIds }));
+
+  const scanned = dispatch(scanWallets(walletIds && dispatch(mayTurn()) ? walletIds : []));
+  if (loop.wokenMeanwhile) void dispatch(takeTurn());
+  const outcome = await scanned;
+  if (outcome === 'failed') dispatch(planTurn({ failed: true }));
+  if (outcome === 'interrupted') void dispatch(takeTurn());
+};
