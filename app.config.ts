@@ -1,5 +1,6 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { ANDROID_ABIS, ANDROID_MIN_SDK } from './plugins/androidTargets';
 import { readMakerSettings } from './plugins/makerSettings';
 import { permissionTexts, readTranslations, widgetTexts } from './plugins/translations';
 
@@ -84,9 +85,8 @@ const config: ExpoConfig = {
       'expo-build-properties',
       {
         android: {
-          // Android 9 is the first that can clear the clipboard.
-          minSdkVersion: 28,
-          buildArchs: ['arm64-v8a', 'x86_64'],
+          minSdkVersion: ANDROID_MIN_SDK,
+          buildArchs: ANDROID_ABIS,
           // Notifee adds its own folder too late for a Gradle that configures on demand.
           extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
         },

@@ -1,8 +1,9 @@
 // Redraws the pictures in src/assets/app. Run it with tsx after changing the mark.
-import { execFileSync } from 'node:child_process';
+
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { MARK_PATH } from '../../plugins/mark';
+import { chromiumOptions } from '../preview/chromiumOptions';
 
 const GRADIENT = 'linear-gradient(#8878F4, #6155AC)';
 // Android crops an adaptive icon to its middle 61%.
@@ -13,8 +14,7 @@ const PICTURES = [
 ];
 
 async function drawIcons() {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(chromiumOptions());
   for (const { name, size, markPercent, ground } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`
