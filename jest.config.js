@@ -40,6 +40,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
       moduleNameMapper: { '\\.svg$': '<rootDir>/tests/support/svgStandIn.js' },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/screenSetup.ts'],
       transformIgnorePatterns: transformOnly([...reactNativePackages, ...publishedAsModules]),
     },
     { ...inNode, displayName: 'engine', testMatch: ['<rootDir>/tests/engine/**/*.test.ts'] },
