@@ -24,6 +24,7 @@ export interface Seed {
 
 /**
  * What a wallet's restore height still waits for: to be compared with a node's tip (`created`,
- * `restored`), to be applied by the engine (`rescan`), or nothing.
+ * `restored`), to be applied by the engine (`rescan`), or nothing (`done`). A wallet
+ * that was made here ends as `certain`, since it can have no earlier payment.
  */
-export type StartCheck = 'created' | 'restored' | 'rescan' | 'done';
+export type StartCheck = 'created' | 'restored' | 'rescan' | 'done' | 'certain';

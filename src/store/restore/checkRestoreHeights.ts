@@ -31,14 +31,14 @@ const checkStart =
     chainHeight: number,
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    if (startCheck === 'done') return;
+    if (startCheck === 'done' || startCheck === 'certain') return;
+    const created = startCheck === 'created';
     let height = restoreHeight;
     if (startCheck !== 'rescan') {
-      height = heightWithinChain(
-        { height, seedType, created: startCheck === 'created' },
-        chainHeight,
-      );
-      if (height === restoreHeight) return dispatch(updateWallet(id, { startCheck: 'done' }));
+      height = heightWithinChain({ height, seedType, created }, chainHeight);
+      if (height === restoreHeight) {
+        return dispatch(updateWallet(id, { startCheck: created ? 'certain' : 'done' }));
+      }
       await dispatch(updateWallet(id, { restoreHeight: height, startCheck: 'rescan' }));
     }
     if (selectAccess(getState(), id) === 'full') await dispatch(restartScan(id, height, false));

@@ -21,6 +21,8 @@ import { selectWallets } from '../wallets/walletSelectors';
 /** A wallet that is not stored yet. It holds the seed, so it stays out of the store. */
 export type WalletDraft = Omit<NewWallet, 'name'>;
 
+export type RestoredDraft = WalletDraft & { address: Address };
+
 const wordListsOf = perStore(() => ({ lists: null as WordLists | null }));
 
 export const loadWordLists =
@@ -61,7 +63,7 @@ export const draftRestoredWallet =
   (
     phrase: Phrase,
     options: SeedOptions & { restorePoint: string },
-  ): AppThunk<Promise<WalletDraft & { address: Address }>> =>
+  ): AppThunk<Promise<RestoredDraft>> =>
   async (dispatch, getState, { engine }) => {
     const height = dispatch(restoreHeightFor(phrase, options.restorePoint));
     const seed = await deriveSeed(phrase, options, (params) => engine.applySeedOffset(params));

@@ -1,3 +1,4 @@
+import { parseRestorePoint } from '../../monero/restoreHeight/parseRestorePoint';
 import { WalletError } from '../../monero/WalletError';
 import { createQueue } from '../../utils/createQueue';
 import { perStore } from '../perStore';
@@ -5,10 +6,21 @@ import { syncRequested } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
 import { updateWallet } from '../wallets/manageWallets';
 import { selectAccess, selectWallet } from '../wallets/walletSelectors';
+import type { Wallet } from '../wallets/Wallet';
 import { walletRescanned } from './actions';
+import { readPresent } from './draftWallet';
 
 /** Changes to where scans start, one at a time. */
 export const startQueueOf = perStore(createQueue);
+
+/** The height for a typed point. Blank means the wallet's own start. */
+export const rescanHeightFor =
+  ({ restoreHeight }: Wallet, text: string): AppThunk<number> =>
+  (dispatch) => {
+    const height = parseRestorePoint(text, dispatch(readPresent())) ?? restoreHeight;
+    if (height > restoreHeight) throw new WalletError('rescanTooLate');
+    return height;
+  };
 
 /** Scans again from `height`, or with null from the wallet's own start. Never from a later block. */
 export const rescanWallet =

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import { CreateWallet } from '../../components/CreateWallet/CreateWallet';
+
+export default function CreateWalletRoute() {
+  return (
+    <>
+      {/* A swipe would leave every step at once, and lose the words. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <CreateWallet />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import { RestoreWallet } from '../../components/RestoreWallet/RestoreWallet';
+
+export default function RestoreWalletRoute() {
+  return (
+    <>
+      {/* A swipe would leave every step at once, and lose the words. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <RestoreWallet />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { Rescan as default } from '../../../components/Rescan/Rescan';

@@ -1,0 +1,1 @@
+export { ViewSeed as default } from '../../../components/ViewSeed/ViewSeed';

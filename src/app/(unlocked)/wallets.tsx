@@ -1,0 +1,1 @@
+export { Wallets as default } from '../../components/Wallets/Wallets';

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes';
+import { useAppDispatch } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import { useActiveWallet } from '../../hooks/useActiveWallet';
+import { useRestorePoint } from '../../hooks/useRestorePoint';
+import { rescanHeightFor, rescanWallet } from '../../store/restore/rescanWallet';
+import { Button } from '../Button/Button';
+import { Detail, DetailList } from '../DetailList/DetailList';
+import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { RestorePointField } from '../RestorePointField/RestorePointField';
+import { Screen } from '../Screen/Screen';
+import { StartDetail } from '../SeedDetails/StartDetail';
+import { SwitchRow } from '../SwitchRow/SwitchRow';
+import { Text } from '../Text/Text';
+import { showToast } from '../Toast/Toast';
+
+export function Rescan() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const wallet = useActiveWallet();
+  const point = useRestorePoint((text) => dispatch(rescanHeightFor(wallet, text)));
+  const [thorough, setThorough] = useState(false);
+  const { run, busy, problem } = useAction();
+  const start = () =>
+    run(async () => {
+      await dispatch(rescanWallet(wallet.id, point.height ?? null, thorough));
+      showToast(t('rescan.started'));
+      router.dismissTo(ROUTES.home);
+    });
+
+  return (
+    <Screen
+      title={t('rescan.title')}
+      footer={
+        <>
+          {problem && <ProblemNotice problem={problem} />}
+          <Button
+            label={t('rescan.start')}
+            disabled={!!point.problem}
+            busy={busy}
+            onPress={start}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{t('rescan.message')}</Text>
+      <DetailList>
+        <Detail label={t('setup.name')} value={wallet.name} />
+        <StartDetail height={wallet.restoreHeight} />
+      </DetailList>
+      <RestorePointField point={point} label={t('rescan.point')} hint={t('rescan.pointHint')} />
+      <SwitchRow
+        title={t('rescan.thorough')}
+        caption={t('rescan.thoroughHint')}
+        value={thorough}
+        onChange={setThorough}
+      />
+    </Screen>
+  );
+}

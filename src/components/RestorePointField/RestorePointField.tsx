@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import type { RestorePointState } from '../../hooks/useRestorePoint';
+import { TextField } from '../TextField/TextField';
+
+interface RestorePointFieldProps {
+  point: RestorePointState;
+  label: string;
+  /** Shown while the field is blank. */
+  hint: string;
+}
+
+export function RestorePointField({ point, label, hint }: RestorePointFieldProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { text, setText, height, problem } = point;
+  const isRead = text.trim() !== '' && height !== undefined;
+  return (
+    <TextField
+      label={label}
+      icon="calendar"
+      keyboardType="numbers-and-punctuation"
+      value={text}
+      onChangeText={setText}
+      error={problem && format.problem(problem)}
+      hint={isRead ? t('restore.startsAt', { height: format.integer(height) }) : hint}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Button } from '../Button/Button';
+import { Inline } from '../Layout/Layout';
+import { useSecretScreen } from '../SecretScreen/SecretScreen';
+
+interface WordSuggestionsProps {
+  words: readonly string[];
+  onPick: (word: string) => void;
+}
+
+/** Stands in for the keyboard's own suggestions, which would learn the seed. */
+export function WordSuggestions({ words, onPick }: WordSuggestionsProps) {
+  useSecretScreen();
+  const { t } = useTranslation();
+  if (words.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+    >
+      <Inline role="group" aria-label={t('restore.suggestions')}>
+        {words.map((word) => (
+          <Button
+            key={word}
+            compact
+            variant="secondary"
+            label={word}
+            onPress={() => onPick(word)}
+          />
+        ))}
+      </Inline>
+    </ScrollView>
+  );
+}
