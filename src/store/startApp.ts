@@ -49,10 +49,9 @@ export const eraseApp = (): AppThunk<Promise<void>> => async (dispatch, getState
     await services.records.eraseAll();
     for (const { id } of getState().wallets.list) dispatch(walletDeleted({ walletId: id }));
     dispatch(appErased());
-    if (!getState().security.started) {
-      await services.settings.erase();
-      await services.syncKey.destroy();
-    }
+    // The settings stay, so that Tor does, unless they or their key were the trouble.
+    if (!getState().security.started) await services.syncKey.destroy();
+    await loadSyncKey(services, false);
     await dispatch(removePin());
   });
   await dispatch(removeOrphanFiles());

@@ -44,13 +44,13 @@ export const withoutLeaving =
  * cancels the prompt when the user really leaves, and then they are dropped.
  */
 export const promptBiometrics =
-  <Result>(prompt: Promise<Result>): AppThunk<Promise<Result>> =>
+  <Result>(prompt: () => Promise<Result>): AppThunk<Promise<Result>> =>
   async (dispatch, _getState, services) => {
     const absence = absenceOf(services);
     absence.biometricPrompts += 1;
     dispatch(errandsChanged(1));
     try {
-      return await prompt;
+      return await prompt();
     } finally {
       absence.biometricPrompts -= 1;
       dispatch(errandsChanged(-1));

@@ -54,7 +54,7 @@ export const enableBiometrics =
   async (dispatch, getState, { biometrics }) => {
     const protecting = getState().wallets.list.length > 0;
     if (protecting && !(await dispatch(requestApproval('changeSecurity')))) return false;
-    if (!(await dispatch(promptBiometrics(biometrics.enrol(prompt))))) {
+    if (!(await dispatch(promptBiometrics(() => biometrics.enrol(prompt))))) {
       dispatch(noticeLeaving());
       return false;
     }

@@ -27,7 +27,7 @@ export const submitBiometrics =
   async (dispatch, getState, { biometrics }) => {
     if (!selectBiometricsAccepted(getState()) || getState().security.errands > 0) return;
     const admit = dispatch(prepareAdmission());
-    const answer = await dispatch(promptBiometrics(biometrics.check(prompt)));
+    const answer = await dispatch(promptBiometrics(() => biometrics.check(prompt)));
     if (answer === 'approved') return admit();
     dispatch(noticeLeaving());
     if (answer === 'changed') dispatch(enrolmentChanged());

@@ -68,8 +68,9 @@ export const takeStep =
 
     try {
       const record = await readWalletRecord(services, walletId);
+      let height: number | undefined;
       if (kind === 'open') {
-        await engine.openWallet({ walletId, syncPassword: record.syncPassword });
+        ({ height } = await engine.openWallet({ walletId, syncPassword: record.syncPassword }));
       } else if (kind === 'unlock') {
         const password = await openPassword(services, record);
         checkKeysKept();
@@ -80,7 +81,7 @@ export const takeStep =
       // The lock may have reached the engine before this step's key did.
       if (kind !== 'open' && !keysKept()) await engine.lockWallets();
       const access = kind !== 'open' && keysKept() ? 'full' : 'view';
-      if (listed()) dispatch(walletOpened({ walletId, access, rebuilt: kind === 'build' }));
+      if (listed()) dispatch(walletOpened({ walletId, access, rebuilt: kind === 'build', height }));
     } catch (error) {
       if (!listed() || (hasCode(error, 'walletLocked', 'stopped') && !keysKept())) return;
       // Files that are damaged when new would be built for ever.

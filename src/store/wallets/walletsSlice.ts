@@ -15,6 +15,15 @@ export interface WalletsState {
   unreadableIds: string[];
 }
 
+interface Opening {
+  walletId: string;
+  access: 'view' | 'full';
+  /** The engine then knows nothing of the chain, and scans from the restore height. */
+  rebuilt: boolean;
+  /** How far it had scanned, when this was the opening of its files. */
+  height?: number;
+}
+
 const initialState: WalletsState = {
   list: [],
   activeId: null,
@@ -50,11 +59,7 @@ const slice = createSlice({
     walletSelected(state, { payload }: PayloadAction<{ walletId: string }>) {
       if (payload.walletId in state.access) state.activeId = payload.walletId;
     },
-    /** After `rebuilt`, the engine knows nothing of the chain and scans from the restore height. */
-    walletOpened(
-      state,
-      { payload }: PayloadAction<{ walletId: string; access: 'view' | 'full'; rebuilt: boolean }>,
-    ) {
+    walletOpened(state, { payload }: PayloadAction<Opening>) {
       state.access[payload.walletId] = payload.access;
       delete state.problems[payload.walletId];
     },
@@ -64,6 +69,7 @@ const slice = createSlice({
     },
     walletDeleted(state, { payload: { walletId } }: PayloadAction<{ walletId: string }>) {
       state.list = state.list.filter(({ id }) => id !== walletId);
+      state.unreadableIds = state.unreadableIds.filter((id) => id !== walletId);
       delete state.access[walletId];
       delete state.problems[walletId];
       keepActiveListed(state);

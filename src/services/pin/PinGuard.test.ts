@@ -1,0 +1,84 @@
+import { createMemoryPorts } from '../createMemoryServices';
+import { createStorageServices } from '../createStorageServices';
+
+const RIGHT = '739154';
+const WRONG = '000000';
+
+async function setUp(failures = 0) {
+  const time = { date: 0, elapsed: 0 };
+  const ports = {
+    ...createMemoryPorts(),
+    clock: { now: () => time.date, elapsed: () => time.elapsed },
+  };
+  const restart = () => createStorageServices(ports).pin;
+  const pin = restart();
+  await pin.set(RIGHT);
+  for (let count = 0; count < failures; count++) await pin.check(WRONG);
+  return { pin, time, restart, keystore: ports.keystore };
+}
+
+test('the fifth wrong PIN brings 30 s, and each further one doubles that', async () => {
+  const { pin, time } = await setUp();
+  const waits = [];
+  for (let count = 0; count < 8; count++) {
+    const { waitMs } = await pin.check(WRONG);
+    waits.push(waitMs / 1000);
+    time.elapsed += waitMs;
+  }
+  expect(waits).toEqual([0, 0, 0, 0, 30, 60, 120, 240]);
+  expect(await pin.check(RIGHT)).toEqual({ right: true });
+  expect(await pin.check(WRONG)).toEqual({ right: false, waitMs: 0 });
+});
+
+test('during a wait the right PIN is refused, and nothing is counted', async () => {
+  const { pin, time } = await setUp(5);
+  time.elapsed += 29_999;
+  expect(await pin.check(RIGHT)).toEqual({ right: false, waitMs: 1 });
+  time.elapsed += 1;
+  expect(await pin.check(WRONG)).toEqual({ right: false, waitMs: 60_000 });
+});
+
+test('no date, restart or reboot shortens a wait', async () => {
+  const { pin, time, restart } = await setUp(5);
+  time.date += 365 * 86_400_000;
+  expect(await pin.waitLeft()).toBe(30_000);
+  for (const elapsed of [1e9, 0]) {
+    time.elapsed = elapsed;
+    expect(await restart().check(RIGHT)).toEqual({ right: false, waitMs: 30_000 });
+  }
+});
+
+test('time that was served stays served after a restart', async () => {
+  const { pin, time, restart } = await setUp(5);
+  time.elapsed += 12_000;
+  expect(await pin.waitLeft()).toBe(18_000);
+  expect(await restart().waitLeft()).toBe(18_000);
+});
+
+test('an attempt is counted before it is checked', async () => {
+  const { pin, restart, keystore } = await setUp(4);
+  const { set } = keystore;
+  let writes = 0;
+  keystore.set = (...item) => (++writes > 1 ? Promise.reject(new Error('killed')) : set(...item));
+  await expect(pin.check(RIGHT)).rejects.toThrow('killed');
+  expect(await restart().waitLeft()).toBe(30_000);
+});
+
+test('an attempt that cannot be counted gets no verdict', async () => {
+  const { pin, keystore } = await setUp();
+  keystore.set = () => Promise.reject(new Error('full'));
+  await expect(pin.check(WRONG)).rejects.toThrow('full');
+  await expect(pin.check(RIGHT)).rejects.toThrow('full');
+});
+
+test('guesses made all at once are counted one by one', async () => {
+  const { pin } = await setUp();
+  const verdicts = await Promise.all([...Array(5).fill(WRONG), RIGHT].map(pin.check));
+  expect(verdicts.at(-1)).toEqual({ right: false, waitMs: 30_000 });
+});
+
+test.each(['12345', '1234567', '12345a', ''])('%p cannot be set', async (text) => {
+  const { pin } = await setUp();
+  await expect(pin.set(text)).rejects.toThrow();
+  expect(await pin.check(RIGHT)).toEqual({ right: true });
+});
