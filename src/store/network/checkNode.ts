@@ -5,6 +5,7 @@ import type { AppThunk, RootState } from '../types';
 import { applyNetwork } from './applyNetwork';
 import { judgeNode } from './judgeNode';
 import { nodeChecked, nodeRead, testsChanged } from './networkSlice';
+import type { NodeEntry } from './NodeEntry';
 import { nodeInUse } from './nodeList';
 
 /** Probes and judges the node in use, and shows or clears its fault. Rejects with that fault. */
@@ -32,7 +33,7 @@ export const checkNode =
 
 /** Asks any node, saved or not, through the client and the judgement that sync uses. */
 export const testNode =
-  (node: Omit<NodeEndpoint, 'fingerprint'>): AppThunk<Promise<NodeStatus>> =>
+  (node: NodeEntry): AppThunk<Promise<NodeStatus>> =>
   async (dispatch, getState) => {
     const fingerprint = getState().network.fingerprints[node.url];
     // On the first screen this opens the way for the one node that the user asks about.

@@ -1,11 +1,11 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { WalletError } from '../../monero/WalletError';
-import type { NodeEndpoint } from '../../services/engine/networkCalls';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
 import { sealPassword } from './applyNetwork';
 import { nodeSaved } from './networkSlice';
+import type { NodeEntry } from './NodeEntry';
 
 /** Takes effect at once. Rejects if it could not be stored, since a restart would then undo it. */
 export const changeAndSave =
@@ -15,9 +15,9 @@ export const changeAndSave =
     return dispatch(saveSettings());
   };
 
-/** Adds a custom node, or changes the one whose URL is `replaces`. */
+/** Adds a custom node and uses it, or changes the one whose URL is `replaces`. */
 export const saveNode =
-  ({ url, login }: Omit<NodeEndpoint, 'fingerprint'>, replaces?: string): AppThunk<Promise<void>> =>
+  ({ url, login }: NodeEntry, replaces?: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
     const isListed = getState().network.customNodes.some((node) => node.url === url);
     if (isListed && url !== replaces) throw new WalletError('nodeDuplicate');

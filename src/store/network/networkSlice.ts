@@ -74,7 +74,7 @@ const slice = createSlice({
     nodeSaved(state, { payload }: PayloadAction<{ node: SavedNode; replaces?: string }>) {
       const { node, replaces = node.url } = payload;
       if (replaces !== node.url) forgetNode(state, replaces);
-      if (state.selectedUrl === replaces) state.selectedUrl = node.url;
+      if (!payload.replaces || state.selectedUrl === replaces) state.selectedUrl = node.url;
       const index = state.customNodes.findIndex(({ url }) => url === node.url);
       state.customNodes[index < 0 ? state.customNodes.length : index] = node;
     },

@@ -1,0 +1,1 @@
+export { SyncSettings as default } from '../../../components/SyncSettings/SyncSettings';

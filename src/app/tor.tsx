@@ -1,0 +1,1 @@
+export { TorScreen as default } from '../components/TorScreen/TorScreen';

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDownloadSize } from '../../hooks/network/useDownloadSize';
+import { useAppSelector, useServices } from '../../hooks/store';
+import { likelyHeightAt } from '../../monero/restoreHeight/chainTime';
+import { downloadBytes, LARGE_DOWNLOAD_BYTES } from '../../monero/scanSize';
+import { selectChainHeight } from '../../store/sync/syncSelectors';
+import { WifiOnlySwitch } from '../SyncSettings/WifiOnlySwitch';
+
+/** Before a scan is begun: its download and the Wi-Fi switch. Draws nothing for a small one. */
+export function DownloadEstimate({ fromHeight }: { fromHeight: number }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const chainHeight = useAppSelector(selectChainHeight) ?? likelyHeightAt(clock.now() / 1000);
+  const bytes = downloadBytes(fromHeight, chainHeight);
+  const size = useDownloadSize(bytes);
+  if (bytes < LARGE_DOWNLOAD_BYTES) return null;
+  return <WifiOnlySwitch caption={t('longScan.estimate', { size })} />;
+}

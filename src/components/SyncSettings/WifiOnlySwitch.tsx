@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectBackground } from '../../store/background/backgroundSelectors';
+import { wifiOnlySwitched } from '../../store/background/backgroundSlice';
+import { SwitchRow } from '../SwitchRow/SwitchRow';
+
+export function WifiOnlySwitch({ caption }: { caption: string }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const wifiOnly = useAppSelector((state) => selectBackground(state).wifiOnly);
+  return (
+    <SwitchRow
+      title={t('syncSettings.wifiOnly')}
+      caption={caption}
+      value={wifiOnly}
+      onChange={(value) => dispatch(wifiOnlySwitched(value))}
+    />
+  );
+}
