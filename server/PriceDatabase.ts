@@ -41,7 +41,11 @@ export class PriceDatabase {
   private readonly database: DatabaseSync;
   private readonly statements = new Map<string, StatementSync>();
 
-  constructor(path: string) {
+  /** `labels` are added to each answer with the newest price. */
+  constructor(
+    path: string,
+    private readonly labels: { sample?: true } = {},
+  ) {
     this.database = new DatabaseSync(path, { timeout: 60_000 });
     this.database.exec(SCHEMA);
   }
@@ -107,7 +111,12 @@ export class PriceDatabase {
       ) as Point;
     const [oldest, newest] = [end('min'), end('max')];
 
-    write('latest', { currency, price: priceText(newest.price), asOf: isoTime(newest.time) });
+    write('latest', {
+      currency,
+      price: priceText(newest.price),
+      asOf: isoTime(newest.time),
+      ...this.labels,
+    });
     for (const range of PRICE_RANGES) {
       const from = Math.max(oldest.time, newest.time - RANGE_DAYS[range] * DAY);
       const points = this.pointsBetween(currency, from, newest.time);

@@ -1,0 +1,1 @@
+export { PriceSettings as default } from '../../../components/PriceSettings/PriceSettings';

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useFormat } from '../../hooks/useFormat';
+import { formatPrice } from '../../i18n/formatFiat';
+import { selectAlerts } from '../../store/prices/priceSelectors';
+import { alertDeleted, type PriceAlert } from '../../store/prices/pricesSlice';
+import { Button } from '../Button/Button';
+import { CardGroup } from '../Card/Card';
+import { IconButton } from '../IconButton/IconButton';
+import { Notice } from '../Notice/Notice';
+import { Row } from '../Row/Row';
+import { Section } from '../Section/Section';
+import { Sheet } from '../Sheet/Sheet';
+import { Text } from '../Text/Text';
+import { AlertForm } from './AlertForm';
+
+export function PriceAlerts() {
+  const { t } = useTranslation();
+  const alerts = useAppSelector(selectAlerts);
+  const isMuted = useAppSelector((state) => state.prices.notificationsDenied);
+  const [isAdding, setIsAdding] = useState(false);
+  const close = () => setIsAdding(false);
+  return (
+    <Section title={t('alerts.title')}>
+      {alerts.length === 0 ? (
+        <Text variant="caption" color="muted">
+          {t('alerts.none')}
+        </Text>
+      ) : (
+        <CardGroup>
+          {alerts.map((alert) => (
+            <AlertRow key={alert.id} alert={alert} />
+          ))}
+        </CardGroup>
+      )}
+      {isMuted && alerts.length > 0 && <Notice tone="warning" message={t('alerts.muted')} />}
+      <Button icon="add" label={t('alerts.add')} onPress={() => setIsAdding(true)} />
+      <Sheet open={isAdding} title={t('alerts.add')} onClose={close}>
+        <AlertForm onDone={close} />
+      </Sheet>
+    </Section>
+  );
+}
+
+function AlertRow({ alert }: { alert: PriceAlert }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const target = formatPrice(alert.target, alert.currency, format.decimalMark);
+  const title = t(`alerts.row.${alert.direction}`, { target });
+
+  function caption() {
+    if (alert.armed) return t('alerts.watching');
+    if (alert.lastFiredAt === null) return t('alerts.waiting');
+    return t('alerts.fired', { time: format.dateTime(alert.lastFiredAt) });
+  }
+
+  return (
+    <Row
+      compact
+      icon="bell"
+      iconColor={alert.armed ? 'primary' : 'muted'}
+      title={title}
+      caption={caption()}
+      action={
+        <IconButton
+          icon="trash"
+          label={t('alerts.delete', { alert: title })}
+          onPress={() => dispatch(alertDeleted(alert.id))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { priceText, type Currency, type PriceRange } from '../../monero/price';
+import { WalletError, type ErrorCode } from '../../monero/WalletError';
+import { createPriceSource } from './createPriceSource';
+import { generatedPrice } from './generatedPrice';
+import type { PriceSource } from './PriceSource';
+
+const HOUR = 3_600_000;
+
+/** A backend in memory, behind the real reader of answers. Tests set its public fields. */
+export class MemoryPrices implements PriceSource {
+  price: unknown = '200';
+  /** Unset, each answer is as of its moment. */
+  asOf?: number;
+  /** Such as 429 or 503. */
+  status = 200;
+  fault: ErrorCode | null = null;
+  /** Answers wait for this. */
+  delay: Promise<unknown> = Promise.resolve();
+  readonly requests: string[] = [];
+
+  latest(backendUrl: string, currency: Currency) {
+    const asOf = new Date(this.asOf ?? Date.now());
+    return this.answering({ currency, price: this.price, asOf }).latest(backendUrl, currency);
+  }
+
+  history(backendUrl: string, currency: Currency, range: PriceRange) {
+    const points = Array.from({ length: 25 }, (_, step) => {
+      const time = Date.now() - step * HOUR;
+      return { time: new Date(time), price: priceText(generatedPrice(time)) };
+    });
+    return this.answering(points).history(backendUrl, currency, range);
+  }
+
+  private answering(answer: object): PriceSource {
+    return createPriceSource({
+      httpGet: async ({ url }) => {
+        this.requests.push(url);
+        await this.delay;
+        if (this.fault) throw new WalletError(this.fault);
+        return { status: this.status, body: JSON.stringify(answer) };
+      },
+    });
+  }
+}

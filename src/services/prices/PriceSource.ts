@@ -1,0 +1,19 @@
+import type { Currency, Price, PriceRange } from '../../monero/price';
+
+export interface PricePoint {
+  /** Milliseconds since 1970. */
+  time: number;
+  price: Price;
+}
+
+export interface Quote extends PricePoint {
+  /** The backend says that its prices are made up. */
+  sample: boolean;
+}
+
+/** Rejects with `priceMissing`, `priceBackendFault`, or the transport's fault. */
+export interface PriceSource {
+  latest(backendUrl: string, currency: Currency): Promise<Quote>;
+  /** In order of time. */
+  history(backendUrl: string, currency: Currency, range: PriceRange): Promise<PricePoint[]>;
+}

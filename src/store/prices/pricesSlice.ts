@@ -1,0 +1,94 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Currency, Price } from '../../monero/price';
+import type { Problem } from '../../monero/WalletError';
+import type { Quote } from '../../services/prices/PriceSource';
+
+export interface PriceAlert {
+  id: string;
+  currency: Currency;
+  direction: 'above' | 'below';
+  target: Price;
+  /** The price was last seen short of the target, so reaching it is a crossing. */
+  armed: boolean;
+  lastFiredAt: number | null;
+}
+
+interface PricesState {
+  currency: Currency;
+  /** Null means the build's own. */
+  backendUrl: string | null;
+  quotes: Partial<Record<Currency, Quote>>;
+  alerts: PriceAlert[];
+  /** Why the last fetch failed. */
+  problem: Problem | null;
+  notificationsDenied: boolean;
+}
+
+const initialState: PricesState = {
+  currency: 'USD',
+  backendUrl: null,
+  quotes: {},
+  alerts: [],
+  problem: null,
+  notificationsDenied: false,
+};
+
+export function hasReached(
+  { direction, target }: Pick<PriceAlert, 'direction' | 'target'>,
+  price: Price,
+) {
+  return direction === 'above' ? price >= target : price <= target;
+}
+
+export const pricesSlice = createSlice({
+  name: 'prices',
+  initialState,
+  reducers: {
+    currencyChosen(state, { payload }: PayloadAction<Currency>) {
+      state.currency = payload;
+      state.problem = null;
+    },
+    backendChosen(state, { payload }: PayloadAction<string | null>) {
+      state.backendUrl = payload;
+      state.quotes = {};
+      state.problem = null;
+    },
+    quoteReceived(
+      state,
+      { payload }: PayloadAction<{ currency: Currency; quote: Quote; now: number }>,
+    ) {
+      const { currency, quote, now } = payload;
+      state.quotes[currency] = quote;
+      for (const alert of state.alerts.filter((listed) => listed.currency === currency)) {
+        const reached = hasReached(alert, quote.price);
+        if (reached && alert.armed) alert.lastFiredAt = now;
+        alert.armed = !reached;
+      }
+    },
+    fetchEnded(state, { payload }: PayloadAction<Problem | null>) {
+      state.problem = payload;
+    },
+    alertAdded(state, { payload }: PayloadAction<Omit<PriceAlert, 'armed' | 'lastFiredAt'>>) {
+      const quote = state.quotes[payload.currency];
+      const armed = !!quote && !hasReached(payload, quote.price);
+      state.alerts.push({ ...payload, armed, lastFiredAt: null });
+    },
+    permissionAnswered(state, { payload }: PayloadAction<boolean>) {
+      state.notificationsDenied = !payload;
+    },
+    alertDeleted(state, { payload }: PayloadAction<string>) {
+      state.alerts = state.alerts.filter(({ id }) => id !== payload);
+    },
+  },
+});
+
+export const {
+  currencyChosen,
+  backendChosen,
+  quoteReceived,
+  fetchEnded,
+  alertAdded,
+  permissionAnswered,
+  alertDeleted,
+} = pricesSlice.actions;
