@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { startChain, type Chain } from '../../tools/chain/Chain';
 import { startRelay, type Relay } from '../../tools/chain/relay';
 import type { RpcWallet } from '../../tools/chain/RpcWallet';
+import { startSignedDns, type SignedDns } from '../../tools/network/signedDns';
 import { startPreview, type Preview, type PreviewOptions } from '../../tools/preview/startPreview';
 import { webBuild } from '../../tools/preview/webBuild';
 import { Phone } from './Phone';
@@ -9,7 +10,9 @@ import { Phone } from './Phone';
 interface TestFixtures {
   /** The app's node: a relay in front of `chain`, faithful until a test says otherwise. */
   relay: Relay;
-  /** Set it with `test.use`, or override it with a fixture of your own. */
+  /** The app's resolver. It knows pay.signed.example and pay.unsigned.example. */
+  dns: SignedDns;
+  /** The transport's settings for tests. Set them with `test.use`. */
   previewOptions: Pick<PreviewOptions, 'network'>;
   /** Its `settings` may be changed before a phone opens. */
   preview: Preview;
@@ -45,10 +48,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await relay.stop();
   },
 
+  async dns({}, use) {
+    const dns = await startSignedDns();
+    await use(dns);
+    await dns.stop();
+  },
+
   previewOptions: [{}, { option: true }],
-  async preview({ relay, previewOptions }, use) {
+  async preview({ relay, dns, previewOptions }, use) {
+    const network = { ...dns.engineOptions, ...previewOptions.network };
     const settings = { defaultNodeUrl: relay.url };
-    const preview = await startPreview({ ...previewOptions, settings, webBuild: webBuild() });
+    const preview = await startPreview({ network, settings, webBuild: webBuild() });
     await use(preview);
     await preview.stop();
   },

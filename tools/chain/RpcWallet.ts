@@ -1,5 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { cachedDirectory } from '../support/cacheDirectory';
 import { programPath } from '../support/programPath';
 import { endChild } from '../support/spawnChild';
 import { callJsonRpc } from './rpc';
@@ -8,10 +10,14 @@ import { startMoneroProgram, type MoneroProgram } from './startMoneroProgram';
 const FILE = { filename: 'wallet', password: '' };
 
 /** Debian 12's build lacks this flag, and later ones refuse regtest without it. */
-function versionFlags(program: string): string[] {
-  const flag = 'allow-mismatched-daemon-version';
-  // Asking for --help would cost a second of CPU.
-  return readFileSync(programPath(program)).includes(flag) ? [`--${flag}`] : [];
+async function versionFlags(program: string): Promise<string[]> {
+  const flag = '--allow-mismatched-daemon-version';
+  // Asking costs a second of CPU, so the answer is kept.
+  const { size } = statSync(programPath(program));
+  const folder = await cachedDirectory(`wallet-rpc-help-${size}`, async (draft) =>
+    writeFileSync(join(draft, 'help'), execFileSync(program, ['--help'])),
+  );
+  return readFileSync(join(folder, 'help')).includes(flag) ? [flag] : [];
 }
 
 export interface Destination {
@@ -46,7 +52,7 @@ export class RpcWallet {
       '--trusted-daemon',
       '--disable-rpc-login',
       '--no-dns',
-      ...versionFlags(program),
+      ...(await versionFlags(program)),
     ]);
     const wallet = new RpcWallet(running);
     await wallet.call('auto_refresh', { enable: false });

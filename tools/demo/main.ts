@@ -3,10 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { startChain } from '../chain/Chain';
 import { buildAddon } from '../engine/buildAddon';
+import { startSignedDns } from '../network/signedDns';
 import { startPreview } from '../preview/startPreview';
 import { webBuild } from '../preview/webBuild';
 import { runCommand } from '../support/runCommand';
 import { panelRoutes } from './panelRoutes';
+import { startSamplePrices } from './samplePrices';
 
 const BLOCK_INTERVAL_MS = 4000;
 
@@ -28,25 +30,26 @@ runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
 
   console.error('Starting a private test chain.');
-  const chain = await startChain();
-  try {
-    const [payee] = await Promise.all([chain.wallet(), chain.faucet()]);
-    const preview = await startPreview({
+  await using running = new AsyncDisposableStack();
+  const keep = <Part extends { stop(): unknown }>(part: Part) =>
+    running.adopt(part, async () => void (await part.stop()));
+
+  const chain = keep(await startChain());
+  const [payee] = await Promise.all([chain.wallet(), chain.faucet()]);
+  const dns = keep(await startSignedDns());
+  const prices = keep(await startSamplePrices());
+  const preview = keep(
+    await startPreview({
       webBuild: build,
-      settings: { defaultNodeUrl: chain.url },
+      settings: { defaultNodeUrl: chain.url, priceUrl: prices.url },
+      network: dns.engineOptions,
       routes: panelRoutes(chain, payee),
-    });
-    try {
-      const url = `${preview.origin}/demo?token=${preview.token}`;
-      console.log(`\nTacit is running at ${url}\nIts coins are not real. Press Ctrl-C to stop.\n`);
-      if (values.open) openInBrowser(url);
-      const { signal } = stopping;
-      while (await sleep(BLOCK_INTERVAL_MS, true, { signal }).catch(() => false))
-        await chain.mine();
-    } finally {
-      await preview.stop();
-    }
-  } finally {
-    await chain.stop();
-  }
+    }),
+  );
+
+  const url = `${preview.origin}/demo?token=${preview.token}`;
+  console.log(`\nTacit is running at ${url}\nIts coins are not real. Press Ctrl-C to stop.\n`);
+  if (values.open) openInBrowser(url);
+  const { signal } = stopping;
+  while (await sleep(BLOCK_INTERVAL_MS, true, { signal }).catch(() => false)) await chain.mine();
 });

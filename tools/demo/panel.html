@@ -15,7 +15,7 @@
       <p class="warning">
         <strong>These coins are not real.</strong> The wallet runs on a private test chain on this
         computer, which is erased when the demo ends. Never enter a real seed here, and never send
-        real XMR to an address shown here.
+        real XMR to an address shown here. The prices are a generated sample.
       </p>
       <form action="/demo/pay">
         <h2>Get test coins</h2>
@@ -44,6 +44,7 @@
         <code id="payee"></code>
         <p>This <code>monero-wallet-rpc</code> wallet has received <strong id="received"></strong> XMR.</p>
         <button id="copy">Copy the address</button>
+<p>Send also takes names. Try <code>pay.signed.example</code>, which DNSSEC verifies, and <code>pay.unsigned.example</code>, which it does not.</p>
       </section>
     </main>
   </body>

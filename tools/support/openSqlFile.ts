@@ -1,6 +1,7 @@
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
+import { DATABASE_SETTINGS } from '../../src/services/database/Database';
 
-export interface SqlStatement {
+interface SqlStatement {
   sql: string;
   params?: SQLInputValue[];
 }
@@ -8,6 +9,7 @@ export interface SqlStatement {
 /** Node's counterpart of the phone's SQLite. */
 export function openSqlFile(path: string) {
   const database = new DatabaseSync(path);
+  database.exec(DATABASE_SETTINGS);
   return {
     /** Runs the statements in one transaction, and gives the rows of each. */
     run(statements: SqlStatement[]) {

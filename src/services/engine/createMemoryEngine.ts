@@ -3,12 +3,15 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { primaryAddressOf, reduceToKey } from '../../monero/keys';
 import { WalletError } from '../../monero/WalletError';
+import { createMemoryLinkCalls } from './memory/createMemoryLinkCalls';
 import { FakeNode } from './memory/FakeNode';
 import { addressOf, type MemoryWallet } from './memory/MemoryWallet';
 import { prepareMemoryPayment } from './memory/prepareMemoryPayment';
 import { outputsOf, readMemoryWallet } from './memory/readMemoryWallet';
 import type { NetworkCalls } from './networkCalls';
 import type { EngineEvent, WalletEngine } from './WalletEngine';
+
+type WalletKeys = Omit<MemoryWallet, 'address' | 'height' | 'seen'>;
 
 export interface MemoryEngine extends WalletEngine {
   readonly node: FakeNode;
@@ -21,6 +24,7 @@ export function createMemoryEngine(
   node = new FakeNode(),
   files = new Map<string, MemoryWallet>(),
 ): MemoryEngine {
+  const linkWallets = new Map<string, MemoryWallet>();
   const access = new Map<string, 'view' | 'full'>();
   const listeners = new Set<(event: EngineEvent) => void>();
   const stoppers = new Set<() => void>();
@@ -29,7 +33,7 @@ export function createMemoryEngine(
   const emit = (event: EngineEvent) => listeners.forEach((listener) => listener(event));
 
   function opened(walletId: string): MemoryWallet {
-    const wallet = files.get(walletId);
+    const wallet = files.get(walletId) ?? linkWallets.get(walletId);
     if (!wallet || !access.has(walletId)) throw new WalletError('walletNotOpen');
     return wallet;
   }
@@ -40,8 +44,21 @@ export function createMemoryEngine(
     return wallet;
   }
 
+  function create(walletId: string, keys: WalletKeys, home: typeof files): string {
+    const address = primaryAddressOf(keys.spendKey);
+    home.set(walletId, { ...keys, address, height: keys.restoreHeight, seen: [] });
+    node.owners.set(address, { primary: address, account: 0, index: 0 });
+    access.set(walletId, 'full');
+    return address;
+  }
+
+  function openWithoutFiles(walletId: string, spendKey: string, restoreHeight: number): void {
+    if (linkWallets.has(walletId)) access.set(walletId, 'full');
+    else create(walletId, { spendKey, restoreHeight, password: '', syncPassword: '' }, linkWallets);
+  }
+
   function reach(endpoint = network?.node): FakeNode {
-    if (!network || !endpoint) throw new WalletError('offline');
+    if (!network || network.offline || !endpoint) throw new WalletError('offline');
     node.reach();
     return node;
   }
@@ -77,6 +94,7 @@ export function createMemoryEngine(
   }
 
   return {
+    ...createMemoryLinkCalls({ node, unlocked, openWithoutFiles }),
     node,
     files,
     subscribe(listener) {
@@ -94,13 +112,7 @@ export function createMemoryEngine(
     applySeedOffset: async ({ spendKey, passphrase }) => ({
       spendKey: bytesToHex(reduceToKey(keccak_256(utf8ToBytes(spendKey + passphrase)))),
     }),
-    async createWallet({ walletId, ...keys }) {
-      const address = primaryAddressOf(keys.spendKey);
-      files.set(walletId, { ...keys, address, height: keys.restoreHeight, seen: [] });
-      node.owners.set(address, { primary: address, account: 0, index: 0 });
-      access.set(walletId, 'full');
-      return { address };
-    },
+    createWallet: async ({ walletId, ...keys }) => ({ address: create(walletId, keys, files) }),
     async openWallet({ walletId, syncPassword }) {
       const wallet = files.get(walletId);
       if (wallet?.syncPassword !== syncPassword) throw new WalletError('walletDamaged');
@@ -115,6 +127,7 @@ export function createMemoryEngine(
     async deleteWallet({ walletId }) {
       access.delete(walletId);
       files.delete(walletId);
+      linkWallets.delete(walletId);
     },
     listWallets: async () => [...files.keys()],
     subaddresses: async ({ walletId, account, from, count }) =>

@@ -17,6 +17,8 @@ export interface MemoryWallet {
   height: number;
   /** The chain and the pool at the last sync. */
   seen: FakeTransaction[];
+  /** Key images of other wallets' outputs. */
+  watched?: string[];
 }
 
 const SUBADDRESS_PREFIX = 42;

@@ -8,13 +8,16 @@ const SPENDABLE_AGE = 10;
 const total = (outputs: { amount: bigint }[]) =>
   atomicText(sumAtomic(outputs.map(({ amount }) => amount)));
 
+const spendOf = (wallet: MemoryWallet, keyImage: string) =>
+  wallet.seen.find(({ keyImages }) => keyImages.includes(keyImage));
+
 /** The wallet's outputs. Those in the pool never unlock. */
 export function outputsOf(node: FakeNode, wallet: MemoryWallet) {
   return wallet.seen.flatMap(({ txid, height, outputs }) =>
     outputs.flatMap((output) => {
       const owner = node.owners.get(output.address);
       if (owner?.primary !== wallet.address) return [];
-      const spentBy = wallet.seen.find(({ keyImages }) => keyImages.includes(output.keyImage));
+      const spentBy = spendOf(wallet, output.keyImage);
       const unlockHeight = (height ?? Infinity) + SPENDABLE_AGE;
       return { ...output, ...owner, txid, unlockHeight, spentBy };
     }),
@@ -70,6 +73,9 @@ export function readMemoryWallet(
     };
   }
 
+  const watched = [...new Set(wallet.watched)]
+    .filter((keyImage) => !onChain.some((output) => output.keyImage === keyImage))
+    .map((keyImage) => ({ keyImage, account: 0, amount: 0n, spentBy: spendOf(wallet, keyImage) }));
   const known = wallet.seen.flatMap(describe);
   const confirmed = known
     .filter(({ height }) => height !== null)
@@ -80,7 +86,7 @@ export function readMemoryWallet(
     transactions: confirmed.filter(({ height }) => Number(height) >= fromHeight),
     transactionCount: confirmed.length,
     pool: known.filter(({ height }) => height === null),
-    reserved: onChain
+    reserved: [...onChain, ...watched]
       .filter(({ keyImage }) => reservedKeyImages.includes(keyImage))
       .map(({ keyImage, account, amount, spentBy }) => ({
         keyImage,
