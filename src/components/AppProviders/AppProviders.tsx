@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { useAppSelector } from '../../hooks/store';
-import { applyLanguage, i18n } from '../../i18n/i18n';
-import { resolveLanguage } from '../../i18n/phoneLanguage';
+import { i18n } from '../../i18n/i18n';
 import type { AppStore } from '../../store/createStore';
 import { selectPreferences } from '../../store/preferences/preferencesSlice';
 import { THEMES } from '../../styles/theme';
@@ -28,10 +27,6 @@ function Appearance({ children }: { children: ReactNode }) {
   const phoneScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const theme = THEMES[preferences.theme === 'system' ? phoneScheme : preferences.theme];
 
-  useLayoutEffect(
-    () => applyLanguage(resolveLanguage(preferences.language)),
-    [preferences.language],
-  );
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
 
   return (

@@ -6,6 +6,7 @@ import { minutesUntil } from '../../monero/chain';
 import { selectBalance } from '../../store/ledger/ledgerSelectors';
 import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import { selectSettledHeight } from '../../store/sync/syncSelectors';
+import { FiatValue } from '../FiatValue/FiatValue';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Column, Inline } from '../Layout/Layout';
 import { Text } from '../Text/Text';
@@ -46,6 +47,7 @@ export function Balance({ walletId }: { walletId: string }) {
           </Text>
         </Text>
       </Touchable>
+      <FiatValue amount={total} />
       {locked > 0n && (
         <Part
           icon="lock"

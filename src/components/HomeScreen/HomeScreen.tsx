@@ -6,7 +6,9 @@ import { useAppDispatch } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { syncRequested } from '../../store/sync/syncSlice';
 import { Balance } from '../Balance/Balance';
+import { BalanceChart } from '../BalanceChart/BalanceChart';
 import { CardGroup } from '../Card/Card';
+import { PriceRow } from '../PriceRow/PriceRow';
 import { Row } from '../Row/Row';
 import { ScanStartNotice } from '../ScanStartNotice/ScanStartNotice';
 import { Screen } from '../Screen/Screen';
@@ -34,14 +36,9 @@ export function HomeScreen() {
       <WalletNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <RecentActivity walletId={id} />
+      <BalanceChart walletId={id} />
       <CardGroup>
-        <Row
-          compact
-          chevron
-          icon="chart"
-          title={t('home.price')}
-          onPress={() => router.navigate(ROUTES.price)}
-        />
+        <PriceRow />
         <Row
           compact
           chevron

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Problem } from '../../monero/WalletError';
 import { Notice } from '../Notice/Notice';
 
-const NODE_FAULT = /^(node|feeTooHigh$)/;
+const NODE_FAULT = /^(node|feeTooHigh|onionNeedsTor)/;
 const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough|fundsReserved)$/;
 
 /** A failure's sentence, with a way to the screen that mends it where there is one. */
@@ -16,6 +16,8 @@ export function ProblemNotice({ problem }: { problem: Problem }) {
   function action() {
     if (NODE_FAULT.test(problem.code))
       return { label: t('common.switchNode'), onPress: () => router.navigate(ROUTES.nodes) };
+    if (problem.code.startsWith('proxy'))
+      return { label: t('tor.open'), onPress: () => router.navigate(ROUTES.tor) };
     if (SEE_HISTORY.test(problem.code))
       return { label: t('history.title'), onPress: () => router.navigate(ROUTES.history) };
     return undefined;

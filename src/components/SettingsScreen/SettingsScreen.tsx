@@ -4,11 +4,12 @@ import { ROUTES } from '../../constants/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
+import { selectIsTorEnabled } from '../../store/network/networkSelectors';
 import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import { CardGroup } from '../Card/Card';
-import type { IconName } from '../Icon/Icon';
+import { CurrencyPicker } from '../CurrencyPicker/CurrencyPicker';
 import { OptionPicker } from '../OptionPicker/OptionPicker';
-import { Row } from '../Row/Row';
+import { Row, type RowProps } from '../Row/Row';
 import { Screen } from '../Screen/Screen';
 import { Section } from '../Section/Section';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
@@ -21,32 +22,39 @@ export function SettingsScreen() {
   const dispatch = useAppDispatch();
   const wallet = useActiveWallet();
   const preferences = useAppSelector(selectPreferences);
+  const isTorEnabled = useAppSelector(selectIsTorEnabled);
 
   return (
     <Screen title={t('settings.title')}>
       <Section title={wallet.name}>
         <CardGroup>
-          <LinkRow to="viewSeed" icon="key" />
-          <LinkRow to="rescan" icon="search" />
+          <LinkRow to="viewSeed" title={t('viewSeed.title')} icon="key" />
+          <LinkRow to="rescan" title={t('rescan.title')} icon="search" />
         </CardGroup>
       </Section>
       <Section title={t('settings.privacy')}>
         <CardGroup>
-          <LinkRow to="security" icon="lock" />
+          <LinkRow to="security" title={t('settings.security')} icon="lock" />
           <SwitchRow
             icon="eyeOff"
             title={t('home.hideBalance')}
             value={preferences.hideBalance}
             onChange={(hideBalance) => dispatch(preferencesChanged({ hideBalance }))}
           />
-          <LinkRow to="nodes" icon="node" />
-          <LinkRow to="tor" icon="tor" />
-          <LinkRow to="backgroundSync" icon="refresh" />
+          <LinkRow to="nodes" title={t('nodes.title')} icon="node" />
+          <LinkRow
+            to="tor"
+            title={t('tor.title')}
+            value={t(isTorEnabled ? 'tor.on' : 'tor.off')}
+            icon="tor"
+          />
+          <LinkRow to="backgroundSync" title={t('syncSettings.title')} icon="refresh" />
         </CardGroup>
       </Section>
       <Section title={t('settings.general')}>
         <CardGroup>
-          <LinkRow to="priceSettings" icon="chart" />
+          <CurrencyPicker />
+          <LinkRow to="priceSettings" title={t('priceSettings.title')} icon="chart" />
           <OptionPicker
             icon="theme"
             label={t('settings.theme')}
@@ -64,7 +72,7 @@ export function SettingsScreen() {
             value={preferences.language}
             onChange={(language) => dispatch(preferencesChanged({ language }))}
           />
-          <LinkRow to="licences" icon="document" />
+          <LinkRow to="licences" title={t('settings.licences')} icon="document" />
         </CardGroup>
       </Section>
       <Text variant="small" color="muted" align="center">
@@ -74,25 +82,8 @@ export function SettingsScreen() {
   );
 }
 
-type Destination =
-  | 'viewSeed'
-  | 'rescan'
-  | 'security'
-  | 'nodes'
-  | 'tor'
-  | 'backgroundSync'
-  | 'priceSettings'
-  | 'licences';
-
-function LinkRow({ to, icon }: { to: Destination; icon: IconName }) {
-  const { t } = useTranslation();
+function LinkRow({ to, ...rest }: RowProps & { to: keyof typeof ROUTES }) {
   return (
-    <Row
-      compact
-      chevron
-      icon={icon}
-      title={t(`settings.${to}`)}
-      onPress={() => router.navigate(ROUTES[to])}
-    />
+    <Row compact chevron valueColor="muted" onPress={() => router.navigate(ROUTES[to])} {...rest} />
   );
 }
