@@ -15,7 +15,7 @@ export interface HostAndPort {
 
 const MAX_LENGTH = 500;
 const DEFAULT_PORTS: Record<string, number> = { http: 18081, https: 443 };
-const URL_PARTS = /^(?:([a-z\d]+):\/\/)?(?:(.*)@)?([^/?#]*)([^?#]*)/i;
+const URL_PARTS = /^(?:([a-z\d]+):\/\/)?(?:([^/]*)@)?([^/?#]*)([^?#]*)/i;
 const HOST_NAME = /^(?=.{1,253}$)([a-z\d_]([a-z\d_-]{0,61}[a-z\d])?(\.|$))+$/;
 
 const tidy = (text: string) => text.replace(INVISIBLE_MARKS, '').trim();
@@ -26,7 +26,9 @@ export function parseNodeUrl(text: string, portText = ''): ParsedNodeUrl {
   const [, given = 'http', login, authority = '', path = ''] = URL_PARTS.exec(tidy(text)) ?? [];
   const scheme = given.toLowerCase();
   const defaultPort = DEFAULT_PORTS[scheme];
-  if (typeof defaultPort !== 'number') throw new WalletError('nodeSchemeUnknown');
+  // A slip such as "https:/host" must not become plain text to a host called "https".
+  if (typeof defaultPort !== 'number' || /^https?:?$/i.test(authority))
+    throw new WalletError('nodeSchemeUnknown');
   if (/[^!-~]/.test(path)) throw new WalletError('hostInvalid');
 
   const { host, port } = parseHostAndPort(authority, portText, defaultPort);

@@ -1,4 +1,5 @@
 import { saveSettings } from '../persistence';
+import { refreshPrices } from '../prices/refreshPrices';
 import { startApp } from '../startApp';
 import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncTurn';
 import type { AppThunk } from '../types';
@@ -24,7 +25,8 @@ export const runBackgroundSync =
       const walletIds = await dispatch(findWalletsToScan());
       return isStopped || (await dispatch(scanWallets(walletIds))) !== 'failed';
     };
-    const succeeded = await Promise.race([scan().catch(() => false), stopped]);
+    const work = Promise.all([scan().catch(() => false), dispatch(refreshPrices())]);
+    const succeeded = await Promise.race([work.then(([scanned]) => scanned), stopped]);
 
     // The user may have opened the app meanwhile, and then the scans are the loop's.
     if (!selectMayPoll(getState())) {

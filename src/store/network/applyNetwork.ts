@@ -71,3 +71,9 @@ async function handOver(
   if (isStillWanted())
     await engine.setNetwork({ node: { url: node.url, fingerprint, login }, proxy });
 }
+
+/** For requests that do not go to the node. Rejects until the user has gone on from the first screen. */
+export const requireNetwork = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(applyNetwork());
+  if (!getState().network.allowed) throw new WalletError('offline');
+};

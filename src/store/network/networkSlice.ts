@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../monero/WalletError';
 import type { ProxyEndpoint } from '../../services/engine/networkCalls';
+import { appErased } from '../security/securitySlice';
 
 /** A node is known by its URL. */
 export interface SavedNode {
@@ -110,6 +111,14 @@ const slice = createSlice({
       state.readings[url] = reading;
     },
   },
+  // Erasing takes no PIN, so the user's own nodes go too. Tor stays on for whoever starts again.
+  extraReducers: (builder) =>
+    builder.addCase(appErased, ({ torEnabled, proxy, revision }) => ({
+      ...initialState,
+      torEnabled,
+      proxy,
+      revision,
+    })),
 });
 
 export const networkReducer = slice.reducer;

@@ -67,6 +67,15 @@ export const syncSlice = createSlice({
   reducers: {
     chainHeightSeen(state, { payload }: PayloadAction<number>) {
       state.chainHeight = payload;
+      for (const wallet of Object.values(state.wallets)) {
+        if (!wallet.settled || payload - wallet.height <= TOLERATED_LAG) continue;
+        Object.assign(wallet, {
+          ...NOT_BEGUN,
+          height: wallet.height,
+          chainHeight: payload,
+          settled: false,
+        });
+      }
     },
     syncProgressed(
       state,
