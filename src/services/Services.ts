@@ -15,6 +15,7 @@ import type { NameResolver } from './resolver/NameResolver';
 import type { ScreenGuard } from './screenGuard/ScreenGuard';
 import type { SettingsStorage } from './settings/SettingsStorage';
 import type { StoredKey } from './vault/StoredKey';
+import type { Widgets } from './widgets/Widgets';
 
 /** Everything outside the app. The store is handed one of these, and a test hands it another. */
 export interface Services {
@@ -38,4 +39,5 @@ export interface Services {
   notifier: Notifier;
   connection: Connection;
   background: Background;
+  widgets: Widgets;
 }

@@ -16,6 +16,7 @@ import { createMemoryResolver } from './resolver/createMemoryResolver';
 import { MemoryScreenGuard } from './screenGuard/MemoryScreenGuard';
 import type { Services } from './Services';
 import { MemoryItems } from './settings/MemoryItems';
+import { MemoryWidgets } from './widgets/MemoryWidgets';
 
 /** What a phone keeps between runs. Hand the same one to new services to restart the app. */
 export function createMemoryPorts() {
@@ -48,6 +49,7 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
     notifier: createMemoryNotifier(),
     connection: createMemoryConnection(),
     background: createMemoryBackground(),
+    widgets: new MemoryWidgets(),
   } satisfies Services;
   return { ...defaults, ...overrides } as Omit<typeof defaults, keyof Overrides> & Overrides;
 }

@@ -20,6 +20,7 @@ import { createNameResolver } from './resolver/createNameResolver';
 import { phoneResolvers } from './resolver/phoneResolvers';
 import { deviceScreenGuard } from './screenGuard/deviceScreenGuard';
 import type { Services } from './Services';
+import { deviceWidgets } from './widgets/deviceWidgets';
 
 /** The phone's services. In the preview, the bundler puts each one's `.web.ts` twin in its place. */
 export function createServices(): Services {
@@ -44,5 +45,6 @@ export function createServices(): Services {
     notifier: deviceNotifier,
     connection: deviceConnection,
     background: deviceBackground,
+    widgets: deviceWidgets,
   };
 }

@@ -7,9 +7,11 @@ import { listenForContacts } from './contacts/manageContacts';
 import { listenForLedgers } from './ledger/ledgerListeners';
 import { listenForNetwork } from './network/applyNetwork';
 import { withPersistence } from './persistence';
+import { listenForPrices } from './prices/priceLoop';
 import { PERSISTED, rootReducer } from './rootReducer';
 import { listenForSync } from './sync/syncLoop';
 import type { AppDispatch, RootState, StartListening } from './types';
+import { listenForWidgets } from './widgets/widgetListeners';
 
 /** Each subject's effects. */
 const LISTENERS: ((startListening: StartListening) => void)[] = [
@@ -20,6 +22,8 @@ const LISTENERS: ((startListening: StartListening) => void)[] = [
   listenForContacts,
   listenForSync,
   listenForBackground,
+  listenForWidgets,
+  listenForPrices,
 ];
 
 /** Does nothing until `startApp()` is dispatched. */

@@ -13,6 +13,7 @@ import { receiveSlice } from './receive/receiveSlice';
 import { appErased, securityReducer } from './security/securitySlice';
 import { syncSlice } from './sync/syncSlice';
 import { walletsReducer } from './wallets/walletsSlice';
+import { widgetsSlice } from './widgets/widgetsSlice';
 
 const slices = combineReducers({
   preferences: preferencesSlice.reducer,
@@ -28,6 +29,7 @@ const slices = combineReducers({
   prices: pricesSlice.reducer,
   network: networkReducer,
   background: backgroundReducer,
+  widgets: widgetsSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -47,6 +49,7 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   prices: ['currency', 'backendUrl', 'quotes', 'alerts'],
   network: PERSISTED_NETWORK,
   background: PERSISTED_BACKGROUND,
+  widgets: 'all',
 };
 
 /** Erasing the app resets every other slice. Tor stays on for the restore that follows. */
