@@ -35,11 +35,14 @@ export function run(program: string, flags: string[], options: RunOptions = {}):
 export async function runNinja(label: string, folder: string, targets: string[]): Promise<void> {
   const jobs = Math.min(availableParallelism(), Math.ceil(totalmem() / BYTES_PER_COMPILER));
   let shown = -1;
+  let total = 0;
   await run('ninja', ['-C', folder, `-j${jobs}`, ...targets], {
     onLine(line) {
       const [, done, all] = /^\[(\d+)\/(\d+)\] (?:Building|Linking)/.exec(line) ?? [];
-      const step = Math.floor((Number(done) / Number(all)) * 20);
-      if (!(step > shown)) return;
+      total ||= Number(all);
+      const step = Math.floor((Number(done) / total) * 20);
+      // A nested build prints a small count of its own.
+      if (!(step > shown) || Number(all) < total / 2) return;
       shown = step;
       console.error(`${label}: ${done} of ${all} steps`);
     },

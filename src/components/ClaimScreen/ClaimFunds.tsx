@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import type { AtomicText } from '../../monero/amount';
+import type { Problem } from '../../monero/WalletError';
+import { checkClaim, closeClaim, prepareClaim } from '../../store/links/claimLink';
+import type { Claim } from '../../store/links/linksSlice';
+import { selectIsSynced } from '../../store/sync/syncSelectors';
+import { selectWallets } from '../../store/wallets/walletSelectors';
+import { Button } from '../Button/Button';
+import { Card } from '../Card/Card';
+import { IconBadge } from '../Icon/Icon';
+import { Column } from '../Layout/Layout';
+import { LinkScanBar } from '../LinkScanBar/LinkScanBar';
+import { Notice } from '../Notice/Notice';
+import { OptionPicker } from '../OptionPicker/OptionPicker';
+import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { Screen } from '../Screen/Screen';
+import { SyncBar } from '../SyncBar/SyncBar';
+import { Text } from '../Text/Text';
+import type { ClaimFrame } from './ClaimFrame';
+
+interface ClaimFundsProps {
+  frame: ClaimFrame;
+  claim: Claim;
+  activeId: string;
+}
+
+export function ClaimFunds({ frame, claim: { finding }, activeId }: ClaimFundsProps) {
+  if (finding === null) {
+    return (
+      <Screen {...frame}>
+        <Card>
+          <LinkScanBar />
+        </Card>
+      </Screen>
+    );
+  }
+  if ('problem' in finding) return <Refused frame={frame} problem={finding.problem} />;
+  return <Claimable frame={frame} amount={finding.amount} activeId={activeId} />;
+}
+
+function Refused({ frame, problem }: { frame: ClaimFrame; problem: Problem }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const retry = useAction();
+  const isFinal = problem.code === 'linkUsed' || problem.code === 'linkInvalid';
+
+  return (
+    <Screen
+      {...frame}
+      footer={
+        isFinal ? (
+          <Button label={t('claim.another')} onPress={() => dispatch(closeClaim())} />
+        ) : (
+          <Button
+            label={t('common.retry')}
+            busy={retry.busy}
+            onPress={() => retry.run(() => dispatch(checkClaim()))}
+          />
+        )
+      }
+    >
+      {problem.code === 'linkNotReady' ? (
+        <Notice tone="warning" message={format.problem(problem)} />
+      ) : (
+        <ProblemNotice problem={problem} />
+      )}
+    </Screen>
+  );
+}
+
+function Claimable({
+  frame,
+  amount,
+  activeId,
+}: Omit<ClaimFundsProps, 'claim'> & { amount: AtomicText }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const wallets = useAppSelector(selectWallets);
+  const [walletId, setWalletId] = useState(activeId);
+  const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
+  const claiming = useAction();
+
+  return (
+    <Screen
+      {...frame}
+      footer={
+        <>
+          {claiming.problem && <ProblemNotice problem={claiming.problem} />}
+          <Button
+            label={t('claim.submit')}
+            disabled={!isSynced}
+            busy={claiming.busy}
+            onPress={() => claiming.run(() => dispatch(prepareClaim(walletId)))}
+          />
+        </>
+      }
+    >
+      <Column $center $gap="sm">
+        <IconBadge name="link" size={56} />
+        <Text variant="heading" align="center" testID="claim-amount">
+          {format.xmr(amount)}
+        </Text>
+        <Text variant="caption" color="muted" align="center">
+          {t('claim.beforeFee')}
+        </Text>
+      </Column>
+      <OptionPicker
+        icon="wallet"
+        label={t('claim.destination')}
+        options={wallets.map(({ id, name }) => ({ value: id, label: name }))}
+        value={walletId}
+        onChange={setWalletId}
+      />
+      {!isSynced && (
+        <Card>
+          <SyncBar walletId={walletId} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { ROUTES } from '../../constants/routes';
+import { useAppSelector } from '../../hooks/store';
+import { useActiveWallet } from '../../hooks/useActiveWallet';
+import { selectLinks } from '../../store/links/linkSelectors';
+import { Button } from '../Button/Button';
+import { EmptyState } from '../EmptyState/EmptyState';
+import { NodeBanner } from '../NodeBanner/NodeBanner';
+import { Screen } from '../Screen/Screen';
+import { LinkCard } from './LinkCard';
+import { ShareLinkSheet } from './ShareLinkSheet';
+
+export function LinksScreen() {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const wallet = useActiveWallet();
+  const links = useAppSelector((state) => selectLinks(state, wallet.id));
+  const [sharedId, setSharedId] = useState<string | null>(null);
+
+  return (
+    <Screen
+      title={t('links.title')}
+      scroll={false}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('claim.entry')}
+          onPress={() => router.push(ROUTES.claim)}
+        />
+      }
+    >
+      <NodeBanner />
+      <FlatList
+        data={links}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={{ gap: space.sm }}
+        renderItem={({ item }) => <LinkCard link={item} onShare={() => setSharedId(item.id)} />}
+        ListEmptyComponent={
+          <EmptyState icon="link" title={t('links.emptyTitle')} message={t('links.empty')} />
+        }
+      />
+      <ShareLinkSheet linkId={sharedId} onClose={() => setSharedId(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+
+import { useAppDispatch, useServices } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import { readLinkUrl } from '../../store/links/linkRecords';
+import { withoutLeaving } from '../../store/security/leaving';
+import { Button } from '../Button/Button';
+import { Notice } from '../Notice/Notice';
+import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { Sheet } from '../Sheet/Sheet';
+import { showToast } from '../Toast/Toast';
+
+interface ShareLinkSheetProps {
+  linkId: string | null;
+  onClose: () => void;
+}
+
+/** The link is never drawn: it goes straight to the share sheet or the clipboard. */
+export function ShareLinkSheet({ linkId, onClose }: ShareLinkSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet open={linkId !== null} title={t('links.shareTitle')} onClose={onClose}>
+      {linkId !== null && <Choices linkId={linkId} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+function Choices({ linkId, onClose }: ShareLinkSheetProps & { linkId: string }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { clipboard } = useServices();
+  const action = useAction();
+  const readMessage = async () =>
+    t('links.shareText', { url: await dispatch(readLinkUrl(linkId)) });
+
+  async function share() {
+    const message = await readMessage();
+    await dispatch(withoutLeaving(Share.share({ message }))).then(onClose, () =>
+      showToast(t('receive.shareFailed'), 'warning'),
+    );
+  }
+
+  async function copy() {
+    await clipboard.copySecret(await readMessage());
+    showToast(t('common.copied'));
+    onClose();
+  }
+
+  return (
+    <>
+      <Notice tone="warning" message={t('links.shareWarning')} />
+      {action.problem && <ProblemNotice problem={action.problem} />}
+      <Button icon="share" label={t('common.share')} onPress={() => action.run(share)} />
+      <Button variant="secondary" label={t('common.copy')} onPress={() => action.run(copy)} />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { atomicText } from '../../monero/amount';
+import { type ClaimLink, parseClaimLink } from '../../monero/link/claimLink';
+import { hasCode, toProblem, WalletError } from '../../monero/WalletError';
+import { reviewPayment } from '../payments/preparePayment';
+import { perStore } from '../perStore';
+import type { AppThunk } from '../types';
+import { selectHasWallets } from '../wallets/walletSelectors';
+import { selectClaim } from './linkSelectors';
+import { claimChanged, claimClosed, claimOpened } from './linksSlice';
+import { closeLinkWallet, linkWalletIdOf, scanLink, signSweep } from './linkWallet';
+
+/** The secret stays in memory, outside the store. */
+const heldOf = perStore(() => ({ link: null as ClaimLink | null }));
+
+/** Holds the link for the Claim screen, through a lock and through onboarding. Throws if it is damaged. */
+export const openClaimLink =
+  (text: string): AppThunk =>
+  (dispatch, getState, services) => {
+    const link = parseClaimLink(text);
+    const id = linkWalletIdOf(link);
+    if (selectClaim(getState())?.id === id) return;
+    dispatch(closeClaim());
+    heldOf(services).link = link;
+    dispatch(claimOpened({ id, awaitsWallet: !selectHasWallets(getState()) }));
+  };
+
+export const closeClaim = (): AppThunk => (dispatch, _getState, services) => {
+  const held = heldOf(services);
+  if (held.link) void dispatch(closeLinkWallet(linkWalletIdOf(held.link)));
+  held.link = null;
+  dispatch(claimClosed());
+};
+
+/** Searches the chain for the held link, and stores what it finds. Never rejects. */
+export const checkClaim = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+  const { link } = heldOf(services);
+  if (!link) return;
+  const id = linkWalletIdOf(link);
+  try {
+    const { amount } = await dispatch(scanLink(link));
+    dispatch(claimChanged({ id, finding: { amount: atomicText(amount) } }));
+  } catch (error) {
+    // A lock, or a search beside this one that has already ended it, is no finding.
+    if (hasCode(error, 'walletLocked', 'walletNotOpen')) return;
+    dispatch(claimChanged({ id, finding: { problem: toProblem(error) } }));
+  } finally {
+    if (heldOf(services).link?.secret !== link.secret) await dispatch(closeLinkWallet(id));
+  }
+};
+
+/** Opens Review on the sweep of the held link into this wallet. */
+export const prepareClaim =
+  (walletId: string): AppThunk<Promise<void>> =>
+  (dispatch, _getState, services) =>
+    dispatch(
+      reviewPayment(async () => {
+        const { link } = heldOf(services);
+        if (!link) throw new WalletError('linkMissing');
+        try {
+          return await dispatch(signSweep(link, { kind: 'claim', walletId, memo: '' }));
+        } catch (error) {
+          if (hasCode(error, 'linkUsed', 'linkNotReady')) {
+            const finding = { problem: toProblem(error) };
+            dispatch(claimChanged({ id: linkWalletIdOf(link), finding }));
+          }
+          throw error;
+        }
+      }),
+    );

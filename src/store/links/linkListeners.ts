@@ -1,0 +1,77 @@
+import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
+import { hasCode, toProblem } from '../../monero/WalletError';
+import { selectLedger } from '../ledger/ledgerSelectors';
+import { loadLedgers } from '../ledger/loadLedgers';
+import { isOutgoing, reservedKeyImages } from '../payments/Payment';
+import { selectReview, selectWalletPayments } from '../payments/paymentSelectors';
+import { paymentsStored } from '../payments/paymentsSlice';
+import { appErased, appStarted } from '../security/securitySlice';
+import { settleFailed, tipReached } from '../sync/syncSlice';
+import type { AppThunk, StartListening } from '../types';
+import { walletOpened } from '../wallets/walletsSlice';
+import { closeClaim } from './claimLink';
+import { loadLinks } from './linkRecords';
+import { settleLinks } from './settleLinks';
+
+export function listenForLinks(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    // Settling reads each link's record again, and reports a failure.
+    effect: (_action, { dispatch }) => dispatch(loadLinks()).catch(() => undefined),
+  });
+
+  startListening({
+    actionCreator: paymentsStored,
+    async effect(_action, { dispatch, getState }) {
+      const review = selectReview(getState());
+      if (review?.step !== 'sending') return;
+      const { kind, walletId } = review.prepared.intent;
+      if (kind === 'claim') dispatch(closeClaim());
+      if (kind === 'link') await dispatch(reportingFaults(walletId, loadLinks(walletId)));
+    },
+  });
+
+  startListening({
+    actionCreator: tipReached,
+    async effect({ payload: { walletId, height, settled } }, { dispatch }) {
+      if (settled) await dispatch(reportingFaults(walletId, settleLinks(walletId, height)));
+    },
+  });
+
+  startListening({
+    actionCreator: walletOpened,
+    async effect({ payload: { walletId, access } }, { dispatch }) {
+      if (access === 'full') await dispatch(reportingFaults(walletId, watchSweeps(walletId)));
+    },
+  });
+
+  startListening({
+    actionCreator: appErased,
+    effect: (_action, { dispatch }) => dispatch(closeClaim()),
+  });
+}
+
+/** A rebuilt wallet has forgotten the links that it is claiming. */
+const watchSweeps =
+  (walletId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { engine }) => {
+    await dispatch(loadLedgers());
+    const keyImages = reservedKeyImages(
+      selectWalletPayments(getState(), walletId).filter((payment) => !isOutgoing(payment)),
+    );
+    if (keyImages.length === 0) return;
+    // A payment that has not ended was not spent ten blocks before the wallet last settled.
+    const fromHeight = Math.max(
+      selectLedger(getState(), walletId).height - UNLOCK_CONFIRMATIONS,
+      0,
+    );
+    await engine.watchOutputs({ walletId, keyImages, fromHeight });
+  };
+
+const reportingFaults =
+  (walletId: string, task: AppThunk<Promise<void>>): AppThunk<Promise<void>> =>
+  (dispatch) =>
+    dispatch(task).catch((error: unknown) => {
+      if (hasCode(error, 'walletLocked', 'walletNotOpen')) return;
+      dispatch(settleFailed({ walletId, problem: toProblem(error) }));
+    });

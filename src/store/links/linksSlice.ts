@@ -1,0 +1,57 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AtomicText } from '../../monero/amount';
+import type { Problem } from '../../monero/WalletError';
+import { walletDeleted } from '../wallets/walletsSlice';
+import type { PaymentLink } from './PaymentLink';
+
+/** The link that the user has opened, without its secret. */
+export interface Claim {
+  /** The id of the engine's wallet for it. */
+  id: string;
+  /** It was opened before there was a wallet, so Home goes on with it. */
+  awaitsWallet: boolean;
+  /** Null until the chain has been searched. */
+  finding: { amount: AtomicText } | { problem: Problem } | null;
+}
+
+interface LinksState {
+  /** A copy of the records. */
+  byId: Record<string, PaymentLink>;
+  claim: Claim | null;
+  /** How far the scan for a claim or a reclaim has come, from 0 to 1. */
+  scanned: number | null;
+}
+
+const initialState: LinksState = { byId: {}, claim: null, scanned: null };
+
+export const linksSlice = createSlice({
+  name: 'links',
+  initialState,
+  reducers: {
+    linksStored(state, { payload }: PayloadAction<PaymentLink[]>) {
+      for (const link of payload) state.byId[link.id] = link;
+    },
+    claimOpened(state, { payload }: PayloadAction<Omit<Claim, 'finding'>>) {
+      state.claim = { ...payload, finding: null };
+    },
+    claimChanged(state, { payload }: PayloadAction<Partial<Claim> & { id: string }>) {
+      if (state.claim?.id === payload.id) Object.assign(state.claim, payload);
+    },
+    claimClosed(state) {
+      state.claim = null;
+    },
+    linkScanMoved(state, { payload }: PayloadAction<number | null>) {
+      state.scanned = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(walletDeleted, (state, { payload }) => {
+      for (const link of Object.values(state.byId)) {
+        if (link.walletId === payload.walletId) delete state.byId[link.id];
+      }
+    }),
+});
+
+export const { linksStored, claimOpened, claimChanged, claimClosed, linkScanMoved } =
+  linksSlice.actions;

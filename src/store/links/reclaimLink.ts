@@ -1,0 +1,27 @@
+import { WalletError } from '../../monero/WalletError';
+import { reviewPayment } from '../payments/preparePayment';
+import type { AppThunk } from '../types';
+import { readClaimLink, setReclaimWanted } from './linkRecords';
+import { selectLink } from './linkSelectors';
+import { closeLinkWallet, linkWalletIdOf, signSweep } from './linkWallet';
+
+/** Opens Review on the sweep of a link back to its wallet. Before its funds unlock, it notes the wish. */
+export const reclaimLink =
+  (linkId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const link = selectLink(getState(), linkId);
+    if (!link) throw new WalletError('linkInvalid');
+    if (link.state === 'funding') return dispatch(setReclaimWanted(linkId, true));
+
+    const { walletId, memo } = link;
+    return dispatch(
+      reviewPayment(async () => {
+        const key = await dispatch(readClaimLink(linkId));
+        try {
+          return await dispatch(signSweep(key, { kind: 'reclaim', walletId, memo, linkId }));
+        } finally {
+          await dispatch(closeLinkWallet(linkWalletIdOf(key)));
+        }
+      }),
+    );
+  };
