@@ -5,6 +5,7 @@ import type { Services } from '../services/Services';
 import { listenForBackground } from './background/backgroundListeners';
 import { listenForContacts } from './contacts/manageContacts';
 import { listenForLedgers } from './ledger/ledgerListeners';
+import { listenForLinks } from './links/linkListeners';
 import { listenForNetwork } from './network/applyNetwork';
 import { withPersistence } from './persistence';
 import { listenForPrices } from './prices/priceLoop';
@@ -24,6 +25,7 @@ const LISTENERS: ((startListening: StartListening) => void)[] = [
   listenForBackground,
   listenForWidgets,
   listenForPrices,
+  listenForLinks,
 ];
 
 /** Does nothing until `startApp()` is dispatched. */

@@ -4,6 +4,7 @@ import { backgroundReducer, PERSISTED_BACKGROUND } from './background/background
 import { contactsSlice } from './contacts/contactsSlice';
 import { historySlice } from './history/historySlice';
 import { ledgerSlice } from './ledger/ledgerSlice';
+import { linksSlice } from './links/linksSlice';
 import { namesSlice } from './names/namesSlice';
 import { networkReducer, PERSISTED_NETWORK } from './network/networkSlice';
 import { paymentsSlice } from './payments/paymentsSlice';
@@ -30,6 +31,7 @@ const slices = combineReducers({
   network: networkReducer,
   background: backgroundReducer,
   widgets: widgetsSlice.reducer,
+  links: linksSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -50,6 +52,7 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   network: PERSISTED_NETWORK,
   background: PERSISTED_BACKGROUND,
   widgets: 'all',
+  links: [],
 };
 
 /** Erasing the app resets every other slice. Tor stays on for the restore that follows. */

@@ -1,4 +1,3 @@
-import { hasCode, toProblem } from '../../monero/WalletError';
 import type { EngineEvent } from '../../services/engine/WalletEngine';
 import { forgetCached } from '../history/cachedRecords';
 import { refreshHistory } from '../history/readHistory';
@@ -7,11 +6,12 @@ import { selectWalletPayments } from '../payments/paymentSelectors';
 import { perStore } from '../perStore';
 import { updateAddressBook } from '../receive/subaddresses';
 import { appStarted } from '../security/securitySlice';
-import { settleFailed, syncProgressed, tipReached } from '../sync/syncSlice';
+import { syncProgressed, tipReached } from '../sync/syncSlice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { walletDeleted, walletOpened } from '../wallets/walletsSlice';
 import { inTurn } from './inTurn';
 import { loadLedgers } from './loadLedgers';
+import { reportingFaults } from './reportingFaults';
 import { settleWallet } from './settleWallet';
 
 /** A long restore shows what it has found so far this often. */
@@ -93,16 +93,3 @@ const follow =
 function hasSpendKey(state: RootState, walletId: string): boolean {
   return state.security.keysOpen && state.wallets.access[walletId] === 'full';
 }
-
-/** Runs a task once the records are loaded. A lock or a deletion under way is no fault. */
-const reportingFaults =
-  (walletId: string, task: () => Promise<unknown>): AppThunk<Promise<void>> =>
-  async (dispatch) => {
-    try {
-      await dispatch(loadLedgers());
-      await task();
-    } catch (error) {
-      if (hasCode(error, 'walletLocked', 'walletNotOpen')) return;
-      dispatch(settleFailed({ walletId, problem: toProblem(error) }));
-    }
-  };

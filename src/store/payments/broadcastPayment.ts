@@ -5,7 +5,7 @@ import { refreshHistory } from '../history/readHistory';
 import { inTurn } from '../ledger/inTurn';
 import { perStore } from '../perStore';
 import type { AppThunk } from '../types';
-import { isChecking, isUnseen, newestAttempt, type Payment, PAYMENTS } from './Payment';
+import { isChecking, isOutgoing, isUnseen, newestAttempt, type Payment, PAYMENTS } from './Payment';
 import { selectWalletPayments } from './paymentSelectors';
 import { paymentsStored } from './paymentsSlice';
 
@@ -60,15 +60,20 @@ export const refreshPaymentRows =
   };
 
 function withAnswer(payment: Payment, answer: BroadcastAnswer | null, now: number): Payment {
-  if (!answer?.accepted) return { ...payment, doubt: doubtOf(answer) };
+  if (!answer?.accepted) return { ...payment, doubt: doubtOf(payment, answer) };
   // A node that accepted it before and still does not list it has earned no more trust.
   return payment.acceptedAt === null
     ? { ...payment, acceptedAt: now, doubt: null }
     : { ...payment, doubt: { code: 'paymentUnseen' } };
 }
 
-function doubtOf(refusal: Extract<BroadcastAnswer, { accepted: false }> | null): Problem {
+function doubtOf(
+  payment: Payment,
+  refusal: Extract<BroadcastAnswer, { accepted: false }> | null,
+): Problem {
   if (!refusal) return { code: 'paymentUnanswered' };
-  if (refusal.reason === 'doubleSpend') return { code: 'paymentDoubleSpend' };
+  if (refusal.reason === 'doubleSpend') {
+    return { code: isOutgoing(payment) ? 'paymentDoubleSpend' : 'linkUsed' };
+  }
   return { code: refusal.reason === 'feeTooLow' ? 'paymentFeeTooLow' : 'paymentRefused' };
 }
