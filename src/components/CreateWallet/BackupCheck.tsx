@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { TextInputInstance } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { splitWords } from '../../monero/seed/typedWords';
 import { Button } from '../Button/Button';
@@ -33,7 +33,7 @@ export function BackupCheck({
   const { t } = useTranslation();
   const [typed, setTyped] = useState<Record<number, string>>({});
   const [focused, setFocused] = useState<number | null>(null);
-  const boxes = useRef<(TextInput | null)[]>([]);
+  const boxes = useRef<(TextInputInstance | null)[]>([]);
   useBackButton(onBack);
 
   const answer = (index: number) => splitWords(typed[index] ?? '').join(' ');

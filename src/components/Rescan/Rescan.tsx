@@ -9,6 +9,7 @@ import { useRestorePoint } from '../../hooks/useRestorePoint';
 import { rescanHeightFor, rescanWallet } from '../../store/restore/rescanWallet';
 import { Button } from '../Button/Button';
 import { Detail, DetailList } from '../DetailList/DetailList';
+import { DownloadEstimate } from '../DownloadEstimate/DownloadEstimate';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { RestorePointField } from '../RestorePointField/RestorePointField';
 import { Screen } from '../Screen/Screen';
@@ -58,6 +59,7 @@ export function Rescan() {
         value={thorough}
         onChange={setThorough}
       />
+      {point.height !== undefined && <DownloadEstimate fromHeight={point.height} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { isUnchecked } from '../../monero/seed/readPhrase';
 import type { RestoredDraft } from '../../store/restore/draftWallet';
 import { Button } from '../Button/Button';
+import { DownloadEstimate } from '../DownloadEstimate/DownloadEstimate';
 import { Notice } from '../Notice/Notice';
 import { Screen } from '../Screen/Screen';
 import { SeedDetails } from '../SeedDetails/SeedDetails';
@@ -35,6 +36,7 @@ export function AddressCheck({ draft, name, onNameChange, onConfirm, onBack }: A
       <Text color="muted">{t('restore.checkMessage')}</Text>
       {isUnchecked(draft.seed) && <Notice tone="warning" message={t('restore.unchecked')} />}
       <SeedDetails seed={draft.seed} address={draft.address} restoreHeight={draft.restoreHeight} />
+      <DownloadEstimate fromHeight={draft.restoreHeight} />
       <WalletNameField value={name} onChangeText={onNameChange} />
     </Screen>
   );

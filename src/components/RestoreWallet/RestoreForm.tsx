@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, type TextInputInstance } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { RestoreFormState } from '../../hooks/useRestoreForm';
@@ -34,7 +34,7 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
   const { t } = useTranslation();
   const { seed, derive } = form;
   const { count, boxes } = seed.entry;
-  const inputs = useRef<(TextInput | null)[]>([]);
+  const inputs = useRef<(TextInputInstance | null)[]>([]);
   const [leaving, setLeaving] = useState(false);
   const { run, busy, problem: refusal } = useAction();
   // A refusal is about the words that were submitted, and goes when they change.

@@ -1,6 +1,6 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useSecretScreen } from '../SecretScreen/SecretScreen';
 import { SeedPill } from '../SeedWords/SeedPill';
@@ -16,7 +16,7 @@ interface SeedWordBoxProps extends Pick<
   /** Android's keyboards learn nothing from a password field, but offer only Latin letters there. */
   anyAlphabet?: boolean;
   onFocusChange: (focused: boolean) => void;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 export function SeedWordBox({

@@ -4,6 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectBalance } from '../../store/ledger/ledgerSelectors';
+import { selectOpenLinkCount } from '../../store/links/linkSelectors';
 import { isUnseen } from '../../store/payments/Payment';
 import { selectWalletPayments } from '../../store/payments/paymentSelectors';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
@@ -51,12 +52,14 @@ function useWarnings(walletId: string): string[] {
   const { total, incoming } = useAppSelector((state) => selectBalance(state, walletId));
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
   const isPaying = useAppSelector((state) => selectWalletPayments(state, walletId).some(isUnseen));
+  const openLinks = useAppSelector((state) => selectOpenLinkCount(state, walletId));
   const takesContacts = useAppSelector(
     (state) => selectWallets(state).length === 1 && selectContacts(state).length > 0,
   );
   return [
     total > 0n && t('walletList.holds', { amount: format.xmr(total) }),
     incoming > 0n && t('walletList.awaits', { amount: format.xmr(incoming) }),
+    openLinks > 0 && t('walletList.openLinks', { count: openLinks }),
     !isSynced && t('walletList.maybeMore'),
     isPaying && t('walletList.unsettled'),
     takesContacts && t('walletList.lastWallet'),

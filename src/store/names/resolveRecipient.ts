@@ -2,6 +2,7 @@ import { dnsNameOf, looksLikeAlias, parseAlias, type Alias } from '../../monero/
 import { readAliasRecords } from '../../monero/openAlias/records';
 import { parsePaymentRequest, type PaymentRequest } from '../../monero/uri';
 import { WalletError } from '../../monero/WalletError';
+import { requireNetwork } from '../network/applyNetwork';
 import type { AppThunk } from '../types';
 import { selectTorResolvers } from './namesSlice';
 
@@ -11,9 +12,10 @@ import { selectTorResolvers } from './namesSlice';
  */
 export const resolveRecipient =
   (text: string): AppThunk<Promise<PaymentRequest & { alias?: Alias }>> =>
-  async (_dispatch, getState, { resolver }) => {
+  async (dispatch, getState, { resolver }) => {
     if (!looksLikeAlias(text)) return parsePaymentRequest(text);
     const alias = parseAlias(text);
+    await dispatch(requireNetwork());
     const answer = await resolver.lookUp(dnsNameOf(alias), selectTorResolvers(getState()));
     if (!answer.validated) throw new WalletError('nameNotVerified');
     return { ...readAliasRecords(answer.records), alias };

@@ -1,0 +1,103 @@
+import { describeProblem } from '../../src/i18n/describeProblem';
+import { atomicText } from '../../src/monero/amount';
+import { parsePhrase } from '../../src/monero/seed/readPhrase';
+import { toProblem, WalletError } from '../../src/monero/WalletError';
+import type { AppStore } from '../../src/store/createStore';
+import { selectBalance, selectLedger } from '../../src/store/ledger/ledgerSelectors';
+import { testNode } from '../../src/store/network/checkNode';
+import { saveNode } from '../../src/store/network/editNetwork';
+import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
+import { nodeInUse } from '../../src/store/network/nodeList';
+import {
+  draftRestoredWallet,
+  loadWordLists,
+  type RestoredDraft,
+} from '../../src/store/restore/draftWallet';
+import { chainHeightSeen } from '../../src/store/sync/syncSlice';
+import type { AppThunk } from '../../src/store/types';
+import { addWallet } from '../../src/store/wallets/manageWallets';
+import { selectWallets } from '../../src/store/wallets/walletSelectors';
+import type { ScanOptions } from './scanOptions';
+import { syncAll } from './syncAll';
+
+export type ScanLine =
+  | { error: string }
+  | {
+      address: string;
+      balance?: string;
+      unlocked?: string;
+      transactions?: number;
+      height?: number;
+    };
+
+const errorLine = (error: unknown) => ({ error: describeProblem(toProblem(error)) });
+
+/** One line for each phrase, in order. A phrase's own fault is told before the node's. */
+export async function scanPhrases(
+  store: AppStore,
+  phrases: string[],
+  options: ScanOptions,
+): Promise<ScanLine[]> {
+  const { dispatch, getState } = store;
+  const { derivation, restorePoint, offline } = options;
+  const lists = await dispatch(loadWordLists());
+  // First, so that a height past the tip is refused.
+  const nodeFault = offline ? undefined : await dispatch(reachNode(options)).catch(errorLine);
+
+  const drafts: (RestoredDraft | { error: string })[] = [];
+  for (const text of phrases) {
+    try {
+      const phrase = parsePhrase(text, lists);
+      const draft = await dispatch(
+        draftRestoredWallet(phrase, { passphrase: '', derivation, restorePoint }),
+      );
+      drafts.push(nodeFault ?? draft);
+    } catch (error) {
+      drafts.push(errorLine(error));
+    }
+  }
+  if (offline)
+    return drafts.map((draft) => ('error' in draft ? draft : { address: draft.address }));
+
+  // One wallet may be given twice, even as two kinds of seed. Its earliest start counts.
+  const walletOf = (address: string) =>
+    selectWallets(getState()).find((wallet) => wallet.address === address);
+  const valid = drafts
+    .filter((draft) => 'address' in draft)
+    .sort((a, b) => a.restoreHeight - b.restoreHeight);
+  for (const draft of valid) {
+    if (!walletOf(draft.address)) await dispatch(addWallet({ ...draft, name: 'Scan' }));
+  }
+  const problems = await syncAll(store);
+
+  return drafts.map((draft) => {
+    if ('error' in draft) return draft;
+    const walletId = walletOf(draft.address)?.id ?? '';
+    const problem = problems.get(walletId);
+    if (problem) return { error: describeProblem(problem) };
+    const { total, unlocked } = selectBalance(getState(), walletId);
+    const { transactionCount, height } = selectLedger(getState(), walletId);
+    return {
+      address: draft.address,
+      balance: atomicText(total),
+      unlocked: atomicText(unlocked),
+      transactions: transactionCount,
+      height,
+    };
+  });
+}
+
+/** Sets the node and the proxy, and learns the tip without starting the sync loop. */
+const reachNode =
+  ({ node, proxy }: ScanOptions): AppThunk<Promise<undefined>> =>
+  async (dispatch, getState, { config }) => {
+    if (proxy) {
+      dispatch(proxyChosen(proxy));
+      dispatch(torSwitched(true));
+    }
+    if (node) await dispatch(saveNode(node));
+    const url = nodeInUse(getState().network, config)?.url;
+    if (!url) throw new WalletError('offline');
+    const { height } = await dispatch(testNode({ url, login: node?.login }));
+    dispatch(chainHeightSeen(height));
+  };
