@@ -31,7 +31,7 @@ test('the wallet screens pass axe in both themes, and fit a small phone', async 
   const press = (name: string | RegExp) => button(page, name).click();
   await phone.open();
   await inspect(page, 'welcome');
-  await createWallet(page, { name: 'Savings' });
+  await createWallet(page);
   await expect(shown(page, 'Synced')).toBeVisible();
   await inspect(page, 'home-empty');
 

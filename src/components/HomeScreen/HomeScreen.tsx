@@ -8,6 +8,7 @@ import { syncRequested } from '../../store/sync/syncSlice';
 import { Balance } from '../Balance/Balance';
 import { BalanceChart } from '../BalanceChart/BalanceChart';
 import { CardGroup } from '../Card/Card';
+import { LinkNotices } from '../LinkNotices/LinkNotices';
 import { PriceRow } from '../PriceRow/PriceRow';
 import { Row } from '../Row/Row';
 import { ScanStartNotice } from '../ScanStartNotice/ScanStartNotice';
@@ -34,6 +35,7 @@ export function HomeScreen() {
       <SyncBar walletId={id} />
       <ActionTiles />
       <WalletNotices walletId={id} />
+      <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <RecentActivity walletId={id} />
       <BalanceChart walletId={id} />
@@ -43,7 +45,7 @@ export function HomeScreen() {
           compact
           chevron
           icon="link"
-          title={t('home.links')}
+          title={t('links.title')}
           onPress={() => router.navigate(ROUTES.links)}
         />
         <Row
@@ -52,6 +54,13 @@ export function HomeScreen() {
           icon="contacts"
           title={t('contacts.title')}
           onPress={() => router.navigate(ROUTES.contacts)}
+        />
+        <Row
+          compact
+          chevron
+          icon="receive"
+          title={t('claim.entry')}
+          onPress={() => router.navigate(ROUTES.claim)}
         />
       </CardGroup>
     </Screen>

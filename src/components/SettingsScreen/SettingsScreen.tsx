@@ -15,6 +15,8 @@ import { Section } from '../Section/Section';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
 import { Text } from '../Text/Text';
 
+import { WidgetSetting } from '../WidgetSetting/WidgetSetting';
+
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen() {
@@ -41,6 +43,7 @@ export function SettingsScreen() {
             value={preferences.hideBalance}
             onChange={(hideBalance) => dispatch(preferencesChanged({ hideBalance }))}
           />
+          <WidgetSetting />
           <LinkRow to="nodes" title={t('nodes.title')} icon="node" />
           <LinkRow
             to="tor"

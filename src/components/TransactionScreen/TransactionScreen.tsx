@@ -59,7 +59,15 @@ function Transaction({ walletId, row }: { walletId: string; row: HistoryRow }) {
         </Text>
       </Column>
       {row.checking && <WaysOut {...row.checking} />}
-      {isDropped && <Notice message={t('transaction.dropped')} />}
+      {isDropped && (
+        <Notice
+          message={t(
+            row.kind === 'claim' || row.kind === 'reclaim'
+              ? 'errors.linkUsed'
+              : 'transaction.dropped',
+          )}
+        />
+      )}
       <TransactionFacts walletId={walletId} row={row} />
       {row.direction === 'out' && !isDropped && (
         <TransactionKey walletId={walletId} txid={row.txid} />

@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { looksLikeAlias, parseAlias } from '../../monero/openAlias/alias';
+import { isClaimLink } from '../../monero/link/claimLink';
 import { parsePaymentRequest } from '../../monero/uri';
+import { prepareLink } from '../../store/links/prepareLink';
 import { resolveRecipient } from '../../store/names/resolveRecipient';
 import { preparePayment } from '../../store/payments/preparePayment';
 import { problemOf } from '../../utils/problemOf';
 import { recipientsForSend } from '../payTo';
 import { useAppDispatch } from '../store';
 import { useFormat } from '../useFormat';
+import { checkRecipient, useOpenLink } from '../useOpenLink';
 import { entryOf } from './AmountEntry';
 import { usePaymentForm } from './usePaymentForm';
 
@@ -14,20 +16,17 @@ const PASTED_LENGTH = 12;
 
 export type SendForm = ReturnType<typeof useSendForm>;
 
-export function checkRecipient(text: string): unknown {
-  return looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text);
-}
-
 export function useSendForm(walletId: string) {
   const dispatch = useAppDispatch();
   const { decimalMark } = useFormat();
+  const openLink = useOpenLink();
   const [tab, setTab] = useState<'address' | 'link'>('address');
 
   const form = usePaymentForm({
     walletId,
     checkRecipient: tab === 'address' ? checkRecipient : undefined,
     async prepare(draft, recipient, isWanted) {
-      if (tab === 'link') return;
+      if (tab === 'link') return dispatch(prepareLink(draft));
       const { address, alias } = await dispatch(resolveRecipient(recipient));
       if (isWanted()) await dispatch(preparePayment({ ...draft, address, alias }));
     },
@@ -35,6 +34,7 @@ export function useSendForm(walletId: string) {
 
   /** For a whole text: pasted, scanned, picked or opened. A request spreads over the fields. */
   function takeRecipient(text: string) {
+    if (isClaimLink(text) && !problemOf(() => openLink(text))) return;
     form.touch('recipient', text !== '');
     if (problemOf(() => parsePaymentRequest(text)))
       return form.change({ recipient: text, claimedName: null });
