@@ -12,7 +12,8 @@ import { startRelay, type Fault } from '../../tools/chain/relay';
 import { openHeadlessApp, type HeadlessOptions } from '../../tools/headless/openHeadlessApp';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
-import { faultOf, stoppedAfterEach } from '../support/networkEngine';
+import { waitFor } from '../../tools/support/waitFor';
+import { faultOf, startGate, stoppedAfterEach } from '../support/networkEngine';
 
 const AMOUNT = 1_000_000_000_000n;
 
@@ -132,4 +133,19 @@ test('D7: sync goes on when the last 3 blocks are replaced under a new wallet', 
   await chain.pay(wallet.address, AMOUNT);
   await chain.mine(4);
   expect(await app.atTip(wallet.id)).toBe(AMOUNT);
+});
+
+test('a payment takes the only connection from the feed, which then goes on', async () => {
+  const relay = await keep(startRelay(chain.url));
+  const gate = await keep(startGate(relay.port, 1));
+  const app = await start({ nodeUrl: gate.url, config: { pollMs: 3_600_000 } });
+  let isHeld = false;
+  const hold: Fault = () => new Promise(() => (isHeld = true));
+  relay.on(faults.BLOCKS, hold, { times: 1 });
+  const { id } = await app.addWallet();
+  await waitFor(() => isHeld);
+
+  expect(await app.services.engine.broadcast({ blob: '00' })).toMatchObject({ accepted: false });
+  // A feed that had kept its connection would have stalled, and would now wait for the next poll.
+  await app.atTip(id);
 });

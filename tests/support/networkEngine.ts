@@ -1,6 +1,9 @@
+import { connect } from 'node:net';
 import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
 import type { NodeEngineOptions } from '../../modules/wallet-engine/node/openNodeEngine';
 import { WalletError } from '../../src/monero/WalletError';
+import { joinSockets, startTcpServer } from '../../tools/network/tcpServer';
+import { LOOPBACK } from '../../tools/support/loopback';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
 
 /** Returns a function that keeps a server until the current test ends. */
@@ -30,4 +33,13 @@ export async function faultOf(call: Promise<unknown>): Promise<string> {
     if (error instanceof WalletError) return error.code;
     throw error;
   }
+}
+
+/** Closes at once any connection past `most`, as monerod does. */
+export async function startGate(port: number, most: number) {
+  const gate = await startTcpServer((socket) => {
+    if (gate.openConnections() > most) socket.destroy();
+    else joinSockets(socket, connect(port, LOOPBACK));
+  });
+  return gate;
 }
