@@ -31,7 +31,14 @@ export const MONERO_ARCHIVES: readonly (DebianSource & { folder: string })[] = [
   },
 ];
 
-/** For every platform. */
+/** The sieve's X25519. */
+export const LIB25519_ARCHIVE: DebianSource = {
+  package: 'lib25519',
+  suite: 'forky',
+  file: 'lib25519_0~20260614.orig.tar.xz',
+  sha256: '5cd56c15ef3d2da6ff3ca6d6147ae06c420797a1c45c20d7073d078acd4e99c2',
+};
+
 export const MONERO_OPTIONS = [
   '-DCMAKE_BUILD_TYPE=Release',
   '-DMANUAL_SUBMODULES=1',

@@ -31,8 +31,7 @@ export interface SignedTransaction {
 }
 
 export type BroadcastAnswer =
-  | { accepted: true }
-  | { accepted: false; reason: 'doubleSpend' | 'feeTooLow' | 'notRelayed' | 'invalid' };
+  { accepted: true } | { accepted: false; reason: 'doubleSpend' | 'feeTooLow' | 'invalid' };
 
 export interface PaymentCalls {
   /**

@@ -1,12 +1,11 @@
 import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
-import { hasCode, toProblem } from '../../monero/WalletError';
 import { selectLedger } from '../ledger/ledgerSelectors';
-import { loadLedgers } from '../ledger/loadLedgers';
+import { reportingFaults } from '../ledger/reportingFaults';
 import { isOutgoing, reservedKeyImages } from '../payments/Payment';
 import { selectReview, selectWalletPayments } from '../payments/paymentSelectors';
 import { paymentsStored } from '../payments/paymentsSlice';
 import { appErased, appStarted } from '../security/securitySlice';
-import { settleFailed, tipReached } from '../sync/syncSlice';
+import { tipReached } from '../sync/syncSlice';
 import type { AppThunk, StartListening } from '../types';
 import { walletOpened } from '../wallets/walletsSlice';
 import { closeClaim } from './claimLink';
@@ -27,21 +26,24 @@ export function listenForLinks(startListening: StartListening): void {
       if (review?.step !== 'sending') return;
       const { kind, walletId } = review.prepared.intent;
       if (kind === 'claim') dispatch(closeClaim());
-      if (kind === 'link') await dispatch(reportingFaults(walletId, loadLinks(walletId)));
+      if (kind === 'link')
+        await dispatch(reportingFaults(walletId, () => dispatch(loadLinks(walletId))));
     },
   });
 
   startListening({
     actionCreator: tipReached,
     async effect({ payload: { walletId, height, settled } }, { dispatch }) {
-      if (settled) await dispatch(reportingFaults(walletId, settleLinks(walletId, height)));
+      if (settled)
+        await dispatch(reportingFaults(walletId, () => dispatch(settleLinks(walletId, height))));
     },
   });
 
   startListening({
     actionCreator: walletOpened,
     async effect({ payload: { walletId, access } }, { dispatch }) {
-      if (access === 'full') await dispatch(reportingFaults(walletId, watchSweeps(walletId)));
+      if (access === 'full')
+        await dispatch(reportingFaults(walletId, () => dispatch(watchSweeps(walletId))));
     },
   });
 
@@ -55,7 +57,6 @@ export function listenForLinks(startListening: StartListening): void {
 const watchSweeps =
   (walletId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { engine }) => {
-    await dispatch(loadLedgers());
     const keyImages = reservedKeyImages(
       selectWalletPayments(getState(), walletId).filter((payment) => !isOutgoing(payment)),
     );
@@ -67,11 +68,3 @@ const watchSweeps =
     );
     await engine.watchOutputs({ walletId, keyImages, fromHeight });
   };
-
-const reportingFaults =
-  (walletId: string, task: AppThunk<Promise<void>>): AppThunk<Promise<void>> =>
-  (dispatch) =>
-    dispatch(task).catch((error: unknown) => {
-      if (hasCode(error, 'walletLocked', 'walletNotOpen')) return;
-      dispatch(settleFailed({ walletId, problem: toProblem(error) }));
-    });
