@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { buildOnce, folderFor } from '../engine/buildOnce';
 import { fetchDebianSource, unpack, type DebianSource } from '../engine/fetchDebianSource';
 import { MONERO_SOURCE_ID, unpackMoneroSource } from '../engine/moneroSource';
+import { LIB25519_ARCHIVE } from '../engine/pin';
 import { PROJECT_ROOT } from '../support/projectRoot';
 
 /** What the core needs besides Monero, by the folder that the recipe expects. */
@@ -12,6 +13,7 @@ export const LIBRARIES = {
     file: 'boost1.88_1.88.0.orig.tar.xz',
     sha256: '5fe04fe91e9148c233784082a27a9bc5e0efef2d0eac5ea0940cf455d97f9fdc',
   },
+  lib25519: LIB25519_ARCHIVE,
   openssl: {
     package: 'openssl',
     suite: 'trixie',

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectHideWidgetAmounts, widgetAmountsHidden } from '../../store/widgets/widgetsSlice';
+import { SwitchRow } from '../SwitchRow/SwitchRow';
+
+export function WidgetSetting() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <SwitchRow
+      icon="eyeOff"
+      title={t('widgets.hideAmounts')}
+      caption={t('widgets.hideAmountsCaption')}
+      value={useAppSelector(selectHideWidgetAmounts)}
+      onChange={(hidden) => dispatch(widgetAmountsHidden(hidden))}
+    />
+  );
+}

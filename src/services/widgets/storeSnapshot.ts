@@ -1,0 +1,4 @@
+import { requireNativeModule } from 'expo';
+
+export const storeSnapshot = (json: string) =>
+  requireNativeModule<{ show(json: string): Promise<void> }>('HomeWidgets').show(json);
