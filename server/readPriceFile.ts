@@ -54,7 +54,7 @@ export function readPriceFile(file: Buffer, given: Conventions = {}): PriceRow[]
     if (time === null) {
       throw rowError(row, `${quote(row.time)} is not a time. Write it like 2026-01-31T14:05:00Z.`);
     }
-    const readings = priceReadings(row.price);
+    const readings = priceReadings(row.price, currency);
     // Where commas part the cells, a point is no thousands separator.
     if (
       delimiter === ',' &&

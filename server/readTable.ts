@@ -24,6 +24,7 @@ function readLines(
   parse(file, {
     bom: true,
     delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     relax_column_count: true,
     relax_quotes: true,
@@ -35,7 +36,7 @@ function readLines(
           .trim(),
       );
       while (cells.at(-1) === '') cells.pop();
-      if (cells.length > 0 && !cells[0]?.startsWith('#')) onLine(cells, lines);
+      if (cells.length > 0 && !cells[0]?.startsWith('# ')) onLine(cells, lines);
       return null;
     },
     ...extra,
@@ -68,7 +69,7 @@ function findLayout(file: Buffer): { delimiter: string; hasHeader: boolean } {
   throw new Error(NO_HEADER);
 }
 
-/** Hands over each row as text. Titles, empty lines, repeated headers and other columns are left out. */
+/** Hands over each row as text. Titles, comments, empty lines, repeated headers and other columns are left out. */
 export function readTable(file: Buffer, onRow: (row: TableRow, delimiter: string) => void): void {
   const { delimiter, hasHeader } = findLayout(file);
   let layout = hasHeader ? undefined : { columns: [0, 1, 2], width: 3 };

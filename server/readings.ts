@@ -1,4 +1,4 @@
-import { readPrice, type Price } from '../src/monero/price';
+import { PRICE_DECIMALS, readPrice, type Price } from '../src/monero/price';
 
 export type DecimalMark = 'point' | 'comma';
 export type DateOrder = 'dmy' | 'mdy';
@@ -6,14 +6,18 @@ export type DateOrder = 'dmy' | 'mdy';
 /** What a cell means under each of a file's possible conventions; null where it makes no sense. */
 export type Readings<Convention extends string, Value> = Record<Convention, Value | null>;
 
-const CURRENCY_SIGN = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})\s*|\s*(?:\p{Sc}|[A-Z]{3}|zł)$/gu;
+const CURRENCY_SIGN = /^[A-Z]{0,2}\p{Sc}|(\p{Sc}|zł)$/gu;
 const SPELLINGS: Record<DecimalMark, RegExp> = {
   point: /^(\d+|[1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d+))?$/,
   comma: /^(\d+|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
 };
 
-export function priceReadings(cell: string): Readings<DecimalMark, Price> {
-  const text = cell.replace(CURRENCY_SIGN, '');
+export function priceReadings(cell: string, currency: string): Readings<DecimalMark, Price> {
+  const text = cell.replace(currency, '').replace(CURRENCY_SIGN, '').trim();
+  if (/^\d([.,]\d+)?e[+-]?\d+$/i.test(text)) {
+    const price = readPrice(Number(text.replace(',', '.')).toFixed(PRICE_DECIMALS));
+    return { point: price, comma: price };
+  }
   const read = (mark: DecimalMark) => {
     const [, whole, fraction = '0'] = SPELLINGS[mark].exec(text) ?? [];
     return whole ? readPrice(`${whole.replace(/\D/g, '')}.${fraction}`) : null;

@@ -10,14 +10,14 @@ export interface Plot {
   height: number;
   /** Room above and below the line, for its stroke and its marker. */
   inset: number;
-  /** Each value holds until the next, and the scale starts at zero. */
+  /** Each value holds until the next. */
   steps: boolean;
 }
 
 /** Places points, which are in order of time. A flat series runs through the middle. */
 export function plot(points: readonly ChartPoint[], { width, height, inset, steps }: Plot) {
   const values = points.map(({ value }) => value);
-  const [low, high] = [Math.min(...values, steps ? 0 : Infinity), Math.max(...values)];
+  const [low, high] = [Math.min(...values), Math.max(...values)];
   const [start, end] = [points[0]?.time ?? 0, points.at(-1)?.time ?? 0];
   const share = (value: number, from: number, to: number) =>
     to > from ? (value - from) / (to - from) : 0.5;
@@ -30,7 +30,7 @@ export function plot(points: readonly ChartPoint[], { width, height, inset, step
   const moves = placed.map(
     ({ x, y }) => `${steps ? 'H' : 'L'}${x.toFixed(1)}${steps ? 'V' : ' '}${y.toFixed(1)}`,
   );
-  const line = `M0 ${steps ? height - inset : placed[0]?.y}${moves.join('')}H${width}`;
+  const line = `M0 ${placed[0]?.y}${moves.join('')}H${width}`;
   return {
     line,
     area: `${line}V${height}H0Z`,

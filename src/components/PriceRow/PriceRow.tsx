@@ -14,7 +14,7 @@ export function PriceRow() {
       icon="chart"
       title={t('price.title')}
       value={quote?.price}
-      valueCaption={quote?.asOf}
+      caption={quote?.asOf}
       onPress={() => router.navigate(ROUTES.price)}
     />
   );

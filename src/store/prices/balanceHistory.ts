@@ -11,6 +11,9 @@ export interface BalancePoint {
 }
 
 const MAX_POINTS = 300;
+const MINUTE = 60_000;
+/** The share of empty time before the first payment, so that it shows as a step. */
+const LEAD_IN = 0.05;
 
 /** What a wallet held after each of its confirmed transactions, and holds now. */
 export function balanceHistoryOf(
@@ -24,8 +27,11 @@ export function balanceHistoryOf(
     balance += BigInt(received) - BigInt(spent);
     return { time, balance };
   });
-  if (points.length > 0) points.push({ time: Math.max(now, time + 1), balance });
-  return thinSeries(points, MAX_POINTS, (point) => point.balance);
+  if (!points[0]) return [];
+  const end = Math.max(now, time + MINUTE);
+  const start = points[0].time - Math.round((end - points[0].time) * LEAD_IN);
+  const series = [{ time: start, balance: 0n }, ...points, { time: end, balance }];
+  return thinSeries(series, MAX_POINTS, (point) => point.balance);
 }
 
 export const readBalanceHistory =

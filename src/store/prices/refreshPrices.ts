@@ -3,8 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Currency } from '../../monero/price';
 import { hasCode, toProblem, WalletError } from '../../monero/WalletError';
 import type { Quote } from '../../services/prices/PriceSource';
-import { applyNetwork } from '../network/applyNetwork';
-import { selectIsNetworkAllowed } from '../network/networkSelectors';
+import { requireNetwork } from '../network/applyNetwork';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
 import { selectAlerts, selectBackendUrl, selectCurrency } from './priceSelectors';
@@ -13,10 +12,9 @@ import { fetchEnded, hasReached, quoteReceived } from './pricesSlice';
 /** The backend's address, once the Tor setting is in force. */
 export const reachBackend =
   (): AppThunk<Promise<string>> => async (dispatch, getState, services) => {
-    await dispatch(applyNetwork());
+    await dispatch(requireNetwork());
     const backendUrl = selectBackendUrl(getState(), services.config);
     if (!backendUrl) throw new WalletError('priceServerUnset');
-    if (!selectIsNetworkAllowed(getState())) throw new WalletError('offline');
     return backendUrl;
   };
 
