@@ -42,9 +42,15 @@
       <section>
         <h2>An address to pay</h2>
         <code id="payee"></code>
-        <p>This <code>monero-wallet-rpc</code> wallet has received <strong id="received"></strong> XMR.</p>
+        <p>
+          This <code>monero-wallet-rpc</code> wallet has received
+          <strong id="received"></strong> XMR.
+        </p>
         <button id="copy">Copy the address</button>
-<p>Send also takes names. Try <code>pay.signed.example</code>, which DNSSEC verifies, and <code>pay.unsigned.example</code>, which it does not.</p>
+        <p>
+          Send also takes names. Try <code>pay.signed.example</code>, which DNSSEC verifies, and
+          <code>pay.unsigned.example</code>, which it does not.
+        </p>
       </section>
     </main>
   </body>

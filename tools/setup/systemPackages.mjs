@@ -5,7 +5,7 @@ import { runStep } from './runStep.mjs';
 
 /** @param {string} program */
 const isOnPath = (program) =>
-  (process.env.PATH ?? '').split(delimiter).some((folder) => existsSync(join(folder, program)));
+  `${process.env.PATH}`.split(delimiter).some((folder) => existsSync(join(folder, program)));
 
 /** @param {string[]} names */
 function installedAmong(names) {
