@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
-import { ROUTES } from '../../constants/routes';
 import { useAppDispatch } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { syncRequested } from '../../store/sync/syncSlice';
 import { Balance } from '../Balance/Balance';
 import { BalanceChart } from '../BalanceChart/BalanceChart';
-import { CardGroup } from '../Card/Card';
+import { Column } from '../Layout/Layout';
 import { LinkNotices } from '../LinkNotices/LinkNotices';
 import { PriceRow } from '../PriceRow/PriceRow';
-import { Row } from '../Row/Row';
 import { ScanStartNotice } from '../ScanStartNotice/ScanStartNotice';
 import { Screen } from '../Screen/Screen';
 import { SyncBar } from '../SyncBar/SyncBar';
@@ -18,9 +14,9 @@ import { WalletNotices } from '../WalletNotices/WalletNotices';
 import { ActionTiles } from './ActionTiles';
 import { HomeHeader } from './HomeHeader';
 import { RecentActivity } from './RecentActivity';
+import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { id, name } = useActiveWallet();
   return (
@@ -33,36 +29,16 @@ export function HomeScreen() {
     >
       <Balance walletId={id} />
       <SyncBar walletId={id} />
-      <ActionTiles />
+      <Column $gap="xs">
+        <ActionTiles />
+        <Shortcuts />
+      </Column>
       <WalletNotices walletId={id} />
       <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <RecentActivity walletId={id} />
       <BalanceChart walletId={id} />
-      <CardGroup>
-        <PriceRow />
-        <Row
-          compact
-          chevron
-          icon="link"
-          title={t('links.title')}
-          onPress={() => router.navigate(ROUTES.links)}
-        />
-        <Row
-          compact
-          chevron
-          icon="contacts"
-          title={t('contacts.title')}
-          onPress={() => router.navigate(ROUTES.contacts)}
-        />
-        <Row
-          compact
-          chevron
-          icon="receive"
-          title={t('claim.entry')}
-          onPress={() => router.navigate(ROUTES.claim)}
-        />
-      </CardGroup>
+      <PriceRow />
     </Screen>
   );
 }

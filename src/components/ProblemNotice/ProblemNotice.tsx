@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Problem } from '../../monero/WalletError';
 import { Notice } from '../Notice/Notice';
 
-const NODE_FAULT = /^(node|feeTooHigh|onionNeedsTor)/;
+const NODE_FAULT = /^(node|feeTooHigh|onionNeedsTor|notLoopback|badEndpoint|offline)/;
 const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough|fundsReserved)$/;
 
 /** A failure's sentence, with a way to the screen that mends it where there is one. */

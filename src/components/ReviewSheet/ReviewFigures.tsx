@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useCounterparty } from '../../hooks/useCounterparty';
+import { useFiat } from '../../hooks/useFiat';
 import { useFormat } from '../../hooks/useFormat';
 import { BLOCK_SECONDS, UNLOCK_CONFIRMATIONS } from '../../monero/chain';
 import { isOutgoing, type PreparedPayment } from '../../store/payments/Payment';
 import { selectWallet } from '../../store/wallets/walletSelectors';
 import { AddressText } from '../AddressText/AddressText';
 import { Detail, DetailList } from '../DetailList/DetailList';
+import { Column } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { VerifiedName } from '../VerifiedName/VerifiedName';
 import { BalanceChange } from './BalanceChange';
@@ -32,6 +34,7 @@ export function ReviewFigures({
   const total = BigInt(attempt.amount) + fee;
   const claimFee = BigInt(intent.claimFee ?? 0);
   const amount = BigInt(attempt.amount) - claimFee;
+  const worth = useFiat()(amount);
   const comesIn = attempt.cancels || !isOutgoing({ intent });
   // The balances already count a payment that this one replaces.
   const showsBalances = intent.targetWalletId !== undefined && replaces === undefined;
@@ -39,13 +42,16 @@ export function ReviewFigures({
 
   return (
     <>
-      <Text
-        variant={format.amount(amount).length > 10 ? 'heading' : 'title'}
-        align="center"
-        testID="review-amount"
-      >
-        {format.xmr(amount)}
-      </Text>
+      <Column $gap="none">
+        <Text
+          variant={format.amount(amount).length > 10 ? 'heading' : 'title'}
+          align="center"
+          testID="review-amount"
+        >
+          {format.xmr(amount)}
+        </Text>
+        {worth && <Text variant="caption" color="muted" align="center">{`≈ ${worth}`}</Text>}
+      </Column>
       <DetailList>
         {comesIn && <Detail label={t('review.to')} value={walletName} />}
         {showsBalances && (

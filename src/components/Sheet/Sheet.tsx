@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useId, type ReactNode } from 'react';
+import { use, useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useBackButton } from '../../hooks/useBackButton';
+import { tint } from '../../styles/theme';
 import { IconButton } from '../IconButton/IconButton';
 import { Inert } from '../Inert/Inert';
 import { Fill, Inline } from '../Layout/Layout';
@@ -47,6 +48,7 @@ function OpenSheet({ title, onClose, dismissible = true, children }: Omit<SheetP
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  const sheet = useRef<BottomSheet>(null);
   const dismiss = () => {
     if (dismissible) onClose();
   };
@@ -58,6 +60,7 @@ function OpenSheet({ title, onClose, dismissible = true, children }: Omit<SheetP
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, pointerEvents: 'box-none' }}>
         <Frame role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss}>
           <BottomSheet
+            ref={sheet}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -67,7 +70,11 @@ function OpenSheet({ title, onClose, dismissible = true, children }: Omit<SheetP
             animationConfigs={{ duration: 220 }}
             backgroundComponent={Ground}
             handleComponent={Handle}
-            onClose={onClose}
+            onClose={() => {
+              onClose();
+              // The owner may ask first, or refuse, and then the sheet must come back.
+              sheet.current?.expand();
+            }}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <Content $bottomInset={insets.bottom}>
@@ -126,6 +133,7 @@ const Surface = styled.View`
   right: 0;
   bottom: 0;
   left: 0;
+  border: 1px solid ${({ theme }) => tint(theme.colors.muted)};
   border-top-left-radius: ${({ theme }) => theme.radii.sheet}px;
   border-top-right-radius: ${({ theme }) => theme.radii.sheet}px;
   background-color: ${({ theme }) => theme.colors.page};

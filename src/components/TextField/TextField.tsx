@@ -34,6 +34,7 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, fonts, fontSizes, scheme, sizes, space } = useTheme();
   const [focused, setFocused] = useState(false);
+  const isFigures = figures && !!rest.value;
   const restingBorder = focused ? 'primary' : 'line';
   return (
     <Column $gap="xs">
@@ -68,11 +69,12 @@ export function TextField({
             flex: 1,
             minWidth: 0,
             minHeight: sizes.control - 2,
-            paddingVertical: space.md,
+            paddingVertical: rest.multiline ? 19 : space.sm,
+            ...(rest.multiline && { lineHeight: 20 }),
             paddingHorizontal: space.sm,
             color: colors.text,
-            fontFamily: figures ? fonts.figures : fonts.regular,
-            fontSize: figures ? fontSizes.caption : fontSizes.body,
+            fontFamily: isFigures ? fonts.figures : fonts.regular,
+            fontSize: isFigures ? fontSizes.caption : fontSizes.body,
             outlineStyle: 'solid',
             outlineWidth: 0,
           }}

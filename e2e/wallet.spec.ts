@@ -1,0 +1,149 @@
+import { PHOTO, qrPhoto } from '../tests/support/qrPhoto';
+import { xmr } from '../tests/support/xmr';
+import { decodeQr } from '../src/services/scanner/decodeQr';
+import { BLOCKS, holdUntil } from '../tools/chain/faults';
+import { expect, test } from './support/fixtures';
+import { createWallet, enterPin } from './support/onboarding';
+import {
+  button,
+  confirmPayment,
+  detail,
+  field,
+  historyRows,
+  openFundedWallet,
+  readAddress,
+  reviewPayment,
+  shown,
+} from './support/payments';
+
+test('acceptance 5: Send shows progress, and Continue waits for 100%', async ({ phone, relay }) => {
+  const { page } = phone;
+  const blocks = Promise.withResolvers<void>();
+  relay.on(BLOCKS, holdUntil(blocks.promise));
+  await phone.open();
+  await createWallet(page);
+  await button(page, 'Send').click();
+
+  const progress = page.getByRole('progressbar', { name: 'Sync progress' });
+  await expect(shown(page, 'You can continue once the wallet is synced.')).toBeVisible();
+  expect(Number(await progress.getAttribute('aria-valuenow'))).toBeLessThan(100);
+  await expect(button(page, 'Continue')).toBeDisabled();
+
+  blocks.resolve();
+  await expect(button(page, 'Continue')).toBeEnabled();
+  await button(page, 'Close').click();
+  await expect(progress).toHaveAttribute('aria-valuenow', '100');
+});
+
+test('acceptance 9: New subaddress raises the index and changes the QR code', async ({ phone }) => {
+  const { page } = phone;
+  const qrCode = page.getByRole('img', { name: /^QR code/ });
+  const scan = async () => decodeQr(await qrCode.screenshot({ type: 'jpeg' }));
+  await phone.open();
+  await createWallet(page);
+  await button(page, 'Receive').click();
+  await expect(shown(page, 'Subaddress 1')).toBeVisible();
+  const first = await readAddress(page);
+  expect(await scan()).toBe(`monero:${first}`);
+
+  await button(page, 'New subaddress').click();
+  await expect(shown(page, 'Subaddress 2')).toBeVisible();
+  const second = await readAddress(page);
+  expect(second).not.toBe(first);
+  expect(await scan()).toBe(`monero:${second}`);
+
+  await button(page, 'Request an amount').click();
+  await field(page, 'Amount').pressSequentially('0,024');
+  await field(page, 'Label').fill('Two coffees');
+  await button(page, 'Done').click();
+  const request = `monero:${second}?tx_amount=0.024&tx_description=Two%20coffees`;
+  await expect.poll(scan).toBe(request);
+  await button(page, 'Copy').click();
+  await expect.poll(() => phone.clipboard()).toBe(request);
+
+  await button(page, 'Subaddresses').click();
+  await button(page, 'Edit the label of subaddress 1').click();
+  await field(page, 'Label').fill('Employer');
+  await button(page, 'Save').click();
+  await button(page, /^Employer/).click();
+  await expect(shown(page, 'Subaddress 1')).toBeVisible();
+  expect(await scan()).toBe(`monero:${first}`);
+});
+
+test('acceptance 12: a memo word finds only its transactions', async ({ phone, chain }) => {
+  const { page } = phone;
+  await openFundedWallet(phone, chain, xmr('1'), xmr('1'));
+  await reviewPayment(page, chain.faucetAddress, '0.1', 'January rent');
+  await confirmPayment(page);
+  await button(page, 'Back').click();
+  await reviewPayment(page, chain.faucetAddress, '0.2', 'Groceries');
+  await confirmPayment(page);
+  await expect(historyRows(page)).toHaveCount(3);
+
+  await field(page, 'Search').fill('RENT');
+  await expect(historyRows(page)).toHaveText([/January rent.*0\.1 XMR/]);
+
+  await historyRows(page).click();
+  const txid = await readAddress(detail(page, 'Transaction ID'));
+  await button(page, 'Edit').click();
+  await field(page, 'Memo').fill('Flat');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'No matches')).toBeVisible();
+  await field(page, 'Search').fill(txid);
+  await expect(historyRows(page)).toHaveText([/Flat/]);
+
+  await button(page, 'Clear').click();
+  await page.getByRole('radio', { name: 'In' }).click();
+  await expect(historyRows(page)).toHaveText([/Received.*\+2 XMR/]);
+});
+
+test('A13: a request gives the same form by paste, camera and link', async ({ phone, chain }) => {
+  const { page } = phone;
+  const request = `monero:${chain.faucetAddress}?tx_amount=0.01&tx_description=two%20words`;
+  async function expectFilled() {
+    await expect(field(page, 'Recipient')).toHaveValue(chain.faucetAddress);
+    await expect(field(page, 'Amount')).toHaveValue('0.01');
+    await expect(field(page, 'Memo')).toHaveValue('two words');
+    expect(page.url()).not.toContain(chain.faucetAddress);
+    await button(page, 'Close').click();
+    await button(page, 'Discard').click();
+    await expect(button(page, 'Receive')).toBeVisible();
+  }
+
+  const photo = qrPhoto(request, { turn: 15, blur: 1 }).toString('base64');
+  await page.context().grantPermissions(['camera', 'clipboard-read', 'clipboard-write']);
+  await page.addInitScript(showToCamera, { photo, ...PHOTO });
+  await phone.open();
+  await createWallet(page);
+
+  await page.evaluate((text) => navigator.clipboard.writeText(text), request);
+  await button(page, 'Send').click();
+  await button(page, 'Paste').click();
+  await expectFilled();
+
+  await button(page, 'Scan QR code').click();
+  await expectFilled();
+
+  await button(page, 'Send').click();
+  await button(page, 'Max').click();
+  await button(page, 'Scan QR code').click();
+  await expectFilled();
+
+  await phone.restart();
+  await expect(page.getByRole('heading', { name: 'Enter your PIN' })).toBeVisible();
+  await phone.openLink(request);
+  await enterPin(page);
+  await expectFilled();
+});
+
+function showToCamera({ photo, width, height }: { photo: string; width: number; height: number }) {
+  if (!navigator.mediaDevices) return;
+  navigator.mediaDevices.getUserMedia = async () => {
+    const picture = Object.assign(new Image(), { src: `data:image/jpeg;base64,${photo}` });
+    await picture.decode();
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    setInterval(() => canvas.getContext('2d')!.drawImage(picture, 0, 0), 100);
+    return canvas.captureStream();
+  };
+}

@@ -1,0 +1,43 @@
+import { createFormat } from './createFormat';
+import { describeProblem } from './describeProblem';
+import { i18n } from './i18n';
+import { matchLanguage } from './languages';
+
+test.each([
+  [['de-AT'], 'de'],
+  [['pt-PT'], 'pt-BR'],
+  [['zh-TW'], 'zh-Hant'],
+  [['zh-Hans-HK'], 'zh-Hans'],
+  [['sv-SE', 'uk-UA'], 'uk'],
+  [['sv-SE'], 'en'],
+])('a phone in %j gets %s', (tags, language) => {
+  expect(matchLanguage(tags)).toBe(language);
+});
+
+test("users' text stays text in a sentence", () => {
+  for (const name of ['<b>&', '$t(common.delete)', '{{name}}', '$& $1']) {
+    expect(i18n.t('history.to', { name })).toBe(`To ${name}`);
+  }
+});
+
+test('a code without a sentence never shows as a bare key', () => {
+  expect(describeProblem({ code: 'unheardOf' })).toBe(describeProblem({ code: 'unexpected' }));
+});
+
+test('figures follow the region, and dates the language', () => {
+  const format = createFormat('de', ',');
+  expect(format.xmr(1234500000000001n)).toBe('1234,500000000001 XMR');
+  expect(format.integer(3200000)).toBe('3.200.000');
+  expect(format.date(new Date(2026, 2, 31, 12).getTime())).toBe('31. März 2026');
+});
+
+test('durations round up', () => {
+  const { duration } = createFormat('en', '.');
+  expect([1, 61, 1200, 7201, 200_000].map(duration)).toEqual([
+    '1 second',
+    '2 minutes',
+    '20 minutes',
+    '3 hours',
+    '3 days',
+  ]);
+});
