@@ -1,0 +1,174 @@
+import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
+import { type Chain, startChain } from '../../tools/chain/Chain';
+import { FEE_ESTIMATE, hangUp, rewriteJson, stall } from '../../tools/chain/faults';
+import { type Relay, startRelay } from '../../tools/chain/relay';
+import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { waitFor } from '../../tools/support/waitFor';
+import { createEngineWallet, PASSWORDS } from '../support/engineWallet';
+import { xmr } from '../support/xmr';
+
+const directory = temporaryDirectory('signing');
+let chain: Chain;
+let relay: Relay;
+let engine: Awaited<ReturnType<typeof openNodeEngine>>;
+/** Holds one coin, which no test spends. */
+let holder: Awaited<ReturnType<typeof createEngineWallet>>;
+
+const newWallet = async () => createEngineWallet(() => engine, await chain.height());
+
+async function fundedWallet(...amounts: bigint[]) {
+  const wallet = await newWallet();
+  await chain.fund(wallet.address, ...amounts);
+  await wallet.sync();
+  return wallet;
+}
+
+/** A transaction's bytes up to its first key image are that input's ring. */
+const ringOf = ({ blob, keyImages }) => blob.slice(0, blob.indexOf(keyImages[0]));
+
+beforeAll(async () => {
+  chain = await startChain();
+  relay = await startRelay(chain.url);
+  engine = await openNodeEngine({ directory, regtest: true });
+  await engine.setNetwork({ node: { url: relay.url }, proxy: null });
+  holder = await fundedWallet(xmr(1));
+});
+
+afterEach(() => relay.reset());
+
+afterAll(async () => {
+  engine.close();
+  await Promise.all([relay.stop(), chain.stop()]);
+  removeDirectory(directory);
+});
+
+test('Monero’s wallet gets the exact amount at a subaddress, and the id of an integrated address', async () => {
+  const [wallet, payee] = await Promise.all([fundedWallet(xmr(1), xmr(1)), chain.wallet()]);
+  const { address } = await payee.call('create_address', { account_index: 0 });
+  const integrated = await payee.call('make_integrated_address', {});
+
+  const first = await wallet.prepare(address, xmr('0.100000000001'));
+  const reservedKeyImages = first.keyImages.slice(0, 1);
+  const plain = await wallet.prepare(address, xmr(0.1), { onlyKeyImages: reservedKeyImages });
+  const withId = await wallet.prepare(integrated.integrated_address, xmr(0.2), {
+    reservedKeyImages,
+  });
+  await Promise.all([engine.broadcast(plain), engine.broadcast(withId)]);
+  await waitFor(async () => (await chain.pool()).length === 2);
+  await chain.mine();
+
+  const received = await payee.received();
+  const rowOf = ({ txid }) => received.find((row) => row.txid === txid);
+  expect(rowOf(plain)).toMatchObject({ address, amount: xmr(0.1), fee: BigInt(plain.fee) });
+  expect(rowOf(withId)).toMatchObject({ amount: xmr(0.2), payment_id: integrated.payment_id });
+});
+
+test('Max takes every subaddress of the account, and coins too small to pay their own fee', async () => {
+  const wallet = await newWallet();
+  const { walletId } = wallet;
+  const addresses = await engine.subaddresses({ walletId, account: 0, from: 0, count: 3 });
+  const amounts = [xmr(1), xmr(2), 1n];
+  await chain.payMany(addresses.map((address, index) => ({ address, amount: amounts[index] })));
+  await chain.mine(10);
+  await wallet.sync();
+
+  const sweep = await wallet.prepare(chain.faucetAddress, 'max');
+  expect(BigInt(sweep.amount) + BigInt(sweep.fee)).toBe(xmr(3) + 1n);
+  expect(await engine.broadcast(sweep)).toEqual({ accepted: true });
+  await chain.mine();
+  expect((await wallet.sync()).accounts[0]).toMatchObject({ unlocked: '0', locked: [] });
+});
+
+test('a payment of more coins than fit is refused before the node is asked, and never split', async () => {
+  const wallet = await newWallet();
+  await chain.mine(141, wallet.address);
+  await chain.mine(60);
+  const all = BigInt((await wallet.sync()).accounts[0].unlocked);
+  relay.reset();
+
+  for (const amount of ['max', all - xmr(1)] as const) {
+    await expect(wallet.prepare(chain.faucetAddress, amount)).rejects.toThrow('paymentTooLarge');
+  }
+  expect(relay.requests).toEqual([]);
+  await expect(wallet.prepare(chain.faucetAddress, all + 1n)).rejects.toThrow('notEnoughFunds');
+  const part = await wallet.prepare(chain.faucetAddress, xmr(50));
+  expect(await engine.broadcast(part)).toEqual({ accepted: true });
+  await chain.mine();
+});
+
+test('a coin keeps its ring in every payment, also after the wallet is rebuilt', async () => {
+  const first = await holder.prepare(chain.faucetAddress, xmr(0.1));
+  await holder.create();
+  await holder.sync();
+  const second = await holder.prepare(holder.address, xmr(0.2));
+  expect(ringOf(first).length).toBeGreaterThan(32);
+  expect(ringOf(second)).toBe(ringOf(first));
+});
+
+test('a coin that a reorg moves out of its stored ring can still be spent', async () => {
+  const wallet = await newWallet();
+  const { blob } = await chain.transaction(await chain.fund(wallet.address, xmr(1)));
+  await wallet.sync();
+  await wallet.prepare(chain.faucetAddress, xmr(0.1));
+
+  await chain.popBlocks(10);
+  await chain.flushPool();
+  await chain.mine(12);
+  await engine.broadcast({ blob });
+  await chain.mine(10);
+  await wallet.sync();
+  const payment = await wallet.prepare(chain.faucetAddress, xmr(0.1));
+  expect(await engine.broadcast(payment)).toEqual({ accepted: true });
+  await chain.mine();
+});
+
+test('the node cannot link two payments by the key that wallet2 signs its requests with', async () => {
+  const clientKeys = [];
+  for (const _ of [1, 2]) {
+    relay.reset();
+    await holder.prepare(chain.faucetAddress, xmr(0.1));
+    const { body } = relay.requests.find(({ name }) => name === FEE_ESTIMATE);
+    clientKeys.push(JSON.parse(`${body}`).params.client.slice(0, 64));
+  }
+  expect(clientKeys[0]).not.toBe(clientKeys[1]);
+});
+
+test.each([
+  ['rounds the fee up to half a coin', FEE_ESTIMATE, { quantization_mask: 5e11 }, 'feeTooHigh'],
+  ['asks for an old, telltale format', 'hard_fork_info', { earliest_height: 1e9 }, 'nodeBadAnswer'],
+])('a node that %s gets no payment', async (_lie, call, answer, code) => {
+  relay.on(
+    call,
+    rewriteJson(() => answer),
+  );
+  await expect(holder.prepare(chain.faucetAddress, xmr(0.1))).rejects.toThrow(code);
+});
+
+test('a fee estimate that fails is a fault, where wallet2 would take a default', async () => {
+  relay.on(FEE_ESTIMATE, hangUp());
+  await expect(holder.prepare(chain.faucetAddress, xmr(0.1))).rejects.toThrow(/^node/);
+});
+
+test('locking ends a payment that waits for the node, and an unlock that was asked before it', async () => {
+  relay.on(FEE_ESTIMATE, stall());
+  const waiting = holder.prepare(chain.faucetAddress, xmr(0.1)).catch(({ code }) => code);
+  await waitFor(() => relay.requests.some(({ name }) => name === FEE_ESTIMATE));
+
+  const unlock = () => engine.unlockWallet({ walletId: holder.walletId, ...PASSWORDS });
+  await Promise.all([unlock(), engine.lockWallets()]);
+  expect(await waiting).toBe('walletLocked');
+  await expect(holder.read()).rejects.toThrow('walletLocked');
+
+  await Promise.all([engine.lockWallets(), unlock()]);
+  expect((await holder.read()).transactionCount).toBe(1);
+});
+
+test('a wallet that starts past block 1,000, where Monero has checkpoints, can spend', async () => {
+  await chain.mine(1010 - (await chain.height()));
+  const wallet = await fundedWallet(xmr(1));
+  const payment = await wallet.prepare(chain.faucetAddress, xmr(0.5));
+  expect(await engine.broadcast(payment)).toEqual({ accepted: true });
+  await chain.mine();
+  const { transactions } = await wallet.sync();
+  expect(transactions.at(-1)).toMatchObject({ txid: payment.txid, received: payment.change });
+});
