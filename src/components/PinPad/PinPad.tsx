@@ -1,6 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { PIN_LENGTH } from '../../services/pin/PinGuard';
@@ -9,6 +8,7 @@ import { Column, Inline } from '../Layout/Layout';
 import { useSecretScreen } from '../SecretScreen/SecretScreen';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const ROWS = ['123', '456', '789'];
 
@@ -25,7 +25,7 @@ interface PinPadProps {
 export function PinPad({ onPin, error, disabled, extraKey }: PinPadProps) {
   useSecretScreen();
   const { t } = useTranslation();
-  const size = useWindowDimensions().height < 700 ? 56 : 72;
+  const size = useIsShortScreen() ? 56 : 72;
   // Quick taps can come before a render, so the digits are not state.
   const digits = useRef('');
   const [entered, setEntered] = useState(0);

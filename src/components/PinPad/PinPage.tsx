@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { IconBadge } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
 import { Text } from '../Text/Text';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface PinPageProps {
   title: string;
@@ -13,10 +14,11 @@ interface PinPageProps {
 
 /** Fills a screen with a heading over a pad. */
 export function PinPage({ title, hint, children }: PinPageProps) {
+  const short = useIsShortScreen();
   return (
     <Frame>
       <Column $center $gap="sm">
-        <IconBadge name="lock" size={56} />
+        {!short && <IconBadge name="lock" size={56} />}
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>

@@ -16,4 +16,4 @@ export const selectAccess = (state: RootState, walletId: string): WalletAccess =
 export const selectWalletProblem = (state: RootState, walletId: string): Problem | undefined =>
   state.wallets.problems[walletId];
 
-export const selectUnreadableWalletCount = (state: RootState) => state.wallets.unreadableIds.length;
+export const selectUnreadableWalletIds = (state: RootState) => state.wallets.unreadableIds;
