@@ -103,7 +103,7 @@ test('an unreachable node is swapped for one whose certificate the user accepts'
   await button(page, 'Trust this certificate').click();
   await expect(shown(page, /^The node works/)).toBeVisible();
   await button(page, 'Save and use').click();
-  await expect(page.getByRole('radio', { name: `127.0.0.1:${front.port}` })).toBeChecked();
+  await expect(page.getByRole('radio', { name: `Port ${front.port}` })).toBeChecked();
 
   await phone.restart();
   await enterPin(page);

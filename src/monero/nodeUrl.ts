@@ -52,7 +52,12 @@ export const isOnionUrl = (url: string) => /^\w+:\/\/[^/]*\.onion:\d+/.test(url)
 /** An onion service is encrypted by Tor itself. */
 export const isEncryptedUrl = (url: string) => url.startsWith('https:') || isOnionUrl(url);
 
-export const withoutScheme = (url: string) => url.replace(/^\w+:\/\//, '');
+/** Takes apart a URL that `parseNodeUrl` gave. */
+export function splitNodeUrl(url: string) {
+  const [, scheme = '', host = '', port = '', path = ''] =
+    /^(\w+):\/\/([^/]*):(\d+)(.*)$/.exec(url) ?? [];
+  return { scheme, host, port, path };
+}
 
 function parseHostAndPort(text: string, portText: string, defaultPort?: number): HostAndPort {
   if (text === '') throw new WalletError('hostMissing');

@@ -62,6 +62,17 @@ test('a resolver that is down or hangs up is passed over', async () => {
   expect(await faultOf(verdictOn(SIGNED, resolvers.slice(0, 2)))).toBe('nameLookupFailed');
 });
 
+test('a resolver that the proxy never reaches does not hold up the next', async () => {
+  const { dns, proxy, verdictOn } = await start({ speedUp: 4 });
+  const openAtEachRequest: number[] = [];
+  proxy.beforeConnect = ({ host }) => {
+    openAtEachRequest.push(proxy.openConnections());
+    return host === 'dead.test' ? new Promise(() => {}) : undefined;
+  };
+  expect(await verdictOn(SIGNED, ['dead.test', `resolver.test:${dns.port}`])).toBe('verified');
+  expect(openAtEachRequest).toEqual([1, 2]);
+});
+
 test('a resolver that answers nonsense verifies nothing', async () => {
   const { verdictOn } = await start({ speedUp: 20 });
   const babbler = await keep(

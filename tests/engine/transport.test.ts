@@ -72,7 +72,9 @@ describe('a node', () => {
   });
 
   test('D1: with a login answers the right password and names a wrong one', async () => {
-    const guarded = await keep(startChain({ flags: ['--rpc-login', 'ann:sésame 1'] }));
+    const guarded = await keep(
+      startChain({ flags: ['--restricted-rpc', '--rpc-login', 'ann:sésame 1'] }),
+    );
     const engine = await keep(startEngine());
     const faults = [];
     for (const password of ['sésame 1', 'sesame 1', undefined]) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/store';
-import { isEncryptedUrl, isOnionUrl, withoutScheme } from '../../monero/nodeUrl';
+import { isEncryptedUrl, isOnionUrl, splitNodeUrl } from '../../monero/nodeUrl';
 import { selectNetwork } from '../../store/network/networkSelectors';
 import { IconButton } from '../IconButton/IconButton';
 import { Row } from '../Row/Row';
@@ -15,14 +15,17 @@ interface NodeRowProps {
 }
 
 /** An onion name is too long for a row, and its two ends tell it apart. */
-const nameOf = (url: string) => withoutScheme(url).replace(/(\w{8})\w{44}(\w{4}\.onion)/, '$1…$2');
+const shortenOnion = (host: string) => host.replace(/(\w{8})\w{44}(\w{4}\.onion)/, '$1…$2');
 
 export function NodeRow({ url, isDefault, isInUse, onSelect, onOpen }: NodeRowProps) {
   const { t } = useTranslation();
   const latency = useAppSelector((state) => selectNetwork(state).readings[url]?.latencyMs);
+  const { host, port } = splitNodeUrl(url);
+  const name = shortenOnion(host);
   const protection = isEncryptedUrl(url) ? t('nodes.encrypted') : t('nodes.plain');
   const facts = [
     isDefault && t('nodes.default'),
+    t('nodes.portNumber', { port }),
     isOnionUrl(url) ? t('nodes.onion') : protection,
     latency !== undefined && t('nodes.latency', { latency }),
   ];
@@ -34,14 +37,14 @@ export function NodeRow({ url, isDefault, isInUse, onSelect, onOpen }: NodeRowPr
       aria-checked={isInUse}
       active={isInUse}
       icon={isInUse ? 'check' : icon}
-      title={nameOf(url)}
+      title={name}
       caption={facts.filter(Boolean).join(' · ')}
       onPress={onSelect}
       action={
         <IconButton
           icon="more"
           color={isInUse ? 'onFill' : 'muted'}
-          label={t('nodes.options', { name: nameOf(url) })}
+          label={t('nodes.options', { name: `${name}:${port}` })}
           onPress={onOpen}
         />
       }

@@ -111,6 +111,20 @@ describe('the periodic task', () => {
     expect(await app.dispatch(runBackgroundSync(never))).toBe(false);
   });
 
+  test('stops a large scan when the phone leaves Wi-Fi', async () => {
+    const app = await coldStart();
+    app.node.scanGate = never;
+    app.node.mine(YEAR_OF_BLOCKS);
+    const ended = jest.fn();
+    void app.dispatch(runBackgroundSync(never)).then(ended);
+    await pass();
+    expect(ended).not.toHaveBeenCalled();
+
+    app.services.connection.setMetered(true);
+    await pass();
+    expect(ended).toHaveBeenCalled();
+  });
+
   test('shows its progress, and stops when the system says so', async () => {
     const app = await coldStart();
     const stopSync = jest.spyOn(app.services.engine, 'stopSync');

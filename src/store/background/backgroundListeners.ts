@@ -3,6 +3,7 @@ import { perStore } from '../perStore';
 import { withoutLeaving } from '../security/leaving';
 import { appStarted } from '../security/securitySlice';
 import { syncRequested } from '../sync/syncSlice';
+import { heedWifiOnly } from '../sync/syncTurn';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { selectLongScanPercent } from './backgroundSelectors';
 import { keeperChanged } from './backgroundSlice';
@@ -28,8 +29,12 @@ export function listenForBackground(startListening: StartListening): void {
     actionCreator: appStarted,
     effect(_action, { dispatch, extra: services }) {
       const keeping = keepingOf(services);
-      if (!keeping.subscribed) services.connection.subscribe(() => dispatch(syncRequested()));
+      if (keeping.subscribed) return;
       keeping.subscribed = true;
+      // Not left to the loop, which does not turn during the periodic task.
+      services.connection.subscribe(
+        () => void dispatch(heedWifiOnly()).finally(() => dispatch(syncRequested())),
+      );
     },
   });
 

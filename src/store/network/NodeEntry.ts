@@ -1,4 +1,4 @@
-import { parseNodeUrl } from '../../monero/nodeUrl';
+import { parseNodeUrl, splitNodeUrl } from '../../monero/nodeUrl';
 import { toProblem, type Problem } from '../../monero/WalletError';
 import type { NodeEndpoint } from '../../services/engine/networkCalls';
 
@@ -8,7 +8,9 @@ export type NodeEntry = Omit<NodeEndpoint, 'fingerprint'>;
 export type NodeFields = Record<'address' | 'port' | 'username' | 'password', string>;
 
 export function fieldsOf(node?: NodeEntry): NodeFields {
-  return { address: node?.url ?? '', port: '', username: '', password: '', ...node?.login };
+  const { scheme, host, port, path } = splitNodeUrl(node?.url ?? '');
+  const address = node ? `${scheme}://${host}${path}` : '';
+  return { address, port, username: '', password: '', ...node?.login };
 }
 
 /** Gives the node, or else the field that is wrong. */

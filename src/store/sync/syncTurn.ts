@@ -20,13 +20,21 @@ export const findWalletsToScan =
       .map(({ id }) => id)
       .filter((id) => selectAccess(getState(), id) !== 'closed');
     await dispatch(checkRestoreHeights(height));
-    dispatch(connectionChanged({ metered: await services.connection.isMetered() }));
-
-    const waiting = openIds.filter((id) => selectWaitsForWifi(getState(), id));
-    if (waiting.some((id) => scansOf(services).has(id))) await dispatch(stopScans());
-    if (waiting.length > 0) dispatch(scansEnded(waiting));
-    return openIds.filter((id) => !waiting.includes(id) && selectWallet(getState(), id));
+    await dispatch(heedWifiOnly());
+    return openIds.filter(
+      (id) => selectWallet(getState(), id) && !selectWaitsForWifi(getState(), id),
+    );
   };
+
+/** Takes large scans off the feed if the phone is now on mobile data. */
+export const heedWifiOnly = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+  dispatch(connectionChanged({ metered: await services.connection.isMetered() }));
+  const waiting = selectWallets(getState())
+    .map(({ id }) => id)
+    .filter((id) => selectWaitsForWifi(getState(), id));
+  if (waiting.some((id) => scansOf(services).has(id))) await dispatch(stopScans());
+  if (waiting.length > 0) dispatch(scansEnded(waiting));
+};
 
 /**
  * Brings those of the wallets that are not on the feed already to the tip. One that gets there is free
@@ -57,6 +65,8 @@ export const scanWallets =
       const unfinished = release(walletIds).filter((id) => selectWallet(getState(), id));
       const isOutdated = getState().network.revision !== revision;
       if (isOutdated || hasCode(error, 'stopped', 'networkChanged')) return 'interrupted';
+      // A wallet that closed under the call is no fault to show, and the next turn leaves it out.
+      if (hasCode(error, 'walletNotOpen')) return 'failed';
       dispatch(scansFailed({ walletIds: unfinished, problem: toProblem(error) }));
       return 'failed';
     } finally {
