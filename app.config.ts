@@ -68,7 +68,7 @@ const config: ExpoConfig = {
     ].map(permission),
   },
   plugins: [
-    ['expo-router', { root: './src/app' }],
+    ['expo-router', { root: './src/app', asyncRoutes: false }],
     [
       'expo-splash-screen',
       { image: './src/assets/app/mark.png', imageWidth: 120, backgroundColor: PURPLE },
