@@ -1,5 +1,5 @@
 import { act, render } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 import { AppProviders } from '../../src/components/AppProviders/AppProviders';
@@ -64,7 +64,7 @@ export async function startTestApp(services = createMemoryServices()) {
   return app;
 }
 
-/** Draws the app's own routes, starting at `route`. `overrides` adds or replaces route files. */
+/** Draws the app's own routes, and goes to `route`. `overrides` adds or replaces route files. */
 export async function renderApp({ store }: TestApp, route = '/', overrides = {}) {
   const Layout = () => (
     <AppProviders store={store}>
@@ -77,8 +77,11 @@ export async function renderApp({ store }: TestApp, route = '/', overrides = {})
     appDir: './src/app',
     overrides: { _layout: Layout, ...overrides },
   });
+  // The store syncs by itself, so updates come outside `act`, and tests wait for what they expect.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   // Not renderRouter, which would put the store's work on fake timers.
-  await render(<ExpoRoot context={context} location={route} />);
+  await render(<ExpoRoot context={context} location="/" />);
+  if (route !== '/') await act(async () => router.navigate(route));
 }
 
 /** Draws one element as a screen of the app. */

@@ -10,6 +10,7 @@ import { PriceRow } from '../PriceRow/PriceRow';
 import { ScanStartNotice } from '../ScanStartNotice/ScanStartNotice';
 import { Screen } from '../Screen/Screen';
 import { SyncBar } from '../SyncBar/SyncBar';
+import { UnreadableWallets } from '../UnreadableWallets/UnreadableWallets';
 import { WalletNotices } from '../WalletNotices/WalletNotices';
 import { ActionTiles } from './ActionTiles';
 import { HomeHeader } from './HomeHeader';
@@ -34,6 +35,7 @@ export function HomeScreen() {
         <Shortcuts />
       </Column>
       <WalletNotices walletId={id} />
+      <UnreadableWallets />
       <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <RecentActivity walletId={id} />
