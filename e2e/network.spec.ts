@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
 import { makeCertificate, startTlsFront } from '../tests/support/tlsFront';
 import { xmr } from '../tests/support/xmr';
-import { BLOCKS, EVERYTHING, FEE_ESTIMATE, hangUp, INFO } from '../tools/chain/faults';
-import { multiplyFees, rewriteJson, stall } from '../tools/chain/faults';
+import {
+  BLOCKS,
+  EVERYTHING,
+  FEE_ESTIMATE,
+  hangUp,
+  INFO,
+  multiplyFees,
+  rewriteJson,
+  stall,
+} from '../tools/chain/faults';
 import { startSocksProxy } from '../tools/network/socksProxy';
 import { freePort } from '../tools/support/loopback';
 import { expect, test } from './support/fixtures';
