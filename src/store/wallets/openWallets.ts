@@ -17,8 +17,9 @@ interface Step {
 }
 
 /**
- * Gives each wallet all the access that the keys allow, the active one first. Each step is chosen
- * when its turn comes, so a lock, a switch or a deletion in between is heeded. Never rejects.
+ * Gives each wallet all the access that the keys allow, the active one first, and builds damaged
+ * files anew from the seed. Each step is chosen when its turn comes, so a lock, a switch or a
+ * deletion in between is heeded. Never rejects.
  */
 export const openWallets = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
   const takeNextStep = async () => {
@@ -28,16 +29,6 @@ export const openWallets = (): AppThunk<Promise<void>> => async (dispatch, getSt
   };
   while (await fileQueueOf(services)(takeNextStep));
 };
-
-/** For a wallet that the engine calls damaged. It is built anew from its seed, now or at the next unlock. */
-export const rebuildWallet =
-  (walletId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState) => {
-    if (selectWallet(getState(), walletId)) {
-      dispatch(walletFailed({ walletId, problem: { code: 'walletDamaged' } }));
-    }
-    return dispatch(openWallets());
-  };
 
 function nextStep(state: RootState): Step | undefined {
   const { list, activeId } = state.wallets;

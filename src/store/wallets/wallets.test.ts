@@ -9,8 +9,13 @@ import { lockApp } from '../security/keys';
 import { submitPin } from '../security/unlock';
 import { deleteWallet } from './deleteWallet';
 import { renameWallet, updateWallet } from './manageWallets';
-import { openWallets, rebuildWallet } from './openWallets';
-import { walletSelected } from './walletsSlice';
+import { openWallets } from './openWallets';
+import { walletFailed, walletSelected } from './walletsSlice';
+
+const rebuildWallet = (walletId) => (dispatch) => {
+  dispatch(walletFailed({ walletId, problem: { code: 'walletDamaged' } }));
+  return dispatch(openWallets());
+};
 
 const names = (app) => app.state().wallets.list.map(({ name }) => name);
 
