@@ -13,7 +13,7 @@ export interface ChainShape {
   viewTags?: boolean;
 }
 
-const BLOCK_VERSION = 16;
+export const BLOCK_VERSION = 16;
 const FIRST_TIMESTAMP = 1_700_000_000;
 const BLOCK_SECONDS = 120;
 /** Rings and indices then take as many bytes as on mainnet. */

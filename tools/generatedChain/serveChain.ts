@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { listenOnLoopback, LOOPBACK } from '../support/loopback';
 import type { EncodedBlock } from './encodeBlock';
-import type { GeneratedChain } from './GeneratedChain';
+import { BLOCK_VERSION, type GeneratedChain } from './GeneratedChain';
 import { decodeRequest, encodeAnswer, section, stored } from './portableStorage';
 
 /** The limits of a public `monerod`. */
@@ -100,11 +100,17 @@ export async function serveChain(chain: GeneratedChain, options: ServingOptions 
     '/get_transaction_pool_hashes': () => ({
       tx_hashes: chain.pool.map(({ txid }) => txid.toString('hex')),
     }),
-    // Only Monero's own wallet makes these two.
+    // Only Monero's own wallet makes this one.
     '/get_transaction_pool_hashes.bin': () => ({}),
-    '/json_rpc': () => ({
+    '/json_rpc': (body) => ({
       jsonrpc: '2.0',
-      result: { status: 'OK', version: RPC_VERSION, height: chain.height },
+      result: {
+        status: 'OK',
+        version: JSON.parse(`${body}`).method === 'hard_fork_info' ? BLOCK_VERSION : RPC_VERSION,
+        height: chain.height,
+        nettype: 'fakechain',
+        synchronized: true,
+      },
     }),
   };
 
