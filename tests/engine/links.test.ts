@@ -247,6 +247,10 @@ test('a fresh profile with only the seed finds every link in its state, and recl
   const { id } = restored.links().find(({ state }) => state === 'ready');
   await restored.sync();
   const before = restored.total();
+  const { engine } = restored.app.services;
+  const { openLink } = engine;
+  // The link's own start is out of reach, so this works only if the maker hands over the funding.
+  engine.openLink = (params) => openLink({ ...params, height: 1_000_000 });
   await restored.run(reclaimLink(id));
   const { txid, amount } = restored.app.reviewed().attempt;
   expect(await restored.app.confirm()).toBe('sent');

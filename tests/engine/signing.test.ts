@@ -172,3 +172,12 @@ test('a wallet that starts past block 1,000, where Monero has checkpoints, can s
   const { transactions } = await wallet.sync();
   expect(transactions.at(-1)).toMatchObject({ txid: payment.txid, received: payment.change });
 });
+
+test('a public node, which refuses many calls, is enough to pay through', async () => {
+  const wallet = await fundedWallet(xmr(1));
+  await chain.stopNode();
+  await chain.startNode({ flags: ['--restricted-rpc'] });
+  await wallet.sync();
+  const payment = await wallet.prepare(chain.faucetAddress, xmr(0.5));
+  expect(await engine.broadcast(payment)).toEqual({ accepted: true });
+});

@@ -14,7 +14,6 @@ import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { IconBadge } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
-import { LinkScanBar } from '../LinkScanBar/LinkScanBar';
 import { Notice } from '../Notice/Notice';
 import { OptionPicker } from '../OptionPicker/OptionPicker';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
@@ -22,6 +21,7 @@ import { Screen } from '../Screen/Screen';
 import { SyncBar } from '../SyncBar/SyncBar';
 import { Text } from '../Text/Text';
 import type { ClaimFrame } from './ClaimFrame';
+import { LinkScanBar } from './LinkScanBar';
 
 interface ClaimFundsProps {
   frame: ClaimFrame;

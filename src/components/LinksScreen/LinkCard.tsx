@@ -12,7 +12,6 @@ import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { IconBadge } from '../Icon/Icon';
 import { Column, Inline } from '../Layout/Layout';
-import { LinkScanBar } from '../LinkScanBar/LinkScanBar';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { Text } from '../Text/Text';
 
@@ -47,7 +46,7 @@ export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void
     <Card role="group" aria-label={link.memo || amount}>
       <Inline $gap="md">
         <IconBadge name={icon} color={color} />
-        <Column $grow>
+        <Column $grow $gap="xs">
           <Text variant="label">{amount}</Text>
           <Text variant="captionBold" color={color}>
             {t(`links.state.${state}`, { confirmations, needed })}
@@ -63,7 +62,6 @@ export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void
           {remark()}
         </Text>
       )}
-      {action.busy && state === 'ready' && <LinkScanBar />}
       {action.problem && <ProblemNotice problem={action.problem} />}
       {hasActions && (
         <Inline $gap="sm" $justify="flex-end" $wrap>

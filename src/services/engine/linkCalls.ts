@@ -31,7 +31,13 @@ export interface LinkCalls {
    * Opens a link as an unlocked wallet without files, which scans from `height`. After a lock the
    * same call unlocks it again. `deleteWallet` closes it.
    */
-  openLink(params: { walletId: string; secret: string; height: number }): Promise<void>;
+  openLink(params: {
+    walletId: string;
+    secret: string;
+    height: number;
+    /** The unlocked wallet that funded it. It spares the scan of the blocks that it has seen. */
+    madeBy?: { walletId: string; sourceKeyImage: string };
+  }): Promise<void>;
 
   /**
    * Has `readWallet` report on another wallet's outputs when they are reserved, with an amount of

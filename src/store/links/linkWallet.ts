@@ -6,6 +6,7 @@ import { type Atomic, atomic } from '../../monero/amount';
 import { confirmationsOf } from '../../monero/chain';
 import { type ClaimLink, searchEndOf } from '../../monero/link/claimLink';
 import { hasCode, WalletError } from '../../monero/WalletError';
+import type { LinkCalls } from '../../services/engine/linkCalls';
 import type { WalletSnapshot } from '../../services/engine/walletCalls';
 import { checkNode } from '../network/checkNode';
 import { isUnseen, type PaymentIntent, type PreparedPayment } from '../payments/Payment';
@@ -16,6 +17,8 @@ import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 import { notReady } from './linkRecords';
 import { linkScanMoved } from './linksSlice';
+
+type LinkMaker = Parameters<LinkCalls['openLink']>[0]['madeBy'];
 
 /** The engine's id for a link's wallet. It gives nothing of the secret away. */
 export function linkWalletIdOf({ secret }: ClaimLink): string {
@@ -31,13 +34,13 @@ export const closeLinkWallet =
 
 /** What a link can give now. Rejects with `linkInvalid`, `linkNotReady` or `linkUsed`. */
 export const scanLink =
-  (link: ClaimLink): AppThunk<Promise<{ amount: Atomic; height: number }>> =>
+  (link: ClaimLink, madeBy?: LinkMaker): AppThunk<Promise<{ amount: Atomic; height: number }>> =>
   async (dispatch, getState, { engine }) => {
     const walletId = linkWalletIdOf(link);
     const { secret, startHeight } = link;
     if (startHeight >= (await dispatch(checkNode())).height) throw new WalletError('linkInvalid');
     if (!selectKeysOpen(getState())) throw new WalletError('walletLocked');
-    await engine.openLink({ walletId, secret, height: startHeight });
+    await engine.openLink({ walletId, secret, height: startHeight, madeBy });
 
     const read = async () => {
       const snapshot = await engine.readWallet({ walletId, fromHeight: 0, reservedKeyImages: [] });
@@ -82,9 +85,10 @@ export const signSweep =
     intent: Pick<PaymentIntent, 'kind' | 'walletId' | 'memo' | 'linkId'>,
   ): AppThunk<Promise<PreparedPayment>> =>
   async (dispatch, getState, { engine }) => {
-    const { walletId } = intent;
+    const { walletId, linkId } = intent;
+    const madeBy = linkId === undefined ? undefined : { walletId, sourceKeyImage: linkId };
     const sourceWalletId = linkWalletIdOf(link);
-    const { height } = await dispatch(scanLink(link));
+    const { height } = await dispatch(scanLink(link, madeBy));
     const isUnderWay = selectPayments(getState()).some(
       (payment) => payment.intent.sourceWalletId === sourceWalletId && isUnseen(payment),
     );

@@ -19,7 +19,7 @@ interface LinksState {
   /** A copy of the records. */
   byId: Record<string, PaymentLink>;
   claim: Claim | null;
-  /** How far the scan for a claim or a reclaim has come, from 0 to 1. */
+  /** How far the scan for a claim has come, from 0 to 1. */
   scanned: number | null;
 }
 

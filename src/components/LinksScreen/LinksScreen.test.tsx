@@ -1,0 +1,91 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { PIN, renderApp, startTestApp, type TestApp } from '../../../tests/support/renderApp';
+import { xmr } from '../../../tests/support/xmr';
+import { parseClaimLink } from '../../monero/link/claimLink';
+import { selectLinks, selectOpenLinkCount } from '../../store/links/linkSelectors';
+import { prepareLink } from '../../store/links/prepareLink';
+import { confirmPayment } from '../../store/payments/confirmPayment';
+import { prepareCancel } from '../../store/payments/preparePayment';
+import { submitPin } from '../../store/security/unlock';
+
+async function confirm({ store }: TestApp) {
+  const { prepared } = store.getState().payments.review;
+  const sent = store.dispatch(confirmPayment());
+  await waitFor(() => expect(store.getState().security.approval).toBe('pay'));
+  await store.dispatch(submitPin(PIN));
+  await sent;
+  return prepared;
+}
+
+async function fundLink(amount: bigint | 'max', ...coins: bigint[]) {
+  const app = await startTestApp();
+  const { id: walletId } = await app.addWallet('Savings', ...coins);
+  await app.store.dispatch(prepareLink({ walletId, account: 0, amount: `${amount}`, memo: '' }));
+  return { app, walletId };
+}
+
+test('Share says what a friend without the app should do', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { app, walletId } = await fundLink(xmr(0.05), xmr(1));
+  const { intent } = await confirm(app);
+  app.node.mine(10);
+  await app.sync();
+  await renderApp(app, '/links');
+  await screen.findByText('Ready');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await screen.findByText(/Anyone who sees this link/);
+  await userEvent.press(screen.getAllByRole('button', { name: 'Share' }).at(-1));
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  const { message } = share.mock.calls[0][0];
+  const key = await app.services.engine.linkKey({ walletId, sourceKeyImage: intent.linkId });
+  expect(message).toContain('Install Tacit Wallet');
+  expect(parseClaimLink(message).secret).toBe(key.secret);
+});
+
+test('Home prompts for a reclaim that was asked for before the funds unlocked', async () => {
+  const { app } = await fundLink(xmr(0.05), xmr(1));
+  await confirm(app);
+  await renderApp(app, '/');
+  await userEvent.press(await screen.findByRole('button', { name: /^Links/ }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Reclaim' }));
+  await screen.findByText(/You asked for it back/);
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  app.node.mine(10);
+  await act(() => app.sync());
+  expect(await screen.findByText(/can now be reclaimed/)).toBeOnTheScreen();
+});
+
+test('a coin that covers the amount but not the claim fee is joined by another', async () => {
+  const { app } = await fundLink(xmr(0.9999), xmr(1), xmr(1));
+  const { intent, attempt } = await confirm(app);
+  expect(attempt.keyImages).toEqual([intent.linkId, expect.any(String)]);
+  expect(BigInt(attempt.amount)).toBe(xmr(0.9999) + BigInt(intent.claimFee));
+});
+
+test('a link of Max empties the wallet, and takes both fees out of it', async () => {
+  const { app, walletId } = await fundLink('max', xmr(1));
+  const { intent, attempt } = await confirm(app);
+  await app.sync();
+  const [{ amount }] = selectLinks(app.store.getState(), walletId);
+  expect(BigInt(amount) + BigInt(intent.claimFee) + BigInt(attempt.fee)).toBe(xmr(1));
+});
+
+test('a link whose funding is cancelled is no longer open', async () => {
+  const { app, walletId } = await fundLink(xmr(0.05), xmr(1));
+  app.node.refusal = 'invalid';
+  const { attempt } = await confirm(app);
+  await app.sync();
+  expect(selectOpenLinkCount(app.store.getState(), walletId)).toBe(1);
+
+  await app.store.dispatch(prepareCancel(attempt.txid));
+  app.node.refusal = null;
+  await confirm(app);
+  app.node.mine(10);
+  await app.sync();
+  await renderApp(app, '/links');
+  expect(await screen.findByText('Not funded')).toBeOnTheScreen();
+  expect(selectOpenLinkCount(app.store.getState(), walletId)).toBe(0);
+});
