@@ -53,7 +53,8 @@ export function useSeedEntry() {
       setEditing(next === null ? position : null);
       return next;
     },
-    setEditing,
+    changeFocus: (position: number, focused: boolean) =>
+      setEditing((before) => (focused ? position : before === position ? null : before)),
     setCount: (count: WordCount) => setEntry({ ...entry, count, pasteProblem: null }),
     clear: () => setEntry({ ...EMPTY_ENTRY, count: entry.count }),
   };

@@ -6,6 +6,7 @@ import type { Contact } from '../../store/contacts/Contact';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { foldText } from '../../store/history/filterHistory';
 import { shorten } from '../../utils/shorten';
+import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Column } from '../Layout/Layout';
 import { Row } from '../Row/Row';
@@ -14,6 +15,9 @@ import { TextField } from '../TextField/TextField';
 
 /** Fewer fit on a screen, and need no search. */
 const SEARCH_FROM = 8;
+
+/** Drawn a page at a time, since a sheet that sizes itself cannot hold a virtual list. */
+const PAGE = 25;
 
 interface ContactListProps {
   onPress: (contact: Contact) => void;
@@ -24,6 +28,7 @@ export function ContactList({ onPress, actionFor }: ContactListProps) {
   const { t } = useTranslation();
   const contacts = useAppSelector(selectContacts);
   const [search, setSearch] = useState('');
+  const [limit, setLimit] = useState(PAGE);
   if (contacts.length === 0) {
     return (
       <EmptyState
@@ -48,7 +53,7 @@ export function ContactList({ onPress, actionFor }: ContactListProps) {
           onChangeText={setSearch}
         />
       )}
-      {shown.map((contact) => {
+      {shown.slice(0, limit).map((contact) => {
         const isAlias = looksLikeAlias(contact.destination);
         return (
           <Row
@@ -61,6 +66,9 @@ export function ContactList({ onPress, actionFor }: ContactListProps) {
           />
         );
       })}
+      {shown.length > limit && (
+        <Button variant="text" label={t('contacts.more')} onPress={() => setLimit(limit + PAGE)} />
+      )}
       {shown.length === 0 && (
         <Text color="muted" align="center">
           {t('contacts.noMatch')}

@@ -123,7 +123,7 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
                   invalid={seed.unknown.includes(index)}
                   anyAlphabet={form.anyAlphabet}
                   onChangeText={(changed) => moveTo(seed.enter(index, changed))}
-                  onFocusChange={(focused) => focused && seed.setEditing(index)}
+                  onFocusChange={(focused) => seed.changeFocus(index, focused)}
                   onSubmitEditing={() => moveTo(index + 1)}
                 />
               ))}

@@ -4,6 +4,9 @@ import { Button } from '../Button/Button';
 import { Inline } from '../Layout/Layout';
 import { useSecretScreen } from '../SecretScreen/SecretScreen';
 
+// In a browser, a click would take the focus from the box and so remove its own target.
+const KEEP_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
+
 interface WordSuggestionsProps {
   words: readonly string[];
   onPick: (word: string) => void;
@@ -20,7 +23,7 @@ export function WordSuggestions({ words, onPick }: WordSuggestionsProps) {
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
     >
-      <Inline role="group" aria-label={t('restore.suggestions')}>
+      <Inline role="group" aria-label={t('restore.suggestions')} {...KEEP_FOCUS}>
         {words.map((word) => (
           <Button
             key={word}

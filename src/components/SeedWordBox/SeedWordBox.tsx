@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useSecretScreen } from '../SecretScreen/SecretScreen';
-import { SeedPill } from '../SeedWords/SeedPill';
+import { SeedPill, SEPARATE_LETTERS } from '../SeedWords/SeedPill';
 
 interface SeedWordBoxProps extends Pick<
   TextInputProps,
@@ -53,11 +53,12 @@ export function SeedWordBox({
         enterKeyHint="next"
         submitBehavior="submit"
         // A pasted phrase then replaces the box's word instead of joining it.
-        selectTextOnFocus
+        selectTextOnFocus={!focused && !!input.value}
         cursorColor={colors.primary}
         onFocus={changeFocus(true)}
         onBlur={changeFocus(false)}
         style={{
+          ...SEPARATE_LETTERS,
           flex: 1,
           minWidth: 0,
           minHeight: sizes.target,

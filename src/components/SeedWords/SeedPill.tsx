@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type TextStyle } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../../styles/theme';
 import { Text } from '../Text/Text';
 
 /** The narrowest screen, in points at normal text size, on which the longest words fit two abreast. */
 const TWO_COLUMN_WIDTH = 310;
+
+/** In this font the ligature of f and i reads as "fl". */
+export const SEPARATE_LETTERS: TextStyle = {
+  fontVariant: ['no-common-ligatures'],
+  letterSpacing: 0.2,
+};
 
 export const SeedGrid = styled.View`
   flex-flow: row wrap;

@@ -7,7 +7,7 @@ import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { useSecretScreen } from '../SecretScreen/SecretScreen';
 import { Text } from '../Text/Text';
 import { showToast } from '../Toast/Toast';
-import { SeedGrid, SeedPill } from './SeedPill';
+import { SeedGrid, SeedPill, SEPARATE_LETTERS } from './SeedPill';
 
 export function SeedWords({ words }: { words: readonly string[] }) {
   useSecretScreen();
@@ -29,7 +29,9 @@ export function SeedWords({ words }: { words: readonly string[] }) {
             position={index + 1}
             label={t('seed.numberedWord', { position: index + 1, word })}
           >
-            <Text variant="label">{word}</Text>
+            <Text variant="label" style={SEPARATE_LETTERS}>
+              {word}
+            </Text>
           </SeedPill>
         ))}
       </SeedGrid>

@@ -22,7 +22,7 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
   const warnings = useWarnings(wallet.id);
   const { run, busy, problem } = useAction();
   const confirm = () =>
-    run(async () => {
+    void run(async () => {
       if (await dispatch(deleteWallet(wallet.id))) showToast(t('walletList.deleted'));
     });
 

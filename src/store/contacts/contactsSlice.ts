@@ -2,6 +2,8 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import type { RootState } from '../types';
 import type { Contact } from './Contact';
 
+const collator = new Intl.Collator();
+
 /** A copy of the records. */
 const initialState: { list: Contact[] } = { list: [] };
 
@@ -10,7 +12,7 @@ export const contactsSlice = createSlice({
   initialState,
   reducers: {
     contactsListed: (_state, { payload }: PayloadAction<Contact[]>) => ({
-      list: [...payload].sort((first, second) => first.name.localeCompare(second.name)),
+      list: [...payload].sort((first, second) => collator.compare(first.name, second.name)),
     }),
   },
 });

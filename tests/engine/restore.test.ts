@@ -1,0 +1,135 @@
+import { parsePhrase, phraseBirthday } from '../../src/monero/seed/readPhrase';
+import { systemClock } from '../../src/services/clock/Clock';
+import { setMemo } from '../../src/store/history/annotate';
+import { readHistory } from '../../src/store/history/readHistory';
+import { selectBalance } from '../../src/store/ledger/ledgerSelectors';
+import {
+  draftNewWallet,
+  draftRestoredWallet,
+  loadWordLists,
+} from '../../src/store/restore/draftWallet';
+import { rescanWallet } from '../../src/store/restore/rescanWallet';
+import { selectChainHeight, selectIsSynced } from '../../src/store/sync/syncSelectors';
+import { addWallet } from '../../src/store/wallets/manageWallets';
+import { selectWallet } from '../../src/store/wallets/walletSelectors';
+import { startChain } from '../../tools/chain/Chain';
+import { EVERYTHING, hangUp } from '../../tools/chain/faults';
+import { startRelay } from '../../tools/chain/relay';
+import { openHeadlessApp } from '../../tools/headless/openHeadlessApp';
+import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import vectors from '../vectors/seeds.json';
+
+const XMR = 10n ** 12n;
+const YEAR_MS = 365 * 86_400_000;
+let chain, relay, directory, app;
+
+beforeAll(async () => {
+  chain = await startChain();
+  relay = await startRelay(chain.url);
+});
+
+beforeEach(() => {
+  directory = temporaryDirectory('restore');
+});
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  relay.reset();
+  await app.stop();
+  removeDirectory(directory);
+});
+
+afterAll(async () => {
+  await relay.stop();
+  await chain.stop();
+});
+
+async function start(options) {
+  app = await openHeadlessApp({ directory, nodeUrl: relay.url, ...options });
+}
+
+async function restore(text, restorePoint) {
+  const phrase = parsePhrase(text, await app.dispatch(loadWordLists()));
+  const options = { passphrase: '', derivation: 'direct', restorePoint };
+  return app.dispatch(
+    addWallet({ ...(await app.dispatch(draftRestoredWallet(phrase, options))), name: 'Restored' }),
+  );
+}
+
+async function syncedBalance({ id }) {
+  await app.until((state) => selectIsSynced(state, id));
+  return selectBalance(app.getState(), id).total;
+}
+
+test('B1: a blank height, 0, 1, a date and a birthday all find the funds on a short chain', async () => {
+  const cases = [
+    [vectors.words25[0], ''],
+    [vectors.words25[1], '0'],
+    [vectors.words25[2], '1'],
+    [vectors.words25[3], '2024-03-31'],
+    [vectors.polyseed16[1], ''],
+  ];
+  await chain.payMany(
+    cases.map(([{ primaryAddress }]) => ({ address: primaryAddress, amount: XMR })),
+  );
+  await chain.mine(2);
+  await start();
+  for (const [{ phrase }, restorePoint] of cases) {
+    expect(await syncedBalance(await restore(phrase, restorePoint))).toBe(XMR);
+  }
+});
+
+test('B3: a wallet made offline with the clock a year ahead finds its payment, also if first online while locked', async () => {
+  const now = Date.now();
+  jest.spyOn(systemClock, 'now').mockImplementation(() => Date.now() + YEAR_MS);
+  const goOnline = relay.on(EVERYTHING, hangUp());
+  await start();
+  const draft = await app.dispatch(draftNewWallet());
+  const wallet = await app.dispatch(addWallet({ ...draft, name: 'New' }));
+  const phrase = parsePhrase(draft.seed.words.join(' '), await app.dispatch(loadWordLists()));
+  expect(phraseBirthday(phrase) * 1000).toBeLessThanOrEqual(now);
+  await app.stop();
+
+  await chain.fund(wallet.address, XMR);
+  goOnline();
+  await start({ locked: true });
+  await app.until((state) => selectWallet(state, wallet.id).startCheck === 'rescan');
+  await app.unlock();
+  expect(await syncedBalance(wallet)).toBe(XMR);
+});
+
+test('a height past the tip, typed while no node could refuse it, loses nothing', async () => {
+  const { phrase, primaryAddress } = vectors.words25[4];
+  await chain.fund(primaryAddress, XMR);
+  const goOnline = relay.on(EVERYTHING, hangUp());
+  await start();
+  const wallet = await restore(phrase, '3,000,000');
+  goOnline();
+  expect(await syncedBalance(wallet)).toBe(XMR);
+});
+
+test('a rescan goes only earlier, keeps memos, and is finished after a kill', async () => {
+  const { phrase, primaryAddress } = vectors.words25[5];
+  await chain.fund(primaryAddress, XMR);
+  const from = await chain.height();
+  await chain.fund(primaryAddress, 2n * XMR);
+  await start();
+  await app.until(selectChainHeight);
+  const wallet = await restore(phrase, `${from}`);
+  expect(await syncedBalance(wallet)).toBe(2n * XMR);
+  const [{ txid }] = await app.dispatch(readHistory(wallet.id));
+  await app.dispatch(setMemo(wallet.id, txid, 'Rent'));
+  await expect(app.dispatch(rescanWallet(wallet.id, from + 1))).rejects.toThrow('rescanTooLate');
+
+  // The process ends between storing the new height and telling the engine.
+  await new Promise((reached) => {
+    app.services.engine.rescan = () => new Promise(reached);
+    void app.dispatch(rescanWallet(wallet.id, 0));
+  });
+  await app.stop();
+  await start();
+  await app.until((state) => selectWallet(state, wallet.id).startCheck === 'done');
+  expect(await syncedBalance(wallet)).toBe(3n * XMR);
+  const rows = await app.dispatch(readHistory(wallet.id));
+  expect(rows.map(({ memo }) => memo)).toEqual(['Rent', '']);
+});
