@@ -46,6 +46,7 @@ function run(command, flags) {
       stdio: 'inherit',
       env: {
         ...process.env,
+        ...command.env,
         PATH: programs + delimiter + process.env.PATH,
         TSX_TSCONFIG_PATH: join(root, 'tsconfig.json'),
         EXPO_NO_TELEMETRY: '1',

@@ -6,6 +6,7 @@
  * @property {string} summary
  * @property {[script: string, ...flags: string[]]} run
  * @property {Need[]} needs
+ * @property {Record<string, string>} [env]
  * @property {boolean} [takesPaths] Runs in the caller's folder, and not in the project's.
  */
 
@@ -49,6 +50,8 @@ export const COMMANDS = new Map(
         summary: 'Restore and sync the seed phrases on standard input',
         run: ['tools/scan/main.ts'],
         needs: ENGINE,
+        // It promises to leave no file behind.
+        env: { TSX_DISABLE_CACHE: '1' },
       },
       prices: {
         summary: 'Serve or import prices',
