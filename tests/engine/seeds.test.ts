@@ -1,4 +1,3 @@
-import { rmSync } from 'node:fs';
 import fc from 'fast-check';
 import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
 import { primaryAddressOf } from '../../src/monero/keys';
@@ -9,8 +8,9 @@ import { splitWords, withoutAccents } from '../../src/monero/seed/typedWords';
 import { spellingsOf } from '../../src/monero/seed/WordList';
 import { indexWordLists } from '../../src/monero/seed/wordLists';
 import { toProblem, WalletError } from '../../src/monero/WalletError';
+import { startChain } from '../../tools/chain/Chain';
 import { RpcWallet } from '../../tools/chain/RpcWallet';
-import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import vectors from '../vectors/seeds.json';
 
 const directory = temporaryDirectory('seeds');
@@ -24,7 +24,7 @@ beforeAll(async () => {
 
 afterAll(() => {
   engine.close();
-  rmSync(directory, { recursive: true, force: true });
+  removeDirectory(directory);
 });
 
 async function restore(text, { passphrase = '', derivation = 'direct' } = {}) {
@@ -149,7 +149,8 @@ test('no text makes the reader fail without a named cause, and no cause quotes a
 });
 
 test('fresh wallets of monero-wallet-rpc restore to the same address in all 12 languages', async () => {
-  const rpc = await RpcWallet.start(directory, 'http://127.0.0.1:1');
+  const chain = await startChain();
+  const rpc = await RpcWallet.start(directory, chain.url);
   try {
     const { languages } = await rpc.call('get_languages');
     expect(languages).toHaveLength(12);
@@ -161,5 +162,6 @@ test('fresh wallets of monero-wallet-rpc restore to the same address in all 12 l
     }
   } finally {
     await rpc.stop();
+    await chain.stop();
   }
 });

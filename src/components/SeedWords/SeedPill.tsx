@@ -4,8 +4,8 @@ import styled from 'styled-components/native';
 import type { ColorName } from '../../styles/theme';
 import { Text } from '../Text/Text';
 
-/** The narrowest screen, in points at normal text size, on which the longest words fit two abreast. */
-const TWO_COLUMN_WIDTH = 310;
+/** The narrowest screen, in points at normal text size, on which long words fit two abreast. */
+const TWO_COLUMN_WIDTH = 350;
 
 /** In this font the ligature of f and i reads as "fl". */
 export const SEPARATE_LETTERS: TextStyle = {

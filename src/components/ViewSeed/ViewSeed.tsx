@@ -8,6 +8,7 @@ import { selectKeysOpen } from '../../store/security/securitySelectors';
 import { revealSeed } from '../../store/wallets/manageWallets';
 import type { Wallet } from '../../store/wallets/Wallet';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { Notice } from '../Notice/Notice';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { Screen } from '../Screen/Screen';
 import { SecretScreen } from '../SecretScreen/SecretScreen';
@@ -66,6 +67,7 @@ function Reveal({ wallet, askAtOnce, onAsked }: RevealProps) {
       <Text color="muted" align="center">
         {wallet.name}
       </Text>
+      {seed.passphrase !== '' && <Notice tone="warning" message={t('viewSeed.passphraseToo')} />}
       <SecretScreen>
         <SeedWords words={seed.words} />
       </SecretScreen>
