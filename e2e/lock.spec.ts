@@ -78,8 +78,14 @@ test('acceptance 3: capture is blocked before a word is drawn, and a copied seed
   await expect.poll(() => phone.clipboard()).toBe('');
 
   await copySeed();
-  await page.evaluate(() => navigator.clipboard.writeText('a shopping list'));
+  await page.evaluate(async () => {
+    const { clipboard } = navigator;
+    await clipboard.writeText('a shopping list');
+    const read = clipboard.readText.bind(clipboard);
+    clipboard.readText = () => read().finally(() => (window.looked = true));
+  });
   await page.clock.fastForward(46_000);
+  await expect.poll(() => page.evaluate(() => window.looked)).toBe(true);
   expect(await page.evaluate(() => [...window.drawn])).toEqual(['blocked']);
   expect(await phone.clipboard()).toBe('a shopping list');
 });
