@@ -1,0 +1,151 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+
+import { RpcWallet } from '../../tools/chain/RpcWallet';
+import { Fn, scalarBytes } from '../../tools/generatedChain/curve';
+import { GeneratedChain } from '../../tools/generatedChain/GeneratedChain';
+import { Payee } from '../../tools/generatedChain/Payee';
+import { serveChain } from '../../tools/generatedChain/serveChain';
+import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { holdRanges, scanGenerated } from '../support/generatedNode';
+import { mineOddPayments } from '../support/oddPayments';
+import { expectTruth, PASSWORDS, readTruth, type Truth } from '../support/scanning';
+
+const SEEDS = (process.env.SCAN_SEEDS ?? 'one').split(',');
+
+describe.each(SEEDS)('finds what plain wallet2 finds on the chain of seed %s', (seed) => {
+  const chain = new GeneratedChain({ seed, transactionsPerBlock: 5 });
+  // X25519 takes the view key of one, and the negative of the other's.
+  const names = Array.from({ length: 40 }, (_, number) => `${seed} ${number}`);
+  const payees = [true, false].map(
+    (high) => new Payee(names.find((name) => new Payee(name).viewScalar >= 2n ** 251n === high)!),
+  );
+  const truths: Truth[] = [];
+
+  beforeAll(async () => {
+    const certain = payees.map((payee) => mineOddPayments(chain, payee));
+    const directory = temporaryDirectory('wallet2');
+    const node = await serveChain(chain);
+    const wallet2 = await RpcWallet.start(directory, node.url, process.env.SCAN_PEER);
+    try {
+      for (const { address, spendKey: spendkey, viewKey: viewkey } of payees) {
+        await wallet2.call('generate_from_keys', { filename: address, address, spendkey, viewkey });
+        truths.push(await readTruth(wallet2));
+        expect(truths.at(-1)!.outputs.length).toBeGreaterThanOrEqual(certain[0]!);
+        expect(truths.at(-1)!.outputs.filter(({ spent }) => spent)).toHaveLength(6);
+      }
+    } finally {
+      await Promise.all([wallet2.stop(), node.stop()]);
+      removeDirectory(directory);
+    }
+  });
+
+  test.each([
+    ['unlocked', {}, false],
+    ['locked', {}, true],
+    ['from an old node', { old: true, maxTransactions: 300 }, false],
+    ['from a node that sends less than it is asked for', { maxTransactions: 40 }, true],
+  ])('%s', async (_, serving, locked) => {
+    const scan = await scanGenerated(chain, serving);
+    await Promise.all([scan.add('0', payees[0]!), scan.add('1', payees[1]!)]);
+    if (locked) await scan.engine.lockWallets();
+    await scan.sync('0', '1');
+    for (const [number, truth] of truths.entries()) {
+      await scan.unlock(`${number}`);
+      await expectTruth(scan, `${number}`, truth);
+    }
+    expect(scan.node.counts.faultsTowardsBan).toBe(0);
+  });
+
+  test('in a thorough rescan, which makes up for the blocks that it passed while locked', async () => {
+    const scan = await scanGenerated(chain);
+    await scan.add('a', payees[0]!);
+    // A wrong view key blinds the sieve, so all that is found is wallet2's own doing.
+    await scan.engine.rescan({ walletId: 'a', height: 0, thorough: true });
+    await replaceViewKey(scan, 'a', 2n ** 251n);
+    await scan.unlock('a');
+
+    const held = holdRanges(scan.relay, 2, chain.height - 1);
+    const syncing = scan.sync('a');
+    await held.reached;
+    await scan.engine.lockWallets();
+    held.release();
+    await syncing;
+    await scan.unlock('a');
+    await scan.sync('a');
+    await expectTruth(scan, 'a', truths[0]!);
+  });
+});
+
+/** No spend key hashes to a chosen view key, so this writes one into the wallet's scan file. */
+async function replaceViewKey(
+  scan: Awaited<ReturnType<typeof scanGenerated>>,
+  walletId: string,
+  viewKey: bigint,
+) {
+  const path = join(scan.directory, walletId, 'scan');
+  const key = createHmac('sha256', PASSWORDS.syncPassword).update(`scan of ${walletId}`).digest();
+  const sealed = readFileSync(path);
+  const version = sealed.subarray(0, 1);
+  const content = xchacha20poly1305(key, sealed.subarray(1, 25), version).decrypt(
+    sealed.subarray(25),
+  );
+  content.set(scalarBytes(viewKey), 1);
+  const nonce = randomBytes(24);
+  await scan.restart(() =>
+    writeFileSync(
+      path,
+      Buffer.concat([version, nonce, xchacha20poly1305(key, nonce, version).encrypt(content)]),
+    ),
+  );
+  await scan.open(walletId);
+}
+
+test('the sieve works with view keys at both ends of their range, and at each seam', async () => {
+  const overhang = Fn.ORDER - 2n ** 252n;
+  const viewKeys = [1n, overhang, overhang + 1n, 2n ** 251n - 1n, 2n ** 251n];
+  viewKeys.push(2n ** 252n - 1n, 2n ** 252n, Fn.ORDER - 1n);
+  const chain = new GeneratedChain({ seed: 'view keys', transactionsPerBlock: 2 });
+  for (const viewKey of viewKeys) {
+    const payee = new Payee(`${viewKey}`, viewKey);
+    chain.mine(Array.from({ length: 6 }, () => chain.payment(payee, { amount: 5n })));
+  }
+
+  const scan = await scanGenerated(chain);
+  for (const viewKey of viewKeys) {
+    await scan.add('a', new Payee(`${viewKey}`));
+    await replaceViewKey(scan, 'a', viewKey);
+    await scan.sync('a');
+    expect([viewKey, scan.events.at(-1)]).toMatchObject([viewKey, { awaitingUnlock: 6 }]);
+  }
+});
+
+test.each([false, true])(
+  'finds payments that climb the subaddresses (locked: %s)',
+  async (locked) => {
+    const payee = new Payee('climber');
+    const chain = new GeneratedChain({ seed: 'climb', transactionsPerBlock: 2 });
+    const pay = (account: number, index: number) =>
+      chain.payment(payee, { amount: 1n, account, index });
+    for (let step = 1; step <= 5; step += 1) chain.mine([pay(0, 199 * step)]);
+    // In one block, with the farthest first.
+    chain.mine([8, 7, 6].map((step) => pay(0, 199 * step)));
+    chain.mine([pay(49, 0)]);
+    chain.mine([pay(98, 398), pay(98, 199)]);
+
+    const scan = await scanGenerated(chain);
+    await scan.add('a', payee);
+    if (locked) await scan.engine.lockWallets();
+    await scan.sync('a');
+    // And one step more after a cold start.
+    chain.mine([pay(0, 199 * 9)]);
+    await scan.restart();
+    await scan.open('a');
+    await scan.sync('a');
+    await scan.unlock('a');
+    expect(await scan.balance('a')).toBe(12n);
+  },
+);
