@@ -28,6 +28,26 @@ export async function inspect(page: Page, name: string): Promise<void> {
   expect.soft(await page.evaluate(findMisfits), name).toEqual([]);
 }
 
+/** A browser has no text size setting, so this enlarges the text as a phone at 200% does. */
+export async function inspectLargeText(page: Page, name: string): Promise<void> {
+  const restore = await page.evaluateHandle(() => {
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
+    ];
+    const before = texts.map((text) => text.style.cssText);
+    for (const { style } of texts) {
+      const scale = parseFloat(style.fontSize) >= 24 ? 1.4 : 2;
+      style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
+      style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
+    }
+    return () => texts.forEach((text, index) => (text.style.cssText = before[index]));
+  });
+  const folder = process.env.TACIT_SCREENSHOTS;
+  if (folder) await page.screenshot({ path: `${folder}/${name}-large.png` });
+  expect.soft(await page.evaluate(findMisfits), `${name}, large text`).toEqual([]);
+  await restore.evaluate((run) => run());
+}
+
 function findMisfits(): string[] {
   const TARGETS = 'button, input, textarea, [role=button], [role=radio], [role=switch], [role=tab]';
   return [...document.querySelectorAll<HTMLElement>(`${TARGETS}, [dir=auto]`)].flatMap(

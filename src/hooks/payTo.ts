@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { ROUTES } from '../constants/routes';
 import { createMailbox } from '../utils/createMailbox';
 
-export const recipientsForSend = createMailbox<string>();
+export const recipientsForSend = createMailbox<{ text: string; startsAfresh: boolean }>();
 
 /** Opens Send with an address, a `monero:` URI or a name filled in. */
-export function payTo(recipient: string): void {
-  recipientsForSend.put(recipient);
+export function payTo(text: string, { startsAfresh = false } = {}): void {
+  recipientsForSend.put({ text, startsAfresh });
   router.navigate(ROUTES.send);
 }

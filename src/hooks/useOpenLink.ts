@@ -3,17 +3,20 @@ import { ROUTES } from '../constants/routes';
 import { isClaimLink } from '../monero/link/claimLink';
 import { looksLikeAlias, parseAlias } from '../monero/openAlias/alias';
 import { parsePaymentRequest } from '../monero/uri';
+import { WalletError } from '../monero/WalletError';
 import { openClaimLink } from '../store/links/claimLink';
+import { selectHasWallets } from '../store/wallets/walletSelectors';
 import { payTo } from './payTo';
-import { useAppDispatch } from './store';
+import { useAppDispatch, useAppSelector } from './store';
 
 export function checkRecipient(text: string): unknown {
   return looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text);
 }
 
 /** Returns the function that acts on a scanned code or an opened link. It throws for any that is of no use. */
-export function useOpenLink() {
+export function useOpenLink(source: 'user' | 'otherApp' = 'user') {
   const dispatch = useAppDispatch();
+  const hasWallets = useAppSelector(selectHasWallets);
   return (text: string, beforeOpening?: () => void) => {
     if (isClaimLink(text)) {
       dispatch(openClaimLink(text));
@@ -21,8 +24,10 @@ export function useOpenLink() {
       router.navigate(ROUTES.claim);
     } else {
       checkRecipient(text);
+      if (!hasWallets) throw new WalletError('walletNeeded');
       beforeOpening?.();
-      payTo(text);
+      // Another app must not swap the recipient under an amount that the user has typed.
+      payTo(text, { startsAfresh: source === 'otherApp' });
     }
   };
 }

@@ -14,6 +14,7 @@ export function useQrScanner(active: boolean, onText: (text: string) => void) {
   useEffect(() => {
     if (!active) return;
     let stopped = false;
+    let reported: string | undefined;
     let timer = setTimeout(look, 0);
 
     async function look() {
@@ -24,7 +25,7 @@ export function useQrScanner(active: boolean, onText: (text: string) => void) {
           .then(decodeQr)
           .catch(() => null));
       if (stopped) return;
-      if (text) report(text);
+      if (text && text !== reported) report((reported = text));
       timer = setTimeout(look, PAUSE_MS);
     }
 

@@ -1,6 +1,7 @@
 export interface Mailbox<Letter> {
   /** Replaces a letter that nobody has taken. */
   put(letter: Letter): void;
+  clear(): void;
   /** Hands over the waiting letter at once, and later ones as they come, until the result is called. */
   deliverTo(receive: (letter: Letter) => void): () => void;
 }
@@ -21,6 +22,9 @@ export function createMailbox<Letter>(): Mailbox<Letter> {
     put(letter) {
       waiting = letter;
       deliver();
+    },
+    clear() {
+      waiting = undefined;
     },
     deliverTo(receive) {
       receiver = receive;

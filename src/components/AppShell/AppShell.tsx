@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useAppSelector } from '../../hooks/store';
+import { incomingLinks } from '../../services/incomingLinks/incomingLinks';
 import { IncomingLinks } from '../IncomingLinks/IncomingLinks';
 import { LockGate } from '../LockGate/LockGate';
 import { ReviewSheet } from '../ReviewSheet/ReviewSheet';
@@ -7,6 +9,10 @@ import { ToastHost } from '../Toast/Toast';
 
 /** What surrounds every screen. Sheets and toasts are inside the gate, so the lock covers them too. */
 export function AppShell({ children }: { children: ReactNode }) {
+  // Erasing takes no PIN, so it must not open a link that waited for one.
+  const erasures = useAppSelector((state) => state.security.erasures);
+  useLayoutEffect(() => incomingLinks.clear, [erasures]);
+
   return (
     <LockGate>
       <SheetHost>

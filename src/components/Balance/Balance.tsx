@@ -11,10 +11,7 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { Column, Inline } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-
-/** Every digit is shown, and those past the fourth decimal are small. */
-const LARGE_PART = /^(\d+(?:\D\d{1,4})?)(\d*)$/;
-const DISPLAY_DIGITS = 7;
+import { BalanceFigure } from './BalanceFigure';
 
 export function Balance({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
@@ -26,7 +23,6 @@ export function Balance({ walletId }: { walletId: string }) {
     selectBalance(state, walletId),
   );
   const height = useAppSelector((state) => selectSettledHeight(state, walletId));
-  const [, large = mask(''), small] = LARGE_PART.exec(mask(format.amount(total))) ?? [];
   const lockedAmount = mask(format.xmr(locked));
 
   return (
@@ -38,14 +34,7 @@ export function Balance({ walletId }: { walletId: string }) {
         style={{ maxWidth: '100%' }}
         onPress={() => dispatch(preferencesChanged({ hideBalance: !hideBalance }))}
       >
-        <Text variant={large.length > DISPLAY_DIGITS ? 'title' : 'display'} align="center">
-          {large}
-          <Text variant="subheading">{small}</Text>
-          <Text variant="heading" color="muted">
-            {' '}
-            XMR
-          </Text>
-        </Text>
+        <BalanceFigure amount={mask(format.amount(total))} />
       </Touchable>
       <FiatValue amount={total} />
       {locked > 0n && (
@@ -72,7 +61,7 @@ function Part({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Inline $gap="xs" style={{ maxWidth: '100%' }}>
       <Icon name={icon} size={16} color="warning" />
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" align="center">
         {text}
       </Text>
     </Inline>

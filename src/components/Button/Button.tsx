@@ -50,7 +50,7 @@ export function Button({
       $padding={compact && ground === 'transparent' ? theme.space.sm : theme.space.md}
       disabled={disabled || busy}
       aria-busy={busy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden color={theme.colors[color]} />}

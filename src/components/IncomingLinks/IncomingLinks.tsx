@@ -10,7 +10,7 @@ import { showToast } from '../Toast/Toast';
 /** Opens the links that other apps hand over, once the lock is open and no payment is being confirmed. */
 export function IncomingLinks() {
   const dispatch = useAppDispatch();
-  const openLink = useOpenLink();
+  const openLink = useOpenLink('otherApp');
   const isFree = useAppSelector(
     ({ security, payments }) =>
       !security.locked &&

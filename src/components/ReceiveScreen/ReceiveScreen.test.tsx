@@ -20,6 +20,7 @@ test('opens on a subaddress, and moves on once that is paid', async () => {
   app.node.fund(address, xmr(1));
   await act(app.sync);
   expect(await screen.findByText('Subaddress 2')).toBeOnTheScreen();
+  expect(screen.getByText('A payment to subaddress 1 was seen')).toBeOnTheScreen();
 });
 
 test('B6: hands out nothing past the gap, and says why', async () => {

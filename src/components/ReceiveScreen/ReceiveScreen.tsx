@@ -1,38 +1,46 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
-import {
-  selectCurrentSubaddress,
-  selectReceivingSubaddresses,
-} from '../../store/receive/receiveSelectors';
-import { newSubaddress } from '../../store/receive/subaddresses';
-import { Button } from '../Button/Button';
+import { useFormat } from '../../hooks/useFormat';
+import { useReceiving } from '../../hooks/useReceiving';
+import { makeUri } from '../../monero/uri';
+import { AddressText } from '../AddressText/AddressText';
+import { Card, CardGroup } from '../Card/Card';
 import { IconButton } from '../IconButton/IconButton';
+import { Notice } from '../Notice/Notice';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { QrCode } from '../QrCode/QrCode';
+import { Row } from '../Row/Row';
 import { Screen } from '../Screen/Screen';
+import { FormSheet } from '../FormSheet/FormSheet';
 import { Skeleton } from '../Skeleton/Skeleton';
 import { Text } from '../Text/Text';
-import { ReceivingAddress } from './ReceivingAddress';
+import { showToast } from '../Toast/Toast';
+import { RequestForm } from './RequestForm';
+import { ShareButtons } from './ShareButtons';
 
 export function ReceiveScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const format = useFormat();
   const wallet = useActiveWallet();
   const { run, problem } = useAction();
-  const picked = useLocalSearchParams<{ index?: string }>().index;
-  const subaddress = useAppSelector(
-    (state) =>
-      selectReceivingSubaddresses(state, wallet.id).find(({ index }) => `${index}` === picked) ??
-      selectCurrentSubaddress(state, wallet.id),
+  const [isRequesting, setIsRequesting] = useState(false);
+  const { subaddress, request, setRequest, addSubaddress } = useReceiving(wallet.id, (index) =>
+    showToast(t('receive.paid', { index })),
   );
 
-  async function addSubaddress() {
-    await dispatch(newSubaddress(wallet.id));
-    if (picked) router.setParams({ index: '' });
+  if (!subaddress) {
+    return (
+      <Screen title={t('receive.title')} leave="close">
+        <Skeleton height={320} />
+      </Screen>
+    );
   }
+  const { address, index, label, used } = subaddress;
+  const uri = makeUri({ address, ...request });
 
   return (
     <Screen
@@ -48,24 +56,60 @@ export function ReceiveScreen() {
       footer={
         <>
           {problem && <ProblemNotice problem={problem} />}
-          <Button
-            variant="text"
-            icon="add"
-            label={t('receive.newSubaddress')}
-            disabled={!subaddress}
-            onPress={() => run(addSubaddress)}
-          />
+          {/* Exchanges take only a bare address. */}
+          <ShareButtons text={request ? uri : address} />
         </>
       }
     >
       <Text variant="caption" color="muted" align="center">
         {t('receive.into', { name: wallet.name })}
       </Text>
-      {subaddress ? (
-        <ReceivingAddress key={subaddress.address} {...subaddress} />
-      ) : (
-        <Skeleton height={320} />
-      )}
+      <QrCode value={uri} label={t('receive.qrCode')} />
+      <Card>
+        <Text variant="captionBold" align="center">
+          {t('receive.subaddress', { index })}
+        </Text>
+        {label !== '' && (
+          <Text variant="caption" color="muted" align="center">
+            {label}
+          </Text>
+        )}
+        <AddressText value={address} align="center" />
+      </Card>
+      {used && <Notice tone="warning" message={t('receive.usedWarning')} />}
+      <CardGroup>
+        <Row
+          compact
+          chevron
+          icon="currency"
+          title={
+            request?.amount
+              ? t('receive.requesting', { amount: format.xmr(request.amount) })
+              : t('receive.request')
+          }
+          caption={request?.description}
+          onPress={() => setIsRequesting(true)}
+        />
+        <Row
+          compact
+          icon="add"
+          title={t('receive.newSubaddress')}
+          onPress={() => run(addSubaddress)}
+        />
+      </CardGroup>
+      <FormSheet
+        open={isRequesting}
+        title={t('receive.request')}
+        onClose={() => setIsRequesting(false)}
+      >
+        <RequestForm
+          request={request}
+          onDone={(chosen) => {
+            setRequest(chosen);
+            setIsRequesting(false);
+          }}
+        />
+      </FormSheet>
     </Screen>
   );
 }

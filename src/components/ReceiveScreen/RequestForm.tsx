@@ -1,17 +1,14 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { type AtomicText, atomicText } from '../../monero/amount';
+import type { Request } from '../../hooks/useReceiving';
+import { atomicText } from '../../monero/amount';
 import { parseAmount } from '../../monero/amountInput';
 import { MAX_LABEL_LENGTH } from '../../store/receive/AddressBook';
 import { problemOf } from '../../utils/problemOf';
 import { Button } from '../Button/Button';
+import { useUnsaved } from '../FormSheet/FormSheet';
 import { FieldUnit, TextField } from '../TextField/TextField';
-
-export interface Request {
-  amount: AtomicText | null;
-  description: string;
-}
 
 export function RequestForm({
   request,
@@ -39,6 +36,8 @@ export function RequestForm({
       onDone(amount || description ? { amount, description } : undefined);
     },
   });
+
+  useUnsaved(form.dirty);
 
   return (
     <>

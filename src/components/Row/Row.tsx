@@ -87,7 +87,7 @@ export function Row({
   return (
     <Frame $active={active} $hasAction={!!action}>
       {onPress ? (
-        <Touchable style={{ flex: 1 }} onPress={() => onPress()} {...rest}>
+        <Touchable style={{ flex: 1 }} onPress={() => void onPress()} {...rest}>
           {content}
         </Touchable>
       ) : (

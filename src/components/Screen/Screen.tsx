@@ -50,7 +50,13 @@ export function Screen({
             right={action}
           >
             {!!title && (
-              <Text variant="subheading" role="heading" align="center" numberOfLines={2}>
+              <Text
+                variant="subheading"
+                role="heading"
+                align="center"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
                 {title}
               </Text>
             )}

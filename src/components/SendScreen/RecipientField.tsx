@@ -10,7 +10,8 @@ import { TextField } from '../TextField/TextField';
 export function RecipientField({ form }: { form: SendForm }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const { recipient, claimedName } = form.values;
+  const { recipient, request } = form.values;
+  const claimedName = request?.recipientName;
   const contactName = useAppSelector(selectContactNameOf)({ address: recipient });
   const claim = claimedName ? t('send.claimedName', { name: claimedName.slice(0, 80) }) : undefined;
   const isLong = recipient.length > 24;

@@ -130,6 +130,26 @@ test('a link waits behind the lock, and never reaches the router', async () => {
   expect(field('Memo')).toHaveDisplayValue('two words');
 });
 
+test('another app cannot swap the recipient under a typed amount', async () => {
+  const { wallet } = await openSend();
+  await fireEvent.changeText(field('Amount'), '1000');
+  await expectReviewed('1000 XMR');
+  await act(
+    async () => void redirectSystemPath({ path: `monero:${wallet.address}`, initial: false }),
+  );
+  await waitFor(() => expect(field('Recipient')).toHaveDisplayValue(wallet.address));
+  expect(field('Amount')).toHaveDisplayValue('');
+  expect(screen.queryByTestId('review-amount')).toBeNull();
+});
+
+test("a request's amount and memo do not pass to the next recipient", async () => {
+  const { wallet } = await openSend();
+  await fireEvent.changeText(field('Recipient'), `monero:${PAYEE}?tx_amount=3&tx_description=Shop`);
+  await fireEvent.changeText(field('Recipient'), wallet.address);
+  expect(field('Amount')).toHaveDisplayValue('');
+  expect(field('Memo')).toHaveDisplayValue('');
+});
+
 test('a refused payment reads "Checking", leaves no form behind, and can be cancelled', async () => {
   const { node, sync } = await openSend();
   node.refusal = 'invalid';

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -12,6 +12,9 @@ import { Inert } from '../Inert/Inert';
 import { Fill, Inline } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { OpenSheetsContext } from './SheetHost';
+
+// A browser scrolls even hidden overflow to reach a focused field, which would lift the sheet.
+const UNSCROLLABLE = Platform.select({ web: { overflow: 'clip' } as object });
 
 interface SheetProps {
   open: boolean;
@@ -64,6 +67,7 @@ function OpenSheet({ title, onClose, dismissible = true, children }: Omit<SheetP
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
+            containerStyle={UNSCROLLABLE}
             topInset={insets.top + space.sm}
             enablePanDownToClose={dismissible}
             enableContentPanningGesture={false}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../Button/Button';
-import { Sheet } from '../Sheet/Sheet';
+import { FormSheet, useUnsaved } from '../FormSheet/FormSheet';
 import { TextField } from '../TextField/TextField';
 
 interface TextSheetProps {
@@ -20,9 +20,9 @@ interface TextSheetProps {
 /** Edits one short text, such as a memo or a label. */
 export function TextSheet({ open, title, ...form }: TextSheetProps) {
   return (
-    <Sheet open={open} title={title} onClose={form.onClose}>
+    <FormSheet open={open} title={title} onClose={form.onClose}>
       <TextForm {...form} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -37,6 +37,7 @@ function TextForm({
   const format = useFormat();
   const [text, setText] = useState(initialText);
   const { run, busy, problem } = useAction();
+  useUnsaved(text !== initialText);
   const save = () => run(() => onSave(text).then(onClose));
   return (
     <>

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useFormik } from 'formik';
 import { useEffect, useRef } from 'react';
+import type { PaymentRequest } from '../../monero/uri';
 import { type ErrorCode, type Problem, toProblem } from '../../monero/WalletError';
 import { checkMemo } from '../../store/history/notes';
 import { selectFundedAccounts } from '../../store/ledger/ledgerSelectors';
@@ -14,8 +15,8 @@ import { type AmountEntry, NO_AMOUNT, readAmount } from './AmountEntry';
 
 export interface PaymentValues {
   recipient: string;
-  /** What a payment request calls its recipient. Nothing vouches for it. */
-  claimedName: string | null;
+  /** The request that filled the form, for as long as its recipient stands. */
+  request: PaymentRequest | null;
   amount: AmountEntry;
   account: number | null;
   memo: string;
@@ -32,9 +33,9 @@ interface PaymentFormOptions {
   prepare: (draft: PaymentDraft, recipient: string, isWanted: () => boolean) => Promise<void>;
 }
 
-const EMPTY: PaymentValues = {
+export const EMPTY_PAYMENT: PaymentValues = {
   recipient: '',
-  claimedName: null,
+  request: null,
   amount: NO_AMOUNT,
   account: null,
   memo: '',
@@ -66,7 +67,7 @@ export function usePaymentForm({ walletId, checkRecipient, prepare }: PaymentFor
   });
 
   const formik = useFormik({
-    initialValues: EMPTY,
+    initialValues: EMPTY_PAYMENT,
     async onSubmit(values, { setStatus }) {
       setStatus(undefined);
       if (Object.values(faultsOf(values)).some(Boolean)) return;

@@ -9,8 +9,8 @@ import { recipientsForSend } from '../payTo';
 import { useAppDispatch } from '../store';
 import { useFormat } from '../useFormat';
 import { checkRecipient, useOpenLink } from '../useOpenLink';
-import { entryOf } from './AmountEntry';
-import { usePaymentForm } from './usePaymentForm';
+import { entryOf, knownAmount, NO_AMOUNT } from './AmountEntry';
+import { EMPTY_PAYMENT, type PaymentValues, usePaymentForm } from './usePaymentForm';
 
 const PASTED_LENGTH = 12;
 
@@ -32,26 +32,40 @@ export function useSendForm(walletId: string) {
     },
   });
 
+  /** What an earlier request asked for goes when its recipient does, unless the user has changed it. */
+  function withoutRequest(values: PaymentValues): PaymentValues {
+    const { request, amount, memo } = values;
+    const isRequested = !!request?.amount && request.amount === knownAmount(amount, decimalMark);
+    return {
+      ...values,
+      request: null,
+      amount: isRequested ? NO_AMOUNT : amount,
+      memo: memo === request?.description ? '' : memo,
+    };
+  }
+
   /** For a whole text: pasted, scanned, picked or opened. A request spreads over the fields. */
-  function takeRecipient(text: string) {
+  function takeRecipient(text: string, base = form.values) {
     if (isClaimLink(text) && !problemOf(() => openLink(text))) return;
     form.touch('recipient', text !== '');
-    if (problemOf(() => parsePaymentRequest(text)))
-      return form.change({ recipient: text, claimedName: null });
-    const { address, amount, description, recipientName } = parsePaymentRequest(text);
+    const request = problemOf(() => parsePaymentRequest(text)) ? null : parsePaymentRequest(text);
     form.change({
-      recipient: address,
-      claimedName: recipientName,
-      ...(amount && { amount: entryOf(amount, decimalMark) }),
-      ...(description && { memo: description }),
+      ...withoutRequest(base),
+      recipient: request?.address ?? text,
+      request,
+      ...(request?.amount && { amount: entryOf(request.amount, decimalMark) }),
+      ...(request?.description && { memo: request.description }),
     });
   }
 
-  const receive = useEffectEvent((text: string) => {
+  const receive = useEffectEvent((text: string, startsAfresh: boolean) => {
     setTab('address');
-    takeRecipient(text);
+    takeRecipient(text, startsAfresh ? EMPTY_PAYMENT : form.values);
   });
-  useEffect(() => recipientsForSend.deliverTo(receive), []);
+  useEffect(
+    () => recipientsForSend.deliverTo(({ text, startsAfresh }) => receive(text, startsAfresh)),
+    [],
+  );
 
   const { recipient } = form.values;
   /** A request that was typed by hand has not been spread yet. */
@@ -61,7 +75,7 @@ export function useSendForm(walletId: string) {
   return {
     ...form,
     tab,
-    takeRecipient,
+    takeRecipient: (text: string) => takeRecipient(text),
     chooseTab(chosen: typeof tab) {
       form.change();
       setTab(chosen);
@@ -70,7 +84,7 @@ export function useSendForm(walletId: string) {
       // A request is read only when whole: `tx_amount=1` may be on its way to 1.5.
       if (isPasted(recipient, text)) return takeRecipient(text);
       form.touch('recipient', false);
-      form.change({ recipient: text, claimedName: null });
+      form.change({ ...withoutRequest(form.values), recipient: text });
     },
     leaveRecipient() {
       if (holdsRequest) takeRecipient(recipient);
