@@ -99,9 +99,15 @@ export const prepareCancel =
       reviewPayment(async () => {
         const payment = paymentWith(getState(), paymentId, 'canCancel');
         const { walletId, account, memo } = payment.intent;
-        const [largest] = selectLedger(getState(), walletId)
-          .reserved.filter(({ keyImage }) => newestAttempt(payment).keyImages.includes(keyImage))
-          .sort((first, second) => Number(BigInt(second.amount) - BigInt(first.amount)));
+        // From the engine, since the ledger may not have settled since the payment was made.
+        const { reserved } = await engine.readWallet({
+          walletId,
+          fromHeight: selectLedger(getState(), walletId).height,
+          reservedKeyImages: newestAttempt(payment).keyImages,
+        });
+        const [largest] = reserved.sort((first, second) =>
+          Number(BigInt(second.amount) - BigInt(first.amount)),
+        );
         if (!largest) throw new WalletError('notSynced');
 
         const [own = ''] = await engine.subaddresses({ walletId, account, from: 0, count: 1 });
