@@ -38,7 +38,11 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
 ) {
   const defaults = {
     ...createStorageServices(ports),
-    config: { scheme: 'tacit', nodeNetwork: 'fakechain' } as Services['config'],
+    config: {
+      scheme: 'tacit',
+      nodeNetwork: 'fakechain',
+      defaultNodeUrl: 'http://127.0.0.1:18081',
+    } as Services['config'],
     engine: createMemoryEngine(),
     biometrics: new MemoryBiometrics(),
     clipboard: new MemoryClipboard(),
