@@ -1,5 +1,7 @@
 import { parseAddress } from '../../monero/address';
 import { WalletError } from '../../monero/WalletError';
+import type { Services } from '../../services/Services';
+import { readNotes } from '../history/notes';
 import { selectLedger } from '../ledger/ledgerSelectors';
 import { selectCurrentSubaddress } from '../receive/receiveSelectors';
 import { nextSubaddress } from '../receive/subaddresses';
@@ -42,7 +44,7 @@ export const preparePayment =
         refuseSecondPayment(
           getState(),
           intent.amount,
-          (earlier) => earlier.address === intent.address,
+          ({ address, alias }) => address === intent.address || (!!alias && alias === intent.alias),
         );
         return dispatch(signPayment({ ...intent, kind: 'normal' }));
       }),
@@ -82,23 +84,26 @@ export const freshSubaddress =
 /** Signs a "checking" payment anew from its own inputs, so that only one of the two can be mined. */
 export const preparePayAgain =
   (paymentId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState) =>
+  (dispatch, getState, services) =>
     dispatch(
       reviewPayment(async () => {
         const payment = paymentWith(getState(), paymentId, 'canPayAgain');
+        const intent = { ...payment.intent, memo: await memoOf(services, payment) };
         const { keyImages } = newestAttempt(payment);
-        return { ...(await dispatch(signPayment(payment.intent, keyImages))), replaces: paymentId };
+        return { ...(await dispatch(signPayment(intent, keyImages))), replaces: paymentId };
       }),
     );
 
 /** Sweeps the largest input of a "checking" payment back to its account. */
 export const prepareCancel =
   (paymentId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState, { engine }) =>
+  (dispatch, getState, services) =>
     dispatch(
       reviewPayment(async () => {
         const payment = paymentWith(getState(), paymentId, 'canCancel');
-        const { walletId, account, memo } = payment.intent;
+        const { engine } = services;
+        const { walletId, account } = payment.intent;
+        const memo = await memoOf(services, payment);
         // From the engine, since the ledger may not have settled since the payment was made.
         const { reserved } = await engine.readWallet({
           walletId,
@@ -127,6 +132,11 @@ function paymentWith(state: RootState, id: string, way: keyof ReturnType<typeof 
   return payment;
 }
 
+/** The user may have edited it since the payment was made. */
+async function memoOf(services: Services, { id, intent }: Payment): Promise<string> {
+  return (await readNotes(services, intent.walletId, [id]))(id)?.memo ?? intent.memo;
+}
+
 /** Someone who saw a payment fail will try again from Send. Other inputs would then pay twice. */
 export function refuseSecondPayment(
   state: RootState,
@@ -137,7 +147,16 @@ export function refuseSecondPayment(
     ({ intent, wasInDoubt, ended }) => wasInDoubt && !ended && hasSamePayee(intent),
   );
   if (earlier.some(isUnseen)) throw new WalletError('paymentUnsettled');
-  if (earlier.some((payment) => wasPaid(payment) && payment.intent.amount === amount)) {
+  // Whatever took its inputs can still lose them to it, in the pool or in a reorg.
+  if (!earlier.every(wasPaid)) throw new WalletError('paymentReplaced');
+  if (earlier.some(({ intent }) => isAboutTheSame(intent.amount, amount))) {
     throw new WalletError('paymentWentThrough');
   }
+}
+
+/** Within a tenth, since a sum in fiat comes to another amount whenever the price moves. */
+function isAboutTheSame(earlier: PaymentIntent['amount'], later: PaymentIntent['amount']): boolean {
+  if (earlier === 'max' || later === 'max') return earlier === later;
+  const margin = BigInt(earlier) / 10n;
+  return BigInt(later) >= BigInt(earlier) - margin && BigInt(later) <= BigInt(earlier) + margin;
 }
