@@ -1,3 +1,4 @@
+import { hasCode } from '../../monero/WalletError';
 import type { ChainTransaction } from '../../services/engine/walletCalls';
 import {
   type Collection,
@@ -6,11 +7,15 @@ import {
   removeRecord,
 } from '../../services/records/Records';
 import type { Services } from '../../services/Services';
+import { perStore } from '../perStore';
 import { readCached } from './cachedRecords';
 
 /** Confirmed transactions, oldest first, so that a new one rewrites the last page only. */
 const PAGES: Collection<ChainTransaction[]> = { name: 'historyPages', version: 1 };
 const PAGE_SIZE = 500;
+
+/** Wallets with a page that cannot be read. Their next settling writes all pages anew. */
+export const damagedHistoriesOf = perStore(() => new Set<string>());
 
 function pagesBetween(start: number, end: number): number[] {
   const first = Math.floor(start / PAGE_SIZE);
@@ -27,7 +32,10 @@ export async function readTransactions(
 ): Promise<ChainTransaction[]> {
   const pages = await Promise.all(
     pagesBetween(start, end).map((page) => readCached(services, PAGES, walletId, `${page}`)),
-  );
+  ).catch((error: unknown) => {
+    if (hasCode(error, 'storageDamaged')) damagedHistoriesOf(services).add(walletId);
+    throw error;
+  });
   const skipped = start % PAGE_SIZE;
   return pages.flatMap((page) => page ?? []).slice(skipped, skipped + end - start);
 }
@@ -39,6 +47,7 @@ export async function pageChanges(
   { start, count }: { start: number; count: number },
   transactions: readonly ChainTransaction[],
 ): Promise<RecordChange[]> {
+  if (start === 0) damagedHistoriesOf(services).delete(walletId);
   const pageStart = start - (start % PAGE_SIZE);
   const tail = (await readTransactions(services, walletId, pageStart, start)).concat(transactions);
   return pagesBetween(start, Math.max(count, start + transactions.length)).map((page, offset) => {

@@ -74,7 +74,8 @@ function accountBalance(
     const isNewerThanLedger = !attempt.keyImages.every((keyImage) =>
       ledger.reservedKeyImages.includes(keyImage),
     );
-    if (isNewerThanLedger) unlocked -= inputs;
+    // A ledger that was lost holds nothing to take them from.
+    if (isNewerThanLedger) unlocked -= inputs < unlocked ? inputs : unlocked;
     else if (attempt.keyImages.every((keyImage) => reserved.has(keyImage))) held -= inputs;
     // A rival in the pool, or a reorg, has taken an input, and the ledger already counts that.
     else continue;

@@ -1,3 +1,5 @@
+import { hasCode } from '../../monero/WalletError';
+import type { Records } from '../../services/records/Records';
 import { refreshHistory } from '../history/readHistory';
 import { PAYMENTS } from '../payments/Payment';
 import { paymentsStored } from '../payments/paymentsSlice';
@@ -25,12 +27,25 @@ const readRecords =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { records }) => {
     const [ledgers, payments, books] = await Promise.all([
-      records.list(LEDGERS),
+      readLedgers(records),
       records.list(PAYMENTS),
       records.list(ADDRESS_BOOKS),
     ]);
     for (const { walletId, ...ledger } of ledgers) dispatch(ledgerStored({ walletId, ledger }));
     for (const book of books) dispatch(addressBookStored(book));
     dispatch(paymentsStored({ put: payments }));
-    await Promise.all(selectWallets(getState()).map(({ id }) => dispatch(refreshHistory(id))));
+    // A history that cannot be read is its own wallet's fault, and shows when that opens.
+    await Promise.allSettled(
+      selectWallets(getState()).map(({ id }) => dispatch(refreshHistory(id))),
+    );
   };
+
+/** A damaged one is left out, since its wallet's next settling gives it back. */
+async function readLedgers(records: Records) {
+  const read = (walletId: string) =>
+    records.list(LEDGERS, walletId).catch((error: unknown) => {
+      if (hasCode(error, 'storageDamaged')) return [];
+      throw error;
+    });
+  return (await Promise.all((await records.owners(LEDGERS)).map(read))).flat();
+}

@@ -1,7 +1,7 @@
 import type { ChainTransaction, WalletSnapshot } from '../../services/engine/walletCalls';
 import type { Services } from '../../services/Services';
 import { sameJson } from '../../utils/sameJson';
-import { readTransactions } from '../history/pages';
+import { damagedHistoriesOf, readTransactions } from '../history/pages';
 import type { Ledger } from './Ledger';
 
 /** Blocks this deep are read again each time. A change further back shows in the count, and all is read. */
@@ -23,6 +23,12 @@ export async function readChanges(
 ): Promise<WalletChanges> {
   const read = (fromHeight: number) =>
     services.engine.readWallet({ walletId, fromHeight, reservedKeyImages });
+  const readAll = async () => {
+    const whole = await read(0);
+    return { snapshot: whole, history: { start: 0, transactions: whole.transactions } };
+  };
+  if (damagedHistoriesOf(services).has(walletId)) return readAll();
+
   const fromHeight = Math.max(ledger.height - REORG_WINDOW, 0);
   const [snapshot, tail] = await Promise.all([
     read(fromHeight),
@@ -30,10 +36,7 @@ export async function readChanges(
   ]);
 
   const start = ledger.transactionCount - tail.length;
-  if (start + snapshot.transactions.length !== snapshot.transactionCount) {
-    const whole = await read(0);
-    return { snapshot: whole, history: { start: 0, transactions: whole.transactions } };
-  }
+  if (start + snapshot.transactions.length !== snapshot.transactionCount) return readAll();
   const { transactions } = snapshot;
   return { snapshot, history: sameJson(tail, transactions) ? null : { start, transactions } };
 }

@@ -4,7 +4,7 @@ import { sameJson } from '../../utils/sameJson';
 import { writeCached } from '../history/cachedRecords';
 import { pageChanges } from '../history/pages';
 import { refreshHistory } from '../history/readHistory';
-import { judgePayment } from '../payments/judgePayment';
+import { judgeInMidScan, judgePayment } from '../payments/judgePayment';
 import { type Payment, PAYMENTS, reservedKeyImages, wasPaid } from '../payments/Payment';
 import { selectWalletPayments } from '../payments/paymentSelectors';
 import { perStore } from '../perStore';
@@ -70,9 +70,10 @@ const storeChanges =
       reservedKeyImages: reserved,
     };
 
-    // Short of the tip, a payment that the wallet does not show may only be ahead of the scan.
-    const payments = atTip ? selectWalletPayments(getState(), walletId) : [];
-    const judged = payments.map((payment) => judgePayment(payment, figures, now));
+    const payments = selectWalletPayments(getState(), walletId);
+    const judged = payments.map((payment) =>
+      atTip ? judgePayment(payment, figures, now) : judgeInMidScan(payment, figures.reserved),
+    );
     const finished = judged.filter((payment) => canForget(payment, getState()));
     const moved = judged.filter((payment, index) => !sameJson(payment, payments[index]));
     const put = moved.filter((payment) => !finished.includes(payment));

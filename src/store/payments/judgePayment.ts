@@ -45,3 +45,13 @@ export function judgePayment(
     ended: everyAttemptIsSpent(UNLOCK_CONFIRMATIONS),
   };
 }
+
+/**
+ * Short of the tip, the chain decides nothing and the pool may not have been read. A payment that the
+ * wallet has lost sight of is counted from its record again.
+ */
+export function judgeInMidScan(payment: Payment, reserved: readonly ReservedOutput[]): Payment {
+  const { ended, seen } = payment;
+  const isLost = !ended && seen && !reserved.some(({ spentBy }) => spentBy?.txid === seen.txid);
+  return isLost ? { ...payment, seen: null } : payment;
+}

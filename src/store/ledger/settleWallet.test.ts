@@ -1,0 +1,59 @@
+import { setUpFunded } from '../../../tests/support/fundedApp';
+import { addNamed, PIN } from '../../../tests/support/keyedApp';
+import { installApp, pass } from '../../../tests/support/syncingApp';
+import { xmr } from '../../../tests/support/xmr';
+import { readHistory } from '../history/readHistory';
+import { submitPin } from '../security/unlock';
+import { startApp } from '../startApp';
+import { endSync } from '../sync/syncLoop';
+import { selectIsSynced } from '../sync/syncSelectors';
+import { selectBalance } from './ledgerSelectors';
+
+async function restart(first) {
+  await first.dispatch(endSync());
+  const app = installApp(first.phone);
+  await app.dispatch(startApp());
+  await app.dispatch(submitPin(PIN));
+  await pass();
+  return app;
+}
+
+const damage = ({ phone }, collection) =>
+  phone.ports.database.run([
+    { sql: "UPDATE records SET sealed = 'AAAA' WHERE collection = ?", params: [collection] },
+  ]);
+
+test('a payment in the pool stays in the balance and the history after an offline start', async () => {
+  const first = await setUpFunded();
+  const { walletId, node, phone } = first;
+  const { txid, fee } = await first.pay();
+
+  // A background scan passed a block without it, and the engine keeps no pool in its files.
+  const wallet = phone.files.get(walletId);
+  wallet.height = ++node.height;
+  wallet.seen = wallet.seen.filter(({ height }) => height !== null);
+  node.fault = 'nodeUnreachable';
+
+  const { dispatch, getState } = await restart(first);
+  expect(selectBalance(getState(), walletId).total).toBe(xmr(2.5) - BigInt(fee));
+  expect(await dispatch(readHistory(walletId, 1))).toMatchObject([{ txid, status: 'pending' }]);
+});
+
+test.each(['historyPages', 'ledgers'])('damaged %s are read anew from the wallet', async (name) => {
+  const first = await setUpFunded();
+  await damage(first, name);
+
+  const { dispatch, getState } = await restart(first);
+  expect(selectIsSynced(getState(), first.walletId)).toBe(true);
+  expect(await dispatch(readHistory(first.walletId))).toMatchObject([{ amount: `${xmr(3)}` }]);
+});
+
+test("one wallet's damaged notes keep no other wallet from paying", async () => {
+  const first = await setUpFunded();
+  await first.pay();
+  const other = await first.dispatch(addNamed('Other'));
+  await damage(first, 'notes');
+
+  const { getState } = await restart(first);
+  expect(selectIsSynced(getState(), other.id)).toBe(true);
+});
