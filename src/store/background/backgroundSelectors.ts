@@ -1,4 +1,5 @@
 import { downloadBytes, LARGE_DOWNLOAD_BYTES } from '../../monero/scanSize';
+import { selectChainHeight, selectScanHeight } from '../sync/syncSelectors';
 import type { RootState } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 
@@ -6,11 +7,9 @@ export const selectBackground = (state: RootState) => state.background;
 
 /** What a wallet has yet to download. Zero until a node has given its height. */
 export function selectBytesLeft(state: RootState, walletId: string): number {
-  const { wallets, startHeights, chainHeight } = state.sync;
   const height =
-    wallets[walletId]?.height ||
-    (startHeights[walletId] ?? selectWallet(state, walletId)?.restoreHeight ?? Infinity);
-  return downloadBytes(height, chainHeight ?? 0);
+    selectScanHeight(state, walletId) ?? selectWallet(state, walletId)?.restoreHeight ?? Infinity;
+  return downloadBytes(height, selectChainHeight(state) ?? 0);
 }
 
 export const selectWaitsForWifi = (state: RootState, walletId: string) =>

@@ -1,5 +1,6 @@
 import { hasCode, toProblem, WalletError } from '../../monero/WalletError';
 import type { NodeEndpoint, NodeStatus } from '../../services/engine/networkCalls';
+import { selectScanHeight } from '../sync/syncSelectors';
 import { chainHeightSeen } from '../sync/syncSlice';
 import type { AppThunk, RootState } from '../types';
 import { applyNetwork } from './applyNetwork';
@@ -53,8 +54,13 @@ const probe =
     return status;
   };
 
-/** Only blocks that a wallet has scanned count, so that a node cannot shut others out by a claim. */
-function heightSeen({ ledger }: RootState): number {
-  const settled = Object.values(ledger).filter(({ asOf }) => asOf !== null);
-  return Math.max(0, ...settled.map(({ height }) => height));
+/**
+ * Only blocks that a wallet has scanned count, so that a node cannot shut others out by a claim. It can
+ * make blocks up, so those that a rescan has forgotten count no more.
+ */
+function heightSeen(state: RootState): number {
+  const heights = Object.entries(state.ledger).map(([walletId, { asOf, height }]) =>
+    asOf === null ? 0 : Math.min(height, selectScanHeight(state, walletId) ?? height),
+  );
+  return Math.max(0, ...heights);
 }

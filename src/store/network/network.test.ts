@@ -1,4 +1,5 @@
 import { installApp, NODE_URL, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
+import { rescanWallet } from '../restore/rescanWallet';
 import { eraseApp, startApp } from '../startApp';
 import { testNode } from './checkNode';
 import { changeAndSave, saveNode } from './editNetwork';
@@ -101,6 +102,20 @@ test.each([
   expect(selectNodeProblem(app.getState())?.code).toBe(code);
   await expect(app.dispatch(testNode({ url: NODE_URL }))).rejects.toMatchObject({ code });
   expect(app.sync).not.toHaveBeenCalled();
+});
+
+test('a rescan gets away from a node that made up blocks past the true tip', async () => {
+  const app = await setUp();
+  app.node.height += 10_000;
+  await pass(POLL_MS);
+  app.node.height -= 10_000;
+  await pass(POLL_MS);
+  expect(selectNodeProblem(app.getState())?.code).toBe('nodeBehind');
+
+  await app.dispatch(rescanWallet(app.walletId, null));
+  await pass();
+  expect(selectNodeProblem(app.getState())).toBeNull();
+  expect(app.getState().ledger[app.walletId].height).toBe(app.node.height);
 });
 
 test("a late fault of the node before is not laid at the new one's door", async () => {
