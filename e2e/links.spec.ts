@@ -40,6 +40,7 @@ async function reviewLink(page: Page) {
 
 async function copyLink({ page }: Phone): Promise<string> {
   await button(page.getByRole('dialog', { name: 'Share link' }), 'Copy').click();
+  await enterPin(page);
   await expect(shown(page, 'Copied')).toBeVisible();
   return page.evaluate(() => navigator.clipboard.readText());
 }

@@ -78,6 +78,7 @@ async function openPhone(spendKey = randomSpendKey()) {
   return phone;
 }
 
+const urlOf = (id) => sender.app.approve(sender.run(readLinkUrl(id)));
 const order = (memo = '') => ({ amount: `${AMOUNT}`, memo });
 
 async function mine(blocks, txid?) {
@@ -97,7 +98,7 @@ async function readyLink(memo?) {
   const link = await fundLink(memo);
   await mine(10, link.attempt.txid);
   await sender.linkWhen(link.id, 'ready');
-  return { ...link, url: await sender.run(readLinkUrl(link.id)) };
+  return { ...link, url: await urlOf(link.id) };
 }
 
 beforeAll(async () => {
@@ -125,11 +126,11 @@ test('a link is ready at exactly 10 confirmations, gives at least its amount, an
     amount: `${AMOUNT}`,
     memo: 'for lunch',
   });
-  await expect(sender.run(readLinkUrl(id))).rejects.toThrow('linkNotReady');
+  await expect(urlOf(id)).rejects.toThrow('linkNotReady');
 
   await mine(1);
   await sender.linkWhen(id, 'ready');
-  const url = await sender.run(readLinkUrl(id));
+  const url = await urlOf(id);
   expect(await friend.find(`Here you go (${url}).`)).toEqual({ amount: attempt.amount });
   const claim = await friend.reviewClaim(url);
   expect(await friend.app.confirm()).toBe('sent');
@@ -219,7 +220,7 @@ test('D7: a reorg takes a ready link back to funding, and the shared link works 
 
 test('A8: a fee 1,000 times the usual is refused for a link, a claim and a reclaim', async () => {
   const { id } = sender.links().find(({ state }) => state === 'ready');
-  const url = await sender.run(readLinkUrl(id));
+  const url = await urlOf(id);
   await sender.sync();
   relay.on(FEE_ESTIMATE, multiplyFees(1000));
   await expect(fundLink()).rejects.toThrow('feeTooHigh');
@@ -279,7 +280,7 @@ describe('a kill', () => {
     '%s ends each of them once',
     async (step) => {
       const open = sender.links().find(({ state }) => state === 'ready') ?? (await readyLink());
-      const url = await sender.run(readLinkUrl(open.id));
+      const url = await urlOf(open.id);
       const count = sender.links().length;
       const friendBefore = friend.total();
       await Promise.all([

@@ -124,7 +124,7 @@ test('a coin that a reorg moves out of its stored ring can still be spent', asyn
 
 test('the node cannot link two payments by the key that wallet2 signs its requests with', async () => {
   const clientKeys = [];
-  for (const _ of [1, 2]) {
+  while (clientKeys.length < 2) {
     relay.reset();
     await holder.prepare(chain.faucetAddress, xmr(0.1));
     const { body } = relay.requests.find(({ name }) => name === FEE_ESTIMATE);

@@ -82,13 +82,7 @@ test('locking leaves no copy of the spend key in memory, and nothing is logged o
     const files = fs
       .globSync('**/*', { cwd: home, withFileTypes: true })
       .filter((entry) => entry.isFile());
-    expect(files.map(({ name }) => name).sort()).toEqual([
-      'data.mdb',
-      'key',
-      'ledger',
-      'lock.mdb',
-      'scan',
-    ]);
+    expect(files.map(({ name }) => name).sort()).toEqual(['key', 'ledger', 'rings', 'scan']);
     const stored = Buffer.concat(
       files.map((file) => fs.readFileSync(join(file.parentPath, file.name))),
     );

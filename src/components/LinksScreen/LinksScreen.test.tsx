@@ -38,6 +38,9 @@ test('Share says what a friend without the app should do', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Share' }));
   await screen.findByText(/Anyone who sees this link/);
   await userEvent.press(screen.getAllByRole('button', { name: 'Share' }).at(-1));
+  await screen.findByText('Enter your PIN');
+  expect(share).not.toHaveBeenCalled();
+  await act(() => app.store.dispatch(submitPin(PIN)));
   await waitFor(() => expect(share).toHaveBeenCalled());
   const { message } = share.mock.calls[0][0];
   const key = await app.services.engine.linkKey({ walletId, sourceKeyImage: intent.linkId });

@@ -31,28 +31,31 @@ function Choices({ linkId, onClose }: ShareLinkSheetProps & { linkId: string }) 
   const dispatch = useAppDispatch();
   const { clipboard } = useServices();
   const action = useAction();
-  const readMessage = async () =>
-    t('links.shareText', { url: await dispatch(readLinkUrl(linkId)) });
 
-  async function share() {
-    const message = await readMessage();
-    await dispatch(withoutLeaving(Share.share({ message }))).then(onClose, () =>
+  const handOver = (deliver: (message: string) => Promise<unknown>) => () =>
+    action.run(async () => {
+      const url = await dispatch(readLinkUrl(linkId));
+      if (url !== null) await deliver(t('links.shareText', { url }));
+    });
+
+  const share = handOver((message) =>
+    dispatch(withoutLeaving(Share.share({ message }))).then(onClose, () =>
       showToast(t('receive.shareFailed'), 'warning'),
-    );
-  }
+    ),
+  );
 
-  async function copy() {
-    await clipboard.copySecret(await readMessage());
+  const copy = handOver(async (message) => {
+    await clipboard.copySecret(message);
     showToast(t('common.copied'));
     onClose();
-  }
+  });
 
   return (
     <>
       <Notice tone="warning" message={t('links.shareWarning')} />
       {action.problem && <ProblemNotice problem={action.problem} />}
-      <Button icon="share" label={t('common.share')} onPress={() => action.run(share)} />
-      <Button variant="secondary" label={t('common.copy')} onPress={() => action.run(copy)} />
+      <Button icon="share" label={t('common.share')} onPress={share} />
+      <Button variant="secondary" label={t('common.copy')} onPress={copy} />
     </>
   );
 }

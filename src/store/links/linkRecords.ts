@@ -5,6 +5,7 @@ import { putRecord, type RecordChange } from '../../services/records/Records';
 import type { Services } from '../../services/Services';
 import { createQueue } from '../../utils/createQueue';
 import { perStore } from '../perStore';
+import { requestApproval } from '../security/approval';
 import type { AppThunk } from '../types';
 import { selectLink } from './linkSelectors';
 import { linksStored } from './linksSlice';
@@ -57,8 +58,10 @@ export const readClaimLink =
     return { secret, startHeight: startHeightFor(link.height) };
   };
 
-/** Whoever holds the result can take the money, so the caller hands it on and keeps no copy. */
+/** Whoever holds the result can take the money, so it asks for the PIN. Null if that is not given. */
 export const readLinkUrl =
-  (linkId: string): AppThunk<Promise<string>> =>
+  (linkId: string): AppThunk<Promise<string | null>> =>
   async (dispatch, _getState, { config }) =>
-    formatClaimLink(await dispatch(readClaimLink(linkId)), config);
+    (await dispatch(requestApproval('reveal')))
+      ? formatClaimLink(await dispatch(readClaimLink(linkId)), config)
+      : null;
