@@ -309,3 +309,29 @@ describe('a kill', () => {
     },
   );
 });
+
+test.each(['claim', 'reclaim'])(
+  'a %s that a node made too cheap to relay can be signed anew',
+  async (kind) => {
+    const { id, url } = await readyLink();
+    const phone = kind === 'claim' ? friend : sender;
+    async function sweep() {
+      await phone.sync();
+      await (kind === 'claim' ? phone.reviewClaim(url) : phone.run(reclaimLink(id)));
+      return { ...phone.app.reviewed().attempt, outcome: await phone.app.confirm() };
+    }
+    relay.on(FEE_ESTIMATE, multiplyFees(0.5));
+    expect((await sweep()).outcome).toBe('checking');
+    relay.reset();
+
+    const before = phone.total();
+    const { outcome, txid, amount } = await sweep();
+    expect(outcome).toBe('sent');
+    await mine(10, txid);
+    await Promise.all([sender.linkWhen(id, `${kind}ed`), phone.sync()]);
+    expect([phone.total(), phone.app.balance(phone.walletId).incoming]).toEqual([
+      before + BigInt(amount),
+      0n,
+    ]);
+  },
+);

@@ -5,8 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import type { AtomicText } from '../../monero/amount';
-import type { Problem } from '../../monero/WalletError';
-import { checkClaim, closeClaim, prepareClaim } from '../../store/links/claimLink';
+import { prepareClaim } from '../../store/links/claimLink';
 import type { Claim } from '../../store/links/linksSlice';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
 import { selectWallets } from '../../store/wallets/walletSelectors';
@@ -14,7 +13,6 @@ import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { IconBadge } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
-import { Notice } from '../Notice/Notice';
 import { OptionPicker } from '../OptionPicker/OptionPicker';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { Screen } from '../Screen/Screen';
@@ -22,6 +20,7 @@ import { SyncBar } from '../SyncBar/SyncBar';
 import { Text } from '../Text/Text';
 import type { ClaimFrame } from './ClaimFrame';
 import { LinkScanBar } from './LinkScanBar';
+import { NoFunds } from './NoFunds';
 
 interface ClaimFundsProps {
   frame: ClaimFrame;
@@ -39,39 +38,8 @@ export function ClaimFunds({ frame, claim: { finding }, activeId }: ClaimFundsPr
       </Screen>
     );
   }
-  if ('problem' in finding) return <Refused frame={frame} problem={finding.problem} />;
+  if ('problem' in finding) return <NoFunds frame={frame} problem={finding.problem} />;
   return <Claimable frame={frame} amount={finding.amount} activeId={activeId} />;
-}
-
-function Refused({ frame, problem }: { frame: ClaimFrame; problem: Problem }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const dispatch = useAppDispatch();
-  const retry = useAction();
-  const isFinal = problem.code === 'linkUsed' || problem.code === 'linkInvalid';
-
-  return (
-    <Screen
-      {...frame}
-      footer={
-        isFinal ? (
-          <Button label={t('claim.another')} onPress={() => dispatch(closeClaim())} />
-        ) : (
-          <Button
-            label={t('common.retry')}
-            busy={retry.busy}
-            onPress={() => retry.run(() => dispatch(checkClaim()))}
-          />
-        )
-      }
-    >
-      {problem.code === 'linkNotReady' ? (
-        <Notice tone="warning" message={format.problem(problem)} />
-      ) : (
-        <ProblemNotice problem={problem} />
-      )}
-    </Screen>
-  );
 }
 
 function Claimable({

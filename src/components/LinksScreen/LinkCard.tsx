@@ -20,6 +20,7 @@ const LOOKS = {
   ready: { icon: 'link', color: 'success' },
   claimed: { icon: 'check', color: 'muted' },
   reclaiming: { icon: 'undo', color: 'warning' },
+  reclaimUnsure: { icon: 'alert', color: 'warning' },
   reclaimed: { icon: 'undo', color: 'muted' },
   unfunded: { icon: 'alert', color: 'muted' },
 } as const;
@@ -34,11 +35,12 @@ export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void
   const { icon, color } = LOOKS[state];
   const needed = UNLOCK_CONFIRMATIONS;
   const amount = mask(format.xmr(link.amount));
-  const hasActions = state === 'funding' || state === 'ready';
+  const hasActions = state === 'funding' || state === 'ready' || state === 'reclaimUnsure';
+  const isWaiting = reclaimWanted && (state === 'funding' || state === 'ready');
 
   function remark() {
     if (link.spentBy?.height === null) return t('links.unconfirmed');
-    if (!hasActions || !reclaimWanted) return undefined;
+    if (!isWaiting) return undefined;
     return state === 'ready' ? t('links.reclaimDue') : t('links.reclaimWaits', { needed });
   }
 
@@ -47,10 +49,12 @@ export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void
       <Inline $gap="md">
         <IconBadge name={icon} color={color} />
         <Column $grow $gap="xs">
-          <Text variant="label">{amount}</Text>
-          <Text variant="captionBold" color={color}>
-            {t(`links.state.${state}`, { confirmations, needed })}
-          </Text>
+          <Inline $justify="space-between" $wrap $gap="xs">
+            <Text variant="label">{amount}</Text>
+            <Text variant="captionBold" color={color}>
+              {t(`links.state.${state}`, { confirmations, needed })}
+            </Text>
+          </Inline>
           {link.memo !== '' && <Text variant="caption">{link.memo}</Text>}
           <Text variant="small" color="muted">
             {format.dateTime(link.createdAt)}
@@ -65,7 +69,7 @@ export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void
       {action.problem && <ProblemNotice problem={action.problem} />}
       {hasActions && (
         <Inline $gap="sm" $justify="flex-end" $wrap>
-          {reclaimWanted && (
+          {isWaiting && (
             <Button
               compact
               variant="text"

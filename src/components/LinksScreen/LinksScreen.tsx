@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { ROUTES } from '../../constants/routes';
+import { sendAsLink } from '../../hooks/payTo';
 import { useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { selectLinks } from '../../store/links/linkSelectors';
@@ -26,13 +25,7 @@ export function LinksScreen() {
     <Screen
       title={t('links.title')}
       scroll={false}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('claim.entry')}
-          onPress={() => router.push(ROUTES.claim)}
-        />
-      }
+      footer={<Button label={t('links.create')} onPress={() => sendAsLink()} />}
     >
       <NodeBanner />
       <FlatList

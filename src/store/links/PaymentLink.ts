@@ -2,7 +2,7 @@ import type { AtomicText } from '../../monero/amount';
 import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
 import type { FundedLink } from '../../services/engine/linkCalls';
 import type { Collection } from '../../services/records/Records';
-import { isUnseen, newestAttempt, type Payment } from '../payments/Payment';
+import { isChecking, isUnseen, newestAttempt, type Payment } from '../payments/Payment';
 
 /** A link that one of our wallets made, as the chain last showed it. */
 export interface PaymentLink extends Pick<FundedLink, 'txid' | 'height' | 'spentBy' | 'cameBack'> {
@@ -19,8 +19,12 @@ export interface PaymentLink extends Pick<FundedLink, 'txid' | 'height' | 'spent
   reclaimWanted: boolean;
 }
 
-/** `unfunded`: its payment was cancelled, or another took its inputs. */
-export type LinkState = 'funding' | 'ready' | 'claimed' | 'reclaiming' | 'reclaimed' | 'unfunded';
+/**
+ * `reclaimUnsure`: its reclaim is "checking", and may be signed anew.
+ * `unfunded`: its payment was cancelled, or another took its inputs.
+ */
+export type LinkState =
+  'funding' | 'ready' | 'claimed' | 'reclaiming' | 'reclaimUnsure' | 'reclaimed' | 'unfunded';
 
 export const LINKS: Collection<PaymentLink> = { name: 'links', version: 1 };
 
@@ -34,13 +38,13 @@ export function linkSecretId(linkId: string): string {
 /** `payments` are those of the link's wallet. */
 export function linkStateOf(link: PaymentLink, payments: readonly Payment[]): LinkState {
   if (link.spentBy) return link.cameBack ? 'reclaimed' : 'claimed';
-  const isReclaiming = payments.some(
+  const reclaim = payments.find(
     (payment) =>
       payment.intent.kind === 'reclaim' &&
       payment.intent.linkId === link.id &&
       (isUnseen(payment) || payment.seen !== null),
   );
-  if (isReclaiming) return 'reclaiming';
+  if (reclaim) return isChecking(reclaim) ? 'reclaimUnsure' : 'reclaiming';
   if (link.confirmations >= UNLOCK_CONFIRMATIONS) return 'ready';
   const funding = payments.find(({ id }) => id === link.txid);
   const isCancelled =
@@ -50,5 +54,5 @@ export function linkStateOf(link: PaymentLink, payments: readonly Payment[]): Li
 
 /** Whether its money is still out, or on its way out. */
 export function isOpen(state: LinkState): boolean {
-  return state === 'funding' || state === 'ready' || state === 'reclaiming';
+  return state !== 'claimed' && state !== 'reclaimed' && state !== 'unfunded';
 }

@@ -9,7 +9,7 @@ import { requestApproval } from '../security/approval';
 import type { AppThunk } from '../types';
 import { selectLink } from './linkSelectors';
 import { linksStored } from './linksSlice';
-import { LINK_SECRETS, LINKS, linkSecretId, type PaymentLink } from './PaymentLink';
+import { isOpen, LINK_SECRETS, LINKS, linkSecretId, type PaymentLink } from './PaymentLink';
 
 /** Each change to links reads, writes and dispatches in one turn of this. */
 export const linkQueueOf = perStore(createQueue);
@@ -44,14 +44,14 @@ export function notReady(confirmations: number): WalletError {
   return new WalletError('linkNotReady', { confirmations, needed: UNLOCK_CONFIRMATIONS });
 }
 
-/** The key of a link that is ready. */
+/** The key of a link whose funds can be spent. */
 export const readClaimLink =
   (linkId: string): AppThunk<Promise<ClaimLink>> =>
   async (_dispatch, getState, { records, vault }) => {
     const link = selectLink(getState(), linkId);
     if (!link || link.state === 'unfunded') throw new WalletError('linkInvalid');
     if (link.state === 'funding' || link.height === null) throw notReady(link.confirmations);
-    if (link.state !== 'ready') throw new WalletError('linkUsed');
+    if (!isOpen(link.state)) throw new WalletError('linkUsed');
     const sealed = await records.get(LINK_SECRETS, link.walletId, linkId);
     if (sealed === undefined) throw new WalletError('storageDamaged');
     const secret = await vault.open(linkSecretId(linkId), sealed);

@@ -9,7 +9,13 @@ import { hasCode, WalletError } from '../../monero/WalletError';
 import type { LinkCalls } from '../../services/engine/linkCalls';
 import type { WalletSnapshot } from '../../services/engine/walletCalls';
 import { checkNode } from '../network/checkNode';
-import { isUnseen, type PaymentIntent, type PreparedPayment } from '../payments/Payment';
+import {
+  isChecking,
+  isUnseen,
+  newestAttempt,
+  type PaymentIntent,
+  type PreparedPayment,
+} from '../payments/Payment';
 import { selectPayments } from '../payments/paymentSelectors';
 import { signPayment } from '../payments/signPayment';
 import { selectKeysOpen } from '../security/securitySelectors';
@@ -89,10 +95,17 @@ export const signSweep =
     const madeBy = linkId === undefined ? undefined : { walletId, sourceKeyImage: linkId };
     const sourceWalletId = linkWalletIdOf(link);
     const { height } = await dispatch(scanLink(link, madeBy));
-    const isUnderWay = selectPayments(getState()).some(
+    const earlier = selectPayments(getState()).find(
       (payment) => payment.intent.sourceWalletId === sourceWalletId && isUnseen(payment),
     );
-    if (isUnderWay) throw new WalletError('linkBeingClaimed');
+    if (earlier) {
+      if (!isChecking(earlier) || earlier.intent.walletId !== walletId) {
+        throw new WalletError('linkBeingClaimed');
+      }
+      // Nodes may refuse its bytes for ever. Both sweeps spend the same output, so one at most is mined.
+      const again = await dispatch(signPayment(earlier.intent, newestAttempt(earlier).keyImages));
+      return { ...again, replaces: earlier.id };
+    }
     const wallet = selectWallet(getState(), walletId);
     if (!wallet) throw new WalletError('walletNotOpen');
 
