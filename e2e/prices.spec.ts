@@ -102,6 +102,23 @@ test('acceptance 10: an alert fires once when the price rises past it', async ({
 
   await button(page, /^Delete alert/).click();
   await expect(shown(page, 'Above 201.00 USD')).toBeHidden();
+
+  await test.step('a currency that the backend lacks shows no price', async () => {
+    await button(page, 'Price settings').click();
+    await button(page, /^Currency/).click();
+    await page.getByRole('radio', { name: 'EUR' }).click();
+    await button(page, 'Back').click();
+    await expect(shown(page, /has no price in this currency/)).toBeVisible();
+    await expect(shown(page, /^220.00/)).toBeHidden();
+  });
+
+  await test.step('denied notifications are pointed out', async () => {
+    await page.evaluate(`Notification.requestPermission = async () => 'denied'; 0`);
+    await button(page, 'Add alert').click();
+    await field(page, 'Price in EUR').fill('150');
+    await button(page, 'Save').click();
+    await expect(shown(page, /^Notifications are off/)).toBeVisible();
+  });
 });
 
 test('acceptance 11: with Tor on and its proxy stopped, no price request leaves (and D3)', async ({

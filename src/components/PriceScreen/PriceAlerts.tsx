@@ -1,26 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { formatPrice } from '../../i18n/formatFiat';
 import { selectAlerts } from '../../store/prices/priceSelectors';
 import { alertDeleted, type PriceAlert } from '../../store/prices/pricesSlice';
-import { Button } from '../Button/Button';
 import { CardGroup } from '../Card/Card';
 import { IconButton } from '../IconButton/IconButton';
 import { Notice } from '../Notice/Notice';
 import { Row } from '../Row/Row';
 import { Section } from '../Section/Section';
-import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
-import { AlertForm } from './AlertForm';
 
 export function PriceAlerts() {
   const { t } = useTranslation();
   const alerts = useAppSelector(selectAlerts);
   const isMuted = useAppSelector((state) => state.prices.notificationsDenied);
-  const [isAdding, setIsAdding] = useState(false);
-  const close = () => setIsAdding(false);
   return (
     <Section title={t('alerts.title')}>
       {alerts.length === 0 ? (
@@ -35,10 +29,6 @@ export function PriceAlerts() {
         </CardGroup>
       )}
       {isMuted && alerts.length > 0 && <Notice tone="warning" message={t('alerts.muted')} />}
-      <Button icon="add" label={t('alerts.add')} onPress={() => setIsAdding(true)} />
-      <Sheet open={isAdding} title={t('alerts.add')} onClose={close}>
-        <AlertForm onDone={close} />
-      </Sheet>
     </Section>
   );
 }

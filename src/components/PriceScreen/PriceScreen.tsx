@@ -11,9 +11,11 @@ import { EmptyState } from '../EmptyState/EmptyState';
 import { IconButton } from '../IconButton/IconButton';
 import { Column } from '../Layout/Layout';
 import { Notice } from '../Notice/Notice';
+import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { Screen } from '../Screen/Screen';
 import { Skeleton } from '../Skeleton/Skeleton';
 import { Text } from '../Text/Text';
+import { AddAlertButton } from './AddAlertButton';
 import { PriceAlerts } from './PriceAlerts';
 import { PriceChart } from './PriceChart';
 
@@ -26,6 +28,7 @@ export function PriceScreen() {
   return (
     <Screen
       title={t('price.title')}
+      footer={!!backendUrl && <AddAlertButton />}
       action={
         <IconButton icon="settings" label={t('priceSettings.title')} onPress={openSettings} />
       }
@@ -54,6 +57,7 @@ function LatestPrice() {
   const dispatch = useAppDispatch();
   const quote = useQuote();
   const problem = useAppSelector(selectPriceProblem);
+  const isTorFault = !!problem && /^(proxy|onion)/.test(problem.code);
   useEffect(() => void dispatch(refreshPrices()), [dispatch]);
   return (
     <>
@@ -68,7 +72,8 @@ function LatestPrice() {
         </Column>
       )}
       {!quote && !problem && <Skeleton height={64} />}
-      {problem && (
+      {isTorFault && <ProblemNotice problem={problem} />}
+      {problem && !isTorFault && (
         <Notice
           tone="warning"
           message={format.problem(problem)}

@@ -9,11 +9,26 @@ import { selectCurrency } from '../../store/prices/priceSelectors';
 import type { PriceAlert } from '../../store/prices/pricesSlice';
 import { Button } from '../Button/Button';
 import { Chips } from '../Chips/Chips';
+import { Sheet } from '../Sheet/Sheet';
 import { TextField } from '../TextField/TextField';
 
 const DIRECTIONS = ['above', 'below'] as const;
 
-export function AlertForm({ onDone }: { onDone: () => void }) {
+export function AddAlertButton() {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Button icon="add" label={t('alerts.add')} onPress={() => setOpen(true)} />
+      <Sheet open={open} title={t('alerts.add')} onClose={close}>
+        <AlertForm onDone={close} />
+      </Sheet>
+    </>
+  );
+}
+
+function AlertForm({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
