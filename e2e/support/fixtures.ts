@@ -1,3 +1,4 @@
+/* eslint no-empty-pattern: off -- Playwright reads what a fixture needs from that pattern. */
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { startChain, type Chain } from '../../tools/chain/Chain';
 import { startRelay, type Relay } from '../../tools/chain/relay';

@@ -11,6 +11,7 @@ import { panelRoutes } from './panelRoutes';
 import { startSamplePrices } from './samplePrices';
 
 const BLOCK_INTERVAL_MS = 4000;
+const launcher = process.ppid;
 
 function openInBrowser(url: string): void {
   spawn('xdg-open', [url], { stdio: 'ignore', detached: true })
@@ -51,5 +52,9 @@ runCommand(async () => {
   console.log(`\nTacit is running at ${url}\nIts coins are not real. Press Ctrl-C to stop.\n`);
   if (values.open) openInBrowser(url);
   const { signal } = stopping;
-  while (await sleep(BLOCK_INTERVAL_MS, true, { signal }).catch(() => false)) await chain.mine();
+  while (await sleep(BLOCK_INTERVAL_MS, true, { signal }).catch(() => false)) {
+    // A command line that is killed outright passes no signal on.
+    if (process.ppid !== launcher) break;
+    await chain.mine();
+  }
 });
