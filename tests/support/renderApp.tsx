@@ -29,7 +29,6 @@ export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
 
 /** The real store on the in-memory services, started and not yet drawn. */
 export async function startTestApp(services = createMemoryServices()) {
-  services.config = { defaultNodeUrl: 'http://127.0.0.1:18081', ...services.config };
   const store = createStore(services);
   followLanguage(store);
   const { node } = services.engine;

@@ -18,7 +18,6 @@ import document from './document.svg';
 import edit from './edit.svg';
 import eye from './eye.svg';
 import eyeOff from './eyeOff.svg';
-import face from './face.svg';
 import fingerprint from './fingerprint.svg';
 import globe from './globe.svg';
 import info from './info.svg';
@@ -29,7 +28,6 @@ import lock from './lock.svg';
 import more from './more.svg';
 import node from './node.svg';
 import offline from './offline.svg';
-import paste from './paste.svg';
 import receive from './receive.svg';
 import refresh from './refresh.svg';
 import scan from './scan.svg';
@@ -68,7 +66,6 @@ export const ICONS = {
   edit,
   eye,
   eyeOff,
-  face,
   fingerprint,
   globe,
   info,
@@ -79,7 +76,6 @@ export const ICONS = {
   more,
   node,
   offline,
-  paste,
   receive,
   refresh,
   scan,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useAppSelector } from '../../hooks/store';
 import { selectLedger } from '../../store/ledger/ledgerSelectors';
+import { selectWalletSync } from '../../store/sync/syncSelectors';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Column } from '../Layout/Layout';
 import { Skeleton } from '../Skeleton/Skeleton';
@@ -10,7 +11,11 @@ import { Skeleton } from '../Skeleton/Skeleton';
 /** An empty list means "none" only after a whole scan. Before that it must not alarm anyone. */
 export function NoTransactions({ walletId, isLoading }: { walletId: string; isLoading: boolean }) {
   const { t } = useTranslation();
-  const wasScanned = useAppSelector((state) => selectLedger(state, walletId).asOf !== null);
+  const wasScanned = useAppSelector(
+    (state) =>
+      selectLedger(state, walletId).asOf !== null &&
+      (selectWalletSync(state, walletId)?.fraction ?? 1) === 1,
+  );
   if (!wasScanned)
     return (
       <EmptyState

@@ -5,7 +5,7 @@ import { prepareLink } from '../../store/links/prepareLink';
 import { resolveRecipient } from '../../store/names/resolveRecipient';
 import { preparePayment } from '../../store/payments/preparePayment';
 import { problemOf } from '../../utils/problemOf';
-import { recipientsForSend } from '../payTo';
+import { sendOpenings, type SendOpening } from '../payTo';
 import { useAppDispatch } from '../store';
 import { useFormat } from '../useFormat';
 import { checkRecipient, useOpenLink } from '../useOpenLink';
@@ -58,14 +58,12 @@ export function useSendForm(walletId: string) {
     });
   }
 
-  const receive = useEffectEvent((text: string, startsAfresh: boolean) => {
-    setTab('address');
-    takeRecipient(text, startsAfresh ? EMPTY_PAYMENT : form.values);
+  const receive = useEffectEvent((opening: SendOpening) => {
+    setTab(opening.tab);
+    if (opening.tab === 'link') return form.change();
+    takeRecipient(opening.text, opening.startsAfresh ? EMPTY_PAYMENT : form.values);
   });
-  useEffect(
-    () => recipientsForSend.deliverTo(({ text, startsAfresh }) => receive(text, startsAfresh)),
-    [],
-  );
+  useEffect(() => sendOpenings.deliverTo(receive), []);
 
   const { recipient } = form.values;
   /** A request that was typed by hand has not been spread yet. */
