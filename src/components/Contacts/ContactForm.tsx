@@ -14,6 +14,7 @@ import {
 } from '../../store/contacts/manageContacts';
 import { Button } from '../Button/Button';
 import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
+import { useUnsaved } from '../FormSheet/FormSheet';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { TextField } from '../TextField/TextField';
 
@@ -43,6 +44,7 @@ export function ContactForm({ contact, onDone }: { contact?: Contact; onDone: ()
     validate: (fields) => errorsOf(fields, others),
     onSubmit: (fields) => run(() => dispatch(saveContact(fields, contact?.id)).then(onDone)),
   });
+  useUnsaved(form.dirty);
   const field = (name: keyof ContactFields) => ({
     value: form.values[name],
     onChangeText: form.handleChange(name),
@@ -56,7 +58,7 @@ export function ContactForm({ contact, onDone }: { contact?: Contact; onDone: ()
       <TextField
         multiline
         figures
-        numberOfLines={3}
+        numberOfLines={5}
         label={t('contacts.destination')}
         keyboardType="email-address"
         action={<Button compact variant="text" label={t('common.paste')} onPress={paste} />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { payTo } from '../../hooks/payTo';
 import type { Contact } from '../../store/contacts/Contact';
 import { Button } from '../Button/Button';
+import { FormSheet } from '../FormSheet/FormSheet';
 import { IconButton } from '../IconButton/IconButton';
 import { Screen } from '../Screen/Screen';
-import { Sheet } from '../Sheet/Sheet';
 import { ContactForm } from './ContactForm';
 import { ContactList } from './ContactList';
 
@@ -29,13 +29,13 @@ export function Contacts() {
           />
         )}
       />
-      <Sheet
+      <FormSheet
         open={editing !== null}
         title={t(editing?.contact ? 'contacts.edit' : 'contacts.add')}
         onClose={close}
       >
         <ContactForm contact={editing?.contact} onDone={close} />
-      </Sheet>
+      </FormSheet>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { useFormik } from 'formik';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/store';
@@ -10,6 +9,7 @@ import { saveNode } from '../../store/network/editNetwork';
 import { fieldsOf, readNodeFields } from '../../store/network/NodeEntry';
 import type { NodeEntry, NodeFields } from '../../store/network/NodeEntry';
 import { Button } from '../Button/Button';
+import { useUnsaved } from '../FormSheet/FormSheet';
 import { Column, Fill, Inline } from '../Layout/Layout';
 import { Notice } from '../Notice/Notice';
 import { TextField } from '../TextField/TextField';
@@ -18,11 +18,10 @@ import { NodeTest } from './NodeTest';
 interface NodeFormProps {
   /** Undefined for a new node. */
   saved?: NodeEntry;
-  onDirty: (dirty: boolean) => void;
   onSaved: () => void;
 }
 
-export function NodeForm({ saved, onDirty, onSaved }: NodeFormProps) {
+export function NodeForm({ saved, onSaved }: NodeFormProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
@@ -37,7 +36,7 @@ export function NodeForm({ saved, onDirty, onSaved }: NodeFormProps) {
         onSaved();
       }),
   });
-  useEffect(() => onDirty(form.dirty), [form.dirty, onDirty]);
+  useUnsaved(form.dirty);
 
   const { node, problems } = readNodeFields(form.values);
   const field = (name: keyof NodeFields) => ({
