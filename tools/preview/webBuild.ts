@@ -15,7 +15,7 @@ import { CACHE_DIRECTORY, cachedDirectory } from '../support/cacheDirectory';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { removeDirectory } from '../support/temporaryDirectory';
 
-const INPUTS = ['{index.ts,*.config.*,package-lock.json}', 'src/**/*.*', 'modules/*/src/**/*.*'];
+const INPUTS = ['{index.ts,*.config.*,npm-shrinkwrap.json}', 'src/**/*.*', 'modules/*/src/**/*.*'];
 const KEEP_UNUSED_MS = 24 * 60 * 60_000;
 
 function buildName(): string {

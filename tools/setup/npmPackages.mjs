@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { runStep } from './runStep.mjs';
 
-const LOCKFILE = 'package-lock.json';
+const LOCKFILE = 'npm-shrinkwrap.json';
 
 /**
  * @param {string} path
