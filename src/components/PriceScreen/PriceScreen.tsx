@@ -57,7 +57,7 @@ function LatestPrice() {
   const dispatch = useAppDispatch();
   const quote = useQuote();
   const problem = useAppSelector(selectPriceProblem);
-  const isTorFault = !!problem && /^(proxy|onion)/.test(problem.code);
+  const isTorFault = !!problem && problem.code.startsWith('proxy');
   useEffect(() => void dispatch(refreshPrices()), [dispatch]);
   return (
     <>
