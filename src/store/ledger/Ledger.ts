@@ -7,6 +7,8 @@ export interface Ledger extends Omit<WalletSnapshot, 'transactions'> {
   asOf: number | null;
   /** The inputs that our payments had reserved when these figures were read. */
   reservedKeyImages: string[];
+  /** Open transfers to this wallet that it has found in blocks, perhaps before their source has. */
+  arrived?: string[];
 }
 
 export const LEDGERS: Collection<Ledger & { walletId: string }> = { name: 'ledgers', version: 1 };

@@ -113,6 +113,8 @@ export function awaitedAttempt(payment: Payment, walletId: string, ledger: Ledge
   const { intent, seen, attempts } = payment;
   const payee = isOutgoing(payment) ? intent.targetWalletId : intent.walletId;
   const attempt = attempts.find(({ txid }) => txid === seen?.txid) ?? newestAttempt(payment);
-  const isScanned = (seen?.height ?? Infinity) < ledger.height;
+  const isScanned =
+    (seen?.height ?? Infinity) < ledger.height ||
+    attempts.some(({ txid }) => ledger.arrived?.includes(txid));
   return payee !== walletId || payment.overtaken || attempt.cancels || isScanned ? null : attempt;
 }

@@ -3,6 +3,7 @@ import { addNamed, PIN } from '../../../tests/support/keyedApp';
 import { installApp, pass } from '../../../tests/support/syncingApp';
 import { xmr } from '../../../tests/support/xmr';
 import { readHistory } from '../history/readHistory';
+import { prepareTransfer } from '../payments/preparePayment';
 import { submitPin } from '../security/unlock';
 import { startApp } from '../startApp';
 import { endSync } from '../sync/syncLoop';
@@ -37,6 +38,29 @@ test('a payment in the pool stays in the balance and the history after an offlin
   const { dispatch, getState } = await restart(first);
   expect(selectBalance(getState(), walletId).total).toBe(xmr(2.5) - BigInt(fee));
   expect(await dispatch(readHistory(walletId, 1))).toMatchObject([{ txid, status: 'pending' }]);
+});
+
+test('a transfer counts once in its target while its source lags behind', async () => {
+  const { dispatch, getState, services, sync, order, confirm, mine } = await setUpFunded();
+  const { id: targetWalletId } = await dispatch(addNamed('Target'));
+  await pass();
+  await dispatch(prepareTransfer({ ...order, targetWalletId }));
+  await confirm();
+  expect(selectBalance(getState(), targetWalletId)).toMatchObject({
+    total: 0n,
+    incoming: xmr(0.5),
+  });
+
+  sync.mockRestore();
+  const { sync: scan } = services.engine;
+  services.engine.sync = () => scan({ walletIds: [targetWalletId] });
+  for (const blocks of [1, 200, 1]) {
+    await mine(blocks);
+    expect(selectBalance(getState(), targetWalletId)).toMatchObject({
+      total: xmr(0.5),
+      incoming: 0n,
+    });
+  }
 });
 
 test.each(['historyPages', 'ledgers'])('damaged %s are read anew from the wallet', async (name) => {

@@ -6,7 +6,7 @@ import { pageChanges } from '../history/pages';
 import { refreshHistory } from '../history/readHistory';
 import { judgeInMidScan, judgePayment } from '../payments/judgePayment';
 import { type Payment, PAYMENTS, reservedKeyImages, wasPaid } from '../payments/Payment';
-import { selectWalletPayments } from '../payments/paymentSelectors';
+import { selectPayments, selectWalletPayments } from '../payments/paymentSelectors';
 import { perStore } from '../perStore';
 import { updateAddressBook } from '../receive/subaddresses';
 import type { AppThunk, RootState } from '../types';
@@ -64,10 +64,17 @@ const storeChanges =
     const now = services.clock.now();
     const before = selectLedger(getState(), walletId);
     const asOfIsFresh = before.asOf !== null && Math.abs(now - before.asOf) < AS_OF_STEP_MS;
+    const lostAny = figures.transactionCount < before.transactionCount;
+    const earlier = lostAny ? [] : (before.arrived ?? []);
+    const mined = new Set([...earlier, ...transactions.map(({ txid }) => txid)]);
     const ledger: Ledger = {
       ...figures,
       asOf: atTip && !asOfIsFresh ? now : before.asOf,
       reservedKeyImages: reserved,
+      arrived: selectPayments(getState())
+        .filter(({ intent }) => intent.targetWalletId === walletId)
+        .flatMap(({ attempts }) => attempts.map(({ txid }) => txid))
+        .filter((txid) => mined.has(txid)),
     };
 
     const payments = selectWalletPayments(getState(), walletId);
