@@ -41,7 +41,7 @@ async function openSecurity(page: Page) {
 }
 
 async function erase(page: Page) {
-  await page.getByRole('switch', { name: 'I have the seed phrase of every wallet' }).click();
+  await page.getByRole('switch', { name: 'I have the seed of every wallet' }).click();
   await button(page, 'Erase all wallets').click();
 }
 

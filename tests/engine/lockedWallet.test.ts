@@ -8,6 +8,7 @@ import { revealSeed } from '../../src/store/wallets/manageWallets';
 import { startChain } from '../../tools/chain/Chain';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { waitFor } from '../../tools/support/waitFor';
+import { filesUnder } from '../support/findLeaks';
 import { openPayingApp } from '../support/payingApp';
 import { xmr } from '../support/xmr';
 
@@ -30,6 +31,8 @@ afterAll(async () => {
   await chain?.stop();
   removeDirectory(directory);
 });
+
+const cutInHalf = (path) => truncateSync(path, statSync(path).size >> 1);
 
 async function coldStart(whileStopped = async () => {}) {
   await app.stop();
@@ -123,9 +126,22 @@ test('C6: each of its files, cut in half, is rebuilt with the seed, memo and rec
   expect(files.length).toBeGreaterThan(1);
   for (const { name } of files) {
     const path = join(folder, name);
-    await coldStart(async () => truncateSync(path, statSync(path).size >> 1));
+    await coldStart(async () => cutInHalf(path));
     await expectSameAsCopyAfterUnlock();
     expect(await app.rows(walletId)).toEqual(rows);
     expect((await app.approve(app.dispatch(revealSeed(walletId)))).spendKey).toBe(spendKey);
   }
+});
+
+test('C6: a wallet whose rings were cut in half can still pay', async () => {
+  await coldStart(async () => {
+    const files = Object.keys(filesUnder(join(directory, 'wallets', walletId)));
+    const rings = files.filter((path) => path.includes('/rings'));
+    expect(rings).not.toEqual([]);
+    rings.forEach(cutInHalf);
+  });
+  await expectSameAsCopyAfterUnlock();
+  const order = { walletId, account: 0, address: chain.faucetAddress, memo: '' };
+  await app.dispatch(preparePayment({ ...order, amount: `${xmr('0.3')}` }));
+  expect(await app.confirm()).toBe('sent');
 });

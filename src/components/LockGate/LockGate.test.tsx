@@ -97,7 +97,7 @@ test('what was typed outlives a lock, and not an erasure', async () => {
   await act(() => app.dispatch(lockApp()));
   await press('Forgot PIN?');
   expect(screen.getByRole('button', { name: 'Erase all wallets' })).toBeDisabled();
-  await press('I have the seed phrase of every wallet', 'switch');
+  await press('I have the seed of every wallet', 'switch');
   await press('Erase all wallets');
   expect((await screen.findByLabelText('Memo')) === field).toBe(false);
   expect(app.state().wallets.list).toEqual([]);
