@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { PHOTO, qrPhoto } from '../tests/support/qrPhoto';
 import { xmr } from '../tests/support/xmr';
 import { decodeQr } from '../src/services/scanner/decodeQr';
@@ -55,6 +56,8 @@ test('acceptance 9: New subaddress raises the index and changes the QR code', as
   await button(page, 'Request an amount').click();
   await field(page, 'Amount').pressSequentially('0,024');
   await field(page, 'Label').fill('Two coffees');
+  await swipeSheetDown(page, 'Request an amount');
+  await button(page, 'Keep editing').click();
   await button(page, 'Done').click();
   const request = `monero:${second}?tx_amount=0.024&tx_description=Two%20coffees`;
   await expect.poll(scan).toBe(request);
@@ -136,6 +139,14 @@ test('A13: a request gives the same form by paste, camera and link', async ({ ph
   await enterPin(page);
   await expectFilled();
 });
+
+async function swipeSheetDown(page: Page, title: string) {
+  const { y } = (await page.getByRole('heading', { name: title }).boundingBox())!;
+  await page.mouse.move(195, y - 22);
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 10 });
+  await page.mouse.up();
+}
 
 function showToCamera({ photo, width, height }: { photo: string; width: number; height: number }) {
   if (!navigator.mediaDevices) return;

@@ -4,31 +4,26 @@ import { ROUTES } from '../../constants/routes';
 import { Button } from '../Button/Button';
 import { Inline } from '../Layout/Layout';
 
+const SHORTCUTS = [
+  { icon: 'contacts', label: 'contacts.title', route: ROUTES.contacts },
+  { icon: 'link', label: 'links.title', route: ROUTES.links },
+  { icon: 'receive', label: 'claim.entry', route: ROUTES.claim },
+] as const;
+
 export function Shortcuts() {
   const { t } = useTranslation();
   return (
     <Inline $wrap $justify="center" style={{ rowGap: 0 }}>
-      <Button
-        compact
-        variant="text"
-        icon="contacts"
-        label={t('contacts.title')}
-        onPress={() => router.navigate(ROUTES.contacts)}
-      />
-      <Button
-        compact
-        variant="text"
-        icon="link"
-        label={t('links.title')}
-        onPress={() => router.navigate(ROUTES.links)}
-      />
-      <Button
-        compact
-        variant="text"
-        icon="receive"
-        label={t('claim.entry')}
-        onPress={() => router.navigate(ROUTES.claim)}
-      />
+      {SHORTCUTS.map(({ icon, label, route }) => (
+        <Button
+          key={route}
+          compact
+          variant="text"
+          icon={icon}
+          label={t(label)}
+          onPress={() => router.navigate(route)}
+        />
+      ))}
     </Inline>
   );
 }

@@ -121,8 +121,10 @@ test('a link waits behind the lock, and never reaches the router', async () => {
   const { store } = await openSend();
   await act(() => store.dispatch(lockApp()));
   const path = `monero:${PAYEE}?tx_amount=0.01&tx_description=two words`;
-  expect(await redirectSystemPath({ path, initial: true })).toBe('/');
-  expect(await redirectSystemPath({ path, initial: false })).toBeNull();
+  await act(async () => {
+    expect(redirectSystemPath({ path, initial: true })).toBe('/');
+    expect(redirectSystemPath({ path, initial: false })).toBeNull();
+  });
   expect(screen.queryByDisplayValue('0.01', { includeHiddenElements: true })).toBeNull();
 
   await enterPin();
