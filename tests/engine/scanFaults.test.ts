@@ -101,12 +101,22 @@ test('a node that lags takes nothing from the wallet', async () => {
   const scan = await scanGenerated(chain);
   await scan.add('a', payee);
   await scan.sync('a');
-  for (const height of [299, 2]) {
+  for (const height of [299, 102, 2]) {
     chain.dropFrom(height);
     await expect(scan.sync('a')).rejects.toMatchObject({ code: 'nodeBehind' });
   }
   expect(await scan.balance('a')).toBe(balance());
   expect(scan.node.counts.faultsTowardsBan).toBe(0);
+});
+
+test('a much shorter chain that differs is followed, so made-up blocks do not stick', async () => {
+  const { chain, reorg, balance } = busyChain('made up', 900);
+  const scan = await scanGenerated(chain);
+  await scan.add('a', payee);
+  await scan.sync('a');
+  reorg(100, 202);
+  await scan.sync('a');
+  expect(await scan.balance('a')).toBe(balance());
 });
 
 test('a node that keeps changing its story ends in an error', async () => {
