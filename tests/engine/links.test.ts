@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToNumberLE, numberToBytesLE } from '@noble/curves/utils.js';
 
+import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
 import { primaryAddressOf } from '../../src/monero/keys';
 import { formatClaimLink, parseClaimLink } from '../../src/monero/link/claimLink';
 import { checkClaim, openClaimLink, prepareClaim } from '../../src/store/links/claimLink';
@@ -20,7 +21,7 @@ import { type Relay, startRelay } from '../../tools/chain/relay';
 import { spawnScript } from '../../tools/support/spawnChild';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { waitFor } from '../../tools/support/waitFor';
-import { randomSpendKey } from '../support/engineWallet';
+import { PASSWORDS, randomSpendKey } from '../support/engineWallet';
 import { openPayingApp } from '../support/payingApp';
 import { xmr } from '../support/xmr';
 
@@ -260,6 +261,27 @@ test('a fresh profile with only the seed finds every link in its state, and recl
   await Promise.all([restored.sync(), sender.sync()]);
   expect([restored.total(), sender.total()]).toEqual([0, 0].map(() => before + BigInt(amount)));
   await restored.app.stop();
+});
+
+test('a scan that passed its links while locked goes back to see which were spent', async () => {
+  const engine = await openNodeEngine({ directory: join(root, 'locked'), regtest: true });
+  const wallet = { walletId: 'locked', spendKey: sender.spendKey, restoreHeight: 0, ...PASSWORDS };
+  const sync = () => engine.sync({ walletIds: [wallet.walletId] });
+  try {
+    await engine.setNetwork({ node: { url: chain.url }, proxy: null });
+    await Promise.all([engine.createWallet(wallet), engine.lockWallets()]);
+    await sync();
+    await engine.unlockWallet(wallet);
+    const firstFunding = Math.min(...sender.links().map(({ height }) => height));
+    expect((await engine.readLinks(wallet)).height).toBeLessThanOrEqual(firstFunding + 10);
+
+    await sync();
+    const spendsOf = (links) =>
+      Object.fromEntries(links.map(({ txid, spentBy }) => [txid, spentBy]));
+    expect(spendsOf((await engine.readLinks(wallet)).links)).toEqual(spendsOf(sender.links()));
+  } finally {
+    engine.close();
+  }
 });
 
 describe('a kill', () => {

@@ -23,8 +23,15 @@ async function fundedWallet(...amounts: bigint[]) {
   return wallet;
 }
 
-/** A transaction's bytes up to its first key image are that input's ring. */
-const ringOf = ({ blob, keyImages }) => blob.slice(0, blob.indexOf(keyImages[0]));
+/** The outputs in the first ring: after six bytes come varints, each counted from the one before. */
+function ringOf({ blob, keyImages }): number[] {
+  const varints = blob.slice(12, blob.indexOf(keyImages[0])).match(/(?:[89a-f].)*[0-7]./g);
+  let index = 0;
+  return varints.map(
+    (hex) =>
+      (index += Buffer.from(hex, 'hex').reduceRight((sum, byte) => sum * 128 + (byte % 128), 0)),
+  );
+}
 
 beforeAll(async () => {
   chain = await startChain();
@@ -101,15 +108,15 @@ test('a coin keeps its ring in every payment, also after the wallet is rebuilt',
   await holder.create();
   await holder.sync();
   const second = await holder.prepare(holder.address, xmr(0.2));
-  expect(ringOf(first).length).toBeGreaterThan(32);
-  expect(ringOf(second)).toBe(ringOf(first));
+  expect(ringOf(first)).toHaveLength(16);
+  expect(ringOf(second)).toEqual(ringOf(first));
 });
 
 test('a coin that a reorg moves out of its stored ring can still be spent', async () => {
   const wallet = await newWallet();
   const { blob } = await chain.transaction(await chain.fund(wallet.address, xmr(1)));
   await wallet.sync();
-  await wallet.prepare(chain.faucetAddress, xmr(0.1));
+  const oldRing = ringOf(await wallet.prepare(chain.faucetAddress, xmr(0.1)));
 
   await chain.popBlocks(10);
   await chain.flushPool();
@@ -118,6 +125,8 @@ test('a coin that a reorg moves out of its stored ring can still be spent', asyn
   await chain.mine(10);
   await wallet.sync();
   const payment = await wallet.prepare(chain.faucetAddress, xmr(0.1));
+  // One new member among the old ones would be the coin itself.
+  expect(ringOf(payment).filter((index) => !oldRing.includes(index))).not.toHaveLength(1);
   expect(await engine.broadcast(payment)).toEqual({ accepted: true });
   await chain.mine();
 });
