@@ -40,7 +40,7 @@ test('typed text is not dropped without a question', async () => {
   await openOwnNode();
   await type('Address', 'https://other.test');
   await press('Close');
-  await press('Cancel');
+  await press('Keep editing');
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('https://other.test');
 });
 

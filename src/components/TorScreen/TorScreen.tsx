@@ -2,11 +2,12 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { useSavedChange } from '../../hooks/network/useSavedChange';
-import { useAppSelector } from '../../hooks/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { parseProxy } from '../../monero/nodeUrl';
 import { selectNetwork } from '../../store/network/networkSelectors';
 import { proxyChosen, torSwitched } from '../../store/network/networkSlice';
+import { approveWeakening } from '../../store/security/approval';
 import { problemOf } from '../../utils/problemOf';
 import { Button } from '../Button/Button';
 import { NodeFault } from '../NodeBanner/NodeFault';
@@ -19,6 +20,7 @@ import { TextField } from '../TextField/TextField';
 
 export function TorScreen() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const format = useFormat();
   const { torEnabled, proxy } = useAppSelector(selectNetwork);
   const { change, problem } = useSavedChange();
@@ -45,7 +47,8 @@ export function TorScreen() {
         : undefined,
   });
 
-  function switchTor(enabled: boolean) {
+  async function switchTor(enabled: boolean) {
+    if (!enabled && !(await dispatch(approveWeakening()))) return;
     // Tor goes on even with a mistake in the fields, since off is the state that leaks.
     change(torSwitched(enabled));
     if (form.dirty) void form.submitForm();

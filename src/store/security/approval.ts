@@ -25,5 +25,9 @@ export const requestApproval =
     });
   };
 
+/** For a setting that protects less than before. It asks once there is a wallet to protect. */
+export const approveWeakening = (): AppThunk<Promise<boolean>> => async (dispatch, getState) =>
+  getState().wallets.list.length === 0 || dispatch(requestApproval('changeSecurity'));
+
 export const declineApproval = (): AppThunk => (_dispatch, _getState, services) =>
   approvalOf(services).answer?.(false);

@@ -2,7 +2,7 @@ import { WalletError } from '../../monero/WalletError';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
 import { WALLETS } from '../wallets/walletRecord';
-import { requestApproval } from './approval';
+import { approveWeakening, requestApproval } from './approval';
 import { openKeys } from './keys';
 import { noticeLeaving, promptBiometrics } from './leaving';
 import {
@@ -51,9 +51,8 @@ export const chooseAutoLock =
 /** Asks for the PIN once there is a wallet to protect. False if the user declined either prompt. */
 export const enableBiometrics =
   (prompt: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { biometrics }) => {
-    const protecting = getState().wallets.list.length > 0;
-    if (protecting && !(await dispatch(requestApproval('changeSecurity')))) return false;
+  async (dispatch, _getState, { biometrics }) => {
+    if (!(await dispatch(approveWeakening()))) return false;
     if (!(await dispatch(promptBiometrics(() => biometrics.enrol(prompt))))) {
       dispatch(noticeLeaving());
       return false;
