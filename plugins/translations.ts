@@ -17,7 +17,6 @@ export function readTranslations(): Translations {
   const translations = Object.fromEntries(
     files.map((file) => [basename(file, '.json'), read(file)]),
   );
-  translations.en ??= read('en/phones.json');
   return translations as Translations;
 }
 

@@ -1,4 +1,4 @@
-import english from '../locales/en';
+import english from '../locales/en.json';
 import type { Language } from './languages';
 
 export { english };

@@ -1,4 +1,4 @@
-import type english from '../locales/en';
+import type english from '../locales/en.json';
 
 /** Every code has a sentence under `errors` in the locales, which gives the cause and the next step. */
 export type ErrorCode = keyof typeof english.errors;

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import english from '../../src/locales/en';
+import english from '../../src/locales/en.json';
 import { startChain } from '../../tools/chain/Chain';
 import { BLOCKS, stall } from '../../tools/chain/faults';
 import { startRelay } from '../../tools/chain/relay';
