@@ -9,8 +9,6 @@ import { loadWordLists } from '../store/restore/draftWallet';
 import { useAppDispatch } from './store';
 import { useAction } from './useAction';
 
-export type SeedEntryState = ReturnType<typeof useSeedEntry>;
-
 /** The word boxes of Restore, and what their words amount to. */
 export function useSeedEntry() {
   const dispatch = useAppDispatch();

@@ -18,6 +18,7 @@ import { startChain } from '../../tools/chain/Chain';
 import * as faults from '../../tools/chain/faults';
 import { startRelay } from '../../tools/chain/relay';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { waitFor } from '../../tools/support/waitFor';
 import { openPayingApp } from '../support/payingApp';
 import { xmr } from '../support/xmr';
 
@@ -115,7 +116,22 @@ test('A8: a fee 1,000 times the usual is refused', async () => {
   expect(app.getState().payments.review).toBeNull();
 });
 
-test('A9: a payment with no answer is checking, and is paid once after a restart', async () => {
+test('A9: a payment that the node takes and never answers is paid once, across a kill', async () => {
+  relay.on(BROADCAST, faults.swallowReply());
+  await app.dispatch(preparePayment(order(xmr(0.15), 'Swallowed')));
+  // The answer never comes, so the app ends in the middle of this.
+  app.confirm().catch(() => undefined);
+  await waitFor(async () => (await chain.pool()).length === 1);
+  expect(await app.dispatch(confirmPayment())).toBe('declined');
+
+  await restart();
+  await expect(pay(xmr(0.15))).rejects.toThrow('paymentWentThrough');
+  await mine(10);
+  expect(await paidToPayee()).toEqual([xmr(0.15)]);
+  expect(await rowsWith('Swallowed')).toMatchObject([{ status: 'confirmed', address }]);
+});
+
+test('A9: a payment that never arrived is checking, and is sent again after a restart', async () => {
   const stopHangingUp = relay.on(BROADCAST, faults.hangUp());
   expect((await pay(xmr(0.2), 'A9')).outcome).toBe('checking');
   expect(await app.confirm()).toBe('declined');

@@ -8,8 +8,6 @@ import { syncRequested } from '../../src/store/sync/syncSlice';
 import { openHeadlessApp } from '../../tools/headless/openHeadlessApp';
 import { seedNamed } from './keyedApp';
 
-export type PayingApp = Awaited<ReturnType<typeof openPayingApp>>;
-
 /** The headless app, with the steps that someone who pays takes. */
 export async function openPayingApp(options) {
   const app = await openHeadlessApp(options);

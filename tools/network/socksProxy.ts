@@ -11,8 +11,6 @@ export interface SocksRequest {
   login: string;
 }
 
-export type SocksProxy = Awaited<ReturnType<typeof startSocksProxy>>;
-
 const IPV4 = 1;
 const PASSWORD_LOGIN = 2;
 const HOST_UNREACHABLE = 4;

@@ -2,8 +2,6 @@ import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
 import { listenOnLoopback, LOOPBACK } from '../support/loopback';
 
-export type TcpServer = Awaited<ReturnType<typeof startTcpServer>>;
-
 /** A loopback server that counts its connections. One whose handler throws is closed. */
 export async function startTcpServer(serve: (socket: Socket) => unknown, port = 0) {
   const open = new Set<Socket>();

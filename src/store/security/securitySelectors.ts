@@ -1,9 +1,7 @@
 import type { RootState } from '../types';
 
 export const selectSecurity = (state: RootState) => state.security;
-export const selectStarted = (state: RootState) => state.security.started;
 export const selectHasPin = (state: RootState) => state.security.hasPin;
-export const selectLocked = (state: RootState) => state.security.locked;
 export const selectKeysOpen = (state: RootState) => state.security.keysOpen;
 export const selectInBackground = (state: RootState) => state.security.presence === 'background';
 
