@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { buildMoneroLibrary, type MoneroVariant } from './buildMonero';
 import { buildOnce, folderFor } from './buildOnce';
-import { fetchDebianSource, unpack } from './fetchDebianSource';
-import { LIB25519_ARCHIVE } from './pin';
+import { LIB25519_ARCHIVE, STB_ARCHIVE, ZXING_ARCHIVE } from './pin';
+import { qrSourceOptions } from './qrSources';
 import { run, runNinja } from './run';
+import { unpackOnce } from './unpackOnce';
 
 const MODULE = join(PROJECT_ROOT, 'modules/wallet-engine');
 const ADDON = 'wallet_engine.node';
@@ -19,15 +20,12 @@ export async function buildAddon(variant: MoneroVariant = {}): Promise<string> {
   const sources = globSync(['CMakeLists.txt', 'cpp/**/*.*', 'node/*.cpp'], { cwd: MODULE })
     .sort()
     .map((file) => [file, readFileSync(join(MODULE, file), 'utf8')]);
-  const folder = folderFor('engine', [monero.folder, LIB25519_ARCHIVE, sources]);
+  const archives = [LIB25519_ARCHIVE, STB_ARCHIVE, ZXING_ARCHIVE];
+  const folder = folderFor('engine', [monero.folder, archives, sources]);
 
   await buildOnce(folder, 'addon', async () => {
     // Each checkout keeps its objects, so a change recompiles only what it touches.
     const objects = folderFor('engine-objects', [monero.folder, MODULE]);
-    const lib25519 = folderFor('lib25519', LIB25519_ARCHIVE);
-    await buildOnce(lib25519, 'unpack', async () =>
-      unpack(await fetchDebianSource(LIB25519_ARCHIVE), lib25519),
-    );
     const headers = ['node-api-headers/include', 'node-addon-api'];
     await run('cmake', [
       ...['-G', 'Ninja', '-S', MODULE, '-B', objects],
@@ -35,7 +33,8 @@ export async function buildAddon(variant: MoneroVariant = {}): Promise<string> {
       '-DCMAKE_CXX_FLAGS_RELEASE=-O2 -DNDEBUG',
       `-DMONERO_SOURCE=${monero.source}`,
       `-DMONERO_BUILD=${monero.build}`,
-      `-DLIB25519_SOURCE=${lib25519}`,
+      `-DLIB25519_SOURCE=${await unpackOnce(LIB25519_ARCHIVE)}`,
+      ...(await qrSourceOptions()),
       `-DNODE_API_INCLUDE=${headers.map((path) => join(PROJECT_ROOT, 'node_modules', path)).join(';')}`,
     ]);
     await runNinja("Tacit's engine", objects, []);

@@ -39,6 +39,22 @@ export const LIB25519_ARCHIVE: DebianSource = {
   sha256: '5cd56c15ef3d2da6ff3ca6d6147ae06c420797a1c45c20d7073d078acd4e99c2',
 };
 
+/** The QR reader. */
+export const ZXING_ARCHIVE: DebianSource = {
+  package: 'zxing-cpp',
+  suite: 'trixie',
+  file: 'zxing-cpp_2.3.0.orig.tar.xz',
+  sha256: '2fac5e5dd48337d24f41cd23bfaacf619280c245fa40c6c31d31d213ac0e4380',
+};
+
+/** The QR reader's JPEG decoder. */
+export const STB_ARCHIVE: DebianSource = {
+  package: 'libstb',
+  suite: 'trixie',
+  file: 'libstb_0.0~git20241109.5c20573+ds.orig.tar.xz',
+  sha256: 'a3a5820445a7dd063516bb542a5cd54ced8efc9c5a30bfbaae1bab6dec2c1a74',
+};
+
 export const MONERO_OPTIONS = [
   '-DCMAKE_BUILD_TYPE=Release',
   '-DMANUAL_SUBMODULES=1',
