@@ -23,9 +23,8 @@ void i18n.init({
 
 export function applyLanguage(language: Language): void {
   if (i18n.language === language) return;
-  const load = TRANSLATIONS[language];
-  if (load && !i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(language, 'translation', load());
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(language, 'translation', TRANSLATIONS[language]());
   }
   void i18n.changeLanguage(language);
 }
