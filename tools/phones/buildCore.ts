@@ -1,6 +1,7 @@
 import { globSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { qrSourceOptions } from '../engine/qrSources';
 import { run, runNinja } from '../engine/run';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { unpackLibraries, WORK_FOLDER } from './libraries';
@@ -25,6 +26,7 @@ export async function buildCore(toolchain: Toolchain, targets = ['archives']): P
     '-DCMAKE_BUILD_TYPE=Release',
     `-DCMAKE_TOOLCHAIN_FILE=${toolchain.file}`,
     `-DSOURCES=${await unpackLibraries()}`,
+    ...(await qrSourceOptions()),
     `-DJOBS=${availableParallelism()}`,
     ...(toolchain.options ?? []),
   ]);

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+import { unpackQrSources } from '../engine/qrSources';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { LIBRARIES, unpackLibraries } from './libraries';
 
@@ -32,10 +33,11 @@ const readHeader = (file: string, end: string) => {
 
 async function coreLibraries(): Promise<Library[]> {
   const sources = await unpackLibraries();
+  const { zxing, stb } = await unpackQrSources();
   const entry = (name: string, licence: string, file: string, end?: string) => ({
     name,
     licence,
-    text: end ? readHeader(join(sources, file), end) : read(join(sources, file)),
+    text: end ? readHeader(resolve(sources, file), end) : read(resolve(sources, file)),
   });
   const pinned: Record<keyof typeof LIBRARIES, Library> = {
     boost: entry('Boost', 'BSL-1.0', 'boost/LICENSE_1_0.txt'),
@@ -58,6 +60,9 @@ async function coreLibraries(): Promise<Library[]> {
       'for purpose.',
     ),
     ...Object.values(pinned),
+    entry('zxing-cpp', 'Apache-2.0', `${zxing}/LICENSE`),
+    entry('libzueci', 'BSD-3-Clause', `${zxing}/core/src/libzueci/zueci.c`, 'BSD-3-Clause'),
+    entry('stb_image', 'MIT', `${stb}/LICENSE`),
     { name: "Mozilla's root certificates", licence: 'MPL-2.0', text: read(`${COMMON}/MPL-2.0`) },
   ];
 }

@@ -4,6 +4,8 @@ cmake_minimum_required(VERSION 3.22)
 project(tacit_static C CXX ASM)
 
 set(SOURCES "" CACHE PATH "The unpacked sources, a folder for each library")
+set(ZXING_SOURCE "" CACHE PATH "The unpacked source of zxing-cpp")
+set(STB_SOURCE "" CACHE PATH "The unpacked source of stb")
 get_filename_component(MODULE "${CMAKE_CURRENT_SOURCE_DIR}/../../../modules/wallet-engine" ABSOLUTE)
 
 set(CMAKE_POSITION_INDEPENDENT_CODE ON)
@@ -31,16 +33,18 @@ include(boost.cmake)
 include(monero/monero.cmake)
 set(LIB25519_SOURCE "${SOURCES}/lib25519")
 include("${MODULE}/cpp/sync/lib25519.cmake")
+include("${MODULE}/cpp/qr/qr.cmake")
 
 file(GLOB_RECURSE CORE_SOURCES CONFIGURE_DEPENDS "${MODULE}/cpp/*.cpp")
 function(add_core name)
   add_library(${name} STATIC ${CORE_SOURCES})
   target_include_directories(${name} PUBLIC "${MODULE}/cpp")
-  target_link_libraries(${name} PRIVATE lib25519 monero_wallet)
+  target_link_libraries(${name} PRIVATE lib25519 monero_wallet qr_libraries)
 endfunction()
 
 add_core(wallet_engine)
-add_custom_target(archives DEPENDS wallet_engine lib25519 monero_wallet ${BOOST_LIBRARIES})
+add_custom_target(archives DEPENDS
+  wallet_engine lib25519 monero_wallet qr_libraries ${BOOST_LIBRARIES})
 
 if(CMAKE_SYSTEM_NAME STREQUAL "Linux")
   include(../hosts/hosts.cmake)

@@ -14,6 +14,10 @@ namespace {
 
 void crypto::rx_slow_hash(const char*, const void*, size_t, char*) { refuse(); }
 
+void crypto::rx_slow_hash_allocate_state() {}
+
+void crypto::rx_slow_hash_free_state() {}
+
 uint64_t crypto::rx_seedheight(const uint64_t) { refuse(); }
 
 crypto::hash cryptonote::Blockchain::get_pending_block_id_by_height(uint64_t) const { refuse(); }
