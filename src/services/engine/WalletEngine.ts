@@ -1,6 +1,7 @@
 import type { LinkCalls } from './linkCalls';
 import type { NetworkCalls } from './networkCalls';
 import type { PaymentCalls } from './paymentCalls';
+import type { QrCalls } from './qrCalls';
 import type { SyncCalls, SyncEvent } from './syncCalls';
 import type { WalletCalls } from './walletCalls';
 
@@ -12,7 +13,7 @@ import type { WalletCalls } from './walletCalls';
  * `height - 1` and a transaction has `height - transaction.height` confirmations.
  */
 export interface WalletEngine
-  extends NetworkCalls, WalletCalls, SyncCalls, PaymentCalls, LinkCalls {
+  extends NetworkCalls, WalletCalls, SyncCalls, PaymentCalls, LinkCalls, QrCalls {
   /** Returns the function that ends the subscription. */
   subscribe(listener: (event: EngineEvent) => void): () => void;
 }
