@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { PHOTO, qrPhoto } from '../tests/support/qrPhoto';
 import { xmr } from '../tests/support/xmr';
-import { decodeQr } from '../src/services/scanner/decodeQr';
 import { BLOCKS, holdUntil } from '../tools/chain/faults';
 import { expect, test } from './support/fixtures';
 import { createWallet, enterPin } from './support/onboarding';
@@ -16,6 +15,7 @@ import {
   reviewPayment,
   shown,
 } from './support/payments';
+import { readQrCode } from './support/readQrCode';
 
 test('acceptance 5: Send shows progress, and Continue waits for 100%', async ({ phone, relay }) => {
   const { page } = phone;
@@ -39,7 +39,7 @@ test('acceptance 5: Send shows progress, and Continue waits for 100%', async ({ 
 test('acceptance 9: New subaddress raises the index and changes the QR code', async ({ phone }) => {
   const { page } = phone;
   const qrCode = page.getByRole('img', { name: /^QR code/ });
-  const scan = async () => decodeQr(await qrCode.screenshot({ type: 'jpeg' }));
+  const scan = () => readQrCode(qrCode);
   await phone.open();
   await createWallet(page);
   await button(page, 'Receive').click();

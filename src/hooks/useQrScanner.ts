@@ -1,13 +1,14 @@
 import type { CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { decodeQr } from '../services/scanner/decodeQr';
 import { takePhoto } from '../services/scanner/takePhoto';
+import { useServices } from './store';
 
-/** Leaves the JS thread time for taps between two pictures. */
+/** Lets the camera refocus between two pictures, and spares the battery. */
 const PAUSE_MS = 200;
 
 /** While `active`, reads picture after picture from the camera that holds the returned ref. */
 export function useQrScanner(active: boolean, onText: (text: string) => void) {
+  const { engine } = useServices();
   const camera = useRef<CameraView>(null);
   const report = useEffectEvent(onText);
 
@@ -22,7 +23,7 @@ export function useQrScanner(active: boolean, onText: (text: string) => void) {
       const text =
         camera.current &&
         (await takePhoto(camera.current)
-          .then(decodeQr)
+          .then(async (jpeg) => (await engine.decodeQr({ jpeg })).text)
           .catch(() => null));
       if (stopped) return;
       if (text && text !== reported) report((reported = text));
@@ -33,7 +34,7 @@ export function useQrScanner(active: boolean, onText: (text: string) => void) {
       stopped = true;
       clearTimeout(timer);
     };
-  }, [active]);
+  }, [active, engine]);
 
   return camera;
 }

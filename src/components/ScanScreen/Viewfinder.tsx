@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { useQrScanner } from '../../hooks/useQrScanner';
 import { Notice } from '../Notice/Notice';
 
-/** Enough for any payment request, and small enough to decode in JavaScript. */
+/** Enough for any payment request, and quick to take and decode. */
 const PICTURE_SIZE = '640x480';
 
 export function Viewfinder({ onText }: { onText: (text: string) => void }) {
