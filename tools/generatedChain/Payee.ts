@@ -1,7 +1,14 @@
 import { primaryAddressOf } from '../../src/monero/keys';
 import { join, keccak, uint64, varint } from './bytes';
-import { AMOUNT_GENERATOR, BASE, Fn, hashToPoint, hashToScalar } from './curve';
-import { publicKeyOf, scalarBytes } from './curve';
+import {
+  AMOUNT_GENERATOR,
+  BASE,
+  Fn,
+  hashToPoint,
+  hashToScalar,
+  publicKeyOf,
+  scalarBytes,
+} from './curve';
 import type { Output } from './encodeTransaction';
 
 /** A key for a transaction's extra field, and the secret that it shares with a view key. */
