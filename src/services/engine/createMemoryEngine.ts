@@ -106,6 +106,8 @@ export function createMemoryEngine(
     probeNode: async (params) => ({ ...node.status, height: reach(params.node).height }),
     httpGet: () => Promise.reject(new WalletError('offline')),
     lookUpTxt: () => Promise.reject(new WalletError('offline')),
+    // Nothing in memory reads pictures.
+    decodeQr: async () => ({ text: null }),
 
     seedWordLists: async () => [],
     // Monero's offset needs CryptoNight, so this one only gives each passphrase a key of its own.
