@@ -61,7 +61,11 @@ export function ContactForm({ contact, onDone }: { contact?: Contact; onDone: ()
         numberOfLines={5}
         label={t('contacts.destination')}
         keyboardType="email-address"
-        action={<Button compact variant="text" label={t('common.paste')} onPress={paste} />}
+        action={
+          form.values.destination === '' && (
+            <Button compact variant="text" label={t('common.paste')} onPress={paste} />
+          )
+        }
         {...field('destination')}
       />
       {problem && <ProblemNotice problem={problem} />}

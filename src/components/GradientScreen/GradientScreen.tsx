@@ -12,6 +12,9 @@ import { ScreenHeader } from '../Screen/ScreenHeader';
 import { Text } from '../Text/Text';
 
 const ART = { wallet, shield };
+const SMALLEST_ART = 96;
+/** What the words and buttons need. The art gives way, so that a short phone shows them. */
+const WORDS_HEIGHT = 470;
 
 interface GradientScreenProps {
   art: keyof typeof ART;
@@ -29,7 +32,11 @@ export function GradientScreen({ art, title, message, action, children }: Gradie
   const swing = useSwing(2400);
   const float = useAnimatedStyle(() => ({ transform: [{ translateY: swing.get() * -14 }] }));
   const Art = ART[art];
-  const artSize = Math.min(width * 0.85, height * 0.4);
+  const artSize = Math.min(
+    width * 0.85,
+    height * 0.4,
+    Math.max(height - WORDS_HEIGHT, SMALLEST_ART),
+  );
   return (
     // The gradient ends above the words, which need the darker colour for their contrast.
     <Ground role="main" colors={[colors.gradientTop, colors.fill]} locations={[0, 0.55]}>

@@ -33,7 +33,13 @@ export function HomeHeader({ name }: { name: string }) {
         onPress={() => router.navigate(ROUTES.wallets)}
       >
         <Inline $gap="xs">
-          <Text variant="label" role="heading" numberOfLines={1}>
+          <Text
+            variant="label"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            testID="abridged"
+          >
             {name}
           </Text>
           <Icon name="chevronDown" size={20} color="text" />

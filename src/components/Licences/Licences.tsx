@@ -26,7 +26,8 @@ export function Licences() {
         renderItem={({ item }) => (
           <Row
             compact
-            title={item.name}
+            // A scoped name may wrap after its slash.
+            title={item.name.replace('/', '/\u200b')}
             caption={item.licence}
             chevron={item.text !== null}
             onPress={item.text === null ? undefined : () => setOpened(item)}

@@ -10,7 +10,7 @@ import { fieldsOf, readNodeFields } from '../../store/network/NodeEntry';
 import type { NodeEntry, NodeFields } from '../../store/network/NodeEntry';
 import { Button } from '../Button/Button';
 import { useUnsaved } from '../FormSheet/FormSheet';
-import { Column, Fill, Inline } from '../Layout/Layout';
+import { Column } from '../Layout/Layout';
 import { Notice } from '../Notice/Notice';
 import { TextField } from '../TextField/TextField';
 import { NodeTest } from './NodeTest';
@@ -59,14 +59,8 @@ export function NodeForm({ saved, onSaved }: NodeFormProps) {
         hint={hint()}
       />
       <TextField {...field('port')} inputMode="numeric" placeholder={t('common.optional')} />
-      <Inline style={{ alignItems: 'flex-start' }}>
-        <Fill>
-          <TextField {...field('username')} placeholder={t('common.optional')} />
-        </Fill>
-        <Fill>
-          <TextField {...field('password')} secureTextEntry placeholder={t('common.optional')} />
-        </Fill>
-      </Inline>
+      <TextField {...field('username')} placeholder={t('common.optional')} />
+      <TextField {...field('password')} secureTextEntry placeholder={t('common.optional')} />
       {saving.problem && <Notice tone="danger" message={format.problem(saving.problem)} />}
       <Column $gap="sm">
         <NodeTest node={node} onInvalid={form.submitForm} />

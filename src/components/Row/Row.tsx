@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../../styles/theme';
 import { Icon, IconBadge, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
+
+/** On a narrower screen, in points at normal text size, the words need the icon's room. */
+const ICON_WIDTH = 240;
 
 export interface RowProps extends Pick<
   TouchableProps,
@@ -52,17 +55,26 @@ export function Row({
   onPress,
   ...rest
 }: RowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= ICON_WIDTH;
   const shade = (color: ColorName) => (active ? 'onFill' : color);
   const content = (
     <Content $compact={compact}>
-      {icon && <IconBadge name={icon} color={shade(iconColor)} size={compact ? 36 : 40} />}
+      {icon && hasRoom && (
+        <IconBadge name={icon} color={shade(iconColor)} size={compact ? 36 : 40} />
+      )}
       <Words>
-        <Names>
+        <Names style={{ flexBasis: compact && !caption ? 'auto' : 96 * fontScale }}>
           <Text variant="label" color={shade('text')}>
             {title}
           </Text>
           {!!caption && (
-            <Text variant="caption" color={shade(captionColor)} numberOfLines={captionLines}>
+            <Text
+              variant="caption"
+              color={shade(captionColor)}
+              numberOfLines={captionLines}
+              testID={captionLines ? 'abridged' : undefined}
+            >
               {caption}
             </Text>
           )}
@@ -124,7 +136,8 @@ const Words = styled.View`
 `;
 
 const Names = styled.View`
-  flex: 1 1 96px;
+  flex-grow: 1;
+  flex-shrink: 1;
 `;
 
 const Values = styled.View`

@@ -50,13 +50,7 @@ export function Screen({
             right={action}
           >
             {!!title && (
-              <Text
-                variant="subheading"
-                role="heading"
-                align="center"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
             )}

@@ -11,7 +11,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Column $gap="sm">
-      <Inline $justify="space-between">
+      <Inline $justify="space-between" $wrap>
         <Text variant="label" role="heading" aria-level={2}>
           {title}
         </Text>

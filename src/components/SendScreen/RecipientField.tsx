@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { SendForm } from '../../hooks/payment/useSendForm';
 import { useAppSelector, useServices } from '../../hooks/store';
 import { selectContactNameOf } from '../../store/contacts/contactsSlice';
@@ -14,19 +15,20 @@ export function RecipientField({ form }: { form: SendForm }) {
   const claimedName = request?.recipientName;
   const contactName = useAppSelector(selectContactNameOf)({ address: recipient });
   const claim = claimedName ? t('send.claimedName', { name: claimedName.slice(0, 80) }) : undefined;
+  const whose = contactName ? t('send.contact', { name: contactName }) : claim;
+  const { fontScale } = useWindowDimensions();
   const isLong = recipient.length > 24;
 
   return (
     <TextField
       figures
       multiline
-      numberOfLines={isLong ? 4 : 1}
+      numberOfLines={isLong ? Math.ceil(4 * fontScale) : 1}
       submitBehavior="blurAndSubmit"
       label={t('send.recipient')}
-      placeholder={t('send.recipientHint')}
       value={recipient}
       error={form.errorOf('recipient')}
-      hint={contactName ? t('send.contact', { name: contactName }) : claim}
+      hint={recipient === '' ? t('send.recipientHint') : whose}
       onChangeText={form.editRecipient}
       onBlur={form.leaveRecipient}
       action={

@@ -84,7 +84,12 @@ function OpenSheet({ title, onClose, dismissible = true, children }: Omit<SheetP
               <Content $bottomInset={insets.bottom}>
                 <Inline>
                   <Fill>
-                    <Text variant="subheading" role="heading" aria-level={2}>
+                    <Text
+                      variant="subheading"
+                      role="heading"
+                      aria-level={2}
+                      maxFontSizeMultiplier={1.4}
+                    >
                       {title}
                     </Text>
                   </Fill>
