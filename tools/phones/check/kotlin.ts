@@ -16,6 +16,8 @@ export async function checkKotlin() {
     ...['-G', 'Ninja', '-S', ANDROID, '-B', folder],
     `-DCMAKE_TOOLCHAIN_FILE=${CLANG.file}`,
     `-DCMAKE_CXX_STANDARD_INCLUDE_DIRECTORIES=${jdk}/include;${jdk}/include/linux`,
+    // This JDK loads GNU's C++ runtime, which would otherwise take over half of libc++'s exceptions.
+    '-DCMAKE_SHARED_LINKER_FLAGS=-static-libstdc++',
     `-DCORE_ARCHIVES=${core}/lib`,
   ]);
   await runNinja('The JNI binding', folder, []);

@@ -6,8 +6,8 @@ export const HOSTS = join(__dirname, '../hosts');
 
 export const CLANG: Toolchain = { name: 'linux-clang', file: toolchainFile('linux-clang') };
 
-/** They restore, sync, send and look up signed names, and pass non-ASCII text both ways. */
-export const BINDING_TESTS = ['binding', 'contract', 'dnssec'].map(
+/** They restore, sync, send and look up signed names, read QR codes, and pass non-ASCII text both ways. */
+export const BINDING_TESTS = ['binding', 'contract', 'dnssec', 'qr'].map(
   (name) => `tests/engine/${name}.test.ts`,
 );
 

@@ -31,7 +31,10 @@ export class Engine {
     }) as typeof this.child;
     createInterface(this.child.stdout).on('line', onMessage);
     this.child.on('exit', (code, signal) => {
-      if (!this.stopped) throw new Error(`The engine crashed with ${signal ?? code}.`);
+      if (this.stopped) return;
+      // As a crash of the addon would, or every later test would wait for its time limit.
+      console.error(`The engine crashed with ${signal ?? code}.`);
+      process.exit(1);
     });
     this.child.unref();
     this.child.stdin.unref();
