@@ -34,6 +34,7 @@ test('acceptance 1: a fresh install creates a wallet, and Home shows 0 XMR and t
 }) => {
   await phone.open();
   await expect(button(page, 'Create a wallet')).toBeVisible();
+  await inspect(page, 'welcome');
   expect(relay.requests).toEqual([]);
 
   await button(page, 'Create a wallet').click();
