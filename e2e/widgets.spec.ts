@@ -1,6 +1,7 @@
 import { xmr } from '../tests/support/xmr';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
+import { enterPin } from './support/onboarding';
 import { button, openFundedWallet } from './support/payments';
 
 test('Settings decides what the widgets show, and lists the licences', async ({ phone, chain }) => {
@@ -12,6 +13,7 @@ test('Settings decides what the widgets show, and lists the licences', async ({ 
 
   await button(page, 'Settings').click();
   await page.getByRole('switch', { name: /Hide amounts in widgets/ }).click();
+  await enterPin(page);
   await expect
     .poll(balanceFace)
     .toMatchObject({ value: '1.25 XMR', rows: [{ value: '+1.25 XMR' }] });
