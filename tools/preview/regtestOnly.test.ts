@@ -11,6 +11,6 @@ test('no blocks or payments pass to a node that is not regtest, even after one t
   await engine.setNetwork({ node: { url: 'http://mainnet.test' }, proxy: null });
   await engine.probeNode({});
   for (const call of ['sync', 'preparePayment', 'broadcast']) {
-    await expect(engine[call]({ walletIds: [] })).rejects.toMatchObject({ code: 'previewOnly' });
+    await expect(engine[call]({ walletIds: [] })).rejects.toMatchObject({ code: 'notLoopback' });
   }
 });

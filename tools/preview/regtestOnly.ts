@@ -21,7 +21,7 @@ export function regtestOnly(engine: WalletEngine): WalletEngine {
     async (params: Params) => {
       // A loop, since the choice can change while the probe is out.
       while (chosenUrl && !regtestNodes.has(chosenUrl)) {
-        if ((await probeNode({})).network !== 'fakechain') throw new WalletError('previewOnly');
+        if ((await probeNode({})).network !== 'fakechain') throw new WalletError('notLoopback');
       }
       return call(params);
     };
