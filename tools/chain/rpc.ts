@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 /** Atomic amounts outgrow a double, so whole numbers that large are read as decimal strings. */
@@ -14,9 +14,11 @@ const stringifyExactly = (body: object) =>
   JSON.stringify(body, (_key, value) => (typeof value === 'bigint' ? rawJSON(`${value}`) : value));
 
 export async function postJson<Reply>(url: string, body: object): Promise<Reply> {
-  const sent = request(url, { method: 'POST', agent: false }).end(stringifyExactly(body));
+  // Told to close the connection, Monero's programs can do so before a long answer is out.
+  const agent = new Agent({ keepAlive: true });
+  const sent = request(url, { method: 'POST', agent }).end(stringifyExactly(body));
   const [response] = await once(sent, 'response');
-  const reply = await text(response);
+  const reply = await text(response).finally(() => agent.destroy());
   if (response.statusCode !== 200) throw new Error(`${url} answered ${response.statusCode}`);
   return parseExactly(reply);
 }

@@ -62,7 +62,7 @@ export const COMMANDS = new Map(
       test: {
         summary: 'Run every check and test',
         run: ['tools/test.ts'],
-        needs: [...TESTS, ['clang-format', 'clang-format']],
+        needs: [...TESTS, ['clang-format', 'clang-format'], ['unzip', 'unzip']],
       },
       e2e: {
         summary: 'Run the browser tests; arguments go to Playwright',
