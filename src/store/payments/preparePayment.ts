@@ -71,7 +71,7 @@ export const prepareTransfer =
     );
 
 /** Where the gap allows no new subaddress, one that was never paid will do. */
-export const freshSubaddress =
+const freshSubaddress =
   (walletId: string): AppThunk<Promise<NonNullable<PreparedPayment['targetSubaddress']>>> =>
   async (dispatch, getState) => {
     const next = await dispatch(nextSubaddress(walletId));
@@ -138,7 +138,7 @@ async function memoOf(services: Services, { id, intent }: Payment): Promise<stri
 }
 
 /** Someone who saw a payment fail will try again from Send. Other inputs would then pay twice. */
-export function refuseSecondPayment(
+function refuseSecondPayment(
   state: RootState,
   amount: PaymentIntent['amount'],
   hasSamePayee: (earlier: PaymentIntent) => boolean,

@@ -1,9 +1,8 @@
 import { atomicText, sumAtomic } from '../../../monero/amount';
+import { UNLOCK_CONFIRMATIONS } from '../../../monero/chain';
 import type { AccountFunds, ChainTransaction, WalletSnapshot } from '../walletCalls';
 import type { FakeNode, FakeTransaction } from './FakeNode';
 import type { MemoryWallet } from './MemoryWallet';
-
-const SPENDABLE_AGE = 10;
 
 const total = (outputs: { amount: bigint }[]) =>
   atomicText(sumAtomic(outputs.map(({ amount }) => amount)));
@@ -18,7 +17,7 @@ export function outputsOf(node: FakeNode, wallet: MemoryWallet) {
       const owner = node.owners.get(output.address);
       if (owner?.primary !== wallet.address) return [];
       const spentBy = spendOf(wallet, output.keyImage);
-      const unlockHeight = (height ?? Infinity) + SPENDABLE_AGE;
+      const unlockHeight = (height ?? Infinity) + UNLOCK_CONFIRMATIONS;
       return { ...output, ...owner, txid, unlockHeight, spentBy };
     }),
   );
@@ -51,7 +50,7 @@ export function readMemoryWallet(
       fee: atomicText(fee),
       account: first.account,
       subaddresses: [...paid.values()],
-      unlockHeight: height === null ? null : height + SPENDABLE_AGE,
+      unlockHeight: height === null ? null : height + UNLOCK_CONFIRMATIONS,
     };
     return [transaction];
   }
