@@ -2,7 +2,7 @@ import type { DebianSource } from './fetchDebianSource';
 
 /**
  * The version of Monero's library. To move it, change this file, review
- * modules/wallet-engine/cpp/wallet/Wallet2Access.h, and run the tests.
+ * modules/wallet-engine/cpp/monero/Wallet2Access.h, and run the tests.
  */
 export const MONERO_VERSION = '0.18.5.3';
 

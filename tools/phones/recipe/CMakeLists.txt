@@ -32,7 +32,7 @@ include(c_libraries.cmake)
 include(boost.cmake)
 include(monero/monero.cmake)
 set(LIB25519_SOURCE "${SOURCES}/lib25519")
-include("${MODULE}/cpp/sync/lib25519.cmake")
+include("${MODULE}/cpp/monero/lib25519.cmake")
 include("${MODULE}/cpp/qr/qr.cmake")
 
 file(GLOB_RECURSE CORE_SOURCES CONFIGURE_DEPENDS "${MODULE}/cpp/*.cpp")
