@@ -5,7 +5,7 @@ const globals = require('globals');
 const tests = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 // A layer imports only from those after it.
-const layers = ['app', 'components', 'hooks', 'store', 'services', 'monero'];
+const layers = ['app', 'screens', 'components', 'hooks', 'store', 'services', 'monero'];
 const upwardImports = layers.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: layers.slice(0, index + 1).map((above) => `./src/${above}`),

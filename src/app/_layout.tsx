@@ -2,9 +2,9 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { appStore } from '../appStore';
-import { AppProviders } from '../components/AppProviders/AppProviders';
-import { AppShell } from '../components/AppShell/AppShell';
-import { ScreenStack } from '../components/ScreenStack/ScreenStack';
+import { AppProviders } from '../screens/shell/AppProviders';
+import { AppShell } from '../screens/shell/AppShell';
+import { ScreenStack } from '../screens/shell/ScreenStack';
 import { startApp } from '../store/startApp';
 import { FONT_FILES } from '../styles/fonts';
 

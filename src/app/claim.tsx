@@ -1,1 +1,1 @@
-export { ClaimScreen as default } from '../components/ClaimScreen/ClaimScreen';
+export { ClaimScreen as default } from '../screens/claim/ClaimScreen';

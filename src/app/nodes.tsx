@@ -1,1 +1,1 @@
-export { NodesScreen as default } from '../components/NodesScreen/NodesScreen';
+export { NodesScreen as default } from '../screens/nodes/NodesScreen';

@@ -1,1 +1,1 @@
-export { TorScreen as default } from '../components/TorScreen/TorScreen';
+export { TorScreen as default } from '../screens/tor/TorScreen';

@@ -1,4 +1,4 @@
-import { ScreenStack } from '../../components/ScreenStack/ScreenStack';
+import { ScreenStack } from '../../screens/shell/ScreenStack';
 
 export default function SetupLayout() {
   return <ScreenStack />;

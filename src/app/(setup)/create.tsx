@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { CreateWallet } from '../../components/CreateWallet/CreateWallet';
+import { CreateWallet } from '../../screens/setup/create/CreateWallet';
 
 export default function CreateWalletRoute() {
   return (

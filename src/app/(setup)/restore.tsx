@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { RestoreWallet } from '../../components/RestoreWallet/RestoreWallet';
+import { RestoreWallet } from '../../screens/setup/restore/RestoreWallet';
 
 export default function RestoreWalletRoute() {
   return (

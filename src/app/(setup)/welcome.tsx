@@ -1,1 +1,1 @@
-export { Welcome as default } from '../../components/Welcome/Welcome';
+export { Welcome as default } from '../../screens/setup/Welcome';

@@ -1,5 +1,5 @@
 import { Redirect, Stack } from 'expo-router';
-import { ScreenStack } from '../../components/ScreenStack/ScreenStack';
+import { ScreenStack } from '../../screens/shell/ScreenStack';
 import { ROUTES } from '../../constants/routes';
 import { useAppSelector } from '../../hooks/store';
 import { selectActiveWallet } from '../../store/wallets/walletSelectors';

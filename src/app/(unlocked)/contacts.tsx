@@ -1,1 +1,1 @@
-export { Contacts as default } from '../../components/Contacts/Contacts';
+export { Contacts as default } from '../../screens/contacts/Contacts';

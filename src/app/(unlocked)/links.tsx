@@ -1,1 +1,1 @@
-export { LinksScreen as default } from '../../components/LinksScreen/LinksScreen';
+export { LinksScreen as default } from '../../screens/links/LinksScreen';

@@ -1,1 +1,1 @@
-export { PriceScreen as default } from '../../components/PriceScreen/PriceScreen';
+export { PriceScreen as default } from '../../screens/price/PriceScreen';

@@ -1,1 +1,1 @@
-export { ScanScreen as default } from '../../components/ScanScreen/ScanScreen';
+export { ScanScreen as default } from '../../screens/scan/ScanScreen';

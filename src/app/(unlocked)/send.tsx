@@ -1,1 +1,1 @@
-export { SendScreen as default } from '../../components/SendScreen/SendScreen';
+export { SendScreen as default } from '../../screens/send/SendScreen';

@@ -1,1 +1,1 @@
-export { TransferScreen as default } from '../../components/TransferScreen/TransferScreen';
+export { TransferScreen as default } from '../../screens/transfer/TransferScreen';

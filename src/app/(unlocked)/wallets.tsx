@@ -1,1 +1,1 @@
-export { Wallets as default } from '../../components/Wallets/Wallets';
+export { WalletsScreen as default } from '../../screens/wallets/WalletsScreen';

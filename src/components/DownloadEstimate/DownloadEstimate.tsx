@@ -5,7 +5,7 @@ import { useAppSelector, useServices } from '../../hooks/store';
 import { likelyHeightAt } from '../../monero/restoreHeight/chainTime';
 import { downloadBytes, LARGE_DOWNLOAD_BYTES } from '../../monero/scanSize';
 import { selectChainHeight } from '../../store/sync/syncSelectors';
-import { WifiOnlySwitch } from '../SyncSettings/WifiOnlySwitch';
+import { WifiOnlySwitch } from '../WifiOnlySwitch/WifiOnlySwitch';
 
 /** Before a scan is begun: its download and the Wi-Fi switch. Draws nothing for a small one. */
 export function DownloadEstimate({ fromHeight }: { fromHeight: number }) {

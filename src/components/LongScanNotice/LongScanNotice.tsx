@@ -9,7 +9,7 @@ import {
   selectWaitsForWifi,
 } from '../../store/background/backgroundSelectors';
 import { Notice } from '../Notice/Notice';
-import { WifiOnlySwitch } from '../SyncSettings/WifiOnlySwitch';
+import { WifiOnlySwitch } from '../WifiOnlySwitch/WifiOnlySwitch';
 
 /** What a long scan has left to download, and why it waits or keeps the screen on. */
 export function LongScanNotice({ walletId }: { walletId: string }) {

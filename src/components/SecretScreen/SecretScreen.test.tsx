@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { startTestApp } from '../../../tests/support/renderApp';
-import { AppProviders } from '../AppProviders/AppProviders';
+import { AppProviders } from '../../screens/shell/AppProviders';
 import { PinPad } from '../PinPad/PinPad';
-import { SeedWordBox } from '../SeedWordBox/SeedWordBox';
+import { SeedWordBox } from '../../screens/setup/SeedWordBox';
 import { SeedWords } from '../SeedWords/SeedWords';
 import { SecretScreen } from './SecretScreen';
 

@@ -7,7 +7,7 @@ import { linkedModules } from '../linkedModules';
 import { listLicences } from '../listLicences';
 
 const OUTPUT = 'dist/phones';
-const LICENCES = 'src/components/Licences/licences.json';
+const LICENCES = 'src/screens/settings/licences/licences.json';
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
 const REFUSED_FILE =

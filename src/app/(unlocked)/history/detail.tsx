@@ -1,1 +1,1 @@
-export { TransactionScreen as default } from '../../../components/TransactionScreen/TransactionScreen';
+export { TransactionScreen as default } from '../../../screens/transaction/TransactionScreen';

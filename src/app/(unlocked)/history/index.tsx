@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '../../../components/HistoryScreen/HistoryScreen';
+export { HistoryScreen as default } from '../../../screens/history/HistoryScreen';

@@ -1,1 +1,1 @@
-export { ReceiveScreen as default } from '../../../components/ReceiveScreen/ReceiveScreen';
+export { ReceiveScreen as default } from '../../../screens/receive/ReceiveScreen';

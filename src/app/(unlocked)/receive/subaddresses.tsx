@@ -1,1 +1,1 @@
-export { SubaddressesScreen as default } from '../../../components/SubaddressesScreen/SubaddressesScreen';
+export { SubaddressesScreen as default } from '../../../screens/receive/SubaddressesScreen';

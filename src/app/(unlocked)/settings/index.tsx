@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '../../../components/SettingsScreen/SettingsScreen';
+export { SettingsScreen as default } from '../../../screens/settings/SettingsScreen';

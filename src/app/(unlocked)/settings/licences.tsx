@@ -1,1 +1,1 @@
-export { Licences as default } from '../../../components/Licences/Licences';
+export { Licences as default } from '../../../screens/settings/licences/Licences';

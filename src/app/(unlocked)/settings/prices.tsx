@@ -1,1 +1,1 @@
-export { PriceSettings as default } from '../../../components/PriceSettings/PriceSettings';
+export { PriceSettings as default } from '../../../screens/settings/PriceSettings';

@@ -1,1 +1,1 @@
-export { Rescan as default } from '../../../components/Rescan/Rescan';
+export { Rescan as default } from '../../../screens/settings/Rescan';

@@ -1,1 +1,1 @@
-export { SecuritySettings as default } from '../../../components/SecuritySettings/SecuritySettings';
+export { SecuritySettings as default } from '../../../screens/settings/SecuritySettings';

@@ -1,1 +1,1 @@
-export { ViewSeed as default } from '../../../components/ViewSeed/ViewSeed';
+export { ViewSeed as default } from '../../../screens/settings/ViewSeed';

@@ -1,1 +1,1 @@
-export { SyncSettings as default } from '../../../components/SyncSettings/SyncSettings';
+export { SyncSettings as default } from '../../../screens/settings/SyncSettings';

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/store';
+import { useBalanceHistory } from './useBalanceHistory';
+import { useFormat } from '../../hooks/useFormat';
+import { Chart } from '../../components/Chart/Chart';
+import { Section } from '../../components/Section/Section';
+
+/** Draws nothing for a wallet that was never paid, or while the balance is hidden. */
+export function BalanceChart({ walletId }: { walletId: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isHidden = useAppSelector((state) => state.preferences.hideBalance);
+  const history = useBalanceHistory(walletId);
+  const points = useMemo(
+    () =>
+      history?.map(({ time, balance }) => ({
+        time,
+        value: Number(balance),
+        label: format.xmr(balance),
+      })),
+    [history, format],
+  );
+  if (isHidden || !points?.length) return null;
+  return (
+    <Section title={t('chart.balance')}>
+      <Chart key={walletId} steps label={t('chart.balance')} points={points} height={96} />
+    </Section>
+  );
+}

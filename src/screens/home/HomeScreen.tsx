@@ -1,0 +1,46 @@
+import { RefreshControl } from 'react-native';
+import { useAppDispatch } from '../../hooks/store';
+import { useActiveWallet } from '../../hooks/useActiveWallet';
+import { syncRequested } from '../../store/sync/syncSlice';
+import { Balance } from './Balance';
+import { BalanceChart } from './BalanceChart';
+import { Column } from '../../components/Layout/Layout';
+import { LinkNotices } from './LinkNotices';
+import { PriceRow } from './PriceRow';
+import { ScanStartNotice } from './ScanStartNotice';
+import { Screen } from '../../components/Screen/Screen';
+import { SyncBar } from '../../components/SyncBar/SyncBar';
+import { UnreadableWallets } from './UnreadableWallets';
+import { WalletNotices } from '../../components/WalletNotices/WalletNotices';
+import { ActionTiles } from './ActionTiles';
+import { HomeHeader } from './HomeHeader';
+import { RecentActivity } from './RecentActivity';
+import { Shortcuts } from './Shortcuts';
+
+export function HomeScreen() {
+  const dispatch = useAppDispatch();
+  const { id, name } = useActiveWallet();
+  return (
+    <Screen
+      header={<HomeHeader name={name} />}
+      // The sync bar shows the work, so the spinner does not wait for it.
+      refreshControl={
+        <RefreshControl refreshing={false} onRefresh={() => void dispatch(syncRequested())} />
+      }
+    >
+      <Balance walletId={id} />
+      <SyncBar walletId={id} />
+      <Column $gap="xs">
+        <ActionTiles />
+        <Shortcuts />
+      </Column>
+      <WalletNotices walletId={id} />
+      <UnreadableWallets />
+      <LinkNotices walletId={id} />
+      <ScanStartNotice walletId={id} />
+      <RecentActivity walletId={id} />
+      <BalanceChart walletId={id} />
+      <PriceRow />
+    </Screen>
+  );
+}

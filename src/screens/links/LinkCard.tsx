@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import { useAmountMask } from '../../hooks/useAmountMask';
+import { useFormat } from '../../hooks/useFormat';
+import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
+import { setReclaimWanted } from '../../store/links/linkRecords';
+import type { LinkRow } from '../../store/links/linkSelectors';
+import { reclaimLink } from '../../store/links/reclaimLink';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { IconBadge } from '../../components/Icon/Icon';
+import { Column, Inline } from '../../components/Layout/Layout';
+import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
+import { Text } from '../../components/Text/Text';
+
+const LOOKS = {
+  funding: { icon: 'link', color: 'warning' },
+  ready: { icon: 'link', color: 'success' },
+  claimed: { icon: 'check', color: 'muted' },
+  reclaiming: { icon: 'undo', color: 'warning' },
+  reclaimUnsure: { icon: 'alert', color: 'warning' },
+  reclaimed: { icon: 'undo', color: 'muted' },
+  unfunded: { icon: 'alert', color: 'muted' },
+} as const;
+
+export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const mask = useAmountMask();
+  const dispatch = useAppDispatch();
+  const action = useAction();
+  const { id, state, confirmations, reclaimWanted } = link;
+  const { icon, color } = LOOKS[state];
+  const needed = UNLOCK_CONFIRMATIONS;
+  const amount = mask(format.xmr(link.amount));
+  const hasActions = state === 'funding' || state === 'ready' || state === 'reclaimUnsure';
+  const isWaiting = reclaimWanted && (state === 'funding' || state === 'ready');
+
+  function remark() {
+    if (link.spentBy?.height === null) return t('links.unconfirmed');
+    if (!isWaiting) return undefined;
+    return state === 'ready' ? t('links.reclaimDue') : t('links.reclaimWaits', { needed });
+  }
+
+  return (
+    <Card role="group" aria-label={link.memo || amount}>
+      <Inline $gap="md">
+        <IconBadge name={icon} color={color} />
+        <Column $grow $gap="xs">
+          <Inline $justify="space-between" $wrap $gap="xs">
+            <Text variant="label">{amount}</Text>
+            <Text variant="captionBold" color={color}>
+              {t(`links.state.${state}`, { confirmations, needed })}
+            </Text>
+          </Inline>
+          {link.memo !== '' && <Text variant="caption">{link.memo}</Text>}
+          <Text variant="small" color="muted">
+            {format.dateTime(link.createdAt)}
+          </Text>
+        </Column>
+      </Inline>
+      {remark() && (
+        <Text variant="caption" color="muted">
+          {remark()}
+        </Text>
+      )}
+      {action.problem && <ProblemNotice problem={action.problem} />}
+      {hasActions && (
+        <Inline $gap="sm" $justify="flex-end" $wrap>
+          {isWaiting && (
+            <Button
+              compact
+              variant="text"
+              label={t('links.keep')}
+              onPress={() => action.run(() => dispatch(setReclaimWanted(id, false)))}
+            />
+          )}
+          <Button
+            compact
+            variant="secondary"
+            label={t('links.reclaim')}
+            disabled={reclaimWanted && state === 'funding'}
+            busy={action.busy}
+            onPress={() => action.run(() => dispatch(reclaimLink(id)))}
+          />
+          <Button
+            compact
+            label={t('common.share')}
+            disabled={state !== 'ready' || reclaimWanted}
+            onPress={onShare}
+          />
+        </Inline>
+      )}
+    </Card>
+  );
+}

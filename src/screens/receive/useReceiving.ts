@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { AtomicText } from '../../monero/amount';
+import {
+  selectCurrentSubaddress,
+  selectReceivingSubaddresses,
+} from '../../store/receive/receiveSelectors';
+import { newSubaddress } from '../../store/receive/subaddresses';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/store';
+
+export interface Request {
+  amount: AtomicText | null;
+  description: string;
+}
+
+/** The subaddress on show, which is the one picked from the list or else the newest unused one. */
+export function useReceiving(walletId: string, onPaid: (index: number) => void) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const picked = useLocalSearchParams<{ index?: string }>().index;
+  const subaddress = useAppSelector(
+    (state) =>
+      selectReceivingSubaddresses(state, walletId).find(({ index }) => `${index}` === picked) ??
+      selectCurrentSubaddress(state, walletId),
+  );
+  // A request belongs to one address, and does not pass to the next payer's.
+  const [requests, setRequests] = useState<Record<string, Request | undefined>>({});
+
+  const awaitedIndex = subaddress?.used === false ? subaddress.index : undefined;
+  const reportPaid = useEffectEvent(onPaid);
+  useEffect(
+    () => () => {
+      const awaited = selectReceivingSubaddresses(store.getState(), walletId).find(
+        ({ index }) => index === awaitedIndex,
+      );
+      if (awaited?.used) reportPaid(awaited.index);
+    },
+    [awaitedIndex, store, walletId],
+  );
+
+  return {
+    subaddress,
+    request: subaddress && requests[subaddress.address],
+    setRequest: (request?: Request) =>
+      setRequests(subaddress ? { [subaddress.address]: request } : {}),
+    async addSubaddress() {
+      await dispatch(newSubaddress(walletId));
+      if (picked) router.setParams({ index: '' });
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { useAppSelector } from '../../hooks/store';
+import { useAmountMask } from '../../hooks/useAmountMask';
+import { useFormat } from '../../hooks/useFormat';
+import { useState } from 'react';
+import { selectBalance } from '../../store/ledger/ledgerSelectors';
+import { selectWallet } from '../../store/wallets/walletSelectors';
+import { Detail } from '../../components/DetailList/DetailList';
+import { Text } from '../../components/Text/Text';
+
+/** One side of a transfer: the wallet, and its balance before and after. */
+export function BalanceChange({
+  label,
+  walletId,
+  by,
+}: {
+  label: string;
+  walletId: string;
+  by: bigint;
+}) {
+  const format = useFormat();
+  const mask = useAmountMask();
+  const name = useAppSelector((state) => selectWallet(state, walletId)?.name);
+  // Held from when Review opened: the live balance takes in this transfer while it is being sent.
+  const [before] = useState(useAppSelector((state) => selectBalance(state, walletId).total));
+  const figures = { before: mask(format.amount(before)), after: mask(format.xmr(before + by)) };
+  return (
+    <Detail label={label} value={name}>
+      <Text variant="caption" color="muted" align="right">
+        {`${figures.before} → ${figures.after}`}
+      </Text>
+    </Detail>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes';
+import { useSendForm } from './useSendForm';
+import { useActiveWallet } from '../../hooks/useActiveWallet';
+import { Chips } from '../../components/Chips/Chips';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Notice } from '../../components/Notice/Notice';
+import { PaymentScreen } from '../../components/PaymentScreen/PaymentScreen';
+import { RecipientField } from './RecipientField';
+
+const TABS = ['address', 'link'] as const;
+
+export function SendScreen() {
+  const { id } = useActiveWallet();
+  // What was entered for one wallet never passes to another.
+  return <Send key={id} walletId={id} />;
+}
+
+function Send({ walletId }: { walletId: string }) {
+  const { t } = useTranslation();
+  const form = useSendForm(walletId);
+  return (
+    <PaymentScreen
+      title={t('send.title')}
+      form={form}
+      action={
+        <IconButton icon="scan" label={t('scan.title')} onPress={() => router.push(ROUTES.scan)} />
+      }
+    >
+      <Chips
+        tabs
+        label={t('send.title')}
+        options={TABS.map((value) => ({ value, label: t(`send.tabs.${value}`) }))}
+        value={form.tab}
+        onChange={form.chooseTab}
+      />
+      {form.tab === 'address' ? (
+        <RecipientField form={form} />
+      ) : (
+        <Notice icon="link" message={t('send.linkHint')} />
+      )}
+    </PaymentScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useActiveWallet } from '../../hooks/useActiveWallet';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
+import { selectIsTorEnabled } from '../../store/network/networkSelectors';
+import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
+import { CardGroup } from '../../components/Card/Card';
+import { CurrencyPicker } from './CurrencyPicker';
+import { OptionPicker } from '../../components/OptionPicker/OptionPicker';
+import { Row, type RowProps } from '../../components/Row/Row';
+import { Screen } from '../../components/Screen/Screen';
+import { Section } from '../../components/Section/Section';
+import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { Text } from '../../components/Text/Text';
+
+import { WidgetSetting } from './WidgetSetting';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const wallet = useActiveWallet();
+  const preferences = useAppSelector(selectPreferences);
+  const isTorEnabled = useAppSelector(selectIsTorEnabled);
+
+  return (
+    <Screen title={t('settings.title')}>
+      <Section title={wallet.name}>
+        <CardGroup>
+          <LinkRow to="viewSeed" title={t('viewSeed.title')} icon="key" />
+          <LinkRow to="rescan" title={t('rescan.title')} icon="search" />
+        </CardGroup>
+      </Section>
+      <Section title={t('settings.privacy')}>
+        <CardGroup>
+          <LinkRow to="security" title={t('settings.security')} icon="lock" />
+          <SwitchRow
+            icon="eyeOff"
+            title={t('home.hideBalance')}
+            value={preferences.hideBalance}
+            onChange={(hideBalance) => dispatch(preferencesChanged({ hideBalance }))}
+          />
+          <WidgetSetting />
+          <LinkRow to="nodes" title={t('nodes.title')} icon="node" />
+          <LinkRow
+            to="tor"
+            title={t('tor.title')}
+            value={t(isTorEnabled ? 'tor.on' : 'tor.off')}
+            icon="tor"
+          />
+          <LinkRow to="backgroundSync" title={t('syncSettings.title')} icon="refresh" />
+        </CardGroup>
+      </Section>
+      <Section title={t('settings.general')}>
+        <CardGroup>
+          <CurrencyPicker />
+          <LinkRow to="priceSettings" title={t('priceSettings.title')} icon="chart" />
+          <OptionPicker
+            icon="theme"
+            label={t('settings.theme')}
+            options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            value={preferences.theme}
+            onChange={(theme) => dispatch(preferencesChanged({ theme }))}
+          />
+          <OptionPicker
+            icon="globe"
+            label={t('settings.language')}
+            options={[
+              { value: 'system' as const, label: t('settings.themes.system') },
+              ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+            ]}
+            value={preferences.language}
+            onChange={(language) => dispatch(preferencesChanged({ language }))}
+          />
+          <LinkRow to="licences" title={t('settings.licences')} icon="document" />
+        </CardGroup>
+      </Section>
+      <Text variant="small" color="muted" align="center">
+        {t('settings.promise')}
+      </Text>
+    </Screen>
+  );
+}
+
+function LinkRow({ to, ...rest }: RowProps & { to: keyof typeof ROUTES }) {
+  return (
+    <Row compact chevron valueColor="muted" onPress={() => router.navigate(ROUTES[to])} {...rest} />
+  );
+}

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PIN, renderApp, startTestApp } from '../../../../tests/support/renderApp';
+import vectors from '../../../../tests/vectors/seeds.json';
+import { ROUTES } from '../../../constants/routes';
+import { i18n } from '../../../i18n/i18n';
+import { WalletError } from '../../../monero/WalletError';
+import { lockApp } from '../../../store/security/keys';
+import { submitPin } from '../../../store/security/unlock';
+import { selectWallets } from '../../../store/wallets/walletSelectors';
+
+const [polyseed] = vectors.polyseed16;
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const box = (position) => screen.findByLabelText(`Word ${position}`);
+
+async function open(route) {
+  const app = await startTestApp();
+  await app.addWallet('Savings');
+  await renderApp(app, route);
+  return app;
+}
+
+test('an unfinished word is offered completions, and is wrong only once its box is left', async () => {
+  await open(ROUTES.restoreWallet);
+  await fireEvent.changeText(await box(1), 'pay');
+  expect(await screen.findByRole('button', { name: 'payment' })).toBeOnTheScreen();
+  expect(screen.queryByText(/word list/)).toBeNull();
+  await fireEvent(await box(1), 'blur');
+  expect(screen.getByText(/^Word 1 is not in/)).toBeOnTheScreen();
+
+  await press('Back');
+  expect(screen.getByText('Leave the restore?')).toBeOnTheScreen();
+  await press('Cancel');
+  expect(await box(1)).toHaveDisplayValue('pay');
+});
+
+test('a wallet that cannot be stored is not lost, and a retry stores it once', async () => {
+  const { services, store } = await open(ROUTES.restoreWallet);
+  await fireEvent.changeText(await box(9), polyseed.phrase);
+  await screen.findByRole('button', { name: 'Continue', disabled: false });
+  await press('Continue');
+  await screen.findByText('Is this your wallet?');
+
+  const write = jest
+    .spyOn(services.records, 'write')
+    .mockRejectedValue(new WalletError('storageFailed'));
+  await press('Restore this wallet');
+  expect(await screen.findByText(i18n.t('errors.storageFailed'))).toBeOnTheScreen();
+  write.mockRestore();
+  await press(i18n.t('common.retry'));
+  await screen.findByText('Welcome back');
+  expect(selectWallets(store.getState()).slice(1)).toMatchObject([
+    { name: 'Wallet 2', address: polyseed.primaryAddress },
+  ]);
+  expect(JSON.stringify(store.getState())).not.toMatch(new RegExp(`lottery|${polyseed.spendKey}`));
+});
+
+test('View seed drops its words at a lock, and asks for the PIN again', async () => {
+  const { store } = await open(ROUTES.viewSeed);
+  const words = () => screen.queryAllByLabelText(/^Word \d+: /, { includeHiddenElements: true });
+  expect(words()).toHaveLength(0);
+  await act(() => store.dispatch(submitPin(PIN)));
+  await screen.findByLabelText(/^Word 16: /);
+
+  await act(() => store.dispatch(lockApp()));
+  expect(words()).toHaveLength(0);
+  await act(() => store.dispatch(submitPin(PIN)));
+  expect(await screen.findByRole('button', { name: 'Show seed' })).toBeOnTheScreen();
+  expect(words()).toHaveLength(0);
+});

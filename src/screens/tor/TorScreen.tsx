@@ -1,0 +1,71 @@
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { useSavedChange } from '../../hooks/network/useSavedChange';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useFormat } from '../../hooks/useFormat';
+import { parseProxy } from '../../monero/nodeUrl';
+import { selectNetwork } from '../../store/network/networkSelectors';
+import { proxyChosen, torSwitched } from '../../store/network/networkSlice';
+import { approveWeakening } from '../../store/security/approval';
+import { problemOf } from '../../utils/problemOf';
+import { Button } from '../../components/Button/Button';
+import { NodeFault } from '../../components/NodeBanner/NodeFault';
+import { Notice } from '../../components/Notice/Notice';
+import { ResolverSetting } from './ResolverSetting';
+import { Screen } from '../../components/Screen/Screen';
+import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { Text } from '../../components/Text/Text';
+import { TextField } from '../../components/TextField/TextField';
+
+export function TorScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const { torEnabled, proxy } = useAppSelector(selectNetwork);
+  const { change, problem } = useSavedChange();
+  const form = useFormik({
+    initialValues: { host: proxy.host, port: String(proxy.port) },
+    async onSubmit({ host, port }, { resetForm }) {
+      if (problemOf(() => parseProxy(host, port))) return;
+      const chosen = parseProxy(host, port);
+      change(proxyChosen(chosen));
+      resetForm({ values: { host: chosen.host, port: String(chosen.port) } });
+    },
+  });
+
+  const mistake =
+    form.submitCount > 0 && problemOf(() => parseProxy(form.values.host, form.values.port));
+  const field = (name: 'host' | 'port') => ({
+    label: t(`tor.${name}`),
+    value: form.values[name],
+    onChangeText: form.handleChange(name),
+    onSubmitEditing: form.submitForm,
+    error:
+      mistake && mistake.code.startsWith('port') === (name === 'port')
+        ? format.problem(mistake)
+        : undefined,
+  });
+
+  async function switchTor(enabled: boolean) {
+    if (!enabled && !(await dispatch(approveWeakening()))) return;
+    // Tor goes on even with a mistake in the fields, since off is the state that leaks.
+    change(torSwitched(enabled));
+    if (form.dirty) void form.submitForm();
+  }
+
+  return (
+    <Screen title={t('tor.title')}>
+      <SwitchRow icon="tor" title={t('tor.use')} value={torEnabled} onChange={switchTor} />
+      <Text variant="caption" color="muted">
+        {t('tor.help')}
+      </Text>
+      {torEnabled && <NodeFault />}
+      {problem && <Notice tone="danger" message={format.problem(problem)} />}
+      <TextField {...field('host')} inputMode="url" />
+      <TextField {...field('port')} inputMode="numeric" />
+      {form.dirty && <Button label={t('tor.save')} onPress={form.submitForm} />}
+      <ResolverSetting />
+    </Screen>
+  );
+}
