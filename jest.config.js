@@ -31,7 +31,7 @@ module.exports = {
     {
       ...inNode,
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,server,tools,plugins,modules}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,server,tools,plugins,modules,tests/support}/**/*.test.ts'],
     },
     {
       displayName: 'screens',

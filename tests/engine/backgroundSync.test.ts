@@ -1,6 +1,6 @@
 import { createEngineClient } from '../../modules/wallet-engine/src/createEngineClient';
 import { openNodePort } from '../../modules/wallet-engine/node/openNodeEngine';
-import { createMemoryPorts, createMemoryServices } from '../../src/services/createMemoryServices';
+import { createMemoryPorts, createMemoryServices } from '../support/fakes/createMemoryServices';
 import { runBackgroundSync } from '../../src/store/background/runBackgroundSync';
 import { createStore } from '../../src/store/createStore';
 import { selectBalance } from '../../src/store/ledger/ledgerSelectors';

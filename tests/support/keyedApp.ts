@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 import { reduceToKey } from '../../src/monero/keys';
 import type { Seed } from '../../src/monero/seed/Seed';
-import { createMemoryPorts, createMemoryServices } from '../../src/services/createMemoryServices';
-import { createMemoryEngine } from '../../src/services/engine/createMemoryEngine';
+import { createMemoryPorts, createMemoryServices } from './fakes/createMemoryServices';
+import { createMemoryEngine } from './fakes/engine/createMemoryEngine';
 import { type AppStore, createStore } from '../../src/store/createStore';
 import { choosePin } from '../../src/store/security/securitySettings';
 import { submitPin } from '../../src/store/security/unlock';

@@ -7,7 +7,7 @@ import { AppShell } from '../../src/screens/shell/AppShell';
 import { ScreenStack } from '../../src/screens/shell/ScreenStack';
 import { followLanguage } from '../../src/i18n/followLanguage';
 import { createSeed } from '../../src/monero/seed/deriveSeed';
-import { createMemoryServices } from '../../src/services/createMemoryServices';
+import { createMemoryServices } from './fakes/createMemoryServices';
 import { createStore } from '../../src/store/createStore';
 import { networkAllowed } from '../../src/store/network/networkSlice';
 import { choosePin } from '../../src/store/security/securitySettings';

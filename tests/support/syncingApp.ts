@@ -1,5 +1,5 @@
-import { createMemoryServices } from '../../src/services/createMemoryServices';
-import { createMemoryEngine } from '../../src/services/engine/createMemoryEngine';
+import { createMemoryServices } from './fakes/createMemoryServices';
+import { createMemoryEngine } from './fakes/engine/createMemoryEngine';
 import { createStore } from '../../src/store/createStore';
 import { networkAllowed } from '../../src/store/network/networkSlice';
 import { saveSettings } from '../../src/store/persistence';

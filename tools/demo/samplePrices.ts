@@ -1,7 +1,7 @@
 import { PriceDatabase, type PriceRow } from '../../server/PriceDatabase';
 import { servePrices } from '../../server/servePrices';
 import { CURRENCIES, type Currency } from '../../src/monero/price';
-import { generatedPrice } from '../../src/services/prices/generatedPrice';
+import { generatedPrice } from '../../tests/support/fakes/generatedPrice';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;

@@ -10,7 +10,10 @@ import { createSeed } from '../../src/monero/seed/deriveSeed';
 import { POLYSEED_ENTROPY_BYTES } from '../../src/monero/seed/polyseed';
 import type { Seed } from '../../src/monero/seed/Seed';
 import { systemClock } from '../../src/services/clock/Clock';
-import { createMemoryPorts, createMemoryServices } from '../../src/services/createMemoryServices';
+import {
+  createMemoryPorts,
+  createMemoryServices,
+} from '../../tests/support/fakes/createMemoryServices';
 import { createPriceSource } from '../../src/services/prices/createPriceSource';
 import { createNameResolver } from '../../src/services/resolver/createNameResolver';
 import { createStore } from '../../src/store/createStore';

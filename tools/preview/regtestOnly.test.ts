@@ -1,4 +1,4 @@
-import { createMemoryEngine } from '../../src/services/engine/createMemoryEngine';
+import { createMemoryEngine } from '../../tests/support/fakes/engine/createMemoryEngine';
 import { regtestOnly } from './regtestOnly';
 
 test('no blocks or payments pass to a node that is not regtest, even after one that was', async () => {

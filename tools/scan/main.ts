@@ -4,7 +4,10 @@ import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine'
 import { describeProblem } from '../../src/i18n/describeProblem';
 import { WalletError } from '../../src/monero/WalletError';
 import { systemClock } from '../../src/services/clock/Clock';
-import { createMemoryPorts, createMemoryServices } from '../../src/services/createMemoryServices';
+import {
+  createMemoryPorts,
+  createMemoryServices,
+} from '../../tests/support/fakes/createMemoryServices';
 import { createStore } from '../../src/store/createStore';
 import { choosePin } from '../../src/store/security/securitySettings';
 import { startApp } from '../../src/store/startApp';

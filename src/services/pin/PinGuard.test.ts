@@ -1,4 +1,4 @@
-import { createMemoryPorts } from '../createMemoryServices';
+import { createMemoryPorts } from '../../../tests/support/fakes/createMemoryServices';
 import { createStorageServices } from '../createStorageServices';
 
 const RIGHT = '739154';

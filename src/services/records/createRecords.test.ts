@@ -1,4 +1,4 @@
-import { createMemoryPorts } from '../createMemoryServices';
+import { createMemoryPorts } from '../../../tests/support/fakes/createMemoryServices';
 import { createStorageServices } from '../createStorageServices';
 import { NO_WALLET, putRecord, removeRecord } from './Records';
 

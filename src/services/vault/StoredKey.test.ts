@@ -1,4 +1,4 @@
-import { createMemoryServices } from '../createMemoryServices';
+import { createMemoryServices } from '../../../tests/support/fakes/createMemoryServices';
 
 async function setUp() {
   const { vault, syncKey } = createMemoryServices();

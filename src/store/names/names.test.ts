@@ -1,6 +1,6 @@
 import aliases from '../../../tests/vectors/openalias.json';
-import { createMemoryServices } from '../../services/createMemoryServices';
-import { createMemoryResolver } from '../../services/resolver/createMemoryResolver';
+import { createMemoryServices } from '../../../tests/support/fakes/createMemoryServices';
+import { createMemoryResolver } from '../../../tests/support/fakes/createMemoryResolver';
 import { createStore } from '../createStore';
 import { networkAllowed } from '../network/networkSlice';
 import { startApp } from '../startApp';

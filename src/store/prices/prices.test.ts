@@ -1,4 +1,7 @@
-import { createMemoryPorts, createMemoryServices } from '../../services/createMemoryServices';
+import {
+  createMemoryPorts,
+  createMemoryServices,
+} from '../../../tests/support/fakes/createMemoryServices';
 import { createStore } from '../createStore';
 import { networkAllowed, torSwitched } from '../network/networkSlice';
 import { saveSettings } from '../persistence';

@@ -1,4 +1,4 @@
-import type { Biometrics } from './Biometrics';
+import type { Biometrics } from '../../../src/services/biometrics/Biometrics';
 
 export class MemoryBiometrics implements Biometrics {
   /** Names the phone's enrolment. Null is a phone without strong biometrics. */

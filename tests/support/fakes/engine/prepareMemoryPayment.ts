@@ -1,6 +1,6 @@
-import { atomicText, sumAtomic } from '../../../monero/amount';
-import { WalletError } from '../../../monero/WalletError';
-import type { PaymentOrder, SignedTransaction } from '../paymentCalls';
+import { atomicText, sumAtomic } from '../../../../src/monero/amount';
+import { WalletError } from '../../../../src/monero/WalletError';
+import type { PaymentOrder, SignedTransaction } from '../../../../src/services/engine/paymentCalls';
 import type { FakeNode } from './FakeNode';
 import { addressOf, type MemoryWallet } from './MemoryWallet';
 import { outputsOf } from './readMemoryWallet';

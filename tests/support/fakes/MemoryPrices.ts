@@ -1,8 +1,8 @@
-import { priceText, type Currency, type PriceRange } from '../../monero/price';
-import { WalletError, type ErrorCode } from '../../monero/WalletError';
-import { createPriceSource } from './createPriceSource';
+import { priceText, type Currency, type PriceRange } from '../../../src/monero/price';
+import { WalletError, type ErrorCode } from '../../../src/monero/WalletError';
+import { createPriceSource } from '../../../src/services/prices/createPriceSource';
 import { generatedPrice } from './generatedPrice';
-import type { PriceSource } from './PriceSource';
+import type { PriceSource } from '../../../src/services/prices/PriceSource';
 
 const HOUR = 3_600_000;
 

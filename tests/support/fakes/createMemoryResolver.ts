@@ -1,4 +1,4 @@
-import type { NameResolver, TxtAnswer } from './NameResolver';
+import type { NameResolver, TxtAnswer } from '../../../src/services/resolver/NameResolver';
 
 /** A name without a fixture provably has no records. */
 export function createMemoryResolver(

@@ -1,5 +1,5 @@
-import { createFormat } from '../../i18n/createFormat';
-import type { Widgets, WidgetSnapshot } from './Widgets';
+import { createFormat } from '../../../src/i18n/createFormat';
+import type { Widgets, WidgetSnapshot } from '../../../src/services/widgets/Widgets';
 
 export class MemoryWidgets implements Widgets {
   /** Every snapshot that was written, oldest first. */

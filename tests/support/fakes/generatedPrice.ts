@@ -1,4 +1,4 @@
-import type { Price } from '../../monero/price';
+import type { Price } from '../../../src/monero/price';
 
 /** A made-up price near 200 times `scale`, for tests and the demo: waves of minutes to years. */
 export function generatedPrice(time: number, scale = 1): Price {

@@ -1,4 +1,4 @@
-import type { Presence, PresenceState } from './Presence';
+import type { Presence, PresenceState } from '../../../src/services/presence/Presence';
 
 export class MemoryPresence implements Presence {
   private state: PresenceState = 'active';

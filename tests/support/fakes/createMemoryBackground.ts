@@ -1,4 +1,4 @@
-import type { Background } from './Background';
+import type { Background } from '../../../src/services/background/Background';
 
 export function createMemoryBackground() {
   const background = {

@@ -1,4 +1,4 @@
-import type { Connection } from './Connection';
+import type { Connection } from '../../../src/services/connection/Connection';
 
 export function createMemoryConnection(): Connection & { setMetered(metered: boolean): void } {
   const listeners: (() => void)[] = [];

@@ -1,7 +1,7 @@
-import { WalletError, type ErrorCode } from '../../../monero/WalletError';
-import type { NodeStatus } from '../networkCalls';
-import type { BroadcastAnswer } from '../paymentCalls';
-import type { SubaddressIndex } from '../walletCalls';
+import { WalletError, type ErrorCode } from '../../../../src/monero/WalletError';
+import type { NodeStatus } from '../../../../src/services/engine/networkCalls';
+import type { BroadcastAnswer } from '../../../../src/services/engine/paymentCalls';
+import type { SubaddressIndex } from '../../../../src/services/engine/walletCalls';
 
 export interface FakeTransaction {
   txid: string;

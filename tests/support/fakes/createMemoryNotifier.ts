@@ -1,4 +1,4 @@
-import type { Notifier } from './Notifier';
+import type { Notifier } from '../../../src/services/notifier/Notifier';
 
 export interface MemoryNotifier extends Notifier {
   permitted: boolean;

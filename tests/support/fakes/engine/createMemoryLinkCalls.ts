@@ -1,9 +1,9 @@
 import { keccak_256 } from '@noble/hashes/sha3.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { atomicText } from '../../../monero/amount';
-import { primaryAddressOf, reduceToKey } from '../../../monero/keys';
-import type { FundedLink, LinkCalls } from '../linkCalls';
+import { atomicText } from '../../../../src/monero/amount';
+import { primaryAddressOf, reduceToKey } from '../../../../src/monero/keys';
+import type { FundedLink, LinkCalls } from '../../../../src/services/engine/linkCalls';
 import type { FakeNode, FakeTransaction } from './FakeNode';
 import type { MemoryWallet } from './MemoryWallet';
 

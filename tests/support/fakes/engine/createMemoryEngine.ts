@@ -1,15 +1,15 @@
 import { keccak_256 } from '@noble/hashes/sha3.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { primaryAddressOf, reduceToKey } from '../../monero/keys';
-import { WalletError } from '../../monero/WalletError';
-import { createMemoryLinkCalls } from './memory/createMemoryLinkCalls';
-import { FakeNode } from './memory/FakeNode';
-import { addressOf, type MemoryWallet } from './memory/MemoryWallet';
-import { prepareMemoryPayment } from './memory/prepareMemoryPayment';
-import { outputsOf, readMemoryWallet } from './memory/readMemoryWallet';
-import type { NetworkCalls } from './networkCalls';
-import type { EngineEvent, WalletEngine } from './WalletEngine';
+import { primaryAddressOf, reduceToKey } from '../../../../src/monero/keys';
+import { WalletError } from '../../../../src/monero/WalletError';
+import { createMemoryLinkCalls } from './createMemoryLinkCalls';
+import { FakeNode } from './FakeNode';
+import { addressOf, type MemoryWallet } from './MemoryWallet';
+import { prepareMemoryPayment } from './prepareMemoryPayment';
+import { outputsOf, readMemoryWallet } from './readMemoryWallet';
+import type { NetworkCalls } from '../../../../src/services/engine/networkCalls';
+import type { EngineEvent, WalletEngine } from '../../../../src/services/engine/WalletEngine';
 
 type WalletKeys = Omit<MemoryWallet, 'address' | 'height' | 'seen'>;
 

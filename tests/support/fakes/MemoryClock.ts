@@ -1,4 +1,4 @@
-import type { Clock } from './Clock';
+import type { Clock } from '../../../src/services/clock/Clock';
 
 /** Runs like a real clock, and can be pushed on. */
 export class MemoryClock implements Clock {

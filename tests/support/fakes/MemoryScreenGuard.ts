@@ -1,4 +1,4 @@
-import type { ScreenGuard } from './ScreenGuard';
+import type { ScreenGuard } from '../../../src/services/screenGuard/ScreenGuard';
 
 export class MemoryScreenGuard implements ScreenGuard {
   readonly holders = new Set<string>();

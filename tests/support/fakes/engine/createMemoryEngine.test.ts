@@ -1,4 +1,4 @@
-import { describeEngineContract } from '../../../tests/support/engineContract';
+import { describeEngineContract } from '../../engineContract';
 import { createMemoryEngine } from './createMemoryEngine';
 
 const { node, files } = createMemoryEngine();

@@ -4,7 +4,7 @@ import { keccak_256 } from '@noble/hashes/sha3.js';
 import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base58xmr } from '@scure/base';
 
-import { primaryAddressOf, reduceToKey } from '../../../monero/keys';
+import { primaryAddressOf, reduceToKey } from '../../../../src/monero/keys';
 import type { FakeNode, FakeTransaction } from './FakeNode';
 
 /** What the real engine keeps in a wallet's files. */

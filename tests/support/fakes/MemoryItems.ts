@@ -1,5 +1,5 @@
-import type { Keystore } from '../keystore/Keystore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import type { Keystore } from '../../../src/services/keystore/Keystore';
+import type { KeyValueStorage } from '../../../src/services/settings/KeyValueStorage';
 
 /** Serves as a keystore or as key-value storage. */
 export class MemoryItems implements Keystore, KeyValueStorage {

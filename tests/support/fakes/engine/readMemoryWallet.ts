@@ -1,6 +1,10 @@
-import { atomicText, sumAtomic } from '../../../monero/amount';
-import { UNLOCK_CONFIRMATIONS } from '../../../monero/chain';
-import type { AccountFunds, ChainTransaction, WalletSnapshot } from '../walletCalls';
+import { atomicText, sumAtomic } from '../../../../src/monero/amount';
+import { UNLOCK_CONFIRMATIONS } from '../../../../src/monero/chain';
+import type {
+  AccountFunds,
+  ChainTransaction,
+  WalletSnapshot,
+} from '../../../../src/services/engine/walletCalls';
 import type { FakeNode, FakeTransaction } from './FakeNode';
 import type { MemoryWallet } from './MemoryWallet';
 

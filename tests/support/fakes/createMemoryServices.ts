@@ -1,22 +1,25 @@
 import { randomBytes } from '@noble/hashes/utils.js';
 
-import { nodeCipher } from '../../tools/support/nodeCipher';
-import { openSqlFile } from '../../tools/support/openSqlFile';
-import { createMemoryBackground } from './background/createMemoryBackground';
-import { MemoryBiometrics } from './biometrics/MemoryBiometrics';
-import { MemoryClipboard } from './clipboard/MemoryClipboard';
-import { MemoryClock } from './clock/MemoryClock';
-import { createMemoryConnection } from './connection/createMemoryConnection';
-import { createStorageServices, type StoragePorts } from './createStorageServices';
+import { nodeCipher } from '../../../tools/support/nodeCipher';
+import { openSqlFile } from '../../../tools/support/openSqlFile';
+import { createMemoryBackground } from './createMemoryBackground';
+import { MemoryBiometrics } from './MemoryBiometrics';
+import { MemoryClipboard } from './MemoryClipboard';
+import { MemoryClock } from './MemoryClock';
+import { createMemoryConnection } from './createMemoryConnection';
+import {
+  createStorageServices,
+  type StoragePorts,
+} from '../../../src/services/createStorageServices';
 import { createMemoryEngine } from './engine/createMemoryEngine';
-import { createMemoryNotifier } from './notifier/createMemoryNotifier';
-import { MemoryPresence } from './presence/MemoryPresence';
-import { MemoryPrices } from './prices/MemoryPrices';
-import { createMemoryResolver } from './resolver/createMemoryResolver';
-import { MemoryScreenGuard } from './screenGuard/MemoryScreenGuard';
-import type { Services } from './Services';
-import { MemoryItems } from './settings/MemoryItems';
-import { MemoryWidgets } from './widgets/MemoryWidgets';
+import { createMemoryNotifier } from './createMemoryNotifier';
+import { MemoryPresence } from './MemoryPresence';
+import { MemoryPrices } from './MemoryPrices';
+import { createMemoryResolver } from './createMemoryResolver';
+import { MemoryScreenGuard } from './MemoryScreenGuard';
+import type { Services } from '../../../src/services/Services';
+import { MemoryItems } from './MemoryItems';
+import { MemoryWidgets } from './MemoryWidgets';
 
 /** What a phone keeps between runs. Hand the same one to new services to restart the app. */
 export function createMemoryPorts() {
