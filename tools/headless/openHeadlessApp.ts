@@ -59,6 +59,13 @@ export async function openHeadlessApp({
   });
   let isStopped = false;
   const engine = createEngineClient({ ...port, send: (json) => isStopped || port.send(json) });
+  const scans = new Set<Promise<void>>();
+  const { sync } = engine;
+  engine.sync = (params) => {
+    const scan = sync(params).finally(() => scans.delete(scan));
+    scans.add(scan);
+    return scan;
+  };
   const config: BuildSettings = {
     ...REGTEST_SETTINGS,
     pollMs: 250,
@@ -100,6 +107,8 @@ export async function openHeadlessApp({
     getState,
     until,
     unlock,
+    /** Resolves when the scans that are now under way have ended, well or not. */
+    scansEnded: () => Promise.allSettled(scans),
     /** A new wallet, unless a seed is given. */
     async addWallet({
       name = 'Wallet',

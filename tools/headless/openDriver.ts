@@ -1,0 +1,109 @@
+import { parseNodeUrl } from '../../src/monero/nodeUrl';
+import { parsePhrase } from '../../src/monero/seed/readPhrase';
+import { selectContacts } from '../../src/store/contacts/contactsSlice';
+import { saveContact } from '../../src/store/contacts/manageContacts';
+import { changeAndSave, saveNode } from '../../src/store/network/editNetwork';
+import { selectNetwork } from '../../src/store/network/networkSelectors';
+import { nodeSelected } from '../../src/store/network/networkSlice';
+import { draftRestoredWallet, loadWordLists } from '../../src/store/restore/draftWallet';
+import { rescanWallet } from '../../src/store/restore/rescanWallet';
+import { lockApp } from '../../src/store/security/keys';
+import { deleteWallet } from '../../src/store/wallets/deleteWallet';
+import { addWallet } from '../../src/store/wallets/manageWallets';
+import { selectWallets } from '../../src/store/wallets/walletSelectors';
+import { ledgerVerbs } from './ledgerVerbs';
+import { type HeadlessApp, type HeadlessOptions, openHeadlessApp } from './openHeadlessApp';
+import { paymentVerbs } from './paymentVerbs';
+import { syncVerbs, whenRecordsAreRead } from './syncVerbs';
+
+export interface DriverOptions extends HeadlessOptions {
+  pollMs?: number;
+}
+
+export type Driver = Awaited<ReturnType<typeof openDriver>>;
+
+/**
+ * The app without screens, in a user's verbs. Amounts are `bigint`, every call may be awaited, and a
+ * refusal rejects with the `WalletError`. The same directory again is a restart.
+ */
+export async function openDriver({ pollMs, config, ...options }: DriverOptions) {
+  const app = await openHeadlessApp({
+    ...options,
+    config: pollMs === undefined ? config : { ...config, pollMs },
+  });
+  await whenRecordsAreRead(app);
+  return {
+    /** For what is no matter of the ledger: settings, the network, and faults in a service. */
+    app,
+    ...walletVerbs(app),
+    ...phoneVerbs(app),
+    ...syncVerbs(app),
+    ...ledgerVerbs(app),
+    ...paymentVerbs(app, { taps: 1 }),
+    /** The same verbs, with a double tap on Continue and on Confirm. */
+    twice: paymentVerbs(app, { taps: 2 }),
+  };
+}
+
+interface RestoreOptions {
+  name?: string;
+  /** A height or a date. */
+  from?: number | string;
+  passphrase?: string;
+}
+
+function walletVerbs(app: HeadlessApp) {
+  const { dispatch, getState } = app;
+  const wallets = () => selectWallets(getState()).map(({ id, name }) => ({ id, name }));
+  const nextName = () => `Wallet ${wallets().length + 1}`;
+  return {
+    wallets,
+    async restore(
+      text: string,
+      { name = nextName(), from = '', passphrase = '' }: RestoreOptions = {},
+    ) {
+      const phrase = parsePhrase(text, await dispatch(loadWordLists()));
+      const draft = await dispatch(
+        draftRestoredWallet(phrase, { passphrase, derivation: 'direct', restorePoint: `${from}` }),
+      );
+      return (await dispatch(addWallet({ ...draft, name }))).id;
+    },
+    /** A new wallet, scanned from exactly this height. */
+    create: async ({ name = nextName(), from = 0 } = {}) =>
+      (await app.addWallet({ name, restoreHeight: from })).id,
+    /** For a wallet that a `monero-wallet-rpc` or a generated chain also knows. It has no words. */
+    async addSpendKey(spendKey: string, { name = nextName(), from = 0 } = {}) {
+      const kind = { type: 'words25', scheme: 'monero', derivation: null } as const;
+      const seed = { ...kind, words: [], passphrase: '', spendKey };
+      return (await app.addWallet({ name, seed, restoreHeight: from })).id;
+    },
+    rescan: (id: string, from: number | null = null) => dispatch(rescanWallet(id, from)),
+    deleteWallet: async (id: string) => void (await app.approve(dispatch(deleteWallet(id)))),
+  };
+}
+
+function phoneVerbs({ dispatch, getState, services, unlock, stop }: HeadlessApp) {
+  return {
+    unlock,
+    stop,
+    lock: () => dispatch(lockApp()),
+    addContact: (name: string, address: string) =>
+      dispatch(saveContact({ name, destination: address })),
+    contacts: () =>
+      selectContacts(getState()).map(({ name, destination }) => ({ name, address: destination })),
+    async useNode(address: string) {
+      const node = parseNodeUrl(address);
+      const isSaved = selectNetwork(getState()).customNodes.some(({ url }) => url === node.url);
+      await dispatch(isSaved ? changeAndSave(nodeSelected(node.url)) : saveNode(node));
+    },
+    /** Sets the app's clock forward, until it restarts. */
+    passTime(milliseconds: number) {
+      const { clock } = services;
+      services.clock = {
+        ...clock,
+        now: () => clock.now() + milliseconds,
+        elapsed: () => clock.elapsed() + milliseconds,
+      };
+    },
+  };
+}

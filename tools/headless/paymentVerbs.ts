@@ -1,0 +1,134 @@
+import { parseAddress } from '../../src/monero/address';
+import { atomicText } from '../../src/monero/amount';
+import { WalletError } from '../../src/monero/WalletError';
+import { checkClaim, openClaimLink, prepareClaim } from '../../src/store/links/claimLink';
+import { readLinkUrl } from '../../src/store/links/linkRecords';
+import { selectClaim } from '../../src/store/links/linkSelectors';
+import { prepareLink } from '../../src/store/links/prepareLink';
+import { reclaimLink } from '../../src/store/links/reclaimLink';
+import { broadcastPayment } from '../../src/store/payments/broadcastPayment';
+import { confirmPayment } from '../../src/store/payments/confirmPayment';
+import { selectPayments, selectReview } from '../../src/store/payments/paymentSelectors';
+import { reviewClosed } from '../../src/store/payments/paymentsSlice';
+import {
+  prepareCancel,
+  preparePayAgain,
+  preparePayment,
+  prepareTransfer,
+} from '../../src/store/payments/preparePayment';
+import { readTransactionKey } from '../../src/store/payments/readTransactionKey';
+import type { AppThunk } from '../../src/store/types';
+import type { HeadlessApp } from './openHeadlessApp';
+
+type Amount = bigint | 'max';
+
+export interface Order {
+  /** `alias` is the OpenAlias name that the address was resolved from. */
+  to: { address: string; amount: Amount; alias?: string }[];
+  memo?: string;
+  account?: number;
+  level?: 1 | 2 | 3 | 4;
+  /** Key images. */
+  coins?: string[];
+}
+
+const intentOf = (walletId: string, amount: Amount, memo: string, account = 0) => ({
+  walletId,
+  account,
+  amount: amount === 'max' ? amount : atomicText(amount),
+  memo,
+});
+
+/** Every way to Review, and on from it. Each review replaces the last. */
+export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
+  const { dispatch, getState } = app;
+  const tap = <Result>(button: AppThunk<Promise<Result>>) =>
+    Promise.all(Array.from({ length: taps }, () => dispatch(button)));
+  const closeReview = () => void dispatch(reviewClosed());
+
+  /** Null while Review is closed. */
+  function reviewed() {
+    const review = selectReview(getState());
+    if (!review) return null;
+    if (review.step === 'preparing') throw new Error('Review is still being prepared');
+    const { attempt, intent } = review.prepared;
+    return {
+      txid: attempt.txid,
+      blob: attempt.blob,
+      amount: BigInt(attempt.amount),
+      fee: BigInt(attempt.fee),
+      keyImages: attempt.keyImages,
+      recipients: [intent.address as string],
+      linkId: intent.linkId,
+      /** The part of a link's amount that prepays its claim. */
+      claimFee: BigInt(intent.claimFee ?? 0),
+    };
+  }
+
+  async function open(preparing: AppThunk<Promise<void>>) {
+    closeReview();
+    await tap(preparing);
+    const review = reviewed();
+    if (!review) throw new Error('Review was closed before it was ready');
+    return review;
+  }
+
+  function paymentIdOf(txid: string): string {
+    const payment = selectPayments(getState()).find(({ attempts }) =>
+      attempts.some((attempt) => attempt.txid === txid),
+    );
+    if (!payment) throw new WalletError('paymentSettled');
+    return payment.id;
+  }
+
+  return {
+    async review(id: string, { to: [first, ...others], memo = '', account, level, coins }: Order) {
+      if (!first || others.length > 0 || level !== undefined || coins !== undefined) {
+        throw new Error('The store pays one recipient, and chooses the fee level and the coins');
+      }
+      const recipient = { address: parseAddress(first.address), alias: first.alias };
+      return open(preparePayment({ ...intentOf(id, first.amount, memo, account), ...recipient }));
+    },
+    reviewTransfer: async (id: string, targetWalletId: string, amount: Amount, memo = '') =>
+      open(prepareTransfer({ ...intentOf(id, amount, memo), targetWalletId })),
+    reviewLink: async (id: string, amount: Amount, memo = '') =>
+      open(prepareLink(intentOf(id, amount, memo))),
+    reviewCancel: async (txid: string) => open(prepareCancel(paymentIdOf(txid))),
+    reviewPayAgain: async (txid: string) => open(preparePayAgain(paymentIdOf(txid))),
+    async reviewClaim(id: string, url: string) {
+      dispatch(openClaimLink(url));
+      return open(prepareClaim(id));
+    },
+    /** Null where the link is not ready, and the app has only noted the wish. */
+    async reviewReclaim(linkId: string) {
+      closeReview();
+      await tap(reclaimLink(linkId));
+      return reviewed();
+    },
+    reviewed,
+    closeReview,
+
+    /** `declined`: there was nothing to confirm. */
+    async confirm() {
+      const outcomes = await app.approve(tap(confirmPayment()));
+      return outcomes.find((outcome) => outcome !== 'declined') ?? 'declined';
+    },
+    /** Taps Confirm, and leaves the question for the PIN unanswered. */
+    confirmWithoutPin: () => dispatch(confirmPayment()),
+    resend: async (txid: string) => void (await tap(broadcastPayment(paymentIdOf(txid)))),
+    /** The first transaction of each payment that the app still follows. */
+    followedPayments: () => selectPayments(getState()).map(({ id }) => id),
+    transactionKey: (id: string, txid: string) => dispatch(readTransactionKey(id, txid)),
+
+    linkUrl: (linkId: string) => app.approve(dispatch(readLinkUrl(linkId))),
+    /** Opens a link as its receiver does, and gives what it holds. */
+    async openLink(text: string): Promise<bigint> {
+      dispatch(openClaimLink(text));
+      await dispatch(checkClaim());
+      const finding = selectClaim(getState())?.finding;
+      if (!finding) throw new Error('The search for the link was cut short');
+      if ('amount' in finding) return BigInt(finding.amount);
+      throw new WalletError(finding.problem.code, finding.problem.details);
+    },
+  };
+}
