@@ -10,6 +10,7 @@ export function openProfileStorage(directory: string) {
   let isClosed = false;
   const untilClosed = (file: typeof phone): Database => ({
     run: async (statements) => (isClosed ? new Promise<never>(() => {}) : file.run(statements)),
+    setAside: async () => (isClosed ? new Promise<never>(() => {}) : file.setAside()),
   });
 
   function items(table: string) {

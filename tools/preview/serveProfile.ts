@@ -25,7 +25,11 @@ export function serveProfile(socket: WebSocket, directory: string, setup: Engine
       listen: (onMessage) => child.on('message', onMessage),
     }),
   );
-  const calls: Record<string, (params: never) => unknown> = { ...engine, sql: database.run };
+  const calls: Record<string, (params: never) => unknown> = {
+    ...engine,
+    sql: database.run,
+    setDatabaseAside: database.setAside,
+  };
   const send = (message: object) => socket.send(JSON.stringify(message));
 
   engine.subscribe(send);

@@ -1,4 +1,7 @@
-import { runSql } from '../preview/previewConnection.web';
+import { askPreview } from '../preview/previewConnection.web';
 import type { Database } from './Database';
 
-export const deviceDatabase: Database = { run: runSql };
+export const deviceDatabase: Database = {
+  run: (statements) => askPreview('sql', statements),
+  setAside: () => askPreview('setDatabaseAside'),
+};

@@ -27,7 +27,10 @@ export function createMemoryPorts() {
   return {
     keystore: new MemoryItems(),
     keyValue: new MemoryItems(),
-    database: { run: async (statements) => sqlite.run(statements) },
+    database: {
+      run: async (statements) => sqlite.run(statements),
+      setAside: async () => sqlite.close(),
+    },
     cipher: nodeCipher,
     randomBytes: async (count) => randomBytes(count),
     clock: new MemoryClock(),
