@@ -1,6 +1,9 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
+const tsx = require('tsx/cjs/api');
+
+const { noFolderCircles } = tsx.require('./tools/lint/noFolderCircles.ts', __filename);
 
 const tests = ['**/*.test.{ts,tsx}', 'tests/**'];
 
@@ -70,4 +73,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**'],
+    ignores: tests,
+    plugins: { local: { rules: { 'no-folder-circles': noFolderCircles } } },
+    rules: { 'local/no-folder-circles': 'error' },
+  },
+  { files: ['src/store/**'], rules: { 'local/no-folder-circles': 'off' } },
 ]);

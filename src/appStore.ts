@@ -1,4 +1,4 @@
-import { followLanguage } from './i18n/followLanguage';
+import { followLanguage } from './followLanguage';
 import { createServices } from './services/createServices';
 import { createStore } from './store/createStore';
 

@@ -1,5 +1,3 @@
-import type { NodeStatus } from '../services/engine/networkCalls';
-
 /** What the maker fixes when the app is built. */
 export interface BuildSettings {
   /** Unset, the app starts on the first public node. */
@@ -10,7 +8,7 @@ export interface BuildSettings {
   readonly linkOrigin?: string;
   readonly scheme: string;
   /** The only network that a node may report. */
-  readonly nodeNetwork: NodeStatus['network'];
+  readonly nodeNetwork: 'mainnet' | 'fakechain';
   /** For private chains, whose fees and block times are not mainnet's. */
   readonly maxFeeRate?: number;
   readonly pollMs?: number;

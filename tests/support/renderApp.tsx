@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { AppProviders } from '../../src/screens/shell/AppProviders';
 import { AppShell } from '../../src/screens/shell/AppShell';
 import { ScreenStack } from '../../src/screens/shell/ScreenStack';
-import { followLanguage } from '../../src/i18n/followLanguage';
+import { followLanguage } from '../../src/followLanguage';
 import { createSeed } from '../../src/monero/seed/deriveSeed';
 import { createMemoryServices } from './fakes/createMemoryServices';
 import { createStore } from '../../src/store/createStore';
