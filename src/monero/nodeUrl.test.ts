@@ -16,6 +16,9 @@ test.each([
   ['[2001:DB8::1]:18089', 'http://[2001:db8::1]:18089'],
   ['https://[::1]/', 'https://[::1]:443'],
   ['2001:db8::1', 'http://[2001:db8::1]:18081'],
+  ['xmrrpc://:@node.example.org:18089?label=', 'http://node.example.org:18089'],
+  ['node.example.org:18089?label=ann@home', 'http://node.example.org:18089'],
+  ['https://example.org/?from=ann@home', 'https://example.org:443'],
   ['hidden.onion:18089', 'http://hidden.onion:18089'],
 ])('D2: %j is %s', (text, url) => {
   expect(parseNodeUrl(text)).toEqual({ url });
@@ -26,6 +29,22 @@ test('a login in the address is taken out of it', () => {
   expect(parseNodeUrl('https://ann:p@ss:word@example.org:1')).toEqual({
     url: 'https://example.org:1',
     login: { username: 'ann', password: 'p@ss:word' },
+  });
+});
+
+test.each([
+  ['xmrrpc://ann:secret@node.example.org:18089?label=Home', 'ann', 'secret'],
+  ['XMRRPC://ann:secret@node.example.org:18089?label=ann@home', 'ann', 'secret'],
+  ['ann:12/cd@node.example.org:18089', 'ann', '12/cd'],
+  ['ann.lee:12/cd@node.example.org:18089', 'ann.lee', '12/cd'],
+  ['ann:a?b#c@node.example.org:18089/', 'ann', 'a?b#c'],
+  ['http://ann:p%40ss@node.example.org:18089', 'ann', 'p@ss'],
+  ['http://ann%40home:s%C3%A9same@node.example.org:18089', 'ann@home', 'sésame'],
+  ['ann:100%@node.example.org:18089', 'ann', '100%'],
+])('F15: %j has the login %j, %j', (text, username, password) => {
+  expect(parseNodeUrl(text)).toEqual({
+    url: 'http://node.example.org:18089',
+    login: { username, password },
   });
 });
 
@@ -41,6 +60,7 @@ test.each([
   ['ftp://example.org', 'nodeSchemeUnknown'],
   ['constructor://example.org', 'nodeSchemeUnknown'],
   ['https:/example.org', 'nodeSchemeUnknown'],
+  ['https:/ann:secret@example.org', 'nodeSchemeUnknown'],
   ['https//example.org', 'nodeSchemeUnknown'],
   ['example .org', 'hostInvalid'],
   ['exämple.org', 'hostInvalid'],

@@ -15,7 +15,10 @@ export interface HostAndPort {
 
 const MAX_LENGTH = 500;
 const DEFAULT_PORTS: Record<string, number> = { http: 18081, https: 443 };
-const URL_PARTS = /^(?:([a-z\d]+):\/\/)?(?:([^/]*)@)?([^/?#]*)([^?#]*)/i;
+/** A password may hold any character, so after `user:` the login runs to the last `@`. */
+const URL_PARTS = /^(?:([a-z\d]+):\/\/)?(?:([^/:?#]*:.*|[^/?#]*)@)?([^/?#]*)([^?#]*)/i;
+/** A query after a host and port, unless an `@` in it leads to another host and port. */
+const QUERY = /(?<=(?:\.[^/:@]+|localhost|\]):\d+(?:\/[^?#]*)?)[?#](?!.*@[^@]*:\d).*/i;
 const HOST_NAME = /^(?=.{1,253}$)([a-z\d_]([a-z\d_-]{0,61}[a-z\d])?(\.|$))+$/;
 
 const tidy = (text: string) => text.replace(INVISIBLE_MARKS, '').trim();
@@ -23,20 +26,35 @@ const tidy = (text: string) => text.replace(INVISIBLE_MARKS, '').trim();
 /** Reads a node's address as people copy it from node lists. `portText` is a separate port field. */
 export function parseNodeUrl(text: string, portText = ''): ParsedNodeUrl {
   if (text.length > MAX_LENGTH) throw new WalletError('hostInvalid');
-  const [, given = 'http', login, authority = '', path = ''] = URL_PARTS.exec(tidy(text)) ?? [];
-  const scheme = given.toLowerCase();
+  const tidied = tidy(text).replace(QUERY, '');
+  const [, given = 'http', login, authority = '', path = ''] = URL_PARTS.exec(tidied) ?? [];
+  // Other wallets share a node as `xmrrpc://`, which is plain http.
+  const scheme = /^xmrrpc$/i.test(given) ? 'http' : given.toLowerCase();
   const defaultPort = DEFAULT_PORTS[scheme];
   // A slip such as "https:/host" must not become plain text to a host called "https".
-  if (typeof defaultPort !== 'number' || /^https?:?$/i.test(authority))
+  if (
+    typeof defaultPort !== 'number' ||
+    /^https?:?$/i.test(authority) ||
+    /^https?:?\//i.test(login ?? '')
+  )
     throw new WalletError('nodeSchemeUnknown');
-  if (/[^!-~]/.test(path)) throw new WalletError('hostInvalid');
+  if (/[^!-~]|@/.test(path)) throw new WalletError('hostInvalid');
 
   const { host, port } = parseHostAndPort(authority, portText, defaultPort);
   const base = path.replace(/\/+$/, '').replace(/\/(json_rpc|get_?info)$/, '');
   const url = `${scheme}://${host.includes(':') ? `[${host}]` : host}:${port}${base}`;
-  if (!login) return { url };
+  if (!login || login === ':') return { url };
   const [username = '', ...password] = login.split(':');
-  return { url, login: { username, password: password.join(':') } };
+  return { url, login: { username: unescape(username), password: unescape(password.join(':')) } };
+}
+
+/** A `%` that begins no escape is the password's own. */
+function unescape(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
 }
 
 /** The proxy must need no look-up, since that request would go round it. */
