@@ -9,6 +9,7 @@ import { removeDirectory, temporaryDirectory } from '../../tools/support/tempora
 import { createEngineWallet, PASSWORDS } from '../support/engineWallet';
 import { xmr } from '../support/xmr';
 
+const FUNDED = { accounts: [{ unlocked: `${xmr(1)}` }] };
 const directory = temporaryDirectory('wallet-files');
 let chain: Chain;
 let engine: Awaited<ReturnType<typeof openNodeEngine>>;
@@ -96,25 +97,34 @@ test('locking leaves no copy of the spend key in memory, and nothing is logged o
   }
 });
 
-test.each(['scan', 'ledger'])(
-  'a stop before the %s file is replaced loses nothing',
-  async (name) => {
+describe('a file that cannot be replaced', () => {
+  /** Gives how the sync ended, after checking that a stop at that point loses nothing. */
+  async function syncWithout(name) {
     const wallet = await createEngineWallet(() => engine, await chain.height());
+    const path = join(directory, wallet.walletId, name);
+    const before = fs.readFileSync(path);
     // The new content goes to this name first, and a folder cannot be written.
-    const obstacle = join(directory, wallet.walletId, `${name}.new`);
+    const obstacle = `${path}.new`;
     fs.mkdirSync(join(obstacle, 'inside'), { recursive: true });
     const txid = await chain.fund(wallet.address, xmr(1));
-    await wallet.sync().catch(({ code }) => expect(code).toBe('saveFailed'));
+    const outcome = await wallet.sync().catch((error) => error);
 
     await restart();
+    expect(fs.readFileSync(path)).toEqual(before);
     fs.rmSync(obstacle, { recursive: true });
     await wallet.reopen();
-    expect(await wallet.sync()).toMatchObject({
-      transactions: [{ txid }],
-      accounts: [{ unlocked: `${xmr(1)}` }],
-    });
-  },
-);
+    expect(await wallet.sync()).toMatchObject({ transactions: [{ txid }], ...FUNDED });
+    return outcome;
+  }
+
+  test("fails the sync where it is the scan's", async () => {
+    expect(await syncWithout('scan')).toMatchObject({ code: 'saveFailed' });
+  });
+
+  test("hides no money where it is the ledger's, since the scan's file keeps what that lacks", async () => {
+    expect(await syncWithout('ledger')).toMatchObject(FUNDED);
+  });
+});
 
 test('files that are missing, or that belong to another wallet, read as damaged', async () => {
   const [first, second] = await Promise.all(
