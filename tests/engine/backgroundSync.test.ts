@@ -3,16 +3,16 @@ import { openNodePort } from '../../modules/wallet-engine/node/openNodeEngine';
 import { createMemoryPorts, createMemoryServices } from '../support/fakes/createMemoryServices';
 import { runBackgroundSync } from '../../src/store/background/runBackgroundSync';
 import { createStore } from '../../src/store/createStore';
-import { selectBalance } from '../../src/store/ledger/ledgerSelectors';
 import { changeAndSave } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
-import { selectIsSynced } from '../../src/store/sync/syncSelectors';
 import { startChain } from '../../tools/chain/Chain';
 import { REGTEST_SETTINGS } from '../../tools/chain/regtestSettings';
-import { openHeadlessApp } from '../../tools/headless/openHeadlessApp';
+import { figuresOf } from '../../tools/headless/ledgerVerbs';
+import { openDriver } from '../../tools/headless/openDriver';
 import { openProfileStorage } from '../../tools/headless/openProfileStorage';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { waitFor } from '../../tools/support/waitFor';
 import { stoppedAfterEach } from '../support/networkEngine';
 
 const AMOUNT = 1_500_000_000_000n;
@@ -52,20 +52,21 @@ test('a cold start finds a payment through Tor without the vault key, and it is 
   // Only the proxy can resolve this name.
   const nodeUrl = `http://node.test:${chain.port}`;
 
-  const first = await openHeadlessApp({ directory, nodeUrl });
-  first.dispatch(proxyChosen(proxy.address));
-  await first.dispatch(changeAndSave(torSwitched(true)));
-  const wallet = await first.addWallet();
-  await first.until((state) => selectIsSynced(state, wallet.id));
+  const first = await openDriver({ directory, nodeUrl });
+  first.app.dispatch(proxyChosen(proxy.address));
+  await first.app.dispatch(changeAndSave(torSwitched(true)));
+  const id = await first.create();
+  await first.syncTo(await chain.height());
+  const { address } = first.figures(id);
   await first.stop();
 
-  await chain.fund(wallet.address, AMOUNT);
+  await chain.fund(address, AMOUNT);
   const { succeeded, itemsRead, state } = await runFromColdStart(directory, nodeUrl);
   expect({ succeeded, itemsRead }).toEqual({ succeeded: true, itemsRead: ['syncKey'] });
-  expect(selectBalance(state, wallet.id).total).toBe(0n);
+  expect(figuresOf(state, id).balance).toBe(0n);
 
   // With no node left to ask, the payment can only come from the background run.
   await chain.stopNode();
-  const app = await keep(openHeadlessApp({ directory, nodeUrl }));
-  expect(await app.until((later) => selectBalance(later, wallet.id).total)).toBe(AMOUNT);
+  const driver = await keep(openDriver({ directory, nodeUrl }));
+  expect(await waitFor(() => driver.figures(id).balance)).toBe(AMOUNT);
 });

@@ -5,6 +5,7 @@ import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine'
 import { primaryAddressOf } from '../../src/monero/keys';
 import { startChain } from '../../tools/chain/Chain';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { engineWallet } from '../support/engineWallet';
 import { xmr } from '../support/xmr';
 
 // JNI's own strings would spoil the emoji, and a signed or unsigned char the rest.
@@ -57,7 +58,7 @@ test('a wallet with a non-ASCII passphrase is restored, and its events arrive', 
   });
   await engine.setNetwork({ node: { url: chain.url }, proxy: null });
   await engine.sync({ walletIds: [walletId] });
-  const { accounts } = await engine.readWallet({ walletId, fromHeight: 0, reservedKeyImages: [] });
+  const { accounts } = await engineWallet(() => engine, walletId).read();
 
   expect(accounts[0].unlocked).toBe(`${xmr(2)}`);
   expect(events).toContainEqual(

@@ -8,21 +8,14 @@ import * as faults from '../../tools/chain/faults';
 import { startRelay } from '../../tools/chain/relay';
 import { endChild, spawnScript } from '../../tools/support/spawnChild';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { KILL_STEPS } from '../support/killPoints';
 import { xmr } from '../support/xmr';
 
 const PAYMENT_COUNT = Number(process.env.FAULT_PAYMENTS ?? 14);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 
-const KILL_STEPS = [
-  'on Review',
-  'before it is stored',
-  'after it is stored',
-  'while it is posted',
-  'before the answer is stored',
-  'after the answer is stored',
-];
 const NODE_FAULTS = ['none', 'dropReply', 'refuseYetRelay', 'refuse', 'hangUp'];
-const REACTIONS = ['preparePayAgain', 'startOver', 'prepareCancel', 'resend', 'wait'];
+const REACTIONS = ['reviewPayAgain', 'startOver', 'reviewCancel', 'resend', 'wait'];
 
 const plans = fc
   .sample(
@@ -56,9 +49,9 @@ let chain, relay, payee, judges, directory, child, walletIds;
 function answer() {
   return new Promise((resolve) => {
     const onExit = () => resolve({ killed: true });
-    child.once('exit', onExit).once('message', (text) => {
+    child.once('exit', onExit).once('message', (reply) => {
       child.off('exit', onExit);
-      resolve(JSON.parse(text));
+      resolve(reply);
     });
   });
 }
@@ -71,7 +64,9 @@ async function ask(...command) {
 }
 
 async function launch() {
-  child = spawnScript(join(__dirname, '../support/payerProcess.ts'), [directory, relay.url]);
+  child = spawnScript(join(__dirname, '../support/payerProcess.ts'), [directory, relay.url], {
+    serialization: 'advanced',
+  });
   expect(await answer()).toEqual({});
 }
 
@@ -86,8 +81,11 @@ const rowsOf = async ({ from, memo }) =>
   (await ask('rows', walletIds[from])).filter((row) => row.memo === memo && row.kind !== 'cancel');
 
 /** Gives the outcome, the code of the error, or 'killed'. */
-async function pay(prepare, argument, { taps = 1, killAt = null } = {}) {
-  child.send(['pay', prepare, argument, { taps, killAt }]);
+async function pay(review, { taps = 1, killAt = null } = {}) {
+  child.send(['tapContinue', taps, ...review]);
+  const reviewed = await answer();
+  if (!reviewed.result) return reviewed.error;
+  child.send(['tapConfirm', taps, killAt]);
   const { result, error, killed } = await answer();
   if (!killed) return result ?? error;
   expect(killAt).not.toBeNull();
@@ -98,10 +96,9 @@ async function pay(prepare, argument, { taps = 1, killAt = null } = {}) {
 }
 
 function payAsPlanned({ from, to, amount, memo, address }, options) {
-  const order = { walletId: walletIds[from], account: 0, amount: `${amount}`, memo };
   return to === 0
-    ? pay('preparePayment', { ...order, address }, options)
-    : pay('prepareTransfer', { ...order, targetWalletId: walletIds[(from + to) % 3] }, options);
+    ? pay(['review', walletIds[from], { to: [{ address, amount }], memo }], options)
+    : pay(['reviewTransfer', walletIds[from], walletIds[(from + to) % 3], amount, memo], options);
 }
 
 /** The worst that a node can do: it kept every transaction that it was shown, and relays them now. */
@@ -141,15 +138,15 @@ async function carryOut(plan) {
 async function react(plan) {
   const [row] = await rowsOf(plan);
   if (!row) return expect(await payAsPlanned(plan)).toBe('sent');
-  if (plan.reaction === 'startOver' && (plan.outcome === 'checking' || row.checking)) {
+  if (plan.reaction === 'startOver' && (plan.outcome === 'checking' || row.status === 'checking')) {
     count('second tries refused');
     return expect(await payAsPlanned(plan)).toMatch(/^payment(Unsettled|WentThrough)$/);
   }
-  if (!row.checking || ['startOver', 'wait'].includes(plan.reaction)) return;
+  if (row.status !== 'checking' || ['startOver', 'wait'].includes(plan.reaction)) return;
   count(plan.reaction);
-  if (plan.reaction === 'resend') return ask('resend', row.checking.paymentId);
-  plan.mayBeCancelled = plan.reaction === 'prepareCancel';
-  const outcome = await pay(plan.reaction, row.checking.paymentId, { taps: plan.taps });
+  if (plan.reaction === 'resend') return ask('resend', row.txid);
+  plan.mayBeCancelled = plan.reaction === 'reviewCancel';
+  const outcome = await pay([plan.reaction, row.txid], { taps: plan.taps });
   expect(outcome).toMatch(/^(sent|checking|paymentSettled)$/);
 }
 
@@ -173,8 +170,8 @@ beforeAll(async () => {
   directory = temporaryDirectory('faults');
   await launch();
   walletIds = [];
-  for (const [index, judge] of judges.entries()) {
-    walletIds.push((await ask('addCopyOf', await judge.secret('spend_key'), `Wallet ${index}`)).id);
+  for (const judge of judges) {
+    walletIds.push(await ask('addSpendKey', await judge.secret('spend_key')));
   }
   await chain.payMany(judges.flatMap(({ address }) => Array(5).fill({ address, amount: xmr(2) })));
   await mine(10);
@@ -212,19 +209,20 @@ test(
       if (isCancelled) count('cancelled');
       expect({ memo, payments: paid.length }).toEqual({ memo, payments: isCancelled ? 0 : 1 });
 
-      const recipient = to === 0 ? { address: plan.address } : { otherWalletId: walletIds[target] };
+      const recipient =
+        to === 0 ? { recipients: [plan.address] } : { otherWalletId: walletIds[target] };
       const fate = isCancelled
-        ? { status: 'dropped' }
+        ? { status: 'notPaid' }
         : { status: 'confirmed', txid: paid[0].txid };
-      expect(await rowsOf(plan)).toMatchObject([{ amount: `${amount}`, ...recipient, ...fate }]);
+      expect(await rowsOf(plan)).toMatchObject([{ amount, ...recipient, ...fate }]);
       if (to !== 0) {
         const inTarget = { kind: 'transfer', otherWalletId: walletIds[from], ...fate };
         expect(await rowsOf({ from: target, memo })).toMatchObject(isCancelled ? [] : [inTarget]);
       }
     }
     for (const [index, judge] of judges.entries()) {
-      const { total, unlocked } = await ask('balance', walletIds[index]);
-      expect({ balance: BigInt(total), unlocked: BigInt(unlocked) }).toEqual(await judge.balance());
+      const { balance, unlocked } = await ask('figures', walletIds[index]);
+      expect({ balance, unlocked }).toEqual(await judge.balance());
     }
     if (process.env.FAULT_PAYMENTS) console.log(counts);
   },

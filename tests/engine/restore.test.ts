@@ -1,27 +1,20 @@
 import { parsePhrase, phraseBirthday } from '../../src/monero/seed/readPhrase';
 import { systemClock } from '../../src/services/clock/Clock';
-import { setMemo } from '../../src/store/history/annotate';
-import { readHistory } from '../../src/store/history/readHistory';
-import { selectBalance } from '../../src/store/ledger/ledgerSelectors';
-import {
-  draftNewWallet,
-  draftRestoredWallet,
-  loadWordLists,
-} from '../../src/store/restore/draftWallet';
-import { rescanWallet } from '../../src/store/restore/rescanWallet';
-import { selectChainHeight, selectIsSynced } from '../../src/store/sync/syncSelectors';
+import { draftNewWallet, loadWordLists } from '../../src/store/restore/draftWallet';
+import { selectChainHeight } from '../../src/store/sync/syncSelectors';
 import { addWallet } from '../../src/store/wallets/manageWallets';
 import { selectWallet } from '../../src/store/wallets/walletSelectors';
 import { startChain } from '../../tools/chain/Chain';
 import { EVERYTHING, hangUp } from '../../tools/chain/faults';
 import { startRelay } from '../../tools/chain/relay';
-import { openHeadlessApp } from '../../tools/headless/openHeadlessApp';
+import { openDriver } from '../../tools/headless/openDriver';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { waitFor } from '../../tools/support/waitFor';
 import vectors from '../vectors/seeds.json';
 
 const XMR = 10n ** 12n;
 const YEAR_MS = 365 * 86_400_000;
-let chain, relay, directory, app;
+let chain, relay, directory, driver, app;
 
 beforeAll(async () => {
   chain = await startChain();
@@ -35,7 +28,7 @@ beforeEach(() => {
 afterEach(async () => {
   jest.restoreAllMocks();
   relay.reset();
-  await app.stop();
+  await driver.stop();
   removeDirectory(directory);
 });
 
@@ -45,20 +38,13 @@ afterAll(async () => {
 });
 
 async function start(options) {
-  app = await openHeadlessApp({ directory, nodeUrl: relay.url, ...options });
+  driver = await openDriver({ directory, nodeUrl: relay.url, ...options });
+  ({ app } = driver);
 }
 
-async function restore(text, restorePoint) {
-  const phrase = parsePhrase(text, await app.dispatch(loadWordLists()));
-  const options = { passphrase: '', derivation: 'direct', restorePoint };
-  return app.dispatch(
-    addWallet({ ...(await app.dispatch(draftRestoredWallet(phrase, options))), name: 'Restored' }),
-  );
-}
-
-async function syncedBalance({ id }) {
-  await app.until((state) => selectIsSynced(state, id));
-  return selectBalance(app.getState(), id).total;
+async function syncedBalance(id) {
+  await waitFor(() => driver.figures(id).canSend);
+  return driver.figures(id).balance;
 }
 
 test('B1: a blank height, 0, 1, a date and a birthday all find the funds on a short chain', async () => {
@@ -74,8 +60,8 @@ test('B1: a blank height, 0, 1, a date and a birthday all find the funds on a sh
   );
   await chain.mine(2);
   await start();
-  for (const [{ phrase }, restorePoint] of cases) {
-    expect(await syncedBalance(await restore(phrase, restorePoint))).toBe(XMR);
+  for (const [{ phrase }, from] of cases) {
+    expect(await syncedBalance(await driver.restore(phrase, { from }))).toBe(XMR);
   }
 });
 
@@ -85,17 +71,17 @@ test('B3: a wallet made offline with the clock a year ahead finds its payment, a
   const goOnline = relay.on(EVERYTHING, hangUp());
   await start();
   const draft = await app.dispatch(draftNewWallet());
-  const wallet = await app.dispatch(addWallet({ ...draft, name: 'New' }));
+  const { id, address } = await app.dispatch(addWallet({ ...draft, name: 'New' }));
   const phrase = parsePhrase(draft.seed.words.join(' '), await app.dispatch(loadWordLists()));
   expect(phraseBirthday(phrase) * 1000).toBeLessThanOrEqual(now);
-  await app.stop();
+  await driver.stop();
 
-  await chain.fund(wallet.address, XMR);
+  await chain.fund(address, XMR);
   goOnline();
   await start({ locked: true });
-  await app.until((state) => selectWallet(state, wallet.id).startCheck === 'rescan');
-  await app.unlock();
-  expect(await syncedBalance(wallet)).toBe(XMR);
+  await app.until((state) => selectWallet(state, id).startCheck === 'rescan');
+  await driver.unlock();
+  expect(await syncedBalance(id)).toBe(XMR);
 });
 
 test('a height past the tip, typed while no node could refuse it, loses nothing', async () => {
@@ -103,9 +89,9 @@ test('a height past the tip, typed while no node could refuse it, loses nothing'
   await chain.fund(primaryAddress, XMR);
   const goOnline = relay.on(EVERYTHING, hangUp());
   await start();
-  const wallet = await restore(phrase, '3,000,000');
+  const id = await driver.restore(phrase, { from: '3,000,000' });
   goOnline();
-  expect(await syncedBalance(wallet)).toBe(XMR);
+  expect(await syncedBalance(id)).toBe(XMR);
 });
 
 test('a rescan goes only earlier, keeps memos, and is finished after a kill', async () => {
@@ -115,21 +101,21 @@ test('a rescan goes only earlier, keeps memos, and is finished after a kill', as
   await chain.fund(primaryAddress, 2n * XMR);
   await start();
   await app.until(selectChainHeight);
-  const wallet = await restore(phrase, `${from}`);
-  expect(await syncedBalance(wallet)).toBe(2n * XMR);
-  const [{ txid }] = await app.dispatch(readHistory(wallet.id));
-  await app.dispatch(setMemo(wallet.id, txid, 'Rent'));
-  await expect(app.dispatch(rescanWallet(wallet.id, from + 1))).rejects.toThrow('rescanTooLate');
+  const id = await driver.restore(phrase, { from });
+  expect(await syncedBalance(id)).toBe(2n * XMR);
+  const [{ txid }] = await driver.rows(id);
+  await driver.setMemo(id, txid, 'Rent');
+  await expect(driver.rescan(id, from + 1)).rejects.toThrow('rescanTooLate');
 
   // The process ends between storing the new height and telling the engine.
   await new Promise((reached) => {
     app.services.engine.rescan = () => new Promise(reached);
-    void app.dispatch(rescanWallet(wallet.id, 0));
+    void driver.rescan(id, 0);
   });
-  await app.stop();
+  await driver.stop();
   await start();
-  await app.until((state) => selectWallet(state, wallet.id).startCheck === 'done');
-  expect(await syncedBalance(wallet)).toBe(3n * XMR);
-  const rows = await app.dispatch(readHistory(wallet.id));
+  await app.until((state) => selectWallet(state, id).startCheck === 'done');
+  expect(await syncedBalance(id)).toBe(3n * XMR);
+  const rows = await driver.rows(id);
   expect(rows.map(({ memo }) => memo)).toEqual(['Rent', '']);
 });

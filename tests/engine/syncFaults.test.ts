@@ -1,15 +1,13 @@
 import { createHash } from 'node:crypto';
-import { selectBalance } from '../../src/store/ledger/ledgerSelectors';
 import { testNode } from '../../src/store/network/checkNode';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { selectNodeProblem } from '../../src/store/network/networkSelectors';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
-import { selectIsSynced } from '../../src/store/sync/syncSelectors';
 import type { RootState } from '../../src/store/types';
 import { startChain, type Chain } from '../../tools/chain/Chain';
 import * as faults from '../../tools/chain/faults';
 import { startRelay, type Fault } from '../../tools/chain/relay';
-import { openHeadlessApp, type HeadlessOptions } from '../../tools/headless/openHeadlessApp';
+import { type DriverOptions, openDriver } from '../../tools/headless/openDriver';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { waitFor } from '../../tools/support/waitFor';
@@ -24,18 +22,17 @@ afterAll(() => chain.stop());
 
 const problemCode = (state: RootState) => selectNodeProblem(state)?.code;
 
-async function start(options: Partial<HeadlessOptions> = {}) {
+async function start(options: Partial<DriverOptions> = {}) {
   const relay = await keep(startRelay(chain.url));
   const directory = temporaryDirectory('app');
-  const app = await keep(openHeadlessApp({ directory, nodeUrl: relay.url, ...options }));
+  const driver = await keep(openDriver({ directory, nodeUrl: relay.url, ...options }));
+  const { figures } = driver;
   const atTip = async (walletId: string) => {
     const height = await chain.height();
-    await app.until(
-      (state) => selectIsSynced(state, walletId) && state.ledger[walletId]?.height === height,
-    );
-    return selectBalance(app.getState(), walletId).total;
+    await waitFor(() => figures(walletId).canSend && figures(walletId).height === height);
+    return figures(walletId).balance;
   };
-  return { ...app, relay, atTip };
+  return { ...driver.app, figures, relay, atTip };
 }
 
 test('D1: Test and sync agree on a login, right or wrong', async () => {
@@ -53,7 +50,7 @@ test('D1: Test and sync agree on a login, right or wrong', async () => {
 
   expect(await faultOf(app.dispatch(testNode(withPassword('sesame'))))).toBe('none');
   await app.dispatch(saveNode(withPassword('sesame'), guarded.url));
-  await app.until((state) => selectIsSynced(state, id));
+  await waitFor(() => app.figures(id).canSend);
 });
 
 test('with the proxy stopped the node sees nothing, and sync resumes when it is back', async () => {
@@ -118,7 +115,7 @@ test('broken blocks end in a banner, and cost the wallet nothing', async () => {
     const end = app.relay.on(faults.BLOCKS, fault);
     await chain.mine();
     expect(await app.until(problemCode)).toBe(code);
-    expect(selectBalance(app.getState(), wallet.id).total).toBe(AMOUNT);
+    expect(app.figures(wallet.id).balance).toBe(AMOUNT);
     end();
     expect(await app.atTip(wallet.id)).toBe(AMOUNT);
   }
@@ -138,7 +135,7 @@ test('D7: sync goes on when the last 3 blocks are replaced under a new wallet', 
 test('a payment takes the only connection from the feed, which then goes on', async () => {
   const relay = await keep(startRelay(chain.url));
   const gate = await keep(startGate(relay.port, 1));
-  const app = await start({ nodeUrl: gate.url, config: { pollMs: 3_600_000 } });
+  const app = await start({ nodeUrl: gate.url, pollMs: 3_600_000 });
   let isHeld = false;
   const hold: Fault = () => new Promise(() => (isHeld = true));
   relay.on(faults.BLOCKS, hold, { times: 1 });

@@ -9,21 +9,15 @@ export const PASSWORDS = { password: 'a password', syncPassword: 'a sync passwor
 
 export const randomSpendKey = () => Buffer.from(reduceToKey(randomBytes(32))).toString('hex');
 
-/** A new wallet, with the engine's calls bound to it. `engine` gives the one that is running. */
-export async function createEngineWallet(engine: () => WalletEngine, restoreHeight: number) {
-  const walletId = `wallet-${randomBytes(4).toString('hex')}`;
-  const spendKey = randomSpendKey();
-  const create = () => engine().createWallet({ walletId, spendKey, restoreHeight, ...PASSWORDS });
-  const { address } = await create();
+/** The engine's calls, bound to one wallet. `engine` gives the one that is running. */
+export function engineWallet(engine: () => WalletEngine, walletId: string) {
   const read = (reservedKeyImages: string[] = []) =>
     engine().readWallet({ walletId, fromHeight: 0, reservedKeyImages });
 
   return {
     walletId,
-    spendKey,
-    address,
-    create,
     read,
+    readLinks: () => engine().readLinks({ walletId }),
     sync: () =>
       engine()
         .sync({ walletIds: [walletId] })
@@ -43,4 +37,12 @@ export async function createEngineWallet(engine: () => WalletEngine, restoreHeig
         ...order,
       }),
   };
+}
+
+export async function createEngineWallet(engine: () => WalletEngine, restoreHeight: number) {
+  const walletId = `wallet-${randomBytes(4).toString('hex')}`;
+  const spendKey = randomSpendKey();
+  const create = () => engine().createWallet({ walletId, spendKey, restoreHeight, ...PASSWORDS });
+  const { address } = await create();
+  return { ...engineWallet(engine, walletId), spendKey, address, create };
 }

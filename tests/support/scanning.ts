@@ -2,6 +2,7 @@ import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine'
 import type { EngineEvent } from '../../src/services/engine/WalletEngine';
 import type { RpcWallet } from '../../tools/chain/RpcWallet';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { engineWallet } from './engineWallet';
 
 export const PASSWORDS = { password: 'vault', syncPassword: 'sync' };
 
@@ -19,7 +20,7 @@ export async function startScanning(nodeUrl: string, directory = temporaryDirect
   let engine = await openEngine();
 
   const read = (walletId: string, reservedKeyImages: string[] = []) =>
-    engine.readWallet({ walletId, fromHeight: 0, reservedKeyImages });
+    engineWallet(() => engine, walletId).read(reservedKeyImages);
   return {
     get engine() {
       return engine;
