@@ -12,12 +12,13 @@ const RECIPE = ['cmake', 'ninja-build', 'make', 'perl', 'flex', 'bison', 'xz-uti
 const ENGINE_TESTS = [...RECIPE, 'monero', 'openssl', 'strace'];
 const CLANG = [...ENGINE_TESTS, 'clang-19', 'libc++-19-dev', 'libc++abi-19-dev'];
 const SANITIZERS = [...CLANG, 'libclang-rt-19-dev', 'llvm-19'];
+const ARM64 = ['binutils-aarch64-linux-gnu', 'libc6-dev-arm64-cross', 'libgcc-12-dev-arm64-cross'];
 const SWIFT = ['debootstrap', 'bubblewrap'];
 
 const STEPS: Record<string, { packages: string[]; check(): Promise<void> }> = {
   lint: { packages: [...SWIFT, 'ruby', 'libxml2-utils'], check: checkLint },
   bundles: { packages: ['xz-utils'], check: checkBundles },
-  arm64: { packages: [...ENGINE_TESTS, 'g++-aarch64-linux-gnu', 'qemu-user'], check: checkArm64 },
+  arm64: { packages: [...CLANG, ...ARM64, 'qemu-user'], check: checkArm64 },
   kotlin: { packages: CLANG, check: checkKotlin },
   swift: { packages: [...CLANG, ...SWIFT], check: checkSwift },
   memory: { packages: SANITIZERS, check: checkMemory },
