@@ -22,6 +22,8 @@ const ENGINE = process.env.TACIT_ENGINE
       ['ninja-build', 'ninja'],
       ['pkg-config', 'pkg-config'],
       ['xz-utils', 'xz'],
+      ['curl', 'curl'],
+      ['ca-certificates'],
       ['debian-archive-keyring'],
       ['rapidjson-dev'],
       ...BOOST.split(' ').map((name) => /** @type {Need} */ ([`libboost-${name}-dev`])),
