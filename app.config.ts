@@ -1,14 +1,18 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 import { ANDROID_ABIS, ANDROID_MIN_SDK } from './plugins/androidTargets';
+import { makerEnvironment } from './plugins/keptSettings';
 import { readMakerSettings } from './plugins/makerSettings';
 import { permissionTexts, readTranslations, widgetTexts } from './plugins/translations';
 
 const PURPLE = '#6155AC';
 const permission = (name: string) => `android.permission.${name}`;
 
-const { appId, appleTeamId, linkHost, buildSettings } = readMakerSettings(process.env);
+const { appId, appleTeamId, linkHost, buildSettings } = readMakerSettings(makerEnvironment());
 const translations = readTranslations();
+// The stores refuse an update whose number has not grown. 1.2.3 gives 1002003.
+const buildNumber = version.split('.').reduce((sum, part) => sum * 1000 + parseInt(part, 10), 0);
 
 const config: ExpoConfig = {
   name: 'Tacit',
@@ -28,12 +32,14 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     appleTeamId,
+    buildNumber: `${buildNumber}`,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     entitlements: { 'com.apple.security.application-groups': [`group.${appId}`] },
     infoPlist: { ...permissionTexts(translations.en), CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: appId,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './src/assets/app/mark-with-margin.png',
@@ -68,6 +74,8 @@ const config: ExpoConfig = {
     ].map(permission),
   },
   plugins: [
+    // First, since the first plugin has the last word on a file.
+    './plugins/withIosLaunch',
     ['expo-router', { root: './src/app', asyncRoutes: false }],
     [
       'expo-splash-screen',
@@ -87,12 +95,14 @@ const config: ExpoConfig = {
         android: {
           minSdkVersion: ANDROID_MIN_SDK,
           buildArchs: ANDROID_ABIS,
-          // Notifee adds its own folder too late for a Gradle that configures on demand.
-          extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
+          // R8 would strip constructors that WorkManager finds by reflection as the app starts.
+          enableMinifyInReleaseBuilds: false,
         },
       },
     ],
+    './plugins/keptSettings',
     './plugins/withAndroidBuild',
+    './plugins/withGuardedActivity',
     './plugins/withNoBackup',
     './plugins/withSyncService',
     './plugins/withWidgets',

@@ -1,6 +1,15 @@
-type Environment = Record<string, string | undefined>;
+export const MAKER_VARIABLES = [
+  'TACIT_APP_ID',
+  'TACIT_APPLE_TEAM',
+  'TACIT_LINK_ORIGIN',
+  'TACIT_NODE_URL',
+  'TACIT_PRICE_URL',
+] as const;
 
-function readUrl(environment: Environment, name: string): URL | undefined {
+type Variable = (typeof MAKER_VARIABLES)[number];
+export type Environment = Partial<Record<Variable, string>>;
+
+function readUrl(environment: Environment, name: Variable): URL | undefined {
   const text = environment[name]?.trim();
   if (!text) return undefined;
   const url = URL.parse(text);

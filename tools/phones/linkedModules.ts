@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { PROJECT_ROOT } from '../support/projectRoot';
 
-function autolinking(command: string, platform: string) {
+export function autolinking(command: string, platform: string) {
   const flags = [
     require.resolve('expo/bin/autolinking'),
     command,

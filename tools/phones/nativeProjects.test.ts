@@ -4,10 +4,11 @@ import { cpSync, globSync, readFileSync, symlinkSync, writeFileSync } from 'node
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import { version } from '../../package.json';
 import { readTranslations } from '../../plugins/translations';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { removeDirectory, temporaryDirectory } from '../support/temporaryDirectory';
-import { linkedModules } from './linkedModules';
+import { autolinking, linkedModules } from './linkedModules';
 
 const copy = temporaryDirectory('prebuild');
 const read = (path) => readFileSync(join(copy, path), 'utf8');
@@ -44,6 +45,7 @@ beforeAll(async () => {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       TACIT_LINK_ORIGIN: 'https://pay.example.org',
+      TACIT_NODE_URL: 'https://node.example.org:18089',
     },
   });
   const file = join(copy, 'android/app/src/main/AndroidManifest.xml');
@@ -147,6 +149,42 @@ describe('Android', () => {
     ]);
   });
 
+  test('P1: a release is not minified', () => {
+    expect(read('android/gradle.properties')).toMatch(
+      /^android.enableMinifyInReleaseBuilds=false$/m,
+    );
+  });
+
+  test("P10: nothing comes from JitPack, and Notifee's core only from its package", () => {
+    const gradle = read('android/build.gradle');
+    expect(gradle).not.toMatch(/jitpack/i);
+    expect(read('android/gradle.properties')).toMatch(/^react.includeJitpackRepository=false$/m);
+    const [, folder] = /exclusiveContent[^"]+"\$\{rootDir\}(.+)"[^']+'app.notifee'/.exec(gradle);
+    const [, forced] = /force 'app.notifee:core:(\d+)'/.exec(gradle);
+    expect(filesIn(join(copy, 'android', folder), `app/notifee/core/${forced}/*.aar`)).toHaveLength(
+      1,
+    );
+  });
+
+  test('P10: no dependency of a linked module floats', () => {
+    const floating = [...androidModules.values()]
+      .flatMap((folder) => filesIn(folder, ['android/*.gradle*', 'local-maven-repo/**/*.pom']))
+      .flatMap((file) => readFileSync(file, 'utf8').split('\n'))
+      .filter((line) => /[:'">][\d.]*\+['"<]|latest\.(release|integration)/.test(line))
+      .map((line) => /app.notifee|com.facebook.react|org.webkit/.exec(line)?.[0] ?? line);
+    // The first is forced above, and the second by React Native's plugin. Only Expo's tests use the third.
+    expect(new Set(floating)).toEqual(new Set(['app.notifee', 'com.facebook.react', 'org.webkit']));
+  });
+
+  test('P14, P15: no other app joins our task, and a restored activity drops its old link', () => {
+    for (const { $ } of [application, ...application.activity]) {
+      expect($['android:taskAffinity']).toBe('');
+    }
+    expect(read('android/app/src/main/java/com/anonymous/tacit/MainActivity.kt')).toMatch(
+      /intent.data = null[^]+super.onCreate/,
+    );
+  });
+
   test('it is built only where the core is, and no release is signed with the public debug key', () => {
     expect(read('android/gradle.properties')).toMatch(
       /^reactNativeArchitectures=arm64-v8a,x86_64$/m,
@@ -167,7 +205,7 @@ describe('iOS', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(
       expect.arrayContaining(['monero', 'tacit']),
     );
-    expect(info.UIBackgroundModes).toContain('processing');
+    expect(info.UIBackgroundModes).toEqual(['processing']);
     expect(info.UIFileSharingEnabled).toBeUndefined();
     expect(
       Object.fromEntries(Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'))),
@@ -176,6 +214,12 @@ describe('iOS', () => {
       NSFaceIDUsageDescription: english.permissions.faceId,
       NSLocalNetworkUsageDescription: english.permissions.localNetwork,
     });
+  });
+
+  test('P8, P13: the app starts without a scene, and refuses other keyboards', () => {
+    const delegate = read('ios/Tacit/AppDelegate.swift');
+    expect(delegate).toMatch(/reactNativeFactory = factory[^]+initializeReactHost[^]+return super/);
+    expect(delegate).toMatch(/shouldAllowExtensionPointIdentifier[^}]+identifier != .keyboard/);
   });
 
   test('the widgets are embedded, and share a folder with the app', () => {
@@ -195,6 +239,33 @@ test.each(['android', 'ios'])('%s links our two modules', (platform) => {
   expect([...linkedModules(platform).keys()]).toEqual(
     expect.arrayContaining(['wallet-engine', 'home-widgets']),
   );
+});
+
+test.each([
+  ['android', 'tacit.engine.PrivacyPackage'],
+  ['apple', 'PlainTyping'],
+])('P4, P5, P13: %s starts %s', (platform, name) => {
+  expect(JSON.stringify(autolinking('resolve', platform))).toContain(`"${name}"`);
+});
+
+test('P11: a later build without the variables still gets the settings', () => {
+  const script = join(PROJECT_ROOT, 'node_modules/expo-constants/scripts/getAppConfig.js');
+  const env = { PATH: process.env.PATH, NODE_ENV: 'production' };
+  execFileSync(process.execPath, [script, copy, copy, 'ios', 'false', 'production'], {
+    env,
+    stdio: 'pipe',
+  });
+  expect(JSON.parse(read('app.config')).extra.buildSettings).toEqual({
+    defaultNodeUrl: 'https://node.example.org:18089',
+    linkOrigin: 'https://pay.example.org',
+  });
+});
+
+test('P15: the build number follows the version', () => {
+  const [major, minor, patch] = version.split('.').map((part) => parseInt(part, 10));
+  const number = `${major * 1e6 + minor * 1e3 + patch}`;
+  expect(/versionCode (\d+)/.exec(read('android/app/build.gradle'))[1]).toBe(number);
+  expect(plist.parse(read('ios/Tacit/Info.plist')).CFBundleVersion).toBe(number);
 });
 
 test('every locale file reaches the permission and widget texts', () => {

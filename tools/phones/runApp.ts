@@ -1,5 +1,7 @@
 // Builds the core and generates the native project. Then, unless told `--prepare`, runs the app.
 import { spawnSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
+import { KEPT_SETTINGS } from '../../plugins/keptSettings';
 import { runCommand } from '../support/runCommand';
 import { buildForAndroid } from './buildForAndroid';
 import { buildForIos } from './buildForIos';
@@ -13,6 +15,7 @@ runCommand(async () => {
   const [platform = '', ...flags] = process.argv.slice(2);
   await (platform === 'ios' ? buildForIos() : buildForAndroid());
   // Afresh each time, or the project would keep the settings and texts of an earlier run.
+  rmSync(KEPT_SETTINGS, { force: true });
   expo('prebuild', '--platform', platform, '--no-install');
   if (!flags.includes('--prepare')) expo(`run:${platform}`, ...flags);
 });
