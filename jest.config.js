@@ -43,6 +43,19 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/tests/support/screenSetup.ts'],
       transformIgnorePatterns: transformOnly([...reactNativePackages, ...publishedAsModules]),
     },
+    {
+      ...inNode,
+      displayName: 'device',
+      testMatch: ['<rootDir>/tests/device/**/*.test.ts'],
+      // The libraries' own JavaScript runs, on fakes of their native halves.
+      moduleNameMapper: {
+        '^(@notifee/react-native|expo-task-manager|expo-background-task)$':
+          '<rootDir>/tests/support/fakes/native/backgroundLibraries.ts',
+        '^(expo(/.*)?|expo-constants|expo-modules-core|react-native)$':
+          '<rootDir>/tests/support/fakes/native/platform.ts',
+      },
+      transformIgnorePatterns: transformOnly(['@noble', '@scure', 'crypto-es', 'expo-']),
+    },
     { ...inNode, displayName: 'engine', testMatch: ['<rootDir>/tests/engine/**/*.test.ts'] },
   ],
 };

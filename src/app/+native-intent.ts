@@ -1,3 +1,4 @@
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import type { NativeIntent } from 'expo-router';
 import { ROUTES } from '../constants/routes';
 import { incomingLinks } from '../services/incomingLinks/incomingLinks';
@@ -10,6 +11,10 @@ const PLAIN_START = /^([\w+.-]+:)?\/*(expo-development-client\b.*)?$/;
  * and would let any app choose the screen.
  */
 export const redirectSystemPath: NativeIntent['redirectSystemPath'] = ({ path, initial }) => {
-  if (!PLAIN_START.test(path)) incomingLinks.put(path);
+  // At a start on Android the router gives up on the link after 150 ms, so we read it ourselves.
+  const link = initial ? getLinkingURL() : path;
+  // Or a later activity in this process would open it again.
+  clearInitialURL();
+  if (link && !PLAIN_START.test(link)) incomingLinks.put(link);
   return initial ? ROUTES.home : null;
 };

@@ -12,7 +12,7 @@ import { deviceConnection } from './connection/deviceConnection';
 import { createStorageServices } from './createStorageServices';
 import { deviceDatabase } from './database/deviceDatabase';
 import { createEnginePort } from './engine/enginePort';
-import { deviceKeystore } from './keystore/deviceKeystore';
+import { createDeviceKeystore } from './keystore/deviceKeystore';
 import { deviceNotifier } from './notifier/deviceNotifier';
 import { devicePresence } from './presence/devicePresence';
 import { createPriceSource } from './prices/createPriceSource';
@@ -27,7 +27,7 @@ export function createServices(): Services {
   const engine = createEngineClient(createEnginePort());
   return {
     ...createStorageServices({
-      keystore: deviceKeystore,
+      keystore: createDeviceKeystore(),
       cipher: deviceCipher,
       database: deviceDatabase,
       keyValue: AsyncStorage,

@@ -5,6 +5,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), clearInitialURL() {} }));
 jest.mock('expo-localization', () => {
   // Tests change the region by writing to this object.
   const locales = [{ languageTag: 'en-US', decimalSeparator: '.' }];

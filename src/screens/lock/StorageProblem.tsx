@@ -32,7 +32,7 @@ export function StorageProblem({ problem }: { problem: Problem }) {
       footer={
         <>
           <Button label={t('common.retry')} busy={retrying} onPress={retry} />
-          {problem.code !== 'storageTooNew' && (
+          {!['storageTooNew', 'keystoreBusy'].includes(problem.code) && (
             <Button variant="danger" label={t('erase.title')} onPress={() => setErasing(true)} />
           )}
         </>

@@ -5,6 +5,8 @@ export const deviceBackground: Background = {
   hasService: false,
   schedule: async () => undefined,
   keepAwake: async () => undefined,
+  finish: (work) => work,
+  wait: (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds)),
 };
 
 export function defineBackgroundTask(_run: (toldToStop: Promise<void>) => Promise<boolean>): void {}

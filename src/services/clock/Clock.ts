@@ -1,8 +1,12 @@
 export interface Clock {
   /** Milliseconds since 1970, by a clock that the user can set. */
   now(): number;
-  /** Milliseconds from an arbitrary start, which nobody can set. Compare only within one process. */
+  /** Milliseconds since the phone started, which nobody can set. */
   elapsed(): number;
 }
 
-export const systemClock: Clock = { now: () => Date.now(), elapsed: () => performance.now() };
+/** For the preview and the tools. Their stand-in for uptime goes on across a restart, as a phone's does. */
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  elapsed: () => performance.timeOrigin + performance.now(),
+};

@@ -1,19 +1,19 @@
-import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { addNetworkStateListener } from 'expo-network';
 
+import { phoneSupport } from '../../../modules/wallet-engine/src/phoneSupport';
 import type { Connection } from './Connection';
 
+const isMetered = () => phoneSupport.isMetered().catch(() => true);
+
 export const deviceConnection: Connection = {
-  isMetered: () =>
-    getNetworkStateAsync().then(
-      ({ type }) => type === NetworkStateType.CELLULAR || type === NetworkStateType.BLUETOOTH,
-      () => true,
-    ),
+  isMetered,
   subscribe(listener) {
     // Android also reports each change of signal strength.
-    let lastType: NetworkStateType | undefined;
-    addNetworkStateListener(({ type }) => {
-      if (type !== lastType) listener();
-      lastType = type;
+    let last: string | undefined;
+    addNetworkStateListener(async ({ type }) => {
+      const now = `${type} ${await isMetered()}`;
+      if (now !== last) listener();
+      last = now;
     });
   },
 };

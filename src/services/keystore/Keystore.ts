@@ -7,6 +7,7 @@ export type KeystoreItem = 'syncKey' | 'vaultKey' | 'pin';
 export interface Keystore {
   /** Null when there is no such item. Rejects when the keystore cannot tell. */
   get(item: KeystoreItem): Promise<string | null>;
+  /** Resolves once the value is on disk. If it rejects, the item holds the old value or the new. */
   set(item: KeystoreItem, value: string): Promise<void>;
   remove(item: KeystoreItem): Promise<void>;
 }

@@ -6,21 +6,29 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { phoneSupport } from '../../../modules/wallet-engine/src/phoneSupport';
 import { i18n } from '../../i18n/i18n';
 import type { Notifier } from './Notifier';
 
 const SCAN_ID = 'scan';
 const LOOK = { smallIcon: 'notification_icon', pressAction: { id: 'default' } };
+/** Android allows the service no longer. */
+const SERVICE_LIMIT_MS = 6 * 60 * 60_000;
+
+/** A notification that the system turns down must not stop the work that it tells of. */
+const ignoreRefusal = () => undefined;
 
 let endService: (() => void) | undefined;
 
 // The service does no work of its own: it keeps the process, and so the engine's scan, alive.
-notifee.registerForegroundService(() => new Promise<void>((resolve) => (endService = resolve)));
+notifee.registerForegroundService(async () => {
+  // A service alone lets the processor sleep once the screen is off.
+  phoneSupport.keepRunning(SCAN_ID, SERVICE_LIMIT_MS).catch(ignoreRefusal);
+  await new Promise<void>((resolve) => (endService = resolve));
+  await phoneSupport.letSleep(SCAN_ID).catch(ignoreRefusal);
+});
 // A tap opens the app by itself, but the library warns unless there is a handler.
 notifee.onBackgroundEvent(async () => undefined);
-
-/** A notification that the system turns down must not stop the work that it tells of. */
-const ignoreRefusal = () => undefined;
 
 export const deviceNotifier: Notifier = {
   askPermission: () =>

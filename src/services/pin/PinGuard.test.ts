@@ -5,7 +5,7 @@ const RIGHT = '739154';
 const WRONG = '000000';
 
 async function setUp(failures = 0) {
-  const time = { date: 0, elapsed: 0 };
+  const time = { date: 0, elapsed: 86_400_000 };
   const ports = {
     ...createMemoryPorts(),
     clock: { now: () => time.date, elapsed: () => time.elapsed },
@@ -38,21 +38,49 @@ test('during a wait the right PIN is refused, and nothing is counted', async () 
   expect(await pin.check(WRONG)).toEqual({ right: false, waitMs: 60_000 });
 });
 
-test('no date, restart or reboot shortens a wait', async () => {
+test('no date and no reboot counts for more than the time that has passed', async () => {
   const { pin, time, restart } = await setUp(5);
   time.date += 365 * 86_400_000;
   expect(await pin.waitLeft()).toBe(30_000);
-  for (const elapsed of [1e9, 0]) {
-    time.elapsed = elapsed;
-    expect(await restart().check(RIGHT)).toEqual({ right: false, waitMs: 30_000 });
+  for (const [uptime, left] of [
+    [4000, 26_000],
+    [3000, 23_000],
+  ]) {
+    time.elapsed = uptime;
+    expect(await restart().check(RIGHT)).toEqual({ right: false, waitMs: left });
   }
 });
 
-test('time that was served stays served after a restart', async () => {
+test.each([
+  [6, 70_000, 0],
+  [5, 40_000, 0],
+  [6, 12_000, 48_000],
+])('G8: after %i wrong PINs, %i ms count while the app is closed', async (failures, away, left) => {
+  const { time, restart } = await setUp(5);
+  if (failures > 5) {
+    time.elapsed += 30_000;
+    await restart().check(WRONG);
+  }
+  time.elapsed += away;
+  expect(await restart().waitLeft()).toBe(left);
+});
+
+test('time that was served stays served after a reboot', async () => {
   const { pin, time, restart } = await setUp(5);
   time.elapsed += 12_000;
   expect(await pin.waitLeft()).toBe(18_000);
+  time.elapsed = 0;
   expect(await restart().waitLeft()).toBe(18_000);
+});
+
+test('a wait that 0.1.0 stored runs from when it is first read', async () => {
+  const { time, restart, keystore } = await setUp(5);
+  const { since: _since, ...stored } = JSON.parse(await keystore.get('pin'));
+  await keystore.set('pin', JSON.stringify(stored));
+  time.elapsed += 1e9;
+  expect(await restart().waitLeft()).toBe(30_000);
+  time.elapsed += 5000;
+  expect(await restart().waitLeft()).toBe(25_000);
 });
 
 test('an attempt is counted before it is checked', async () => {

@@ -23,6 +23,8 @@ interface StoredPin {
   failures: number;
   /** What is left to wait. It is never a time of day, which the user could set. */
   waitMs: number;
+  /** The phone's uptime when that much was left. Version 0.1.0 did not store it. */
+  since?: number;
 }
 
 export type PinVerdict = { right: true } | { right: false; waitMs: number };
@@ -53,8 +55,6 @@ export function createPinGuard({
   clock: Clock;
 }): PinGuard {
   const queue = createQueue();
-  /** When the stored wait began to run in this process. */
-  let waitingSince: number | null = null;
 
   async function read(): Promise<StoredPin> {
     const text = await keystore.get('pin');
@@ -64,14 +64,23 @@ export function createPinGuard({
     return stored;
   }
 
-  async function write(stored: StoredPin) {
-    await keystore.set('pin', JSON.stringify(stored));
-    waitingSince = clock.elapsed();
-  }
+  const write = (stored: StoredPin) =>
+    keystore.set('pin', JSON.stringify({ ...stored, since: clock.elapsed() }));
 
-  function timeLeft(stored: StoredPin) {
-    waitingSince ??= clock.elapsed();
-    return Math.max(0, Math.ceil(stored.waitMs - (clock.elapsed() - waitingSince)));
+  /**
+   * Uptime below `since` proves a reboot, and then all of it was served. A reboot that it does not
+   * prove counts for less than was served, never for more. A mark of the boot would be exact, but
+   * Android's can be set over USB, and would then end any wait.
+   */
+  async function timeLeft(stored: StoredPin) {
+    const now = clock.elapsed();
+    const { since = now, waitMs } = stored;
+    const served = now < since ? now : now - since;
+    const left = Math.max(0, Math.ceil(waitMs - served));
+    // Saved now and then, so that a reboot does not bring back what was served.
+    const worthSaving = left === 0 || served >= SAVE_WAIT_EVERY_MS || now <= since;
+    if (waitMs > 0 && worthSaving) await write({ ...stored, waitMs: left }).catch(() => undefined);
+    return left;
   }
 
   return {
@@ -79,13 +88,20 @@ export function createPinGuard({
       queue(async () => {
         if (pin.length !== PIN_LENGTH || /\D/.test(pin)) throw new WalletError('unexpected');
         const salt = await random.hex(16);
-        await write({ format: FORMAT, salt, hash: hashOf(pin, salt), failures: 0, waitMs: 0 });
+        const before = await keystore.get('pin');
+        try {
+          await write({ format: FORMAT, salt, hash: hashOf(pin, salt), failures: 0, waitMs: 0 });
+        } catch (error) {
+          // A failed write may yet take effect, and the user is told that the PIN has not changed.
+          if (before !== null) await keystore.set('pin', before).catch(() => undefined);
+          throw error;
+        }
       }),
 
     check: (pin) =>
       queue(async () => {
         const stored = await read();
-        const left = timeLeft(stored);
+        const left = await timeLeft(stored);
         if (left > 0) return { right: false, waitMs: left };
 
         // Counted first: killing the app at the sight of the verdict gains nothing.
@@ -97,16 +113,7 @@ export function createPinGuard({
         return { right: true };
       }),
 
-    waitLeft: () =>
-      queue(async () => {
-        const stored = await read();
-        const left = timeLeft(stored);
-        const served = stored.waitMs - left;
-        if (served >= SAVE_WAIT_EVERY_MS || (served > 0 && left === 0)) {
-          await write({ ...stored, waitMs: left });
-        }
-        return left;
-      }),
+    waitLeft: () => queue(async () => timeLeft(await read())),
 
     clear: () => queue(() => keystore.remove('pin')),
   };

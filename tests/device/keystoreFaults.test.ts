@@ -1,0 +1,175 @@
+// The whole app on the real deviceKeystore.ts, while Android's keystore fails, the disk fills and
+// the process is killed. `npm run check:phones` sets TACIT_RUNS to 10,000.
+import fc from 'fast-check';
+
+import { createDeviceKeystore } from '../../src/services/keystore/deviceKeystore';
+import { requestApproval } from '../../src/store/security/approval';
+import { beginPinChange, choosePin } from '../../src/store/security/securitySettings';
+import { submitPin } from '../../src/store/security/unlock';
+import { startApp } from '../../src/store/startApp';
+import { openSpendKey } from '../../src/store/wallets/manageWallets';
+import { newPhone } from '../support/fakes/native/platform';
+import { addNamed, MemoryPhone, PIN, seedNamed } from '../support/keyedApp';
+
+const RUNS = Number(process.env.TACIT_RUNS ?? 150);
+const YEAR_MS = 365 * 86_400_000;
+
+const oneOf = fc.constantFrom;
+const span = (max) => fc.record({ from: fc.nat({ max }), length: oneOf(1, 1, 2, 5, Infinity) });
+const covers = (range, index) => range && index >= range.from && index < range.from + range.length;
+
+/** One life of the app's process. Faults are placed by counting calls. */
+const lives = fc.record({
+  acts: fc.array(oneOf('guess', 'guess', 'pay', 'changePin', 'leave'), { maxLength: 4 }),
+  outages: fc.array(fc.tuple(span(70), oneOf('missing', 'wrongKey', 'throws')), { maxLength: 5 }),
+  diskFull: fc.option(span(120), { freq: 2 }),
+  killAt: fc.option(fc.nat({ max: 150 }), { freq: 2 }),
+});
+
+/** Resolves when the process is killed. */
+function injectFaults(store, { outages, diskFull, killAt }, tally) {
+  const death = Promise.withResolvers();
+  let [calls, steps, isDown] = [0, 0, false];
+  store.fault = (alias) => {
+    const index = calls++;
+    const fault = outages.find(([range]) => covers(range, index))?.[1];
+    // What no number of copies survives: a fault that begins on the very call to the last one left.
+    isDown = !!fault && (isDown || !store.isLastCopy(alias));
+    tally.faults += Number(isDown);
+    return isDown ? fault : undefined;
+  };
+  store.killedNow = () => {
+    store.diskFull = !!covers(diskFull, steps);
+    if (steps++ !== killAt) return false;
+    tally.kills += 1;
+    death.resolve();
+    return true;
+  };
+  return death.promise;
+}
+
+/** Someone who tries each thing once, and remembers only what the app has told them. */
+class Owner {
+  hasWallet = false;
+  /** A change that was cut short leaves either PIN. */
+  pins = [PIN];
+  wrongInARow = 0;
+
+  constructor(private readonly tally) {}
+
+  async live(app, acts) {
+    const security = () => app.state().security;
+    await app.dispatch(startApp());
+    if (security().problem) return;
+    if (!security().hasPin) {
+      await app.dispatch(choosePin(PIN));
+      await app.dispatch(addNamed('Savings'));
+      this.hasWallet = true;
+    }
+    for (const act of acts) {
+      if (act !== 'guess' && security().locked) await this.givePin(app);
+      if (security().problem) return;
+      await this[act](app);
+    }
+  }
+
+  async enter({ dispatch, services }, pin) {
+    services.clock.pass(YEAR_MS);
+    const before = this.wrongInARow;
+    // A right PIN may reset the count and be killed before it says so.
+    if (this.pins.includes(pin)) this.wrongInARow = 0;
+    const { right } = await dispatch(submitPin(pin));
+    if (!right) this.wrongInARow = before + 1;
+    this.tally.verdicts += 1;
+    return right;
+  }
+
+  async givePin(app) {
+    for (const pin of this.pins) if (await this.enter(app, pin)) return void (this.pins = [pin]);
+    throw new Error('No PIN that the owner knows is right');
+  }
+
+  async guess(app) {
+    expect(await this.enter(app, '000000')).toBe(false);
+  }
+
+  async pay(app) {
+    const approval = app.dispatch(requestApproval('pay'));
+    await this.givePin(app);
+    expect(await approval).toBe(true);
+    const spendKey = await app.dispatch(openSpendKey(app.state().wallets.list[0].id));
+    expect(spendKey).toBe(seedNamed('Savings').spendKey);
+    this.tally.payments += 1;
+  }
+
+  async changePin(app) {
+    const approval = app.dispatch(beginPinChange());
+    await this.givePin(app);
+    const next = `${Number(this.pins[0]) + 1}`;
+    this.pins.push(next);
+    await (
+      await approval
+    )(next);
+    this.pins = [next];
+  }
+
+  async leave({ services, store }) {
+    services.presence.set('background');
+    services.presence.set('active');
+    await new Promise((resolve) =>
+      store.subscribe(() => {
+        const { keysOpen, problem } = store.getState().security;
+        if (keysOpen || problem) resolve();
+      }),
+    );
+  }
+}
+
+async function run(script, tally) {
+  const { secureStore } = newPhone();
+  const phone = new MemoryPhone();
+  const owner = new Owner(tally);
+  const launch = () => {
+    jest.clearAllTimers();
+    secureStore.restart();
+    return phone.install({ ...phone.ports, keystore: createDeviceKeystore() });
+  };
+
+  for (const life of script) {
+    const app = launch();
+    const death = injectFaults(secureStore, life, tally);
+    await Promise.race([death, owner.live(app, life.acts)]).catch((error) => {
+      // All that the user may meet is a message that asks for another try.
+      if (!['keystoreBusy', 'storageFailed', 'walletLocked'].includes(error.code)) throw error;
+    });
+    expect(app.state().security.problem?.code).not.toBe('keysLost');
+    for (const { value } of secureStore.stored('pin')) {
+      expect(JSON.parse(value).failures).toBeGreaterThanOrEqual(owner.wrongInARow);
+    }
+  }
+
+  const { hasWallet } = owner;
+  const app = launch();
+  injectFaults(secureStore, { outages: [] }, tally);
+  await app.dispatch(startApp());
+  if (hasWallet) expect(app.state().wallets.list).toHaveLength(1);
+  await owner.live(app, ['pay']);
+  expect(app.state().security).toMatchObject({ problem: null, keysOpen: true });
+}
+
+test(
+  `no wallet is lost and no PIN attempt goes uncounted, in ${RUNS} seeded runs`,
+  async () => {
+    jest.useFakeTimers();
+    const tally = { faults: 0, kills: 0, verdicts: 0, payments: 0 };
+    const scripts = fc.array(lives, { minLength: 2, maxLength: 4 });
+    await fc.assert(
+      fc.asyncProperty(scripts, (script) => run(script, tally)),
+      { seed: 15, numRuns: RUNS, endOnFailure: true },
+    );
+    // Or the faults would have missed the work.
+    for (const count of Object.values(tally)) expect(count).toBeGreaterThan(RUNS / 4);
+    if (process.env.TACIT_RUNS) console.log(tally);
+  },
+  Math.max(RUNS, 240) * 1000,
+);

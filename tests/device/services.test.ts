@@ -1,0 +1,79 @@
+import { redirectSystemPath } from '../../src/app/+native-intent';
+import {
+  defineBackgroundTask,
+  deviceBackground,
+} from '../../src/services/background/deviceBackground';
+import { deviceConnection } from '../../src/services/connection/deviceConnection';
+import { incomingLinks } from '../../src/services/incomingLinks/incomingLinks';
+import { deviceNotifier } from '../../src/services/notifier/deviceNotifier';
+import { deviceScreenGuard } from '../../src/services/screenGuard/deviceScreenGuard';
+import { callbacks } from '../support/fakes/native/backgroundLibraries';
+import { newPhone } from '../support/fakes/native/platform';
+
+const settle = () => new Promise(setImmediate);
+
+test.each([
+  [33, false],
+  [28, true],
+  [32, true],
+])('P5: on API %i, a PIN screen leaves the window secure: %p', async (version, stays) => {
+  const phone = newPhone('android', version);
+  await deviceScreenGuard.blockCapture(`pin-${version}`);
+  expect(phone.windowIsSecure).toBe(true);
+  await deviceScreenGuard.releaseCapture(`pin-${version}`);
+  expect(phone.windowIsSecure).toBe(stays);
+});
+
+test('P7: the sync service holds a wake lock for as long as it runs', async () => {
+  const phone = newPhone();
+  const service = callbacks.service();
+  expect(phone.running.size).toBe(1);
+  await deviceNotifier.hideScan();
+  await service;
+  expect(phone.running.size).toBe(0);
+});
+
+test('P9: the periodic task hears when its time is up', async () => {
+  const phone = newPhone('ios');
+  defineBackgroundTask((toldToStop) => toldToStop.then(() => true));
+  const run = callbacks.task();
+  phone.emit('timeIsUp');
+  expect(await run).toBe(1);
+});
+
+test('P9: each piece of work holds its own time, and gives it back if it fails too', async () => {
+  const phone = newPhone('ios');
+  const [save, broadcast] = [Promise.withResolvers(), Promise.withResolvers()];
+  const [saving, sending] = [save, broadcast].map(({ promise }) =>
+    deviceBackground.finish(promise),
+  );
+  save.resolve('saved');
+  expect(await saving).toBe('saved');
+  expect(phone.running.size).toBe(1);
+  broadcast.reject(new Error('refused'));
+  await expect(sending).rejects.toThrow('refused');
+  expect(phone.running.size).toBe(0);
+});
+
+test('P12: a hotspot is metered, and moving to one is a change', async () => {
+  const phone = newPhone();
+  const listener = jest.fn();
+  deviceConnection.subscribe(listener);
+  for (const metered of [false, false, true]) {
+    phone.metered = metered;
+    phone.emit('onNetworkStateChanged', { type: 'WIFI' });
+    await settle();
+    expect(await deviceConnection.isMetered()).toBe(metered);
+  }
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('P14: a link that the router missed at a cold start is opened, once', () => {
+  newPhone().link = 'monero:shop';
+  const opened = [];
+  incomingLinks.deliverTo((link) => opened.push(link));
+  for (const path of ['tacit:///', 'monero:shop']) {
+    expect(redirectSystemPath({ path, initial: true })).toBe('/');
+  }
+  expect(opened).toEqual(['monero:shop']);
+});
