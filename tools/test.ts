@@ -60,13 +60,7 @@ step('Types', ['tsc', '--noEmit']);
 if (step('Engine and test chain', ['tsx', 'tools/prepareTests.ts'])) {
   step(
     'Rules, screens and engine',
-    [
-      'jest',
-      `--maxWorkers=${workers}`,
-      '--forceExit',
-      '--json',
-      `--outputFile=${join(reports, 'jest')}`,
-    ],
+    ['jest', `--maxWorkers=${workers}`, '--json', `--outputFile=${join(reports, 'jest')}`],
     jestTally,
   );
   step(
