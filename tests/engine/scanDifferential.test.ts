@@ -43,7 +43,7 @@ describe.each(SEEDS)('finds what plain wallet2 finds on the chain of seed %s', (
     }
   });
 
-  // One wallet and several have different ways to their key derivations.
+  // Several wallets share part of the sieve's work.
   test.each([
     { name: 'alone, unlocked' },
     { name: 'alone and locked, in short answers', locked: true, node: { maxTransactions: 40 } },

@@ -5,20 +5,11 @@ import { MONERO_SOURCE_ID, unpackMoneroSource } from './moneroSource';
 import { MONERO_OPTIONS, MONERO_VERSION } from './pin';
 import { run, runNinja } from './run';
 
-export interface MoneroVariant {
-  /** Leaves out Monero's x86 assembly, as on phones. */
-  portable?: boolean;
-}
-
 const PROGRAM_TARGETS = { monerod: 'daemon', 'monero-wallet-rpc': 'wallet_rpc_server' };
 
 /** Monero's wallet library for this machine. */
-export async function buildMoneroLibrary(variant: MoneroVariant = {}) {
-  const options = [
-    ...MONERO_OPTIONS,
-    `-DARCH=${process.arch === 'arm64' ? 'armv8-a' : 'x86-64'}`,
-    ...(variant.portable ? ['-DMONERO_WALLET_CRYPTO_LIBRARY=cn'] : []),
-  ];
+export async function buildMoneroLibrary() {
+  const options = [...MONERO_OPTIONS, `-DARCH=${process.arch === 'arm64' ? 'armv8-a' : 'x86-64'}`];
   const folder = folderFor('monero', [MONERO_SOURCE_ID, options, await run('c++', ['--version'])]);
   const source = join(folder, 'source');
   const build = join(folder, 'build');
@@ -33,11 +24,8 @@ export async function buildMoneroLibrary(variant: MoneroVariant = {}) {
 }
 
 /** The path of one of Monero's programs in the pinned version, for tests and benchmarks. */
-export async function buildMoneroProgram(
-  program: keyof typeof PROGRAM_TARGETS,
-  variant: MoneroVariant = {},
-): Promise<string> {
-  const { folder, build } = await buildMoneroLibrary(variant);
+export async function buildMoneroProgram(program: keyof typeof PROGRAM_TARGETS): Promise<string> {
+  const { folder, build } = await buildMoneroLibrary();
   await buildOnce(folder, program, () => runNinja(program, build, [PROGRAM_TARGETS[program]]));
   return join(build, 'bin', program);
 }

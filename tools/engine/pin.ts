@@ -31,7 +31,15 @@ export const MONERO_ARCHIVES: readonly (DebianSource & { folder: string })[] = [
   },
 ];
 
-/** The sieve's X25519. */
+/** Holds s2n-bignum, the sieve's assembly for ARM64 and x86-64. Debian has no package of that alone. */
+export const AWS_LC_ARCHIVE: DebianSource = {
+  package: 'rust-aws-lc-sys',
+  suite: 'sid',
+  file: 'rust-aws-lc-sys_0.42.0+dfsg.orig.tar.gz',
+  sha256: '620e70a494cb11290e5a9665a739d97bef57971faf902da969a2b636cdd4bf1c',
+};
+
+/** The sieve's assembly for AVX2. */
 export const LIB25519_ARCHIVE: DebianSource = {
   package: 'lib25519',
   suite: 'forky',

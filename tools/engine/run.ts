@@ -8,6 +8,8 @@ const BYTES_PER_COMPILER = 1.5e9;
 interface RunOptions {
   cwd?: string;
   onLine?(line: string): void;
+  /** For more output than memory should hold. Only `onLine` sees it. */
+  discardOutput?: boolean;
 }
 
 /** Resolves with the program's standard output. Nothing is shown unless it fails. */
@@ -17,9 +19,10 @@ export function run(program: string, flags: string[], options: RunOptions = {}):
     const output: string[] = [];
     const everything: string[] = [];
     createInterface(child.stdout).on('line', (line) => {
+      options.onLine?.(line);
+      if (options.discardOutput) return;
       output.push(line);
       everything.push(line);
-      options.onLine?.(line);
     });
     createInterface(child.stderr).on('line', (line) => everything.push(line));
     child.on('error', () => reject(new Error(`${program} is needed, and is not installed.`)));

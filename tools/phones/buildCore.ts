@@ -1,8 +1,10 @@
 import { globSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { AWS_LC_ARCHIVE } from '../engine/pin';
 import { qrSourceOptions } from '../engine/qrSources';
 import { run, runNinja } from '../engine/run';
+import { unpackOnce } from '../engine/unpackOnce';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { unpackLibraries, WORK_FOLDER } from './libraries';
 
@@ -26,6 +28,7 @@ export async function buildCore(toolchain: Toolchain, targets = ['archives']): P
     '-DCMAKE_BUILD_TYPE=Release',
     `-DCMAKE_TOOLCHAIN_FILE=${toolchain.file}`,
     `-DSOURCES=${await unpackLibraries()}`,
+    `-DAWS_LC_SOURCE=${await unpackOnce(AWS_LC_ARCHIVE)}`,
     ...(await qrSourceOptions()),
     `-DJOBS=${availableParallelism()}`,
     ...(toolchain.options ?? []),

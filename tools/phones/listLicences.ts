@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { AWS_LC_ARCHIVE } from '../engine/pin';
 import { unpackQrSources } from '../engine/qrSources';
+import { unpackOnce } from '../engine/unpackOnce';
 import { PROJECT_ROOT } from '../support/projectRoot';
 import { LIBRARIES, unpackLibraries } from './libraries';
 
@@ -34,6 +36,9 @@ const readHeader = (file: string, end: string) => {
 async function coreLibraries(): Promise<Library[]> {
   const sources = await unpackLibraries();
   const { zxing, stb } = await unpackQrSources();
+  const s2n = `${await unpackOnce(AWS_LC_ARCHIVE)}/aws-lc/third_party/s2n-bignum/s2n-bignum-imported`;
+  // This file names all the authors.
+  const s2nNotice = readHeader(`${s2n}/arm/sha3/sha3_keccak_f1600.S`, 'All Rights Reserved.');
   const entry = (name: string, licence: string, file: string, end?: string) => ({
     name,
     licence,
@@ -60,6 +65,11 @@ async function coreLibraries(): Promise<Library[]> {
       'for purpose.',
     ),
     ...Object.values(pinned),
+    {
+      name: 's2n-bignum',
+      licence: 'Apache-2.0',
+      text: `${s2nNotice}\n\n${read(`${COMMON}/Apache-2.0`)}`,
+    },
     entry('zxing-cpp', 'Apache-2.0', `${zxing}/LICENSE`),
     entry('libzueci', 'BSD-3-Clause', `${zxing}/core/src/libzueci/zueci.c`, 'BSD-3-Clause'),
     entry('stb_image', 'MIT', `${stb}/LICENSE`),

@@ -1,11 +1,13 @@
 import type { Need } from '../../setup/commands.mjs';
 import { installSystemPackages } from '../../setup/systemPackages.mjs';
+import { PROBE_PACKAGES } from '../../sieve/buildProbe';
 import { runCommand } from '../../support/runCommand';
 import { checkArm64 } from './arm64';
 import { checkBundles } from './bundles';
 import { checkKotlin } from './kotlin';
 import { checkLint } from './lint';
 import { checkMemory, checkThreads } from './sanitizers';
+import { checkSieve } from './sieve';
 import { checkSwift } from './swift';
 
 const RECIPE = ['cmake', 'ninja-build', 'make', 'perl', 'flex', 'bison', 'xz-utils', 'pkg-config'];
@@ -19,6 +21,7 @@ const STEPS: Record<string, { packages: string[]; check(): Promise<void> }> = {
   lint: { packages: [...SWIFT, 'ruby', 'libxml2-utils'], check: checkLint },
   bundles: { packages: ['xz-utils'], check: checkBundles },
   arm64: { packages: [...CLANG, ...ARM64, 'qemu-user'], check: checkArm64 },
+  sieve: { packages: [...PROBE_PACKAGES, 'valgrind'], check: checkSieve },
   kotlin: { packages: CLANG, check: checkKotlin },
   swift: { packages: [...CLANG, ...SWIFT], check: checkSwift },
   memory: { packages: SANITIZERS, check: checkMemory },

@@ -70,3 +70,7 @@ else()
   set_source_files_properties("${MONERO}/src/crypto/slow-hash.c"
     PROPERTIES COMPILE_OPTIONS -march=armv8-a+crypto)
 endif()
+
+# Without this, clang widens half of the curve's 32-bit multiplications to 64 bits, which cores such as
+# the Cortex-A76 do at a third of the rate.
+set_source_files_properties("${MONERO}/src/crypto/crypto-ops.c" PROPERTIES COMPILE_OPTIONS -fwrapv)
