@@ -47,11 +47,12 @@ std::vector<Candidate> scanAsWallet2Does(const Transactions& transactions,
   std::vector<Candidate> found;
   for (uint32_t position = 0; position < transactions.size(); ++position) {
     const auto& transaction = *transactions[position];
+    const std::vector outputs(transaction.outputs.begin(), transaction.outputs.end());
     const auto tryKey = [&](const crypto::public_key& key, uint32_t first, size_t end) {
       crypto::key_derivation derivation;
       if (!crypto::generate_key_derivation(key, viewKey, derivation)) derivation = {{{1}}};
       for (uint32_t index = first; index < end; ++index) {
-        const auto& output = transaction.outputs[index];
+        const auto& output = outputs[index];
         if (output.viewTag) {
           crypto::view_tag tag;
           crypto::derive_view_tag(derivation, index, tag);
@@ -63,7 +64,7 @@ std::vector<Candidate> scanAsWallet2Does(const Transactions& transactions,
         }
       }
     };
-    for (const auto& key : transaction.keys) tryKey(key, 0, transaction.outputs.size());
+    for (const auto& key : transaction.keys) tryKey(key, 0, outputs.size());
     for (uint32_t index = 0; index < transaction.additionalKeys.size(); ++index) {
       tryKey(transaction.additionalKeys[index], index, index + 1);
     }
