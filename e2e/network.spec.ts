@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { makeCertificate, startTlsFront } from '../tests/support/tlsFront';
+import { makeCertificate, startTlsFront } from '../tools/network/tlsFront';
 import { xmr } from '../tests/support/xmr';
 import {
   BLOCKS,

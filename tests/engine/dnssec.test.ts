@@ -1,6 +1,7 @@
 import { startSignedDns } from '../../tools/network/signedDns';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { startTcpServer } from '../../tools/network/tcpServer';
+import { makeCertificate, startTlsFront } from '../../tools/network/tlsFront';
 import { freePort, LOOPBACK } from '../../tools/support/loopback';
 import { faultOf, startEngine, stoppedAfterEach } from '../support/networkEngine';
 import vectors from '../vectors/dnssec.json';
@@ -51,6 +52,21 @@ test("with Tor off the phone's resolver is asked, and with Tor on it never is", 
   await engine.setNetwork({ node: null, proxy: null });
   expect(await engine.lookUpTxt(question)).toMatchObject({ validated: true });
   expect([dns.accepted(), phone.accepted(), proxy.accepted()]).toEqual([1, 1, 1]);
+});
+
+test('F19: private DNS is asked over TLS, and a named server must prove its name', async () => {
+  const root = makeCertificate('DNS:root.test');
+  const { dns, engine } = await start({ extraRoot: root.cert });
+  await engine.setNetwork({ node: null, proxy: null });
+  const vouched = await keep(startTlsFront(dns.port, makeCertificate('DNS:localhost', root)));
+  const selfSigned = await keep(startTlsFront(dns.port, makeCertificate('DNS:localhost')));
+  const ask = (server: string) =>
+    engine.lookUpTxt({ name: SIGNED, resolvers: [], phoneResolvers: [`tls://${server}`] });
+
+  expect(await faultOf(ask(`localhost:${selfSigned.port}`))).toBe('nameLookupFailed');
+  expect(dns.questions).toEqual([]);
+  expect(await ask(`localhost:${vouched.port}`)).toMatchObject({ validated: true });
+  expect(await ask(`${LOOPBACK}:${selfSigned.port}`)).toMatchObject({ validated: true });
 });
 
 test('a resolver that is down or hangs up is passed over', async () => {

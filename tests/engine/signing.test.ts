@@ -131,7 +131,7 @@ test('a coin that a reorg moves out of its stored ring can still be spent', asyn
   await chain.mine();
 });
 
-test('the node cannot link two payments by the key that wallet2 signs its requests with', async () => {
+test('wallet2’s requests carry no key or clock by which a node could link two payments', async () => {
   const clientKeys = [];
   while (clientKeys.length < 2) {
     relay.reset();
@@ -139,7 +139,7 @@ test('the node cannot link two payments by the key that wallet2 signs its reques
     const { body } = relay.requests.find(({ name }) => name === FEE_ESTIMATE);
     clientKeys.push(JSON.parse(`${body}`).params.client.slice(0, 64));
   }
-  expect(clientKeys[0]).not.toBe(clientKeys[1]);
+  expect(clientKeys).toEqual(['', '']);
 });
 
 test.each([

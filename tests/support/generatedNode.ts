@@ -1,3 +1,4 @@
+import type { NodeEngineOptions } from '../../modules/wallet-engine/node/openNodeEngine';
 import { BLOCKS, holdUntil } from '../../tools/chain/faults';
 import { startRelay, type Relay, type RelayedRequest } from '../../tools/chain/relay';
 import type { GeneratedChain } from '../../tools/generatedChain/GeneratedChain';
@@ -12,15 +13,25 @@ afterEach(async () => {
 });
 
 /** A node for the chain, a relay in front of it and an engine on that, until the test ends. */
-export async function scanGenerated(chain: GeneratedChain, options?: ServingOptions) {
-  const node = await serveChain(chain, options);
-  const relay = await startRelay(node.url);
-  const scanning = await startScanning(relay.url);
-  endings.push(node.stop, relay.stop, scanning.stop);
-  return Object.assign(scanning, { node, relay });
+export async function scanGenerated(
+  chain: GeneratedChain,
+  { network, ...options }: ServingOptions & Pick<NodeEngineOptions, 'network'> = {},
+) {
+  const served = await serveGenerated(chain, options);
+  const scanning = await startScanning(served.relay.url, undefined, network);
+  endings.push(scanning.stop);
+  return Object.assign(scanning, served);
 }
 
-/** Where a request for a range of blocks starts. Other requests have no start. */
+/** The node and the relay alone. */
+export async function serveGenerated(chain: GeneratedChain, options?: ServingOptions) {
+  const node = await serveChain(chain, options);
+  const relay = await startRelay(node.url);
+  endings.push(node.stop, relay.stop);
+  return { node, relay };
+}
+
+/** Where a request for blocks by height starts. Other requests have no start. */
 export function startOf({ name, body }: RelayedRequest): number | undefined {
   if (!BLOCKS.test(name)) return undefined;
   const request = decodeRequest(body);

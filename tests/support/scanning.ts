@@ -1,4 +1,7 @@
-import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
+import {
+  openNodeEngine,
+  type NodeEngineOptions,
+} from '../../modules/wallet-engine/node/openNodeEngine';
 import type { EngineEvent } from '../../src/services/engine/WalletEngine';
 import type { RpcWallet } from '../../tools/chain/RpcWallet';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
@@ -9,10 +12,14 @@ export const PASSWORDS = { password: 'vault', syncPassword: 'sync' };
 export type ScanningEngine = Awaited<ReturnType<typeof startScanning>>;
 
 /** The real engine on one node, with the few steps that scan tests repeat. */
-export async function startScanning(nodeUrl: string, directory = temporaryDirectory('scan')) {
+export async function startScanning(
+  nodeUrl: string,
+  directory = temporaryDirectory('scan'),
+  network?: NodeEngineOptions['network'],
+) {
   const events: EngineEvent[] = [];
   async function openEngine() {
-    const opened = await openNodeEngine({ directory, regtest: true });
+    const opened = await openNodeEngine({ directory, regtest: true, network });
     opened.subscribe((event) => events.push(event));
     await opened.setNetwork({ node: { url: nodeUrl }, proxy: null });
     return opened;
@@ -33,6 +40,7 @@ export async function startScanning(nodeUrl: string, directory = temporaryDirect
     open: (walletId: string) => engine.openWallet({ walletId, ...PASSWORDS }),
     unlock: (walletId: string) => engine.unlockWallet({ walletId, ...PASSWORDS }),
     sync: (...walletIds: string[]) => engine.sync({ walletIds }),
+    useNode: (url: string) => engine.setNetwork({ node: { url }, proxy: null }),
     /** Of all accounts, locked or not. */
     async balance(walletId: string) {
       const { transactions } = await read(walletId);

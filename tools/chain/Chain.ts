@@ -73,6 +73,11 @@ export async function startChain(options?: NodeOptions): Promise<Chain> {
   // Unlike `fs.cp`, this keeps the node's gigabyte of database sparse.
   execFileSync('cp', ['-R', `${template}/.`, directory]);
   const chain = new Chain(directory);
-  await chain.startNode(options);
+  await chain.startNode({ program: options?.program });
+  // The template may be weeks old, and the app does not pay on a chain whose newest block is.
+  await chain.popBlocks(1);
+  await chain.mine();
+  // Only now, since flags may shut those calls out.
+  if (options?.flags) await chain.stopNode().then(() => chain.startNode(options));
   return chain;
 }

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { endChild } from '../support/spawnChild';
 import { waitFor } from '../support/waitFor';
 import { callJsonRpc, postJson } from './rpc';
@@ -14,13 +16,14 @@ const PRIVATE_CHAIN = [
   '--check-updates=disabled',
   '--p2p-bind-ip=127.0.0.1',
   '--db-sync-mode=fast',
-  '--disable-rpc-ban',
 ];
 
 export interface NodeOptions {
   /** Another build than the `monerod` on the PATH. */
   program?: string;
   flags?: string[];
+  /** Counts faults towards a ban, as a public node does. */
+  bans?: boolean;
 }
 
 interface PoolEntry {
@@ -38,11 +41,16 @@ export class RegtestNode {
   constructor(protected readonly directory: string) {}
 
   /** After `stopNode`, comes back with the same chain on the same port. */
-  async startNode({ program = 'monerod', flags = [] }: NodeOptions = {}): Promise<void> {
+  async startNode({ program = 'monerod', flags = [], bans }: NodeOptions = {}): Promise<void> {
     this.running = await startMoneroProgram(
       program,
       this.directory,
-      [...PRIVATE_CHAIN, `--data-dir=${this.directory}`, ...flags],
+      [
+        ...PRIVATE_CHAIN,
+        `--data-dir=${this.directory}`,
+        ...(bans ? [] : ['--disable-rpc-ban']),
+        ...flags,
+      ],
       this.port || undefined,
     );
     ({ url: this.url, port: this.port } = this.running);
@@ -51,6 +59,10 @@ export class RegtestNode {
   /** LMDB commits are atomic, so killing the node loses nothing. */
   async stopNode(): Promise<void> {
     if (this.running) await endChild(this.running.child);
+  }
+
+  log(): string {
+    return readFileSync(join(this.directory, 'log'), 'utf8');
   }
 
   call<Result>(method: string, params?: object): Promise<Result> {

@@ -13,6 +13,8 @@ export interface RelayedRequest {
   name: string;
   headers: IncomingHttpHeaders;
   body: Buffer;
+  /** The client's end of the connection. */
+  fromPort?: number;
 }
 
 export interface RelayedReply {
@@ -38,7 +40,7 @@ async function readRequest(incoming: IncomingMessage): Promise<RelayedRequest> {
   const { method = 'GET', url: path = '/', headers } = incoming;
   const body = await buffer(incoming);
   const name = path === '/json_rpc' && body.length > 0 ? JSON.parse(`${body}`).method : path;
-  return { method, path, name, headers, body };
+  return { method, path, name, headers, body, fromPort: incoming.socket.remotePort };
 }
 
 const withLength = ({ headers, body }: RelayedRequest | RelayedReply) => {

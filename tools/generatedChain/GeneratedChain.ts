@@ -29,6 +29,8 @@ export class GeneratedChain {
   readonly crowd: Crowd;
   pool: IdentifiedTransaction[] = [];
   transactionsPerBlock: number;
+  /** Set, the blocks from now on bear this date, in seconds. Unset, they are years old. */
+  time?: number;
   private outputCount = OUTPUTS_BEFORE_GENESIS;
   private readonly txids = new WeakMap<Transaction, Buffer>();
 
@@ -80,7 +82,7 @@ export class GeneratedChain {
     const size = Math.round(-this.transactionsPerBlock * Math.log(1 - this.random.fraction()));
     const others = Array.from({ length: size }, () => this.crowd.transaction());
     const previous = this.blocks.at(-1) as EncodedBlock;
-    const timestamp = varint(FIRST_TIMESTAMP + this.height * BLOCK_SECONDS);
+    const timestamp = varint(this.time ?? FIRST_TIMESTAMP + this.height * BLOCK_SECONDS);
     this.blocks.push(
       encodeBlock({
         header: join([BLOCK_VERSION, BLOCK_VERSION], timestamp, previous.id, this.random.bytes(4)),

@@ -3,11 +3,12 @@ import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 import { listenOnLoopback, LOOPBACK } from '../support/loopback';
-import type { EncodedBlock } from './encodeBlock';
+import { GENESIS, type EncodedBlock } from './encodeBlock';
 import { BLOCK_VERSION, type GeneratedChain } from './GeneratedChain';
 import { decodeRequest, encodeAnswer, section, stored } from './portableStorage';
 
 /** The limits of a public `monerod`. */
+const MIN_BLOCKS = 3;
 const MAX_BLOCKS = 1000;
 const MAX_TRANSACTIONS = 20_000;
 const MAX_POOL_BLOBS = 100;
@@ -29,6 +30,7 @@ export async function serveChain(chain: GeneratedChain, options: ServingOptions 
   const tipId = () => (chain.blocks.at(-1) as EncodedBlock).id;
 
   function findStart(ids: Buffer): number {
+    if (!GENESIS.id.equals(ids.subarray(-32))) return Infinity;
     for (let offset = 0; offset < ids.length; offset += 32) {
       const id = ids.subarray(offset, offset + 32);
       const height = chain.blocks.findLastIndex((block) => block.id.equals(id));
@@ -67,8 +69,8 @@ export async function serveChain(chain: GeneratedChain, options: ServingOptions 
     }
     const count = Math.min((!old && Number(request.max_block_count)) || MAX_BLOCKS, MAX_BLOCKS);
     let transactions = 0;
-    const blocks = chain.blocks.slice(start, start + count).filter((block) => {
-      const fits = transactions < maxTransactions;
+    const blocks = chain.blocks.slice(start, start + count).filter((block, index) => {
+      const fits = index < MIN_BLOCKS || transactions < maxTransactions;
       transactions += block.transactionCount;
       return fits;
     });
@@ -83,13 +85,14 @@ export async function serveChain(chain: GeneratedChain, options: ServingOptions 
   function getTransactions(body: Buffer) {
     const asked: string[] = JSON.parse(`${body}`).txs_hashes;
     if (asked.length > MAX_POOL_BLOBS) return { status: 'Too many transactions' };
+    const wanted = new Set(asked);
     const txs = chain.pool
+      .filter(({ txid }) => wanted.has(txid.toString('hex')))
       .map(({ txid, blob }) => ({
         tx_hash: txid.toString('hex'),
         pruned_as_hex: blob.toString('hex'),
         in_pool: true,
-      }))
-      .filter((entry) => asked.includes(entry.tx_hash));
+      }));
     return { txs };
   }
 
@@ -102,16 +105,19 @@ export async function serveChain(chain: GeneratedChain, options: ServingOptions 
     }),
     // Only Monero's own wallet makes this one.
     '/get_transaction_pool_hashes.bin': () => ({}),
-    '/json_rpc': (body) => ({
-      jsonrpc: '2.0',
-      result: {
+    '/json_rpc': (body) => {
+      const { method, params } = JSON.parse(`${body}`);
+      const asked = chain.blocks[params?.height];
+      const result = {
         status: 'OK',
-        version: JSON.parse(`${body}`).method === 'hard_fork_info' ? BLOCK_VERSION : RPC_VERSION,
+        version: method === 'hard_fork_info' ? BLOCK_VERSION : RPC_VERSION,
         height: chain.height,
         nettype: 'fakechain',
         synchronized: true,
-      },
-    }),
+        block_header: asked && { hash: asked.id.toString('hex') },
+      };
+      return { jsonrpc: '2.0', result };
+    },
   };
 
   const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {

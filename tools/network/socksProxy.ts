@@ -9,6 +9,8 @@ export interface SocksRequest {
   port: number;
   /** Tor keeps different logins on different circuits. */
   login: string;
+  /** The port that the destination sees it come from. */
+  fromPort?: number;
 }
 
 const IPV4 = 1;
@@ -62,6 +64,7 @@ export async function startSocksProxy({ port = 0 } = {}) {
     } catch {
       return client.end(reply(HOST_UNREACHABLE));
     }
+    request.fromPort = target.localPort;
     client.write(reply(0));
     joinSockets(client, target);
   }, port);

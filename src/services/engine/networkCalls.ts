@@ -1,8 +1,11 @@
+/** In place of a fingerprint: the connection is encrypted, and nothing shows who is at its end. */
+export const ANY_CERTIFICATE = 'any';
+
 export interface NodeEndpoint {
   /** `http://host:port` or `https://host:port`. The scheme alone decides TLS. */
   url: string;
   login?: { username: string; password: string };
-  /** SHA-256, in hex, of a self-signed certificate that the user accepted. */
+  /** SHA-256, in hex, of a self-signed certificate that the user accepted, or `ANY_CERTIFICATE`. */
   fingerprint?: string;
 }
 
@@ -18,6 +21,8 @@ export interface NodeStatus {
   network: 'mainnet' | 'testnet' | 'stagenet' | 'fakechain';
   /** True when the chain has passed a hard fork that this build does not know. */
   forkUnknown: boolean;
+  /** The version of the newest fork that this build knows. */
+  newestKnownFork: number;
   latencyMs: number;
 }
 
@@ -34,6 +39,12 @@ export interface NetworkCalls {
 
   /** Asks the given node, or else the chosen one, through the client that sync uses. */
   probeNode(params: { node?: NodeEndpoint }): Promise<NodeStatus>;
+
+  /**
+   * Fetches that node's newest block as a scan would, and rejects as a scan would. `blockTime` is in
+   * seconds since 1970, or null if another node behind a balancer lacked the block.
+   */
+  probeBlocks(params: { node?: NodeEndpoint }): Promise<{ blockTime: number | null }>;
 
   /**
    * With a proxy, the time limit counts from when the proxy has connected. Follows no redirect.
@@ -53,7 +64,10 @@ export interface NetworkCalls {
     name: string;
     /** `host:port` of the resolvers to ask through the proxy. Empty means Monero's own list. */
     resolvers: string[];
-    /** The phone's own DNS servers, which are asked when there is no proxy. */
+    /**
+     * The phone's own DNS servers, which are asked when there is no proxy. `tls://name` is a private
+     * DNS server that must prove its name, and `tls://address` one that need not.
+     */
     phoneResolvers?: string[];
   }): Promise<{ records: string[]; validated: boolean }>;
 }

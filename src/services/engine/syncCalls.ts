@@ -1,3 +1,5 @@
+import type { Problem } from '../../monero/WalletError';
+
 export type SyncEvent =
   | {
       /** At most a few times a second for each wallet that is behind. */
@@ -10,22 +12,36 @@ export type SyncEvent =
       secondsLeft: number | null;
     }
   | {
-      /** The wallet has reached the tip and read the pool. It rests until the next `sync`. */
+      /**
+       * The wallet has reached the tip and read the pool, or the newest part of a flooded one, in which
+       * case the event comes again. It rests until the next `sync`.
+       */
       event: 'walletSynced';
       walletId: string;
       height: number;
+      /** The date of its newest block, in seconds since 1970, if that could be learnt. */
+      blockTime: number | null;
       /** Transactions found with the view key that wait for `unlockWallet`. */
       awaitingUnlock: number;
+    }
+  | {
+      /** This wallet met a fault. The others of its `sync` go on. */
+      event: 'syncFailed';
+      walletId: string;
+      problem: Problem;
     };
 
 export interface SyncCalls {
   /**
    * Brings open wallets, locked or not, to the node's tip on one shared feed, saving as it goes.
    * Calls may overlap and name the same wallets. Resolves when all of these have reached the tip
-   * (one that is deleted meanwhile counts as there). Rejects with the node's fault, or with
-   * `stopped`. It never retries: that is the caller's rule.
+   * (one that is deleted meanwhile counts as there). Rejects with `stopped`, or with the first fault
+   * once the other wallets are there. It never retries: that is the caller's rule.
+   *
+   * A node that would undo more than 100 blocks changes nothing, and is `nodeBehind` or
+   * `nodeOtherChain`, unless the user has said `followAnyChain`.
    */
-  sync(params: { walletIds: string[] }): Promise<void>;
+  sync(params: { walletIds: string[]; followAnyChain?: boolean }): Promise<void>;
 
   /** Ends every scan within a second, and resolves once their progress is saved. */
   stopSync(): Promise<void>;

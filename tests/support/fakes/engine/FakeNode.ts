@@ -19,8 +19,11 @@ export class FakeNode {
     synchronized: true,
     network: 'fakechain',
     forkUnknown: false,
+    newestKnownFork: 16,
     latencyMs: 1,
   };
+  /** The date of its newest block, in seconds. */
+  blockTime: number | null = null;
   /** Atomic units a byte. */
   feeRate = 20_000;
   /** Set, every call to the node rejects with it. */

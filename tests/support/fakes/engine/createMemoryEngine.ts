@@ -90,7 +90,13 @@ export function createMemoryEngine(
       .map((transaction) => ({ ...transaction }));
     const found = outputsOf(node, wallet).filter(({ txid }) => !known.has(txid));
     const awaitingUnlock = access.get(walletId) === 'full' ? 0 : found.length;
-    emit({ event: 'walletSynced', walletId, height: wallet.height, awaitingUnlock });
+    emit({
+      event: 'walletSynced',
+      walletId,
+      height: wallet.height,
+      blockTime: node.blockTime,
+      awaitingUnlock,
+    });
   }
 
   return {
@@ -104,6 +110,7 @@ export function createMemoryEngine(
 
     setNetwork: async (setting) => void (network = setting),
     probeNode: async (params) => ({ ...node.status, height: reach(params.node).height }),
+    probeBlocks: async (params) => ({ blockTime: reach(params.node).blockTime }),
     httpGet: () => Promise.reject(new WalletError('offline')),
     lookUpTxt: () => Promise.reject(new WalletError('offline')),
     // Nothing in memory reads pictures.

@@ -4,9 +4,9 @@ import { readFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { TLSSocket } from 'node:tls';
-import { joinSockets, startTcpServer } from '../../tools/network/tcpServer';
-import { LOOPBACK } from '../../tools/support/loopback';
-import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
+import { joinSockets, startTcpServer } from './tcpServer';
+import { LOOPBACK } from '../support/loopback';
+import { temporaryDirectory } from '../support/temporaryDirectory';
 
 export interface Certificate {
   directory: string;
