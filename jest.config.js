@@ -57,5 +57,9 @@ module.exports = {
       transformIgnorePatterns: transformOnly(['@noble', '@scure', 'crypto-es', 'expo-']),
     },
     { ...inNode, displayName: 'engine', testMatch: ['<rootDir>/tests/engine/**/*.test.ts'] },
+    // Only `npm run check:field` has the network that these need.
+    ...(process.env.TACIT_FIELD
+      ? [{ ...inNode, displayName: 'field', testMatch: ['<rootDir>/tests/field/*.test.ts'] }]
+      : []),
   ],
 };

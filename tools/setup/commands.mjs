@@ -36,8 +36,17 @@ const ENGINE = process.env.TACIT_ENGINE
 /** @type {Need[]} */
 const CHAIN = [...ENGINE, ['monero', 'monero-wallet-rpc'], ['util-linux', 'setpriv']];
 
+/** What nginx and tor link to. They themselves are only unpacked, by tools/field. */
+const SERVER_LIBRARIES = 'libcap2 libevent-2.1-7 libpcre2-8-0 libseccomp2 libsystemd0';
+
 /** @type {Need[]} */
-const TESTS = [...CHAIN, ['chromium', 'chromium'], ['strace', 'strace'], ['openssl', 'openssl']];
+const TESTS = [
+  ...CHAIN,
+  ...SERVER_LIBRARIES.split(' ').map((name) => /** @type {Need} */ ([name])),
+  ['chromium', 'chromium'],
+  ['strace', 'strace'],
+  ['openssl', 'openssl'],
+];
 
 /** @type {Map<string, Command>} */
 export const COMMANDS = new Map(
@@ -72,6 +81,11 @@ export const COMMANDS = new Map(
         needs: TESTS,
       },
       bench: { summary: 'Run the benchmarks', run: ['tools/bench/run.ts'], needs: TESTS },
+      'check-field': {
+        summary: 'Test against public-style nodes, nginx and a private Tor network',
+        run: ['tools/field/run.ts'],
+        needs: [...TESTS, ['iproute2']],
+      },
       'check-phones': {
         summary: 'Check what can be checked of the phone builds without an SDK',
         run: ['tools/phones/check/run.ts'],
