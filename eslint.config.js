@@ -79,5 +79,4 @@ module.exports = defineConfig([
     plugins: { local: { rules: { 'no-folder-circles': noFolderCircles } } },
     rules: { 'local/no-folder-circles': 'error' },
   },
-  { files: ['src/store/**'], rules: { 'local/no-folder-circles': 'off' } },
 ]);

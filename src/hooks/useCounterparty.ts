@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectContactNameOf } from '../store/contacts/contactsSlice';
-import type { HistoryRow } from '../store/history/HistoryRow';
+import type { HistoryRow } from '../monero/ledger/rows';
 import { selectWallets } from '../store/wallets/walletSelectors';
 import { useAppSelector } from './store';
 
@@ -11,8 +11,10 @@ export function useCounterparty() {
   const wallets = useAppSelector(selectWallets);
   const contactNameOf = useAppSelector(selectContactNameOf);
   return useCallback(
-    (party: Pick<HistoryRow, 'otherWalletId' | 'alias' | 'address'>) => {
-      if (!party.otherWalletId) return contactNameOf(party) ?? party.alias;
+    (party: Pick<HistoryRow, 'otherWalletId' | 'recipients'>) => {
+      const [only, second] = party.recipients;
+      if (!party.otherWalletId)
+        return only && !second ? (contactNameOf(only) ?? only.alias) : undefined;
       return (
         wallets.find(({ id }) => id === party.otherWalletId)?.name ?? t('history.deletedWallet')
       );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../assets/icons';
 import { minutesUntil } from '../monero/chain';
-import type { HistoryRow } from '../store/history/HistoryRow';
-import { selectSettledHeight } from '../store/sync/syncSelectors';
+import { timeLockOf, unlockHeightOf } from '../monero/ledger/coins';
+import { costsOnlyFee, type HistoryRow } from '../monero/ledger/rows';
+import { selectHead } from '../store/ledger/ledgerSelectors';
 import type { ColorName } from '../styles/theme';
 import { useAppSelector } from './store';
 import { useCounterparty } from './useCounterparty';
@@ -14,22 +15,41 @@ const KIND_ICONS = {
   claim: 'link',
   reclaim: 'undo',
   cancel: 'undo',
+  move: 'swap',
 } as const;
+
+/** How long what a row brought stays locked. */
+function useWait(walletId: string, { direction, height, time, unlockTime }: HistoryRow) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const transaction = { height, timestamp: time / 1000, unlockTime };
+  // Both stay the same for old rows, so that a new block does not draw them again.
+  const until = useAppSelector((state) => timeLockOf(transaction, selectHead(state, walletId)));
+  const minutes = useAppSelector((state) => {
+    const head = selectHead(state, walletId);
+    return minutesUntil(unlockHeightOf(transaction, head), head.height);
+  });
+  if (direction === 'out' || minutes === 0) return undefined;
+  if (until === undefined) {
+    return { text: t('history.spendableIn', { duration: format.duration(minutes * 60) }) };
+  }
+  const text =
+    until === null
+      ? t('history.lockedForEver')
+      : t('history.lockedUntil', { date: format.moment(until) });
+  return { text, isTimeLock: true };
+}
 
 /** How a transaction reads, in a list and on its own screen alike. */
 export function useRowWording(walletId: string, row: HistoryRow) {
   const { t } = useTranslation();
   const format = useFormat();
   const name = useCounterparty()(row);
-  const { kind, direction, status, unlockHeight } = row;
+  const { kind, direction, status } = row;
   const isIncoming = direction === 'in';
-  const isInDoubt = status === 'checking' || status === 'dropped';
-  // A number that stays 0 for old rows, so that a new block does not draw them again.
-  const lockedMinutes = useAppSelector((state) =>
-    isIncoming && unlockHeight !== null
-      ? minutesUntil(unlockHeight, selectSettledHeight(state, walletId))
-      : 0,
-  );
+  const isVoid = status === 'notPaid' || (status === 'cancelling' && kind !== 'cancel');
+  const isInDoubt = status === 'checking' || isVoid;
+  const wait = useWait(walletId, row);
 
   function title() {
     if (kind === 'transfer') return t(`history.transfer.${direction}`, { name });
@@ -40,29 +60,27 @@ export function useRowWording(walletId: string, row: HistoryRow) {
   }
 
   function progress() {
-    if (status !== 'confirmed') return t(`history.status.${status}`);
-    return lockedMinutes > 0
-      ? t('history.spendableIn', { duration: format.duration(lockedMinutes * 60) })
-      : undefined;
+    if (status === 'confirmed') return wait?.text;
+    return wait?.isTimeLock && status === 'pending' ? wait.text : t(`history.status.${status}`);
   }
 
   const plainIcon = isIncoming ? 'receive' : 'sent';
   const kindIcon = kind === 'normal' ? plainIcon : KIND_ICONS[kind];
-  const icon: IconName = isInDoubt ? (status === 'dropped' ? 'close' : 'clock') : kindIcon;
+  const icon: IconName = isInDoubt ? (status === 'notPaid' ? 'close' : 'clock') : kindIcon;
   const settledColor = isIncoming ? 'success' : 'primary';
   const iconColor: ColorName = isInDoubt
-    ? status === 'dropped'
+    ? status === 'notPaid'
       ? 'muted'
       : 'warning'
     : settledColor;
-  const sign = status === 'dropped' ? '' : isIncoming ? '+' : '−';
-  const amountColor: ColorName = status === 'dropped' ? 'muted' : isIncoming ? 'success' : 'text';
+  const sign = isVoid ? '' : isIncoming ? '+' : '−';
+  const amountColor: ColorName = isVoid ? 'muted' : isIncoming ? 'success' : 'text';
 
   return {
     title: title(),
     /** Undefined once there is nothing left to wait for. */
     progress: progress(),
-    amount: sign + format.xmr(kind === 'cancel' ? row.fee : row.amount),
+    amount: sign + format.xmr(costsOnlyFee(row) ? row.fee : row.amount),
     icon,
     iconColor,
     amountColor,

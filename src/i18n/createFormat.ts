@@ -16,6 +16,7 @@ import 'dayjs/locale/zh-cn';
 import 'dayjs/locale/zh-tw';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
 import { atomic, formatXmr, type AtomicText } from '../monero/amount';
+import type { Problem } from '../monero/WalletError';
 import { describeProblem } from './describeProblem';
 import { i18n } from './i18n';
 
@@ -52,6 +53,11 @@ export function createFormat(language: string, decimalMark: '.' | ',') {
       if (seconds <= 48 * 3600) return t('common.hours', { count: Math.ceil(seconds / 3600) });
       return t('common.days', { count: Math.ceil(seconds / 86_400) });
     },
-    problem: describeProblem,
+    /** An amount among its details is in atomic units. */
+    problem: ({ code, details }: Problem) =>
+      describeProblem({
+        code,
+        details: details?.amount ? { ...details, amount: amount(BigInt(details.amount)) } : details,
+      }),
   };
 }

@@ -1,7 +1,10 @@
 export const BLOCK_SECONDS = 120;
 
-/** Outputs can be spent, and a payment counts as final, from this many confirmations on. */
+/** Coins can be spent from this many confirmations on. */
 export const UNLOCK_CONFIRMATIONS = 10;
+
+/** No reorg up to this depth can pay anyone twice. Mainnet's deepest replaced 18 blocks. */
+export const DEEPEST_REORG = 30;
 
 /** `chainHeight` counts blocks, so a transaction in the newest block has one confirmation. */
 export function confirmationsOf(height: number | null, chainHeight: number): number {

@@ -4,14 +4,17 @@ import { FLUSH, PERSIST } from 'redux-persist';
 import type { Services } from '../services/Services';
 import { listenForBackground } from './background/backgroundListeners';
 import { listenForContacts } from './contacts/manageContacts';
-import { listenForLedgers } from './ledger/ledgerListeners';
+import { factsStored } from './ledger/ledgerSlice';
 import { listenForLinks } from './links/linkListeners';
 import { listenForNetwork } from './network/applyNetwork';
+import { listenForPayments } from './payments/broadcastPayment';
 import { withPersistence } from './persistence';
 import { listenForPrices } from './prices/priceLoop';
 import { PERSISTED, rootReducer } from './rootReducer';
+import { followEngine } from './sync/followEngine';
 import { listenForSync } from './sync/syncLoop';
 import type { AppDispatch, RootState, StartListening } from './types';
+import { listenForWallets } from './wallets/openWallets';
 import { listenForWidgets } from './widgets/widgetListeners';
 
 /** Each subject's effects. */
@@ -19,7 +22,9 @@ const LISTENERS: ((startListening: StartListening) => void)[] = [
   // First, so that the Tor setting is in force before any other effect reaches the network.
   listenForNetwork,
 
-  listenForLedgers,
+  listenForWallets,
+  followEngine,
+  listenForPayments,
   listenForContacts,
   listenForSync,
   listenForBackground,
@@ -39,7 +44,11 @@ export function createStore(services: Services) {
       defaults({
         thunk: { extraArgument: services },
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [FLUSH, PERSIST], ignoreState: true, warnAfter: 1000 },
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, factsStored.type],
+          ignoreState: true,
+          warnAfter: 1000,
+        },
       }).prepend(listeners.middleware),
   });
 }

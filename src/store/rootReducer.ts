@@ -1,8 +1,7 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
-import { backgroundReducer, PERSISTED_BACKGROUND } from './background/backgroundSlice';
+import { backgroundReducer, PERSISTED_BACKGROUND } from './sync/backgroundSlice';
 import { contactsSlice } from './contacts/contactsSlice';
-import { historySlice } from './history/historySlice';
 import { ledgerSlice } from './ledger/ledgerSlice';
 import { linksSlice } from './links/linksSlice';
 import { namesSlice } from './names/namesSlice';
@@ -10,7 +9,6 @@ import { networkReducer, PERSISTED_NETWORK } from './network/networkSlice';
 import { paymentsSlice } from './payments/paymentsSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { pricesSlice } from './prices/pricesSlice';
-import { receiveSlice } from './receive/receiveSlice';
 import { appErased, securityReducer } from './security/securitySlice';
 import { syncSlice } from './sync/syncSlice';
 import { walletsReducer } from './wallets/walletsSlice';
@@ -21,9 +19,7 @@ const slices = combineReducers({
   security: securityReducer,
   wallets: walletsReducer,
   ledger: ledgerSlice.reducer,
-  history: historySlice.reducer,
   payments: paymentsSlice.reducer,
-  receive: receiveSlice.reducer,
   sync: syncSlice.reducer,
   contacts: contactsSlice.reducer,
   names: namesSlice.reducer,
@@ -42,9 +38,7 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   security: ['autoLockMinutes', 'biometrics'],
   wallets: ['activeId'],
   ledger: [],
-  history: [],
   payments: [],
-  receive: [],
   sync: [],
   contacts: [],
   names: 'all',

@@ -1,19 +1,17 @@
 import { hasCode, toProblem, WalletError } from '../monero/WalletError';
 import type { Services } from '../services/Services';
-import { createQueue } from '../utils/createQueue';
 import { restoreSettings, saveSettings } from './persistence';
-import { perStore } from './perStore';
 import { lockApp } from './security/keys';
 import { watchPresence } from './security/leaving';
 import { appErased, appStarted, storageRefused } from './security/securitySlice';
+import { COLLECTIONS } from './collections';
+import { inQueue } from './queues';
 import type { AppThunk } from './types';
 import { removeOrphanFiles, removePin } from './wallets/deleteWallet';
 import { openWallets } from './wallets/openWallets';
 import type { Wallet } from './wallets/Wallet';
-import { readWalletRecord, recordQueueOf, WALLETS } from './wallets/walletRecord';
+import { readWalletRecord } from './wallets/walletRecord';
 import { walletDeleted, walletsListed } from './wallets/walletsSlice';
-
-const startQueueOf = perStore(createQueue);
 
 /**
  * Restores the settings and the wallet list, and sets the wallets opening with their view keys. It
@@ -21,13 +19,13 @@ const startQueueOf = perStore(createQueue);
  * there is a problem in `security`, which it then tries to get past. Never rejects.
  */
 export const startApp = (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
-  startQueueOf(services)(async () => {
+  inQueue(services, 'app start', async () => {
     const { started, problem } = getState().security;
     if (started && !problem) return;
     try {
       void dispatch(lockApp());
       dispatch(watchPresence());
-      const walletIds = await services.records.owners(WALLETS);
+      const walletIds = await services.records.owners(COLLECTIONS.wallets);
       await loadSyncKey(services, walletIds.length > 0);
       const wallets = await readWallets(services, walletIds);
       await dispatch(restoreSettings());
@@ -44,7 +42,7 @@ export const startApp = (): AppThunk<Promise<void>> => (dispatch, getState, serv
 
 /** Erases every wallet and record without a PIN, for those who have lost it or the keystore. */
 export const eraseApp = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
-  await recordQueueOf(services)(async () => {
+  await inQueue(services, 'wallet records', async () => {
     // First, so that a kill leaves either every wallet behind its PIN, or none.
     await services.records.eraseAll();
     for (const { id } of getState().wallets.list) dispatch(walletDeleted({ walletId: id }));

@@ -7,7 +7,7 @@ import { requestApproval } from '../../src/store/security/approval';
 import { beginPinChange, choosePin } from '../../src/store/security/securitySettings';
 import { submitPin } from '../../src/store/security/unlock';
 import { startApp } from '../../src/store/startApp';
-import { openSpendKey } from '../../src/store/wallets/manageWallets';
+import { openSeed, readWalletRecord } from '../../src/store/wallets/walletRecord';
 import { newPhone } from '../support/fakes/native/platform';
 import { addNamed, MemoryPhone, PIN, seedNamed } from '../support/keyedApp';
 
@@ -97,7 +97,8 @@ class Owner {
     const approval = app.dispatch(requestApproval('pay'));
     await this.givePin(app);
     expect(await approval).toBe(true);
-    const spendKey = await app.dispatch(openSpendKey(app.state().wallets.list[0].id));
+    const record = await readWalletRecord(app.services, app.state().wallets.list[0].id);
+    const { spendKey } = await openSeed(app.services, record);
     expect(spendKey).toBe(seedNamed('Savings').spendKey);
     this.tally.payments += 1;
   }

@@ -58,9 +58,9 @@ test('a wallet with a non-ASCII passphrase is restored, and its events arrive', 
   });
   await engine.setNetwork({ node: { url: chain.url }, proxy: null });
   await engine.sync({ walletIds: [walletId] });
-  const { accounts } = await engineWallet(() => engine, walletId).read();
+  const { balance } = await engineWallet(() => engine, walletId).read();
 
-  expect(accounts[0].unlocked).toBe(`${xmr(2)}`);
+  expect(balance).toBe(xmr(2));
   expect(events).toContainEqual(
     expect.objectContaining({ event: 'walletSynced', walletId, height: await chain.height() }),
   );

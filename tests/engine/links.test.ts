@@ -133,7 +133,7 @@ test('a link is ready at exactly 10 confirmations, gives at least its amount, an
     kind: 'claim',
     direction: 'in',
   });
-  await waitFor(() => friend.driver.followedPayments().length === 0);
+  await waitFor(() => friend.driver.openPayments().length === 0);
   expect(friend.total()).toBe(claim.amount);
   expect(friend.total()).toBeGreaterThanOrEqual(AMOUNT);
   await sender.linkWhen(id, 'claimed');
@@ -274,19 +274,25 @@ describe('a wallet with links in every state', () => {
     const engine = await openNodeEngine({ directory: join(root, 'locked'), regtest: true });
     const wallet = { walletId: 'locked', spendKey: maker.spendKey, restoreHeight: 0, ...PASSWORDS };
     const sync = () => engine.sync({ walletIds: [wallet.walletId] });
-    const { readLinks } = engineWallet(() => engine, wallet.walletId);
+    const { read } = engineWallet(() => engine, wallet.walletId);
     try {
       await engine.setNetwork({ node: { url: chain.url }, proxy: null });
       await Promise.all([engine.createWallet(wallet), engine.lockWallets()]);
       await sync();
       await engine.unlockWallet(wallet);
       const firstFunding = Math.min(...maker.links().map(({ height }) => height));
-      expect((await readLinks()).height).toBeLessThanOrEqual(firstFunding + 10);
+      expect((await read()).height).toBeLessThanOrEqual(firstFunding + 10);
 
       await sync();
-      const spendsOf = (links) =>
-        Object.fromEntries(links.map(({ txid, spentBy }) => [txid, spentBy]));
-      expect(spendsOf((await readLinks()).links)).toEqual(spendsOf(maker.links()));
+      const { transactions } = await read();
+      const spenderOf = ({ keyImage }) =>
+        transactions.find((it) => it.linkSpends?.includes(keyImage));
+      const found = transactions
+        .filter(({ link }) => link)
+        .map(({ txid, link }) => [txid, spenderOf(link)?.txid]);
+      expect(Object.fromEntries(found)).toStrictEqual(
+        Object.fromEntries(maker.links().map(({ txid, spentBy }) => [txid, spentBy?.txid])),
+      );
     } finally {
       engine.close();
     }

@@ -42,7 +42,9 @@ async function coldStart(whileStopped = async () => {}) {
   driver = await openDriver({ directory, nodeUrl: chain.url, locked: true });
 }
 
-/** Resolves to the number of transactions that the view key has found by the tip. */
+const inEngine = () => engineWallet(() => driver.app.services.engine, walletId);
+
+/** Resolves to the coins that the view key has found by the tip, and that wait for the spend key. */
 async function scanLocked() {
   const height = await chain.height();
   let synced;
@@ -51,7 +53,7 @@ async function scanLocked() {
   });
   await waitFor(() => synced).finally(unsubscribe);
   expect(access()).toBe('view');
-  return synced.awaitingUnlock;
+  return (await inEngine().read()).coins.filter(({ keyImage }) => keyImage === null);
 }
 
 async function expectSameAsCopyAfterUnlock() {
@@ -65,11 +67,10 @@ test('a locked wallet finds a payment, publishes nothing, and cannot sign', asyn
   await driver.lock();
   const settled = await driver.read(walletId);
   await chain.fund(copy.address, xmr('1'));
-  expect(await scanLocked()).toBe(1);
+  expect(await scanLocked()).toMatchObject([{ amount: `${xmr('1')}` }]);
   expect(await driver.read(walletId)).toEqual(settled);
 
-  const inEngine = engineWallet(() => driver.app.services.engine, walletId);
-  await expect(inEngine.prepare(chain.faucetAddress, xmr('0.1'))).rejects.toThrow('walletLocked');
+  await expect(inEngine().sign(chain.faucetAddress, xmr('0.1'))).rejects.toThrow('walletLocked');
   await expectSameAsCopyAfterUnlock();
   expect(driver.figures(walletId).balance).toBe(xmr('6'));
 });
@@ -137,7 +138,7 @@ test('C6: each of its files, cut in half, is rebuilt with the seed, memo and rec
 test('C6: a wallet whose rings were cut in half can still pay', async () => {
   await coldStart(async () => {
     const files = Object.keys(filesUnder(join(directory, 'wallets', walletId)));
-    const rings = files.filter((path) => path.includes('/rings'));
+    const rings = files.filter((path) => path.includes('/decoys'));
     expect(rings).not.toEqual([]);
     rings.forEach(cutInHalf);
   });

@@ -76,7 +76,7 @@ test('the reviewed transaction is the one that is mined, and its key proves it',
   const tx_key = await driver.transactionKey(walletId, txid);
   const proof = await payee.call('check_tx_key', { txid, tx_key, address });
   expect(BigInt(proof.received)).toBe(xmr(0.1));
-  expect(driver.followedPayments()).toEqual([]);
+  expect(driver.openPayments()).toEqual([]);
   await expectJudgeToAgree();
 });
 

@@ -70,9 +70,9 @@ describe.each(SEEDS)('finds what plain wallet2 finds on the chain of seed %s', (
   test('in a thorough rescan, which makes up for the blocks that it passed while locked', async () => {
     const scan = await scanGenerated(chain);
     await scan.add('a', payees[0]!);
-    // A wrong view key blinds the sieve, so all that is found is wallet2's own doing.
+    // All that is found is then wallet2's own doing.
     await scan.engine.rescan({ walletId: 'a', height: 0, thorough: true });
-    await replaceViewKey(scan, 'a', 2n ** 251n);
+    await editScanFile(scan, 'a', blindSieve);
     await scan.open('a');
     await scan.unlock('a');
 
@@ -88,12 +88,16 @@ describe.each(SEEDS)('finds what plain wallet2 finds on the chain of seed %s', (
   });
 });
 
-/** No spend key hashes to a chosen view key, so this writes one into the wallet's scan file. */
-async function replaceViewKey(
-  scan: Awaited<ReturnType<typeof scanGenerated>>,
-  walletId: string,
-  viewKey: bigint,
-) {
+/** Spoils the sieve's table, which has 51 accounts with 201 fingerprints of 8 bytes. */
+function blindSieve(content: Buffer) {
+  const table = content.indexOf(Buffer.of(1, 51, 201, 1)) + 2;
+  expect(table).toBeGreaterThan(2);
+  for (let account = 0; account < 51; account++) {
+    randomBytes(201 * 8).copy(content, table + account * (2 + 201 * 8) + 2);
+  }
+}
+
+async function editScanFile(scan, walletId: string, edit: (content: Buffer) => void) {
   const path = join(scan.directory, walletId, 'scan');
   const key = createHmac('sha256', PASSWORDS.syncPassword).update(`scan of ${walletId}`).digest();
   const sealed = readFileSync(path);
@@ -101,7 +105,7 @@ async function replaceViewKey(
   const content = xchacha20poly1305(key, sealed.subarray(1, 25), version).decrypt(
     sealed.subarray(25),
   );
-  content.set(scalarBytes(viewKey), 1);
+  edit(Buffer.from(content.buffer, content.byteOffset, content.length));
   const nonce = randomBytes(24);
   await scan.restart(() =>
     writeFileSync(
@@ -127,20 +131,18 @@ test('view keys at both ends of their range and at each seam work, alone and tog
   const ids = viewKeys.map((viewKey) => viewKey.toString(16));
   for (const id of ids) {
     await scan.add(id, new Payee(id));
-    await replaceViewKey(scan, id, BigInt(`0x${id}`));
+    // No spend key hashes to a chosen view key.
+    await editScanFile(scan, id, (content) => content.set(scalarBytes(BigInt(`0x${id}`)), 1));
   }
   for (const id of ids) await scan.open(id);
-  const awaiting = () =>
-    scan.events
-      .splice(0)
-      .flatMap((event) => ('awaitingUnlock' in event ? event.awaitingUnlock : []));
+  const found = () => Promise.all(ids.map(async (id) => (await scan.read(id)).transactions.length));
 
   payEach();
   for (const id of ids) await scan.sync(id);
-  expect(awaiting()).toEqual(ids.map(() => 6));
+  expect(await found()).toEqual(ids.map(() => 6));
   payEach();
   await scan.sync(...ids);
-  expect(awaiting()).toEqual(ids.map(() => 12));
+  expect(await found()).toEqual(ids.map(() => 12));
 });
 
 test.each([false, true])(

@@ -85,7 +85,7 @@ test.each([false, true])(
       paying.mine([paying.sweep(payment.output)]);
       await scan.sync('a');
       return {
-        found: [pool.length, (await scan.read('a')).transactionCount],
+        found: [pool.length, (await scan.read('a')).transactions.length],
         // Requests that leave together may arrive in any order.
         requests: scan.relay.requests
           .map(({ path, body }) => `${path} ${body.toString('hex')}`)
@@ -174,7 +174,7 @@ describe.each([false, true])('the pool (old node: %s)', (old) => {
     await scan.add('a', payee);
     await scan.add('b', payee);
     await scan.sync('a', 'b');
-    expect((await scan.read('b')).pool).toMatchObject([{ received: '4', height: null }]);
+    expect((await scan.read('b')).pool).toMatchObject([{ coins: [{ amount: '4' }], height: null }]);
 
     scan.relay.requests.length = 0;
     busy.pool = busy.pool.slice(1, -1);
@@ -193,11 +193,11 @@ describe.each([false, true])('the pool (old node: %s)', (old) => {
     await scan.add('a', payee);
     await scan.engine.lockWallets();
     await scan.sync('a');
-    expect(scan.events.at(-1)).toMatchObject({ event: 'walletSynced', awaitingUnlock: 1 });
+    expect(await scan.read('a')).toMatchObject({ hasKeyImages: false });
     await scan.unlock('a');
     expect(await scan.read('a')).toMatchObject({
-      transactions: [{ received: '4' }],
-      pool: [{ spent: '4', received: '0' }],
+      transactions: [{ coins: [{ amount: '4' }] }],
+      pool: [{ spends: [{ amount: '4' }], coins: [] }],
     });
   });
 
@@ -218,6 +218,9 @@ describe.each([false, true])('the pool (old node: %s)', (old) => {
       { times: 1 },
     );
     await scan.sync('a');
-    expect(await scan.read('a')).toMatchObject({ transactions: [{ received: '4' }], pool: [] });
+    expect(await scan.read('a')).toMatchObject({
+      transactions: [{ coins: [{ amount: '4' }] }],
+      pool: [],
+    });
   });
 });

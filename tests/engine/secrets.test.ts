@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { deleteWallet } from '../../src/store/wallets/deleteWallet';
-import { WALLETS } from '../../src/store/wallets/walletRecord';
+import { COLLECTIONS } from '../../src/store/collections';
 import { openHeadlessApp } from '../../tools/headless/openHeadlessApp';
 import { openSqlFile } from '../../tools/support/openSqlFile';
 import { spawnChild } from '../../tools/support/spawnChild';
@@ -41,7 +41,7 @@ test('no file or log line holds a secret, an address, a name or a memo in the cl
 test('a deleted wallet leaves no file, and not even its sealed seed in a free page', async () => {
   const database = openSqlFile(join(directory, 'records.db'));
   const sql = 'SELECT wallet, sealed FROM records WHERE collection = ?';
-  const [[{ wallet, sealed }, kept]] = database.run([{ sql, params: [WALLETS.name] }]);
+  const [[{ wallet, sealed }, kept]] = database.run([{ sql, params: [COLLECTIONS.wallets.name] }]);
   database.close();
   const traces = { id: wallet, sealedSeed: sealed.slice(-60) };
   expect(findLeaks(traces, filesUnder(directory)).length).toBeGreaterThan(1);
@@ -49,6 +49,7 @@ test('a deleted wallet leaves no file, and not even its sealed seed in a free pa
   const app = await openHeadlessApp({ directory, nodeUrl: 'http://127.0.0.1:1' });
   await app.approve(app.dispatch(deleteWallet(wallet)));
   await app.stop();
-  expect(readdirSync(join(directory, 'wallets'))).toEqual([kept.wallet]);
+  // The rings of links belong to no wallet.
+  expect(readdirSync(join(directory, 'wallets'))).toEqual([kept.wallet, 'swept.links']);
   expect(findLeaks(traces, filesUnder(directory))).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { testNode } from '../../src/store/network/checkNode';
+import { testNode } from '../../src/store/sync/checkNode';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { selectNodeProblem } from '../../src/store/network/networkSelectors';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';

@@ -9,7 +9,6 @@ import { removeDirectory, temporaryDirectory } from '../../tools/support/tempora
 import { createEngineWallet, PASSWORDS } from '../support/engineWallet';
 import { xmr } from '../support/xmr';
 
-const FUNDED = { accounts: [{ unlocked: `${xmr(1)}` }] };
 const directory = temporaryDirectory('wallet-files');
 let chain: Chain;
 let engine: Awaited<ReturnType<typeof openNodeEngine>>;
@@ -71,8 +70,8 @@ test('locking leaves no copy of the spend key in memory, and nothing is logged o
     const txid = await chain.fund(wallet.address, xmr(1));
     await wallet.sync();
     // Monero's library logs this failure with the amounts.
-    await expect(wallet.prepare(wallet.address, xmr(0.9999))).rejects.toThrow('notEnoughFunds');
-    const { keyImages } = await wallet.prepare(chain.faucetAddress, xmr(0.1));
+    await expect(wallet.sign(wallet.address, xmr(0.9999))).rejects.toThrow('notEnoughFunds');
+    const { keyImages } = await wallet.sign(chain.faucetAddress, xmr(0.1));
 
     const spendKey = Buffer.from(wallet.spendKey, 'hex');
     expect(memoryHolds(child.pid, spendKey)).toBe(true);
@@ -83,7 +82,7 @@ test('locking leaves no copy of the spend key in memory, and nothing is logged o
     const files = fs
       .globSync('**/*', { cwd: home, withFileTypes: true })
       .filter((entry) => entry.isFile());
-    expect(files.map(({ name }) => name).sort()).toEqual(['key', 'ledger', 'rings', 'scan']);
+    expect(files.map(({ name }) => name).sort()).toEqual(['coins', 'decoys', 'key', 'scan']);
     const stored = Buffer.concat(
       files.map((file) => fs.readFileSync(join(file.parentPath, file.name))),
     );
@@ -97,33 +96,48 @@ test('locking leaves no copy of the spend key in memory, and nothing is logged o
   }
 });
 
-describe('a file that cannot be replaced', () => {
-  /** Gives how the sync ended, after checking that a stop at that point loses nothing. */
-  async function syncWithout(name) {
+test.each(['scan', 'coins'])(
+  'a file of %s that cannot be written is a fault, and loses nothing',
+  async (name) => {
     const wallet = await createEngineWallet(() => engine, await chain.height());
     const path = join(directory, wallet.walletId, name);
-    const before = fs.readFileSync(path);
-    // The new content goes to this name first, and a folder cannot be written.
-    const obstacle = `${path}.new`;
-    fs.mkdirSync(join(obstacle, 'inside'), { recursive: true });
+    fs.renameSync(path, `${path}.aside`);
+    fs.mkdirSync(join(path, 'inside'), { recursive: true });
     const txid = await chain.fund(wallet.address, xmr(1));
-    const outcome = await wallet.sync().catch((error) => error);
+    await expect(wallet.sync()).rejects.toThrow('saveFailed');
 
     await restart();
-    expect(fs.readFileSync(path)).toEqual(before);
-    fs.rmSync(obstacle, { recursive: true });
+    fs.rmSync(path, { recursive: true });
+    fs.renameSync(`${path}.aside`, path);
     await wallet.reopen();
-    expect(await wallet.sync()).toMatchObject({ transactions: [{ txid }], ...FUNDED });
-    return outcome;
+    expect(await wallet.sync()).toMatchObject({ transactions: [{ txid }], balance: xmr(1) });
+  },
+);
+
+test('a file of coins that is cut short at any point loses nothing that a sync cannot mend', async () => {
+  const wallet = await createEngineWallet(() => engine, await chain.height());
+  const folder = join(directory, wallet.walletId);
+  for (let payment = 0; payment < 2; payment++) {
+    await chain.fund(wallet.address, xmr(1));
+    await wallet.sync();
+    await engine.lockWallets();
+    await restart();
+    await wallet.reopen();
   }
-
-  test("fails the sync where it is the scan's", async () => {
-    expect(await syncWithout('scan')).toMatchObject({ code: 'saveFailed' });
-  });
-
-  test("hides no money where it is the ledger's, since the scan's file keeps what that lacks", async () => {
-    expect(await syncWithout('ledger')).toMatchObject(FUNDED);
-  });
+  await restart();
+  fs.cpSync(folder, `${folder}.whole`, { recursive: true });
+  const { size } = fs.statSync(join(folder, 'coins'));
+  for (const kept of [size - 1, size - 100, size >> 1, 3, 0]) {
+    fs.cpSync(`${folder}.whole`, folder, { recursive: true });
+    fs.truncateSync(join(folder, 'coins'), kept);
+    // The app rebuilds a damaged wallet from its seed.
+    await wallet
+      .reopen()
+      .catch((error) => (error.code === 'walletDamaged' ? wallet.create() : Promise.reject(error)));
+    expect([kept, (await wallet.sync()).balance]).toEqual([kept, xmr(2)]);
+    await restart();
+  }
+  fs.rmSync(`${folder}.whole`, { recursive: true });
 });
 
 test('files that are missing, or that belong to another wallet, read as damaged', async () => {
@@ -132,13 +146,13 @@ test('files that are missing, or that belong to another wallet, read as damaged'
   );
   await restart();
   fs.copyFileSync(
-    join(directory, first.walletId, 'ledger'),
-    join(directory, second.walletId, 'ledger'),
+    join(directory, first.walletId, 'coins'),
+    join(directory, second.walletId, 'coins'),
   );
   fs.rmSync(join(directory, first.walletId), { recursive: true });
   await expect(first.reopen()).rejects.toThrow('walletDamaged');
   await expect(second.reopen()).rejects.toThrow('walletDamaged');
-  await expect(second.read()).rejects.toThrow('walletLocked');
+  await expect(second.read()).rejects.toThrow('walletNotOpen');
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { primaryAddressOf, reduceToKey } from '../../src/monero/keys';
 import type { EngineEvent, WalletEngine } from '../../src/services/engine/WalletEngine';
-import { REGTEST_SETTINGS } from '../../tools/chain/regtestSettings';
+import { engineWallet } from './engineWallet';
+import { qrPhoto } from './qrPhoto';
 import { xmr } from './xmr';
 
 type Maybe<Value> = Value | Promise<Value>;
@@ -14,6 +15,8 @@ export interface EngineWorld {
   pay(address: string, amount: bigint): Maybe<string>;
   mine(blocks: number): Maybe<unknown>;
   popBlocks(count: number): Maybe<unknown>;
+  /** The node answers nothing, until the function that this returns is called. */
+  stallNode(): () => void;
 }
 
 const newKey = () => Buffer.from(reduceToKey(randomBytes(32))).toString('hex');
@@ -24,22 +27,17 @@ export function describeEngineContract(world: () => EngineWorld) {
   const walletId = 'first';
   const keys = { spendKey: newKey(), password: 'main', syncPassword: 'view' };
   const stranger = primaryAddressOf(newKey());
-  const order = {
-    walletId,
-    account: 0,
-    address: stranger,
-    amount: `${xmr(0.25)}` as const,
-    reservedKeyImages: [],
-    maxFeeRate: REGTEST_SETTINGS.maxFeeRate,
-  };
+  const amount = xmr(0.25);
   let engine: WalletEngine;
   let paidAt: number;
 
   const connect = () => engine.setNetwork({ node: { url: world().nodeUrl }, proxy: null });
-  async function read(reservedKeyImages: string[] = [], fromHeight = 0) {
+  const wallet = engineWallet(() => engine, walletId);
+  const read = wallet.sync;
+  const changesAfter = async (after: string | null) => {
     await engine.sync({ walletIds: [walletId] });
-    return engine.readWallet({ walletId, fromHeight, reservedKeyImages });
-  }
+    return engine.readChanges({ walletId, after });
+  };
 
   beforeAll(async () => {
     engine = await world().restart();
@@ -60,6 +58,12 @@ export function describeEngineContract(world: () => EngineWorld) {
     });
   });
 
+  test('says when the newest block of a node was made', async () => {
+    await world().mine(1);
+    const { blockTime } = await engine.probeBlocks({});
+    expect(Math.abs((blockTime ?? 0) - Date.now() / 1000)).toBeLessThan(3600);
+  });
+
   test('derives the subaddresses that Monero does', async () => {
     const spendKey = '148d78d2aba7dbca5cd8f6abcfb0b3c009ffbdbea1ff373d50ed94d78286640e';
     await engine.createWallet({ ...keys, walletId: 'known', spendKey, restoreHeight: 0 });
@@ -73,120 +77,203 @@ export function describeEngineContract(world: () => EngineWorld) {
     await expect(engine.subaddresses(asked)).rejects.toMatchObject(failure('walletNotOpen'));
   });
 
-  test('shows a payment in the pool, then locked, then spendable at 10 confirmations', async () => {
+  test('shows a payment in the pool and then in a block, and tells a reader only what is new', async () => {
     const [subaddress] = await engine.subaddresses({ walletId, account: 0, from: 3, count: 1 });
     const txid = await world().pay(subaddress, xmr(2));
-    const payment = {
-      txid,
-      received: `${xmr(2)}`,
-      spent: '0',
-      account: 0,
-      subaddresses: [{ account: 0, index: 3 }],
-    };
-    expect(await read()).toMatchObject({
-      accounts: [{ account: 0, unlocked: '0', locked: [], highestPaidIndex: 0 }],
-      transactions: [],
-      pool: [{ ...payment, height: null, unlockHeight: null }],
-    });
+    const coins = [{ amount: `${xmr(2)}`, account: 0, index: 3, keyImage: expect.any(String) }];
+    const pooled = await changesAfter(null);
+    expect(pooled).toMatchObject({ kept: 0, added: [], pool: [{ txid, coins, height: null }] });
 
     paidAt = await world().height();
     await world().mine(9);
-    const unlockHeight = paidAt + 10;
-    expect(await read()).toMatchObject({
+    const mined = await changesAfter(pooled.cursor);
+    expect(mined).toMatchObject({
       height: paidAt + 9,
-      accounts: [
-        { unlocked: '0', locked: [{ amount: `${xmr(2)}`, unlockHeight }], highestPaidIndex: 3 },
-      ],
-      transactions: [{ ...payment, height: paidAt, unlockHeight }],
+      kept: 0,
+      added: [{ txid, coins, height: paidAt }],
       pool: [],
+      hasKeyImages: true,
     });
-    await expect(engine.preparePayment(order)).rejects.toMatchObject(failure('notEnoughFunds'));
+    expect(mined.added[0]).not.toHaveProperty('spends');
 
     await world().mine(1);
-    expect(await read([], paidAt + 1)).toMatchObject({
-      accounts: [{ unlocked: `${xmr(2)}`, locked: [] }],
-      transactions: [],
-      transactionCount: 1,
+    expect(await changesAfter(mined.cursor)).toMatchObject({
+      height: paidAt + 10,
+      kept: 1,
+      added: [],
     });
+    expect(await changesAfter('unknown')).toMatchObject({ kept: 0, added: [{ txid }] });
   });
 
-  test('prepares a payment without changing the wallet, and leaves reserved outputs alone', async () => {
+  test('builds and signs without changing the wallet, and only from the coins that it is given', async () => {
     const before = await read();
-    const signed = await engine.preparePayment(order);
-    expect(signed).toMatchObject({ address: stranger, amount: order.amount });
-    expect(BigInt(signed.amount) + BigInt(signed.fee) + BigInt(signed.change)).toBe(xmr(2));
+    const built = await wallet.build(stranger, amount);
+    expect(amount + BigInt(built.fee) + BigInt(built.change)).toBe(xmr(2));
+    expect(await engine.signPayment({ walletId, ...built, addresses: [stranger] })).toMatchObject({
+      keyImages: [before.coins[0].keyImage],
+      fee: built.fee,
+      payouts: [{ amount: `${amount}`, owner: null }],
+      coins: [{ amount: built.change, account: 0, index: 0 }],
+      unlockTime: 0,
+    });
     expect(await read()).toEqual(before);
-
-    const { keyImages } = signed;
-    expect(await read(keyImages)).toMatchObject({
-      accounts: [{ unlocked: '0' }],
-      reserved: [{ keyImage: keyImages[0], account: 0, amount: `${xmr(2)}`, spentBy: null }],
-    });
-    const reserving = { ...order, reservedKeyImages: keyImages };
-    await expect(engine.preparePayment(reserving)).rejects.toMatchObject(failure('notEnoughFunds'));
-    expect(await engine.preparePayment({ ...reserving, onlyKeyImages: keyImages })).toMatchObject({
-      keyImages,
-    });
+    await expect(wallet.build(stranger, amount, { coins: [] })).rejects.toMatchObject(
+      failure('notEnoughFunds'),
+    );
   });
 
   test('takes the fee out of Max, and refuses too much or too dear a payment', async () => {
-    const all = await engine.preparePayment({ ...order, amount: 'max' });
-    expect([BigInt(all.amount) + BigInt(all.fee), all.change]).toEqual([xmr(2), '0']);
-    await expect(engine.preparePayment({ ...order, amount: `${xmr(2)}` })).rejects.toMatchObject(
-      failure('notEnoughFunds'),
-    );
-    await expect(engine.preparePayment({ ...order, maxFeeRate: 1 })).rejects.toMatchObject(
+    const all = await wallet.sign(stranger, 'max');
+    expect([BigInt(all.payouts[0].amount) + BigInt(all.fee), all.coins]).toEqual([xmr(2), []]);
+    await expect(wallet.build(stranger, xmr(2))).rejects.toMatchObject({
+      ...failure('notEnoughFunds'),
+      details: { fee: expect.any(String), feePerInput: expect.any(String) },
+    });
+    await expect(wallet.build(stranger, amount, { maxFeeRate: 1 })).rejects.toMatchObject(
       failure('feeTooHigh'),
     );
   });
 
+  test('ends a build or a sync that waits for the node when it is told to', async () => {
+    const { coins } = await read();
+    await world().mine(1);
+    const release = world().stallNode();
+    const recipients = [{ address: stranger, amount: 'max' as const }];
+    const order = { walletId, coins: [coins[0].keyImage], recipients, maxFeeRate: 1e9 };
+    const waiting = [engine.buildPayment(order), engine.sync({ walletIds: [walletId] })];
+    const outcomes = waiting.map((call) => call.catch((error) => error.code));
+    await engine.cancelPayments();
+    expect(await outcomes[0]).toBe('stopped');
+    await engine.stopSync();
+    expect(await outcomes[1]).toBe('stopped');
+    release();
+  });
+
   test('follows a payment through the pool, a block and a reorg, and refuses its rival', async () => {
-    const signed = await engine.preparePayment(order);
-    const rival = await engine.preparePayment(order);
-    const { txid, fee, change, keyImages } = signed;
+    const before = await changesAfter(null);
+    const [signed, rival] = [
+      await wallet.sign(stranger, amount),
+      await wallet.sign(stranger, amount),
+    ];
+    const { txid, fee, coins, keyImages } = signed;
     expect(await engine.broadcast(signed)).toEqual({ accepted: true });
     expect(await engine.broadcast(signed)).toEqual({ accepted: true });
     expect(await engine.broadcast(rival)).toEqual({ accepted: false, reason: 'doubleSpend' });
-    const spend = { txid, fee, spent: `${xmr(2)}`, received: change, subaddresses: [] };
-    expect(await read(keyImages)).toMatchObject({
-      accounts: [{ unlocked: '0', locked: [] }],
-      pool: [spend],
-      reserved: [{ spentBy: { txid, height: null } }],
-    });
+    const spend = {
+      txid,
+      fee,
+      coins,
+      spends: [{ keyImage: keyImages[0], amount: `${xmr(2)}`, account: 0 }],
+    };
+    expect(await changesAfter(before.cursor)).toMatchObject({ kept: 1, added: [], pool: [spend] });
 
     const height = await world().height();
     await world().mine(2);
-    const mined = {
-      accounts: [{ unlocked: '0', locked: [{ amount: change, unlockHeight: height + 10 }] }],
-      transactions: [{ height: paidAt }, { ...spend, height }],
-      pool: [],
-      reserved: [{ spentBy: { txid, height } }],
-    };
-    expect(await read(keyImages)).toMatchObject(mined);
-    await world().popBlocks(2);
-    await world().mine(3);
-    expect(await read(keyImages)).toMatchObject(mined);
+    const mined = await changesAfter(before.cursor);
+    expect(mined).toMatchObject({ kept: 1, added: [{ ...spend, height }], pool: [] });
+    await world().popBlocks(3);
+    await world().mine(12);
+    expect(await changesAfter(mined.cursor)).toMatchObject({
+      kept: 1,
+      added: [{ ...spend, height: height - 1 }],
+    });
   });
 
-  test('syncs without the spend key, but tells and signs nothing until it is unlocked', async () => {
+  test('finds the link that a payment funds, opens it, and shows its spend to whoever watches', async () => {
+    const [{ keyImage: linkId }] = (await read()).coins;
+    const { secret, address } = await engine.linkKey({ walletId, linkId });
+    const funding = await wallet.sign(address, amount);
+    const height = await world().height();
+    await engine.broadcast(funding);
+    await world().mine(10);
+    const { link } = (await read()).transactions.at(-1);
+    expect(link).toMatchObject({ id: linkId, amount: `${amount}` });
+
+    await engine.openLink({ walletId: 'link', secret, height });
+    const opened = engineWallet(() => engine, 'link');
+    expect((await opened.sync()).coins).toMatchObject([{ keyImage: link.keyImage }]);
+    const sweep = await opened.sign(stranger, 'max');
+    await engine.deleteWallet({ walletId: 'link' });
+
+    await engine.createWallet({
+      ...keys,
+      walletId: 'watcher',
+      spendKey: newKey(),
+      restoreHeight: height,
+    });
+    await engine.watchCoins({
+      walletId: 'watcher',
+      keyImages: sweep.keyImages,
+      fromHeight: height,
+    });
+    await engine.broadcast(sweep);
+    await world().mine(1);
+    for (const each of [wallet, engineWallet(() => engine, 'watcher')]) {
+      expect((await each.sync()).transactions.at(-1)).toMatchObject({
+        txid: sweep.txid,
+        coins: [],
+        linkSpends: [link.keyImage],
+      });
+    }
+    await engine.deleteWallet({ walletId: 'watcher' });
+  });
+
+  test('syncs, reads and builds without the spend key, and signs nothing until it is unlocked', async () => {
     await engine.lockWallets();
     const txid = await world().pay(primaryAddressOf(keys.spendKey), xmr(1));
     await world().mine(1);
     const events: EngineEvent[] = [];
     const unsubscribe = engine.subscribe((event) => events.push(event));
-    await expect(read()).rejects.toMatchObject(failure('walletLocked'));
-    await expect(engine.preparePayment(order)).rejects.toMatchObject(failure('walletLocked'));
+    const locked = await changesAfter(null);
     unsubscribe();
-    const height = await world().height();
     expect(events.at(-1)).toMatchObject({
       event: 'walletSynced',
       walletId,
-      height,
-      awaitingUnlock: 1,
+      height: await world().height(),
     });
+    expect(locked.hasKeyImages).toBe(false);
+    expect(locked.added.at(-1)).toMatchObject({
+      txid,
+      coins: [{ amount: `${xmr(1)}`, keyImage: null }],
+    });
+    const signing = { walletId, ...(await wallet.build(stranger, amount)), addresses: [stranger] };
+    await expect(engine.signPayment(signing)).rejects.toMatchObject(failure('walletLocked'));
+    await expect(wallet.linkKey()).rejects.toMatchObject(failure('walletLocked'));
 
     await engine.unlockWallet({ walletId, password: keys.password });
-    expect((await read()).transactions.at(-1)).toMatchObject({ txid });
+    await expect(engine.signPayment(signing)).resolves.toHaveProperty('blob');
+    expect(await changesAfter(locked.cursor)).toMatchObject({
+      hasKeyImages: true,
+      kept: locked.added.length - 1,
+      added: [{ txid, coins: [{ keyImage: expect.any(String) }] }],
+    });
+  });
+
+  test('answers the calls that need no wallet, and refuses the network while it is off', async () => {
+    const offset = (passphrase: string) =>
+      engine.applySeedOffset({ spendKey: keys.spendKey, passphrase });
+    const keysOf = (await Promise.all(['a', 'a', 'b'].map(offset))).map(({ spendKey }) => spendKey);
+    expect(new Set([keys.spendKey, ...keysOf]).size).toBe(3);
+    expect((await engine.seedWordLists()).filter(({ words }) => words.length !== 1626)).toEqual([]);
+    expect(
+      await engine.decodeQr({
+        jpeg: qrPhoto('faded away', { dark: 200, light: 200 }).toString('base64'),
+      }),
+    ).toEqual({ text: null });
+
+    await engine.setNetwork({ node: { url: world().nodeUrl }, proxy: null, offline: true });
+    const resolvers = [new URL(world().nodeUrl).host];
+    const asking = [
+      engine.httpGet({ url: world().nodeUrl, timeoutMs: 1000, maxBytes: 1000 }),
+      engine.lookUpTxt({ name: 'shop.example.org', resolvers, phoneResolvers: resolvers }),
+      engine.broadcast({ blob: '00' }),
+    ];
+    expect(await Promise.all(asking.map((call) => call.catch(({ code }) => code)))).toEqual([
+      'offline',
+      'offline',
+      'offline',
+    ]);
+    await connect();
   });
 
   test('comes back from a restart as it was, and only with its passwords', async () => {

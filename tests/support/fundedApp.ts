@@ -13,6 +13,8 @@ export async function setUpFunded() {
   const { dispatch, getState, node, walletId } = app;
   const address = primaryAddressOf('01'.padEnd(64, '0'));
   const order = { walletId, account: 0, address, amount: `${xmr(0.5)}`, memo: '' };
+  const review = ({ address, amount, alias, ...fields } = order) =>
+    dispatch(preparePayment({ ...fields, recipients: [{ address, amount, alias }] }));
 
   async function mine(blocks) {
     node.mine(blocks);
@@ -24,7 +26,7 @@ export async function setUpFunded() {
     await pass();
   }
   async function pay(asked = order) {
-    await dispatch(preparePayment(asked));
+    await review(asked);
     const { attempt } = getState().payments.review.prepared;
     await confirm();
     return attempt;
@@ -32,5 +34,5 @@ export async function setUpFunded() {
 
   node.pay(getState().wallets.list[0].address, xmr(1), xmr(1), xmr(1));
   await mine(10);
-  return { ...app, order, mine, confirm, pay };
+  return { ...app, order, review, mine, confirm, pay };
 }

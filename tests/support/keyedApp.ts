@@ -5,6 +5,7 @@ import type { Seed } from '../../src/monero/seed/Seed';
 import { createMemoryPorts, createMemoryServices } from './fakes/createMemoryServices';
 import { createMemoryEngine } from './fakes/engine/createMemoryEngine';
 import { type AppStore, createStore } from '../../src/store/createStore';
+import { loadLedgers } from '../../src/store/ledger/settleWallet';
 import { choosePin } from '../../src/store/security/securitySettings';
 import { submitPin } from '../../src/store/security/unlock';
 import { startApp } from '../../src/store/startApp';
@@ -69,6 +70,7 @@ export class MemoryPhone {
     await app.dispatch(choosePin(PIN));
     const wallets = [];
     for (const name of names) wallets.push(await app.dispatch(addNamed(name)));
+    await app.dispatch(loadLedgers());
     return { ...app, ids: wallets.map(({ id }) => id) };
   }
 

@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { runBackgroundSync } from '../../src/store/background/runBackgroundSync';
 import { resolveRecipient } from '../../src/store/names/resolveRecipient';
-import { testNode } from '../../src/store/network/checkNode';
+import { testNode } from '../../src/store/sync/checkNode';
 import { changeAndSave, saveNode } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
 import { selectQuote } from '../../src/store/prices/priceSelectors';

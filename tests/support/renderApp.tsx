@@ -9,6 +9,7 @@ import { followLanguage } from '../../src/followLanguage';
 import { createSeed } from '../../src/monero/seed/deriveSeed';
 import { createMemoryServices } from './fakes/createMemoryServices';
 import { createStore } from '../../src/store/createStore';
+import { selectHead } from '../../src/store/ledger/ledgerSelectors';
 import { networkAllowed } from '../../src/store/network/networkSlice';
 import { choosePin } from '../../src/store/security/securitySettings';
 import { startApp } from '../../src/store/startApp';
@@ -34,7 +35,7 @@ export async function startTestApp(services = createMemoryServices()) {
   const { node } = services.engine;
   const isSynced = (walletId: string) =>
     selectIsSynced(store.getState(), walletId) &&
-    store.getState().ledger[walletId]?.height === node.height;
+    selectHead(store.getState(), walletId).height === node.height;
 
   const app = {
     store,

@@ -26,8 +26,7 @@ export async function startScanning(
   }
   let engine = await openEngine();
 
-  const read = (walletId: string, reservedKeyImages: string[] = []) =>
-    engineWallet(() => engine, walletId).read(reservedKeyImages);
+  const read = (walletId: string) => engineWallet(() => engine, walletId).read();
   return {
     get engine() {
       return engine;
@@ -42,10 +41,7 @@ export async function startScanning(
     sync: (...walletIds: string[]) => engine.sync({ walletIds }),
     useNode: (url: string) => engine.setNetwork({ node: { url }, proxy: null }),
     /** Of all accounts, locked or not. */
-    async balance(walletId: string) {
-      const { transactions } = await read(walletId);
-      return transactions.reduce((sum, row) => sum + BigInt(row.received) - BigInt(row.spent), 0n);
-    },
+    balance: async (walletId: string) => (await read(walletId)).balance,
     /** A cold start, after which no wallet is open. */
     async restart(meanwhile?: () => unknown) {
       engine.close();
@@ -94,13 +90,19 @@ export async function readTruth(wallet: RpcWallet) {
 }
 
 export async function expectTruth(scanning: ScanningEngine, walletId: string, truth: Truth) {
-  const keyImages = truth.outputs.map(({ keyImage }) => keyImage);
-  const { reserved, transactions } = await scanning.read(walletId, keyImages);
+  const { transactions, coins, balance } = await scanning.read(walletId);
+  const unspent = new Set(coins.map(({ keyImage }) => keyImage));
+  const made = new Map(transactions.flatMap((it) => it.coins).map((coin) => [coin.keyImage, coin]));
   expect({
-    outputs: reserved
-      .map(({ spentBy, ...output }) => ({ ...output, spent: spentBy !== null }))
+    outputs: [...made.values()]
+      .map(({ keyImage, account, amount }) => ({
+        keyImage,
+        account,
+        amount,
+        spent: !unspent.has(keyImage),
+      }))
       .sort(byKeyImage),
     transactions: transactions.map(({ txid, height }) => `${height} ${txid}`).sort(),
-    balance: await scanning.balance(walletId),
+    balance,
   }).toEqual(truth);
 }

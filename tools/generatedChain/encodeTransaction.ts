@@ -24,6 +24,8 @@ export interface Transaction {
   extra: Buffer;
   /** In the format from before RingCT, with amounts in the clear. */
   legacy?: boolean;
+  /** A height, or seconds since 1970, before which its outputs cannot be spent. */
+  unlockTime?: bigint;
 }
 
 export const FEE = 30_000_000n;
@@ -53,9 +55,9 @@ function encodeOutputs({ outputs, extra }: Transaction, amountsShow: boolean): P
 
 /** Pruned, as nodes send it to wallets: without proofs and signatures. */
 export function encodeTransaction(transaction: Transaction): Buffer {
-  const { inputs, outputs, legacy = false } = transaction;
+  const { inputs, outputs, legacy = false, unlockTime = 0n } = transaction;
   const prefix = [
-    [legacy ? 1 : 2, 0, ...varint(inputs.length)],
+    [legacy ? 1 : 2, ...varint(unlockTime), ...varint(inputs.length)],
     ...inputs.flatMap(encodeInput),
     ...encodeOutputs(transaction, legacy),
   ];

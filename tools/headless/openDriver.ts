@@ -6,15 +6,16 @@ import { changeAndSave, saveNode } from '../../src/store/network/editNetwork';
 import { selectNetwork } from '../../src/store/network/networkSelectors';
 import { nodeSelected } from '../../src/store/network/networkSlice';
 import { draftRestoredWallet, loadWordLists } from '../../src/store/restore/draftWallet';
-import { rescanWallet } from '../../src/store/restore/rescanWallet';
 import { lockApp } from '../../src/store/security/keys';
+import { eraseApp } from '../../src/store/startApp';
+import { rescanWallet } from '../../src/store/sync/rescanWallet';
 import { deleteWallet } from '../../src/store/wallets/deleteWallet';
 import { addWallet } from '../../src/store/wallets/manageWallets';
 import { selectWallets } from '../../src/store/wallets/walletSelectors';
 import { ledgerVerbs } from './ledgerVerbs';
 import { type HeadlessApp, type HeadlessOptions, openHeadlessApp } from './openHeadlessApp';
 import { paymentVerbs } from './paymentVerbs';
-import { syncVerbs, whenRecordsAreRead } from './syncVerbs';
+import { syncVerbs, whenSettled } from './syncVerbs';
 
 export interface DriverOptions extends HeadlessOptions {
   pollMs?: number;
@@ -31,7 +32,7 @@ export async function openDriver({ pollMs, config, ...options }: DriverOptions) 
     ...options,
     config: pollMs === undefined ? config : { ...config, pollMs },
   });
-  await whenRecordsAreRead(app);
+  await whenSettled(app);
   return {
     /** For what is no matter of the ledger: settings, the network, and faults in a service. */
     app,
@@ -87,6 +88,7 @@ function phoneVerbs({ dispatch, getState, services, unlock, stop }: HeadlessApp)
     unlock,
     stop,
     lock: () => dispatch(lockApp()),
+    erase: () => dispatch(eraseApp()),
     addContact: (name: string, address: string) =>
       dispatch(saveContact({ name, destination: address })),
     contacts: () =>

@@ -1,22 +1,25 @@
 import { parseAddress } from '../../src/monero/address';
 import { atomicText } from '../../src/monero/amount';
+import { amountOf, isToItself, keyImagesOf } from '../../src/monero/ledger/Payment';
+import { isOpen } from '../../src/monero/ledger/paymentState';
 import { WalletError } from '../../src/monero/WalletError';
+import { selectPayment, selectPayments } from '../../src/store/ledger/ledgerSelectors';
 import { checkClaim, openClaimLink, prepareClaim } from '../../src/store/links/claimLink';
-import { readLinkUrl } from '../../src/store/links/linkRecords';
 import { selectClaim } from '../../src/store/links/linkSelectors';
 import { prepareLink } from '../../src/store/links/prepareLink';
 import { reclaimLink } from '../../src/store/links/reclaimLink';
+import { readLinkUrl } from '../../src/store/links/shareLink';
 import { broadcastPayment } from '../../src/store/payments/broadcastPayment';
 import { confirmPayment } from '../../src/store/payments/confirmPayment';
-import { selectPayments, selectReview } from '../../src/store/payments/paymentSelectors';
-import { reviewClosed } from '../../src/store/payments/paymentsSlice';
+import { reviewClosed, selectReview } from '../../src/store/payments/paymentsSlice';
+import { preparePayment, prepareTransfer } from '../../src/store/payments/preparePayment';
+import { readTransactionKey } from '../../src/store/payments/readTransactionKey';
 import {
+  pauseResending,
   prepareCancel,
   preparePayAgain,
-  preparePayment,
-  prepareTransfer,
-} from '../../src/store/payments/preparePayment';
-import { readTransactionKey } from '../../src/store/payments/readTransactionKey';
+  prepareSafetyMove,
+} from '../../src/store/payments/waysOut';
 import type { AppThunk } from '../../src/store/types';
 import type { HeadlessApp } from './openHeadlessApp';
 
@@ -32,10 +35,12 @@ export interface Order {
   coins?: string[];
 }
 
-const intentOf = (walletId: string, amount: Amount, memo: string, account = 0) => ({
+const asText = (amount: Amount) => (amount === 'max' ? amount : atomicText(amount));
+
+const fieldsOf = (walletId: string, amount: Amount, memo: string) => ({
   walletId,
-  account,
-  amount: amount === 'max' ? amount : atomicText(amount),
+  account: 0,
+  amount: asText(amount),
   memo,
 });
 
@@ -55,10 +60,11 @@ export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
     return {
       txid: attempt.txid,
       blob: attempt.blob,
-      amount: BigInt(attempt.amount),
+      amount: amountOf(attempt),
       fee: BigInt(attempt.fee),
-      keyImages: attempt.keyImages,
-      recipients: [intent.address as string],
+      keyImages: keyImagesOf(attempt),
+      recipients: attempt.recipients.map(({ address }) => address as string),
+      isOwn: isToItself(attempt),
       linkId: intent.linkId,
       /** The part of a link's amount that prepays its claim. */
       claimFee: BigInt(intent.claimFee ?? 0),
@@ -74,27 +80,27 @@ export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
   }
 
   function paymentIdOf(txid: string): string {
-    const payment = selectPayments(getState()).find(({ attempts }) =>
-      attempts.some((attempt) => attempt.txid === txid),
-    );
-    if (!payment) throw new WalletError('paymentSettled');
-    return payment.id;
+    const tracked = selectPayment(getState(), txid);
+    if (!tracked) throw new WalletError('paymentSettled');
+    return tracked.payment.id;
   }
 
   return {
-    async review(id: string, { to: [first, ...others], memo = '', account, level, coins }: Order) {
-      if (!first || others.length > 0 || level !== undefined || coins !== undefined) {
-        throw new Error('The store pays one recipient, and chooses the fee level and the coins');
-      }
-      const recipient = { address: parseAddress(first.address), alias: first.alias };
-      return open(preparePayment({ ...intentOf(id, first.amount, memo, account), ...recipient }));
+    async review(walletId: string, { to, memo = '', account = 0, level, coins }: Order) {
+      const recipients = to.map(({ address, amount, alias }) => ({
+        address: parseAddress(address),
+        amount: asText(amount),
+        alias,
+      }));
+      return open(preparePayment({ walletId, account, recipients, memo, level }, coins));
     },
     reviewTransfer: async (id: string, targetWalletId: string, amount: Amount, memo = '') =>
-      open(prepareTransfer({ ...intentOf(id, amount, memo), targetWalletId })),
+      open(prepareTransfer({ ...fieldsOf(id, amount, memo), targetWalletId })),
     reviewLink: async (id: string, amount: Amount, memo = '') =>
-      open(prepareLink(intentOf(id, amount, memo))),
+      open(prepareLink(fieldsOf(id, amount, memo))),
     reviewCancel: async (txid: string) => open(prepareCancel(paymentIdOf(txid))),
     reviewPayAgain: async (txid: string) => open(preparePayAgain(paymentIdOf(txid))),
+    reviewSafetyMove: async (id: string) => open(prepareSafetyMove(id)),
     async reviewClaim(id: string, url: string) {
       dispatch(openClaimLink(url));
       return open(prepareClaim(id));
@@ -116,8 +122,13 @@ export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
     /** Taps Confirm, and leaves the question for the PIN unanswered. */
     confirmWithoutPin: () => dispatch(confirmPayment()),
     resend: async (txid: string) => void (await tap(broadcastPayment(paymentIdOf(txid)))),
-    /** The first transaction of each payment that the app still follows. */
-    followedPayments: () => selectPayments(getState()).map(({ id }) => id),
+    pauseResending: (txid: string, isPaused: boolean) =>
+      dispatch(pauseResending(paymentIdOf(txid), isPaused)),
+    /** The first transaction of each payment that no block has decided. */
+    openPayments: () =>
+      selectPayments(getState())
+        .filter(({ state }) => isOpen(state))
+        .map(({ payment }) => payment.id),
     transactionKey: (id: string, txid: string) => dispatch(readTransactionKey(id, txid)),
 
     linkUrl: (linkId: string) => app.approve(dispatch(readLinkUrl(linkId))),

@@ -1,8 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { hasCode } from '../../src/monero/WalletError';
-import { loadLedgers } from '../../src/store/ledger/loadLedgers';
-import { settleWallet } from '../../src/store/ledger/settleWallet';
-import { linkQueueOf } from '../../src/store/links/linkRecords';
+import { loadLedgers } from '../../src/store/ledger/settleWallet';
 import { selectKeysOpen } from '../../src/store/security/securitySelectors';
 import { selectChainHeight } from '../../src/store/sync/syncSelectors';
 import { syncRequested } from '../../src/store/sync/syncSlice';
@@ -13,35 +11,31 @@ import { waitFor } from '../support/waitFor';
 import { statusOf } from './ledgerVerbs';
 import type { HeadlessApp } from './openHeadlessApp';
 
-/** A failure shows as a wallet's problem. */
-export async function whenRecordsAreRead({ dispatch, services }: HeadlessApp): Promise<void> {
-  await dispatch(loadLedgers()).catch(() => undefined);
-  await linkQueueOf(services)(async () => {});
+/** Waits behind the reading and settling that the app has begun. A failure shows as a wallet's problem. */
+export async function whenSettled({ dispatch }: HeadlessApp): Promise<void> {
+  await nextTurn();
+  await dispatch(loadLedgers());
+  await nextTurn();
 }
 
 export function syncVerbs(app: HeadlessApp) {
   const { dispatch, getState } = app;
   const statuses = () => selectWallets(getState()).map(({ id }) => statusOf(getState(), id));
 
-  /** Waits behind the settling that the app has begun. With no tip given, it decides nothing itself. */
-  async function whenSettled(walletIds: string[]): Promise<void> {
-    await nextTurn();
-    await Promise.allSettled(walletIds.map((id) => dispatch(settleWallet(id, null))));
-    await nextTurn();
-    await whenRecordsAreRead(app);
-  }
-
   /** False where it was cut short, and must be run again. */
   async function runRound(): Promise<boolean> {
-    await dispatch(openWallets());
+    await dispatch(openWallets({ retry: true }));
     // A scan that began earlier may have read the pool too early.
     await app.scansEnded();
     const walletIds = await dispatch(findWalletsToScan()).catch((error: unknown) => ({ error }));
-    if ('error' in walletIds) return !hasCode(walletIds.error, 'networkChanged', 'stopped');
+    if ('error' in walletIds) {
+      await whenSettled(app);
+      return !hasCode(walletIds.error, 'networkChanged', 'stopped');
+    }
     const tip = selectChainHeight(getState()) ?? 0;
     const outcome = await dispatch(scanWallets(walletIds));
     await app.scansEnded();
-    await whenSettled(walletIds);
+    await whenSettled(app);
     // A locked app scans, and settles nothing.
     const isLocked = !selectKeysOpen(getState());
     return (

@@ -10,7 +10,7 @@ test('no blocks or payments pass to a node that is not regtest, even after one t
   inner.node.status.network = 'mainnet';
   await engine.setNetwork({ node: { url: 'http://mainnet.test' }, proxy: null });
   await engine.probeNode({});
-  for (const call of ['sync', 'preparePayment', 'broadcast']) {
+  for (const call of ['sync', 'buildPayment', 'broadcast']) {
     await expect(engine[call]({ walletIds: [] })).rejects.toMatchObject({ code: 'notLoopback' });
   }
 });

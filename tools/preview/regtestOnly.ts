@@ -34,7 +34,7 @@ export function regtestOnly(engine: WalletEngine): WalletEngine {
     },
     probeNode,
     sync: guard(engine.sync),
-    preparePayment: guard(engine.preparePayment),
+    buildPayment: guard(engine.buildPayment),
     broadcast: guard(engine.broadcast),
   };
 }

@@ -1,10 +1,12 @@
 import { describeProblem } from '../../src/i18n/describeProblem';
 import { atomicText } from '../../src/monero/amount';
+import { hasRow } from '../../src/monero/ledger/digest';
 import { parsePhrase } from '../../src/monero/seed/readPhrase';
 import { toProblem, WalletError } from '../../src/monero/WalletError';
 import type { AppStore } from '../../src/store/createStore';
-import { selectBalance, selectLedger } from '../../src/store/ledger/ledgerSelectors';
-import { testNode } from '../../src/store/network/checkNode';
+import { readWholeLedger } from '../../src/store/ledger/changeLedger';
+import { selectBalance, selectHead } from '../../src/store/ledger/ledgerSelectors';
+import { testNode } from '../../src/store/sync/checkNode';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
 import { nodeInUse } from '../../src/store/network/nodeList';
@@ -70,21 +72,23 @@ export async function scanPhrases(
   }
   const problems = await syncAll(store);
 
-  return drafts.map((draft) => {
+  const lines = drafts.map(async (draft) => {
     if ('error' in draft) return draft;
     const walletId = walletOf(draft.address)?.id ?? '';
     const problem = problems.get(walletId);
     if (problem) return { error: describeProblem(problem) };
     const { total, unlocked } = selectBalance(getState(), walletId);
-    const { transactionCount, height } = selectLedger(getState(), walletId);
+    const { height } = selectHead(getState(), walletId);
+    const { chain } = await dispatch(readWholeLedger(walletId));
     return {
       address: draft.address,
       balance: atomicText(total),
       unlocked: atomicText(unlocked),
-      transactions: transactionCount,
+      transactions: chain.filter(hasRow).length,
       height,
     };
   });
+  return Promise.all(lines);
 }
 
 /** Sets the node and the proxy, and learns the tip without starting the sync loop. */

@@ -7,7 +7,7 @@ import {
   selectBackground,
   selectBytesLeft,
   selectWaitsForWifi,
-} from '../../store/background/backgroundSelectors';
+} from '../../store/sync/backgroundSelectors';
 import { Notice } from '../Notice/Notice';
 import { WifiOnlySwitch } from '../WifiOnlySwitch/WifiOnlySwitch';
 

@@ -5,8 +5,9 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Problem } from '../../monero/WalletError';
 import { Notice } from '../Notice/Notice';
 
-const NODE_FAULT = /^(node|feeTooHigh|onionNeedsTor|notLoopback|badEndpoint|offline)/;
-const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough|fundsReserved)$/;
+const NODE_FAULT =
+  /^(node|feeTooHigh|onionNeedsTor|notLoopback|badEndpoint|offline|needsConnection)/;
+const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough)$/;
 
 /** A failure's sentence, with a way to the screen that mends it where there is one. */
 export function ProblemNotice({ problem }: { problem: Problem }) {
@@ -18,6 +19,13 @@ export function ProblemNotice({ problem }: { problem: Problem }) {
       return { label: t('common.switchNode'), onPress: () => router.navigate(ROUTES.nodes) };
     if (problem.code.startsWith('proxy'))
       return { label: t('tor.open'), onPress: () => router.navigate(ROUTES.tor) };
+    if (problem.code === 'fundsReserved') {
+      const params = { txid: problem.details?.txid };
+      return {
+        label: t('transaction.show'),
+        onPress: () => router.navigate({ pathname: ROUTES.transaction, params }),
+      };
+    }
     if (SEE_HISTORY.test(problem.code))
       return { label: t('history.title'), onPress: () => router.navigate(ROUTES.history) };
     return undefined;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import { selectLedger } from '../../store/ledger/ledgerSelectors';
+import { selectHead } from '../../store/ledger/ledgerSelectors';
 import { selectNodeProblem } from '../../store/network/networkSelectors';
 import { selectIsSynced, selectWalletSync } from '../../store/sync/syncSelectors';
 import { Column, Inline } from '../Layout/Layout';
@@ -17,7 +17,7 @@ export function SyncBar({ walletId }: { walletId: string }) {
   const sync = useAppSelector((state) => selectWalletSync(state, walletId));
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
   const isOffline = useAppSelector((state) => !!selectNodeProblem(state));
-  const asOf = useAppSelector((state) => selectLedger(state, walletId).asOf);
+  const asOf = useAppSelector((state) => selectHead(state, walletId).asOf);
   const fraction = isSynced ? 1 : Math.min(sync?.fraction ?? 0, ALMOST);
 
   function status() {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useAppSelector } from '../../hooks/store';
-import { selectLedger } from '../../store/ledger/ledgerSelectors';
+import { selectHead } from '../../store/ledger/ledgerSelectors';
 import { selectWalletSync } from '../../store/sync/syncSelectors';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Column } from '../Layout/Layout';
@@ -13,7 +13,7 @@ export function NoTransactions({ walletId, isLoading }: { walletId: string; isLo
   const { t } = useTranslation();
   const wasScanned = useAppSelector(
     (state) =>
-      selectLedger(state, walletId).asOf !== null &&
+      selectHead(state, walletId).asOf !== null &&
       (selectWalletSync(state, walletId)?.fraction ?? 1) === 1,
   );
   if (!wasScanned)

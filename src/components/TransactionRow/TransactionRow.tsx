@@ -4,7 +4,7 @@ import { ROUTES } from '../../constants/routes';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { useRowWording } from '../../hooks/useRowWording';
-import type { HistoryRow } from '../../store/history/HistoryRow';
+import type { HistoryRow } from '../../monero/ledger/rows';
 import { shorten } from '../../utils/shorten';
 import { Row } from '../Row/Row';
 
@@ -18,18 +18,19 @@ export const TransactionRow = memo(function TransactionRow({
   const format = useFormat();
   const mask = useAmountMask();
   const { title, progress, amount, icon, iconColor, amountColor } = useRowWording(walletId, row);
-  const paidTo = row.kind === 'normal' && row.address ? shorten(row.address) : undefined;
+  const paidTo =
+    row.kind === 'normal' ? row.recipients.map(({ address }) => shorten(address)).join(', ') : '';
   return (
     <Row
       icon={icon}
       iconColor={iconColor}
       title={title}
-      caption={row.memo || paidTo}
+      caption={row.memo || paidTo || undefined}
       captionLines={1}
       value={mask(amount)}
       valueColor={amountColor}
       valueCaption={progress ?? format.moment(row.time)}
-      valueCaptionColor={progress && row.status !== 'dropped' ? 'warning' : 'muted'}
+      valueCaptionColor={progress && row.status !== 'notPaid' ? 'warning' : 'muted'}
       onPress={() => router.navigate({ pathname: ROUTES.transaction, params: { txid: row.txid } })}
     />
   );

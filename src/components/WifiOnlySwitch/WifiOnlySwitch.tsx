@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectBackground } from '../../store/background/backgroundSelectors';
-import { wifiOnlySwitched } from '../../store/background/backgroundSlice';
+import { selectBackground } from '../../store/sync/backgroundSelectors';
+import { wifiOnlySwitched } from '../../store/sync/backgroundSlice';
 import { SwitchRow } from '../SwitchRow/SwitchRow';
 
 export function WifiOnlySwitch({ caption }: { caption: string }) {

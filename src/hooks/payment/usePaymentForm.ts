@@ -3,10 +3,10 @@ import { useFormik } from 'formik';
 import { useEffect, useRef } from 'react';
 import type { PaymentRequest } from '../../monero/uri';
 import { type ErrorCode, type Problem, toProblem } from '../../monero/WalletError';
-import { checkMemo } from '../../store/history/notes';
+import { checkMemo } from '../../monero/ledger/memo';
 import { selectFundedAccounts } from '../../store/ledger/ledgerSelectors';
-import type { PaymentIntent } from '../../store/payments/Payment';
 import { reviewClosed } from '../../store/payments/paymentsSlice';
+import type { PaymentFields } from '../../store/payments/preparePayment';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
 import { problemOf } from '../../utils/problemOf';
 import { useAppDispatch, useAppSelector } from '../store';
@@ -22,7 +22,6 @@ export interface PaymentValues {
   memo: string;
 }
 
-export type PaymentDraft = Pick<PaymentIntent, 'walletId' | 'account' | 'amount' | 'memo'>;
 type Field = 'recipient' | 'amount' | 'memo';
 
 interface PaymentFormOptions {
@@ -30,7 +29,7 @@ interface PaymentFormOptions {
   /** Throws for a recipient that cannot be paid. Left out where the form asks for none. */
   checkRecipient?: (text: string) => unknown;
   /** Opens Review, or rejects. It must not go on after `isWanted` has turned false. */
-  prepare: (draft: PaymentDraft, recipient: string, isWanted: () => boolean) => Promise<void>;
+  prepare: (fields: PaymentFields, recipient: string, isWanted: () => boolean) => Promise<void>;
 }
 
 export const EMPTY_PAYMENT: PaymentValues = {
@@ -46,7 +45,7 @@ const FINAL_FAULTS: ErrorCode[] = ['amountTooPrecise', 'memoTooLong'];
 
 const FIELD_OF_REFUSAL: [RegExp, Field][] = [
   [/^(name|address|request)/, 'recipient'],
-  [/^(amount|notEnoughFunds|fundsLocked|paymentTooLarge)/, 'amount'],
+  [/^(amount|notEnoughFunds|funds(All|Time)?Locked|paymentTooLarge)/, 'amount'],
 ];
 
 export type PaymentForm = ReturnType<typeof usePaymentForm>;
@@ -74,13 +73,13 @@ export function usePaymentForm({ walletId, checkRecipient, prepare }: PaymentFor
       const startedIn = turn();
       const isWanted = () => turn() === startedIn;
       const amount = readAmount(values.amount, format.decimalMark);
-      const draft = {
+      const fields = {
         walletId,
         account: accountOf(values)?.account ?? 0,
         amount,
         memo: values.memo,
       };
-      await prepare(draft, values.recipient, isWanted).catch(
+      await prepare(fields, values.recipient, isWanted).catch(
         (error) => isWanted() && setStatus(toProblem(error)),
       );
     },

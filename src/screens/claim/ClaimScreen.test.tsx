@@ -36,7 +36,7 @@ test('a link counts its confirmations, and then goes into the wallet that is cho
   expect(await screen.findByText('Review claim')).toBeOnTheScreen();
   expect(app.store.getState().payments.review.prepared.intent).toMatchObject({
     walletId: savings.id,
-    address: savings.address,
+    recipients: [{ address: savings.address }],
   });
 });
 

@@ -4,7 +4,7 @@ import aliases from '../../../tests/vectors/openalias.json';
 import { ROUTES } from '../../constants/routes';
 import { i18n } from '../../i18n/i18n';
 import { WalletError } from '../../monero/WalletError';
-import { CONTACTS } from '../../store/contacts/Contact';
+import { COLLECTIONS } from '../../store/collections';
 import { contactsListed } from '../../store/contacts/contactsSlice';
 import { saveContact } from '../../store/contacts/manageContacts';
 import { submitPin } from '../../store/security/unlock';
@@ -23,7 +23,7 @@ async function open(route) {
   await app.addWallet('Savings');
   await app.store.dispatch(saveContact({ name: 'Zoë', destination: ADDRESS }));
   await renderApp(app, route);
-  return { ...app, stored: () => app.services.records.list(CONTACTS) };
+  return { ...app, stored: () => app.services.records.list(COLLECTIONS.contacts) };
 }
 
 test('a contact is added, edited and deleted, and a twin is refused', async () => {

@@ -30,11 +30,14 @@ export function HistoryScreen() {
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
   const [text, setText] = useState('');
   const [direction, setDirection] = useState<HistoryFilter['direction']>('all');
-  const { matches, hasHistory, problem } = useHistorySearch(walletId, { text, direction });
+  const { matches, hasHistory, problem, showMore, expectSearch } = useHistorySearch(walletId, {
+    text,
+    direction,
+  });
 
   function renderEmpty() {
     if (problem) return <Notice tone="danger" message={format.problem(problem)} />;
-    if (!hasHistory) return <NoTransactions walletId={walletId} isLoading={!matches} />;
+    if (!hasHistory || !matches) return <NoTransactions walletId={walletId} isLoading={!matches} />;
     return (
       <EmptyState icon="search" title={t('history.noMatchTitle')} message={t('history.noMatch')} />
     );
@@ -50,6 +53,7 @@ export function HistoryScreen() {
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         windowSize={7}
+        onEndReached={showMore}
         contentContainerStyle={{ gap: space.sm, paddingBottom: space.md }}
         ListEmptyComponent={renderEmpty()}
         ListHeaderComponent={
@@ -62,6 +66,7 @@ export function HistoryScreen() {
               enterKeyHint="search"
               maxLength={MAX_REQUEST_LENGTH}
               value={text}
+              onFocus={expectSearch}
               onChangeText={setText}
               action={
                 text !== '' && (

@@ -4,12 +4,21 @@ import { filterHistory, type HistoryFilter } from '../../store/history/filterHis
 import { selectSubaddresses } from '../../store/receive/receiveSelectors';
 import { useAppSelector } from '../../hooks/store';
 import { useCounterparty } from '../../hooks/useCounterparty';
-import { useHistoryRows } from '../../hooks/useHistoryRows';
+import { useLedgerReading } from '../../hooks/useLedgerReading';
+import { FIRST_ROWS, readHistory } from '../../store/history/readHistory';
 
 const TYPING_PAUSE_MS = 150;
 
 export function useHistorySearch(walletId: string, { text, direction }: HistoryFilter) {
-  const { rows, problem } = useHistoryRows(walletId);
+  const [count, setCount] = useState(FIRST_ROWS);
+  const isFiltered = text !== '' || direction !== 'all';
+  const {
+    value: rows,
+    extent,
+    problem,
+  } = useLedgerReading(readHistory, walletId, isFiltered ? Infinity : count);
+  // A search of the first rows alone would say that nothing matches.
+  const isReady = !isFiltered || extent === Infinity;
   const subaddresses = useAppSelector((state) => selectSubaddresses(state, walletId));
   const nameOf = useCounterparty();
   const [searched, setSearched] = useState(text);
@@ -21,8 +30,18 @@ export function useHistorySearch(walletId: string, { text, direction }: HistoryF
   }, [search, text]);
 
   const matches = useMemo(
-    () => rows && filterHistory(rows, { text: searched, direction }, subaddresses, nameOf),
-    [rows, searched, direction, subaddresses, nameOf],
+    () =>
+      isReady && rows
+        ? filterHistory(rows, { text: searched, direction }, subaddresses, nameOf)
+        : undefined,
+    [isReady, rows, searched, direction, subaddresses, nameOf],
   );
-  return { matches, hasHistory: !!rows?.length, problem };
+  return {
+    matches,
+    hasHistory: !!rows?.length,
+    problem,
+    showMore: () => setCount(rows?.length === count ? 4 * count : count),
+    /** Reads the rest while the user is still typing. */
+    expectSearch: () => setCount(Infinity),
+  };
 }

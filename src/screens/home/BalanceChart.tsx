@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
-import { useBalanceHistory } from './useBalanceHistory';
+import { useLedgerReading } from '../../hooks/useLedgerReading';
+import { readBalanceHistory } from '../../store/history/balanceHistory';
 import { useFormat } from '../../hooks/useFormat';
 import { Chart } from '../../components/Chart/Chart';
 import { Section } from '../../components/Section/Section';
@@ -11,7 +12,7 @@ export function BalanceChart({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isHidden = useAppSelector((state) => state.preferences.hideBalance);
-  const history = useBalanceHistory(walletId);
+  const history = useLedgerReading(readBalanceHistory, walletId, undefined).value;
   const points = useMemo(
     () =>
       history?.map(({ time, balance }) => ({

@@ -46,15 +46,15 @@ test('offline, it keeps the figures with their time and turns Send off', async (
 
 test('a history of 1,000 rows draws only the first few, and a new block does not read it again', async () => {
   const app = await startTestApp();
-  const { address, id } = await app.addWallet('Shop');
+  const { address } = await app.addWallet('Shop');
   for (let count = 0; count < 1000; count++) app.node.pay(address, xmr(1));
   app.node.mine(10);
   await app.sync();
   await renderApp(app, '/history');
   expect((await screen.findAllByText('+1 XMR')).length).toBeLessThan(100);
 
-  const { revision } = app.store.getState().history[id];
+  const { revision } = app.store.getState().ledger;
   app.node.mine(1);
   await act(app.sync);
-  expect(app.store.getState().history[id].revision).toBe(revision);
+  expect(app.store.getState().ledger.revision).toBe(revision);
 });

@@ -6,6 +6,7 @@ import { Balance } from './Balance';
 import { BalanceChart } from './BalanceChart';
 import { Column } from '../../components/Layout/Layout';
 import { LinkNotices } from './LinkNotices';
+import { LossNotices } from './LossNotices';
 import { PriceRow } from './PriceRow';
 import { ScanStartNotice } from './ScanStartNotice';
 import { Screen } from '../../components/Screen/Screen';
@@ -36,6 +37,7 @@ export function HomeScreen() {
       </Column>
       <WalletNotices walletId={id} />
       <UnreadableWallets />
+      <LossNotices key={id} walletId={id} />
       <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <RecentActivity walletId={id} />

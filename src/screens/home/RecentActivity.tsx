@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useAppSelector } from '../../hooks/store';
-import { selectRecentRows } from '../../store/history/historySelectors';
+import { selectRecentRows } from '../../store/ledger/ledgerSelectors';
 import { Button } from '../../components/Button/Button';
 import { Section } from '../../components/Section/Section';
 import { NoTransactions } from '../../components/TransactionRow/NoTransactions';

@@ -5,9 +5,8 @@ import { useAction } from '../../hooks/useAction';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
-import { setReclaimWanted } from '../../store/links/linkRecords';
-import type { LinkRow } from '../../store/links/linkSelectors';
-import { reclaimLink } from '../../store/links/reclaimLink';
+import type { PaymentLink } from '../../monero/ledger/links';
+import { reclaimLink, setReclaimWanted } from '../../store/links/reclaimLink';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { IconBadge } from '../../components/Icon/Icon';
@@ -25,7 +24,7 @@ const LOOKS = {
   unfunded: { icon: 'alert', color: 'muted' },
 } as const;
 
-export function LinkCard({ link, onShare }: { link: LinkRow; onShare: () => void }) {
+export function LinkCard({ link, onShare }: { link: PaymentLink; onShare: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const mask = useAmountMask();

@@ -7,7 +7,7 @@ import { parseClaimLink } from '../../monero/link/claimLink';
 import { selectLinks, selectOpenLinkCount } from '../../store/links/linkSelectors';
 import { prepareLink } from '../../store/links/prepareLink';
 import { confirmPayment } from '../../store/payments/confirmPayment';
-import { prepareCancel } from '../../store/payments/preparePayment';
+import { prepareCancel } from '../../store/payments/waysOut';
 import { submitPin } from '../../store/security/unlock';
 
 async function confirm({ store }: TestApp) {
@@ -43,7 +43,7 @@ test('Share says what a friend without the app should do', async () => {
   await act(() => app.store.dispatch(submitPin(PIN)));
   await waitFor(() => expect(share).toHaveBeenCalled());
   const { message } = share.mock.calls[0][0];
-  const key = await app.services.engine.linkKey({ walletId, sourceKeyImage: intent.linkId });
+  const key = await app.services.engine.linkKey({ walletId, linkId: intent.linkId });
   expect(message).toContain('Install Tacit Wallet');
   expect(parseClaimLink(message).secret).toBe(key.secret);
 });
@@ -64,8 +64,11 @@ test('Home prompts for a reclaim that was asked for before the funds unlocked', 
 test('a coin that covers the amount but not the claim fee is joined by another', async () => {
   const { app } = await fundLink(xmr(0.9999), xmr(1), xmr(1));
   const { intent, attempt } = await confirm(app);
-  expect(attempt.keyImages).toEqual([intent.linkId, expect.any(String)]);
-  expect(BigInt(attempt.amount)).toBe(xmr(0.9999) + BigInt(intent.claimFee));
+  expect(attempt.inputs.map(({ keyImage }) => keyImage)).toEqual([
+    intent.linkId,
+    expect.any(String),
+  ]);
+  expect(BigInt(attempt.recipients[0].amount)).toBe(xmr(0.9999) + BigInt(intent.claimFee));
 });
 
 test('a link of Max empties the wallet, and takes both fees out of it', async () => {

@@ -30,7 +30,7 @@ export function LinksScreen() {
       <NodeBanner />
       <FlatList
         data={links}
-        keyExtractor={({ id }) => id}
+        keyExtractor={({ txid }) => txid}
         contentContainerStyle={{ gap: space.sm }}
         renderItem={({ item }) => <LinkCard link={item} onShare={() => setSharedId(item.id)} />}
         ListEmptyComponent={

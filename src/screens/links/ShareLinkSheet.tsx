@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { useAppDispatch, useServices } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
-import { readLinkUrl } from '../../store/links/linkRecords';
+import { readLinkUrl } from '../../store/links/shareLink';
 import { withoutLeaving } from '../../store/security/leaving';
 import { Button } from '../../components/Button/Button';
 import { Notice } from '../../components/Notice/Notice';

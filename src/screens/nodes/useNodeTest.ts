@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { toProblem, type Problem } from '../../monero/WalletError';
 import type { NodeStatus } from '../../services/engine/networkCalls';
-import { testNode } from '../../store/network/checkNode';
+import { testNode } from '../../store/sync/checkNode';
 import { changeAndSave } from '../../store/network/editNetwork';
 import { fingerprintAccepted } from '../../store/network/networkSlice';
 import type { NodeEntry } from '../../store/network/NodeEntry';

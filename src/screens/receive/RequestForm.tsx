@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Request } from './useReceiving';
 import { atomicText } from '../../monero/amount';
 import { parseAmount } from '../../monero/amountInput';
-import { MAX_LABEL_LENGTH } from '../../store/receive/AddressBook';
+import { MAX_LABEL_LENGTH } from '../../monero/ledger/addressBook';
 import { problemOf } from '../../utils/problemOf';
 import { Button } from '../../components/Button/Button';
 import { useUnsaved } from '../../components/FormSheet/FormSheet';

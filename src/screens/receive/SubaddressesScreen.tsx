@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { ROUTES } from '../../constants/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
-import type { Subaddress } from '../../store/receive/AddressBook';
+import type { Subaddress } from '../../monero/ledger/facts';
 import { selectReceivingSubaddresses } from '../../store/receive/receiveSelectors';
 import { labelSubaddress } from '../../store/receive/subaddresses';
 import { shorten } from '../../utils/shorten';

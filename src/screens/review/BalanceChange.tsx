@@ -2,6 +2,7 @@ import { useAppSelector } from '../../hooks/store';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { selectBalance } from '../../store/ledger/ledgerSelectors';
 import { selectWallet } from '../../store/wallets/walletSelectors';
 import { Detail } from '../../components/DetailList/DetailList';
@@ -17,17 +18,24 @@ export function BalanceChange({
   walletId: string;
   by: bigint;
 }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const mask = useAmountMask();
   const name = useAppSelector((state) => selectWallet(state, walletId)?.name);
   // Held from when Review opened: the live balance takes in this transfer while it is being sent.
-  const [before] = useState(useAppSelector((state) => selectBalance(state, walletId).total));
+  const [{ total, incoming }] = useState(useAppSelector((state) => selectBalance(state, walletId)));
+  const before = total + incoming;
   const figures = { before: mask(format.amount(before)), after: mask(format.xmr(before + by)) };
   return (
     <Detail label={label} value={name}>
       <Text variant="caption" color="muted" align="right">
         {`${figures.before} → ${figures.after}`}
       </Text>
+      {incoming > 0n && (
+        <Text variant="small" color="muted" align="right">
+          {t('review.withIncoming', { amount: mask(format.xmr(incoming)) })}
+        </Text>
+      )}
     </Detail>
   );
 }

@@ -4,8 +4,10 @@ import { useAmountMask } from '../../hooks/useAmountMask';
 import { useCounterparty } from '../../hooks/useCounterparty';
 import { useFiat } from '../../hooks/useFiat';
 import { useFormat } from '../../hooks/useFormat';
+import { sumAtomic } from '../../monero/amount';
 import { BLOCK_SECONDS, UNLOCK_CONFIRMATIONS } from '../../monero/chain';
-import { isOutgoing, type PreparedPayment } from '../../store/payments/Payment';
+import { amountOf, isOutgoing, isToItself } from '../../monero/ledger/Payment';
+import type { PreparedPayment } from '../../store/payments/paymentsSlice';
 import { selectWallet } from '../../store/wallets/walletSelectors';
 import { AddressText } from '../../components/AddressText/AddressText';
 import { Detail, DetailList } from '../../components/DetailList/DetailList';
@@ -24,18 +26,19 @@ export function ReviewFigures({
   const format = useFormat();
   const mask = useAmountMask();
   const walletName = useAppSelector((state) => selectWallet(state, intent.walletId)?.name);
-  const recipientName = useCounterparty()({
-    address: intent.address,
-    alias: intent.alias,
-    otherWalletId: intent.targetWalletId,
-  });
+  const nameOf = useCounterparty();
 
   const fee = BigInt(attempt.fee);
-  const total = BigInt(attempt.amount) + fee;
+  const staysHere = amountOf({ recipients: attempt.recipients.filter(({ isOwn }) => isOwn) });
+  const total = amountOf(attempt) - staysHere + fee;
+  const change = isOutgoing({ intent })
+    ? sumAtomic(attempt.coins.map((coin) => coin.amount)) - staysHere
+    : 0n;
   const claimFee = BigInt(intent.claimFee ?? 0);
-  const amount = BigInt(attempt.amount) - claimFee;
+  const amount = amountOf(attempt) - claimFee;
   const worth = useFiat()(amount);
   const comesIn = attempt.cancels || !isOutgoing({ intent });
+  const isMove = !comesIn && isToItself(attempt);
   // The balances already count a payment that this one replaces.
   const showsBalances = intent.targetWalletId !== undefined && replaces === undefined;
   const duration = format.duration(UNLOCK_CONFIRMATIONS * BLOCK_SECONDS);
@@ -61,25 +64,39 @@ export function ReviewFigures({
           <BalanceChange label={t('review.to')} walletId={intent.targetWalletId} by={amount} />
         )}
         {!comesIn && !showsBalances && <Detail label={t('review.from')} value={walletName} />}
-        {!comesIn && !showsBalances && intent.kind !== 'link' && (
-          <Detail
-            label={t('review.to')}
-            value={recipientName === intent.alias ? undefined : recipientName}
-          >
-            <AddressText value={intent.address} />
-          </Detail>
-        )}
-        {intent.alias && !comesIn && <VerifiedName alias={intent.alias} />}
+        {!comesIn &&
+          !showsBalances &&
+          intent.kind !== 'link' &&
+          attempt.recipients.flatMap((recipient, position) => {
+            const { address, alias, isOwn } = recipient;
+            const name = isOwn
+              ? walletName
+              : nameOf({ recipients: [recipient], otherWalletId: intent.targetWalletId });
+            return [
+              <Detail
+                key={position}
+                label={t('review.to')}
+                value={name === alias ? undefined : name}
+              >
+                <AddressText value={address} />
+                {attempt.recipients.length > 1 && (
+                  <Text variant="captionBold">{format.xmr(recipient.amount)}</Text>
+                )}
+              </Detail>,
+              ...(alias ? [<VerifiedName key={`name ${position}`} alias={alias} />] : []),
+            ];
+          })}
         {intent.memo !== '' && <Detail label={t('payment.memo')} value={intent.memo} />}
         {claimFee > 0n && <Detail label={t('review.claimFee')} value={format.xmr(claimFee)} />}
         <Detail label={t('review.fee')} value={format.xmr(fee)} />
         {!comesIn && <Detail strong label={t('review.total')} value={format.xmr(total)} />}
       </DetailList>
-      {(comesIn || showsBalances) && <Remark text={t('review.arrivalLocked', { duration })} />}
-      {attempt.change !== '0' && (
-        <Remark
-          text={t('review.changeLocked', { amount: mask(format.xmr(attempt.change)), duration })}
-        />
+      {isMove && <Remark text={t('review.ownAddress')} />}
+      {(comesIn || showsBalances || isMove) && (
+        <Remark text={t('review.arrivalLocked', { duration })} />
+      )}
+      {change > 0n && (
+        <Remark text={t('review.changeLocked', { amount: mask(format.xmr(change)), duration })} />
       )}
       {replaces !== undefined && (
         <Remark text={t(attempt.cancels ? 'review.cancelRace' : 'review.onlyOnce')} />

@@ -3,9 +3,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useConfirmPayment } from './useConfirmPayment';
 import { describeProblem } from '../../i18n/describeProblem';
 import { toProblem } from '../../monero/WalletError';
-import { isOutgoing } from '../../store/payments/Payment';
-import { selectReview } from '../../store/payments/paymentSelectors';
-import { reviewClosed } from '../../store/payments/paymentsSlice';
+import { isOutgoing, isToItself } from '../../monero/ledger/Payment';
+import { reviewClosed, selectReview } from '../../store/payments/paymentsSlice';
 import { Button } from '../../components/Button/Button';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { showToast } from '../../components/Toast/Toast';
@@ -20,14 +19,21 @@ export function ReviewSheet() {
   if (!review || review.step === 'preparing') return null;
 
   const { step, prepared, request } = review;
-  const kind = prepared.attempt.cancels ? 'cancel' : prepared.intent.kind;
-  const isPayment = kind !== 'cancel' && isOutgoing(prepared);
+  const kind = prepared.attempt.cancels
+    ? 'cancel'
+    : isToItself(prepared.attempt)
+      ? 'move'
+      : prepared.intent.kind;
+  const sent =
+    kind === 'move' ? 'review.moving' : isOutgoing(prepared) ? 'review.sent' : 'review.onItsWay';
 
   async function confirm() {
     try {
       const outcome = await confirmPayment(prepared.intent);
-      if (outcome === 'sent') showToast(t(isPayment ? 'review.sent' : 'review.onItsWay'));
-      if (outcome === 'checking') showToast(t('review.checking'), 'warning');
+      if (outcome === 'declined') return;
+      if (kind === 'cancel') showToast(t('review.cancelling'), 'info');
+      else if (outcome === 'sent') showToast(t(sent));
+      else showToast(t('review.checking'), 'warning');
     } catch (error) {
       showToast(describeProblem(toProblem(error)), 'danger');
     }

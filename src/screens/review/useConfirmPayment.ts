@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { ROUTES } from '../../constants/routes';
 import { type ConfirmOutcome, confirmPayment } from '../../store/payments/confirmPayment';
-import type { PaymentIntent } from '../../store/payments/Payment';
+import type { PaymentIntent } from '../../monero/ledger/Payment';
 import { walletSelected } from '../../store/wallets/walletsSlice';
 import { useAppDispatch } from '../../hooks/store';
 

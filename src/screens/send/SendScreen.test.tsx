@@ -74,11 +74,11 @@ test('a request that is typed by hand counts only once it is whole', async () =>
 
 test('a change to the form drops the payment that was being signed', async () => {
   const { services, store } = await openSend();
-  const { preparePayment } = services.engine;
+  const { buildPayment } = services.engine;
   const signing = Promise.withResolvers<void>();
   const prepare = jest
-    .spyOn(services.engine, 'preparePayment')
-    .mockImplementationOnce((order) => signing.promise.then(() => preparePayment(order)));
+    .spyOn(services.engine, 'buildPayment')
+    .mockImplementationOnce((order) => signing.promise.then(() => buildPayment(order)));
 
   await fireEvent.changeText(field('Amount'), '100');
   await press('Continue');
@@ -170,7 +170,7 @@ test('a refused payment reads "Checking", leaves no form behind, and can be canc
   node.refusal = null;
   await press('Confirm');
   await enterPin();
-  await screen.findByText('On its way to your wallet');
+  expect(await screen.findAllByRole('button', { name: /Cancelling/ })).toHaveLength(2);
   node.mine(1);
   await act(sync);
   expect(await screen.findByRole('button', { name: /Not paid/ })).toBeOnTheScreen();

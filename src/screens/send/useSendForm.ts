@@ -29,10 +29,12 @@ export function useSendForm(walletId: string) {
   const form = usePaymentForm({
     walletId,
     checkRecipient: tab === 'address' ? checkRecipient : undefined,
-    async prepare(draft, recipient, isWanted) {
-      if (tab === 'link') return dispatch(prepareLink(draft));
+    async prepare(fields, recipient, isWanted) {
+      if (tab === 'link') return dispatch(prepareLink(fields));
       const { address, alias } = await dispatch(resolveRecipient(recipient));
-      if (isWanted()) await dispatch(preparePayment({ ...draft, address, alias }));
+      const { amount, ...order } = fields;
+      if (isWanted())
+        await dispatch(preparePayment({ ...order, recipients: [{ address, amount, alias }] }));
     },
   });
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { confirmationsOf } from '../../monero/chain';
-import { setMemo } from '../../store/history/annotate';
-import type { HistoryRow } from '../../store/history/HistoryRow';
-import { indexKey } from '../../store/receive/AddressBook';
+import { setMemo } from '../../store/history/setMemo';
+import type { HistoryRow } from '../../monero/ledger/rows';
+import { indexKey } from '../../monero/ledger/addressBook';
 import { selectSubaddresses } from '../../store/receive/receiveSelectors';
-import { selectSettledHeight } from '../../store/sync/syncSelectors';
+import { selectHead } from '../../store/ledger/ledgerSelectors';
 import { AddressText } from '../../components/AddressText/AddressText';
 import { Button } from '../../components/Button/Button';
 import { CopyButton } from '../../components/CopyButton/CopyButton';
@@ -20,18 +20,20 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
   const format = useFormat();
   const dispatch = useAppDispatch();
   const [isEditing, setIsEditing] = useState(false);
-  const height = useAppSelector((state) => selectSettledHeight(state, walletId));
+  const height = useAppSelector((state) => selectHead(state, walletId).height);
   const paidKeys = row.subaddresses.map(indexKey);
-  const paid = useAppSelector((state) => selectSubaddresses(state, walletId)).filter((entry) =>
-    paidKeys.includes(indexKey(entry)),
+  const paid = useAppSelector((state) => selectSubaddresses(state, walletId)).filter(
+    (entry) =>
+      paidKeys.includes(indexKey(entry)) &&
+      !row.recipients.some((it) => it.address === entry.address),
   );
-  const isDropped = row.status === 'dropped';
+  const isNotPaid = row.status === 'notPaid';
 
   return (
     <>
       <DetailList>
         <Detail label={t('transaction.date')} value={format.dateTime(row.time)} />
-        {!isDropped && (
+        {!isNotPaid && (
           <Detail
             label={t('transaction.confirmations')}
             value={format.integer(confirmationsOf(row.height, height))}
@@ -40,7 +42,7 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
         {row.height !== null && (
           <Detail label={t('transaction.block')} value={format.integer(row.height)} />
         )}
-        {row.fee !== '0' && !isDropped && (
+        {row.fee !== '0' && !isNotPaid && (
           <Detail label={t('review.fee')} value={format.xmr(row.fee)} />
         )}
         <Detail
@@ -58,12 +60,15 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
         </Detail>
       </DetailList>
       <DetailList>
-        {row.address && (
-          <Detail label={t('review.to')} action={<CopyButton text={row.address} />}>
-            {!!row.alias && <Text variant="captionBold">{row.alias}</Text>}
-            <AddressText value={row.address} />
+        {row.recipients.map(({ address, alias, amount }, position) => (
+          <Detail key={position} label={t('review.to')} action={<CopyButton text={address} />}>
+            {!!alias && <Text variant="captionBold">{alias}</Text>}
+            <AddressText value={address} />
+            {(row.kind === 'move' || row.recipients.length > 1) && (
+              <Text variant="captionBold">{format.xmr(amount)}</Text>
+            )}
           </Detail>
-        )}
+        ))}
         {paid.map(({ account, index, address, label }) => (
           <Detail
             key={address}

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
-import { useHistoryRows } from '../../hooks/useHistoryRows';
+import { useLedgerReading } from '../../hooks/useLedgerReading';
+import { findRow } from '../../store/history/readHistory';
 import { useRowWording } from '../../hooks/useRowWording';
-import type { HistoryRow } from '../../store/history/HistoryRow';
+import type { HistoryRow } from '../../monero/ledger/rows';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconBadge } from '../../components/Icon/Icon';
 import { Column } from '../../components/Layout/Layout';
@@ -21,15 +21,15 @@ export function TransactionScreen() {
   const { t } = useTranslation();
   const { txid } = useLocalSearchParams<{ txid: string }>();
   const walletId = useActiveWallet().id;
-  const { rows, problem } = useHistoryRows(walletId);
-  const row = useMemo(() => rows?.find((listed) => listed.txid === txid), [rows, txid]);
+  const { value, extent, problem } = useLedgerReading(findRow, walletId, txid);
+  const row = extent === txid ? value : undefined;
 
   return (
     <Screen title={t('transaction.title')}>
       {row && <Transaction walletId={walletId} row={row} />}
       {problem && <ProblemNotice problem={problem} />}
-      {!rows && !problem && <Skeleton height={240} />}
-      {rows && !row && (
+      {row === undefined && !problem && <Skeleton height={240} />}
+      {row === null && (
         <EmptyState
           icon="search"
           title={t('transaction.goneTitle')}
@@ -43,7 +43,8 @@ export function TransactionScreen() {
 function Transaction({ walletId, row }: { walletId: string; row: HistoryRow }) {
   const { t } = useTranslation();
   const { title, progress, amount, icon, iconColor, amountColor } = useRowWording(walletId, row);
-  const isDropped = row.status === 'dropped';
+  const isSweep = row.kind === 'claim' || row.kind === 'reclaim';
+  const hasProof = row.status !== 'notPaid' && row.status !== 'cancelling' && row.kind !== 'cancel';
   return (
     <>
       <Column $center $gap="xs">
@@ -58,18 +59,13 @@ function Transaction({ walletId, row }: { walletId: string; row: HistoryRow }) {
           {progress ?? t('history.status.confirmed')}
         </Text>
       </Column>
-      {row.checking && <WaysOut {...row.checking} />}
-      {isDropped && (
-        <Notice
-          message={t(
-            row.kind === 'claim' || row.kind === 'reclaim'
-              ? 'errors.linkUsed'
-              : 'transaction.dropped',
-          )}
-        />
+      {row.payment && row.waysOut && <WaysOut paymentId={row.payment.id} {...row.waysOut} />}
+      {row.status === 'cancelling' && <Notice icon="undo" message={t('review.cancelRace')} />}
+      {row.cause && (
+        <Notice message={t(isSweep ? 'errors.linkUsed' : `transaction.${row.cause}`)} />
       )}
       <TransactionFacts walletId={walletId} row={row} />
-      {row.direction === 'out' && !isDropped && (
+      {row.direction === 'out' && hasProof && (
         <TransactionKey walletId={walletId} txid={row.txid} />
       )}
     </>

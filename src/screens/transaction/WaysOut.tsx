@@ -4,10 +4,10 @@ import { ROUTES } from '../../constants/routes';
 import { useAppDispatch, useAppStore } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import type { HistoryRow } from '../../store/history/HistoryRow';
+import { doubtOf, type WaysOut as Ways } from '../../monero/ledger/paymentState';
+import { selectPayment } from '../../store/ledger/ledgerSelectors';
 import { broadcastPayment } from '../../store/payments/broadcastPayment';
-import { isChecking } from '../../store/payments/Payment';
-import { prepareCancel, preparePayAgain } from '../../store/payments/preparePayment';
+import { pauseResending, prepareCancel, preparePayAgain } from '../../store/payments/waysOut';
 import { CardGroup } from '../../components/Card/Card';
 import { Notice } from '../../components/Notice/Notice';
 import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
@@ -20,7 +20,9 @@ export function WaysOut({
   reason,
   canPayAgain,
   canCancel,
-}: NonNullable<HistoryRow['checking']>) {
+  canResend,
+  isPaused,
+}: Ways & { paymentId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
@@ -29,10 +31,14 @@ export function WaysOut({
 
   async function resend() {
     await dispatch(broadcastPayment(paymentId));
-    const payment = store.getState().payments.byId[paymentId];
-    if (payment && isChecking(payment)) showToast(t('transaction.stillChecking'), 'warning');
-    else showToast(t('review.sent'));
+    const state = selectPayment(store.getState(), paymentId)?.state;
+    if (state?.status === 'cancelling') showToast(t('review.cancelling'), 'info');
+    else if (state && doubtOf(state)) showToast(t('transaction.stillChecking'), 'warning');
+    else if (state?.status !== 'notPaid') showToast(t('review.sent'));
   }
+
+  // Its bytes are void for as long as a coin that they spend is missing.
+  if (!canResend) return <Notice tone="warning" icon="clock" message={format.problem(reason)} />;
 
   return (
     <>
@@ -40,7 +46,7 @@ export function WaysOut({
         tone="warning"
         icon="clock"
         title={format.problem(reason)}
-        message={t('transaction.checking')}
+        message={t(isPaused ? 'transaction.paused' : 'transaction.checking')}
         action={{ label: t('common.switchNode'), onPress: () => router.navigate(ROUTES.nodes) }}
       />
       {problem && <ProblemNotice problem={problem} />}
@@ -51,6 +57,13 @@ export function WaysOut({
           caption={t('transaction.resendHint')}
           disabled={busy}
           onPress={() => run(resend)}
+        />
+        <Row
+          icon="clock"
+          title={t(isPaused ? 'transaction.resume' : 'transaction.pause')}
+          caption={t(isPaused ? 'transaction.resumeHint' : 'transaction.pauseHint')}
+          disabled={busy}
+          onPress={() => run(() => dispatch(pauseResending(paymentId, !isPaused)))}
         />
         {canPayAgain && (
           <Row

@@ -15,7 +15,7 @@ export function useTransferForm(active: Wallet, others: [Wallet, ...Wallet[]]) {
 
   const form = usePaymentForm({
     walletId: source.id,
-    prepare: (draft) => dispatch(prepareTransfer({ ...draft, targetWalletId: target.id })),
+    prepare: (fields) => dispatch(prepareTransfer({ ...fields, targetWalletId: target.id })),
   });
 
   /** Max and the account were chosen for one wallet, and must not pass to another. */

@@ -3,10 +3,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { selectContacts } from '../../store/contacts/contactsSlice';
-import { selectBalance } from '../../store/ledger/ledgerSelectors';
+import { selectBalance, selectView } from '../../store/ledger/ledgerSelectors';
 import { selectOpenLinkCount } from '../../store/links/linkSelectors';
-import { isUnseen } from '../../store/payments/Payment';
-import { selectWalletPayments } from '../../store/payments/paymentSelectors';
+import { isUnseen } from '../../monero/ledger/paymentState';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
 import { deleteWallet } from '../../store/wallets/deleteWallet';
 import type { Wallet } from '../../store/wallets/Wallet';
@@ -51,7 +50,9 @@ function useWarnings(walletId: string): string[] {
   const format = useFormat();
   const { total, incoming } = useAppSelector((state) => selectBalance(state, walletId));
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
-  const isPaying = useAppSelector((state) => selectWalletPayments(state, walletId).some(isUnseen));
+  const isPaying = useAppSelector((state) =>
+    selectView(state, walletId).payments.some((it) => isUnseen(it.state)),
+  );
   const openLinks = useAppSelector((state) => selectOpenLinkCount(state, walletId));
   const takesContacts = useAppSelector(
     (state) => selectWallets(state).length === 1 && selectContacts(state).length > 0,

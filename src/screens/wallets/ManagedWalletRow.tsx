@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useAmountMask } from '../../hooks/useAmountMask';
-import { useFormat } from '../../hooks/useFormat';
-import { selectBalance, selectLedger } from '../../store/ledger/ledgerSelectors';
+import { useBalanceCaption } from '../../hooks/useBalanceCaption';
 import type { Wallet } from '../../store/wallets/Wallet';
 import { selectActiveWallet } from '../../store/wallets/walletSelectors';
 import { walletSelected } from '../../store/wallets/walletsSlice';
@@ -13,11 +11,8 @@ import { Row } from '../../components/Row/Row';
 export function ManagedWalletRow({ wallet, onOptions }: { wallet: Wallet; onOptions: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const format = useFormat();
-  const mask = useAmountMask();
   const isActive = useAppSelector((state) => selectActiveWallet(state)?.id === wallet.id);
-  const total = useAppSelector((state) => selectBalance(state, wallet.id).total);
-  const wasSynced = useAppSelector((state) => selectLedger(state, wallet.id).asOf !== null);
+  const caption = useBalanceCaption(wallet.id);
 
   return (
     <Row
@@ -26,7 +21,7 @@ export function ManagedWalletRow({ wallet, onOptions }: { wallet: Wallet; onOpti
       role="radio"
       aria-checked={isActive}
       title={wallet.name}
-      caption={wasSynced ? mask(format.xmr(total)) : t('walletList.notSynced')}
+      caption={caption}
       onPress={() => {
         dispatch(walletSelected({ walletId: wallet.id }));
         goBack();

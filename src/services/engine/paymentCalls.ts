@@ -1,33 +1,27 @@
 import type { AtomicText } from '../../monero/amount';
+import type { SignedTransaction } from '../../monero/ledger/checkSigned';
+import type { FeeLevel } from '../../monero/ledger/Payment';
 
 export interface PaymentOrder {
   walletId: string;
-  account: number;
-  address: string;
-  /** `'max'` sends all that may be used, less the fee. */
-  amount: AtomicText | 'max';
-  /** Never spent. Outputs that are spent in the pool are left alone too. */
-  reservedKeyImages: string[];
-  /** Spend from these alone, even where they are reserved or spent in the pool. */
-  onlyKeyImages?: string[];
+  /** The key images of the coins that it may spend: unlocked, and all of one account. */
+  coins: string[];
+  /** Up to 15. `'max'` sends all of the coins, less the fee. It and a payment id stand alone. */
+  recipients: { address: string; amount: AtomicText | 'max' }[];
+  /** Unset, `wallet2` chooses by how full the blocks are. */
+  level?: FeeLevel;
   /** Atomic units a byte. A dearer node is refused with `feeTooHigh`. */
   maxFeeRate: number;
 }
 
-/** Every figure is read back from the transaction that was built. */
-export interface SignedTransaction {
-  txid: string;
-  /** The bytes to broadcast, in hex. */
-  blob: string;
-  /** A secret: it proves the payment to whoever holds it. */
-  transactionKey: string;
-  address: string;
-  amount: AtomicText;
+export interface UnsignedTransaction {
+  /** For `signPayment`. It shows which ring members are real, so it is never stored. */
+  unsigned: string;
+  /** In the order of its inputs. */
+  keyImages: string[];
   fee: AtomicText;
   change: AtomicText;
   weight: number;
-  /** In the order of its inputs. */
-  keyImages: string[];
 }
 
 export type BroadcastAnswer =
@@ -35,11 +29,22 @@ export type BroadcastAnswer =
 
 export interface PaymentCalls {
   /**
-   * Builds and signs exactly one transaction and changes nothing in the wallet. Rejects with
-   * `notEnoughFunds` (details: `fee`, where it is known), `paymentTooLarge`, `feeTooHigh`,
-   * `walletLocked`, or the node's fault.
+   * Has `wallet2` choose the inputs, decoys and fee of exactly one transaction. It needs the node and
+   * the view key, holds up no other call, and stores only the rings. Rejects with `notEnoughFunds`
+   * (details: `fee` with one input, and `feePerInput`), `paymentTooLarge`, `feeTooHigh`, or the
+   * node's fault.
    */
-  preparePayment(order: PaymentOrder): Promise<SignedTransaction>;
+  buildPayment(order: PaymentOrder): Promise<UnsignedTransaction>;
+
+  /** Needs the spend key and no node. It reports what the result pays to each of `addresses`. */
+  signPayment(params: {
+    walletId: string;
+    unsigned: string;
+    addresses: string[];
+  }): Promise<SignedTransaction>;
+
+  /** Every build and signing that was asked for earlier rejects with `stopped`. */
+  cancelPayments(): Promise<void>;
 
   /**
    * Posts the bytes, ahead of the feed. Needs no wallet. Neither a refusal nor a rejection

@@ -21,8 +21,6 @@ export type SyncEvent =
       height: number;
       /** The date of its newest block, in seconds since 1970, if that could be learnt. */
       blockTime: number | null;
-      /** Transactions found with the view key that wait for `unlockWallet`. */
-      awaitingUnlock: number;
     }
   | {
       /** This wallet met a fault. The others of its `sync` go on. */

@@ -1,66 +1,10 @@
-import type { AtomicText } from '../../monero/amount';
+import type { ChainChanges } from '../../monero/ledger/facts';
 
 export interface SeedWordList {
   /** The language's English name, as Monero's library gives it. */
   language: string;
   prefixLength: number;
   words: string[];
-}
-
-export interface SubaddressIndex {
-  account: number;
-  index: number;
-}
-
-/** What one transaction did to one wallet, over all of its accounts. */
-export interface ChainTransaction {
-  txid: string;
-  /** Null while it is in the pool. */
-  height: number | null;
-  /** Seconds since 1970: the block's time, or when it was first seen in the pool. */
-  timestamp: number;
-  /** The sum of our outputs in it, change included. */
-  received: AtomicText;
-  /** The sum of our outputs that it spends. */
-  spent: AtomicText;
-  fee: AtomicText;
-  /** The account that it spends from, or else the first one that it pays. */
-  account: number;
-  /** The subaddresses that it pays, change left out. */
-  subaddresses: SubaddressIndex[];
-  /** The chain height from which its outputs can be spent. Null while it is in the pool. */
-  unlockHeight: number | null;
-}
-
-/** Outputs on the chain that are not spent there or in the pool, and not reserved. */
-export interface AccountFunds {
-  account: number;
-  unlocked: AtomicText;
-  /** Summed by the chain height at which they unlock, soonest first. */
-  locked: { amount: AtomicText; unlockHeight: number }[];
-  /** The highest subaddress index that a payment on the chain has reached. */
-  highestPaidIndex: number;
-}
-
-export interface ReservedOutput {
-  keyImage: string;
-  account: number;
-  amount: AtomicText;
-  spentBy: { txid: string; height: number | null } | null;
-}
-
-export interface WalletSnapshot {
-  /** The height up to which `wallet2` has judged the chain. */
-  height: number;
-  /** Account 0, and every other account that was ever paid. */
-  accounts: AccountFunds[];
-  /** Confirmed transactions from `fromHeight` on, ordered by height and then by id. */
-  transactions: ChainTransaction[];
-  /** How many confirmed transactions there are in all. */
-  transactionCount: number;
-  pool: ChainTransaction[];
-  /** Those of `reservedKeyImages` that the wallet owns or watches. */
-  reserved: ReservedOutput[];
 }
 
 export interface WalletCalls {
@@ -79,16 +23,19 @@ export interface WalletCalls {
     restoreHeight: number;
   }): Promise<{ address: string }>;
 
-  /** Opens a wallet with its view key alone. Rejects with `walletDamaged` when it must be rebuilt. */
+  /**
+   * Opens a wallet with its view key alone. Rejects with `walletDamaged` when it must be rebuilt,
+   * and with `readFailed` when it should be tried again.
+   */
   openWallet(params: { walletId: string; syncPassword: string }): Promise<{ height: number }>;
 
   /**
-   * Gives an open wallet its spend key, and has `wallet2` judge what was found without it.
-   * Rejects with `walletDamaged` when it must be rebuilt.
+   * Gives an open wallet its spend key, and the coins found without it their key images.
+   * Rejects as `openWallet` does.
    */
   unlockWallet(params: { walletId: string; password: string }): Promise<void>;
 
-  /** Drops every spend key, also of unlocks that were asked for earlier. A running scan goes on. */
+  /** Drops every spend key, also of earlier unlocks, and cancels payments. A running scan goes on. */
   lockWallets(): Promise<void>;
 
   /** Closes the wallet if it is open, and erases its files if it has any. */
@@ -105,10 +52,9 @@ export interface WalletCalls {
     count: number;
   }): Promise<string[]>;
 
-  /** Answers promptly in mid-scan. Rejects with `walletLocked` without the spend key. */
-  readWallet(params: {
-    walletId: string;
-    fromHeight: number;
-    reservedKeyImages: string[];
-  }): Promise<WalletSnapshot>;
+  /**
+   * What has changed since the answer whose cursor is `after`. Without one, or with one from before a
+   * rebuild, that is everything. It answers promptly in mid-scan, and with the view key alone.
+   */
+  readChanges(params: { walletId: string; after?: string | null }): Promise<ChainChanges>;
 }

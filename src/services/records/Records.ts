@@ -2,8 +2,8 @@
 export interface Collection<Value> {
   readonly name: string;
   readonly version: number;
-  /** Never set: it only carries the type. */
-  readonly value?: Value;
+  /** Reads a record of an older version. It is stored in the new one when it next changes. */
+  upgrade?(stored: never, version: number): Value;
 }
 
 /** The owner of records that belong to no wallet. */
@@ -12,7 +12,8 @@ export const NO_WALLET = '';
 export interface RecordChange {
   readonly collection: Collection<unknown>;
   readonly walletId: string;
-  readonly id: string;
+  /** Null stands for all of the wallet's records of this kind. */
+  readonly id: string | null;
   /** Undefined removes the record. */
   readonly value: unknown;
 }
@@ -33,13 +34,21 @@ export interface Records {
   ): Promise<Value | undefined>;
   /** In no order. Without `walletId`, those of every wallet. */
   list<Value>(collection: Collection<Value>, walletId?: string): Promise<Value[]>;
+  /** A wallet's records that can be read, and how many others are damaged. */
+  salvage<Value>(
+    collection: Collection<Value>,
+    walletId: string,
+  ): Promise<{ values: Value[]; damaged: number }>;
   /** The wallets that have records of this kind. Needs no key. */
   owners(collection: Collection<unknown>): Promise<string[]>;
   /** All or nothing, and on disk when it resolves. */
   write(changes: readonly RecordChange[]): Promise<void>;
   /** Removes all of a wallet's records at once. Later writes for that wallet are dropped. */
   eraseWallet(walletId: string): Promise<void>;
-  /** The same for every wallet at once, and for the records that belong to none. Needs no key. */
+  /**
+   * The same for every wallet at once, and for the records that belong to none. Needs no key. A
+   * database that cannot be used is set aside.
+   */
   eraseAll(): Promise<void>;
 }
 
@@ -58,4 +67,8 @@ export function removeRecord(
   id: string,
 ): RecordChange {
   return { collection, walletId, id, value: undefined };
+}
+
+export function removeRecords(collection: Collection<unknown>, walletId: string): RecordChange {
+  return { collection, walletId, id: null, value: undefined };
 }

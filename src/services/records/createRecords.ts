@@ -1,4 +1,4 @@
-import { WalletError } from '../../monero/WalletError';
+import { hasCode, WalletError } from '../../monero/WalletError';
 import { createQueue } from '../../utils/createQueue';
 import type { Database, Statement } from '../database/Database';
 import type { StoredKey } from '../vault/StoredKey';
@@ -12,7 +12,8 @@ const SCHEMA = [
   `PRAGMA user_version = ${SCHEMA_VERSION}`,
 ];
 
-const ONE_RECORD = 'collection = ? AND wallet = ? AND id = ?';
+const OF_WALLET = 'collection = ? AND wallet = ?';
+const ONE_RECORD = `${OF_WALLET} AND id = ?`;
 
 interface Row {
   collection: string;
@@ -32,7 +33,7 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
   const writable = new Set<string>();
   let prepared = false;
 
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+  function inOrder<Result>(task: () => Promise<Result>): Promise<Result> {
     return queue(async () => {
       try {
         if (!prepared) await prepare(database);
@@ -47,18 +48,20 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
   const keyOf = (collection: Collection<unknown>, wallet: string, id: string) =>
     [collection.name, wallet, syncKey.disguise(`${collection.name}/${wallet}/${id}`)] as const;
 
-  async function read<Value>(
-    collection: Collection<Value>,
-    where: string,
-    params: Statement['params'],
-  ): Promise<Value[]> {
-    const rows = await select<Row>(database, `SELECT * FROM records WHERE ${where}`, params);
-    if (rows.some((row) => row.version > collection.version))
-      throw new WalletError('storageTooNew');
-    return Promise.all(
-      rows.map(async (row) => JSON.parse(await syncKey.open(placeOf(row), row.sealed)) as Value),
-    );
+  async function open<Value>(collection: Collection<Value>, row: Row): Promise<Value> {
+    if (row.version > collection.version) throw new WalletError('storageTooNew');
+    const stored = JSON.parse(await syncKey.open(placeOf(row), row.sealed)) as never;
+    const isOld = row.version < collection.version && collection.upgrade;
+    return isOld ? (collection.upgrade?.(stored, row.version) as Value) : stored;
   }
+
+  const rowsWhere = (where: string, params: Statement['params']) =>
+    select<Row>(database, `SELECT * FROM records WHERE ${where}`, params);
+
+  const read = async <Value>(
+    collection: Collection<Value>,
+    ...query: Parameters<typeof rowsWhere>
+  ) => Promise.all((await rowsWhere(...query)).map((row) => open(collection, row)));
 
   async function checkWritable({ name, version }: Collection<unknown>) {
     if (writable.has(name)) return;
@@ -72,6 +75,10 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
   }
 
   async function statementFor(change: RecordChange, text: string | undefined): Promise<Statement> {
+    if (change.id === null) {
+      const params = [change.collection.name, change.walletId];
+      return { sql: `DELETE FROM records WHERE ${OF_WALLET}`, params };
+    }
     const key = keyOf(change.collection, change.walletId, change.id);
     if (text === undefined)
       return { sql: `DELETE FROM records WHERE ${ONE_RECORD}`, params: [...key] };
@@ -92,23 +99,36 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
 
   return {
     get: (collection, walletId, id) =>
-      inTurn(
+      inOrder(
         async () => (await read(collection, ONE_RECORD, [...keyOf(collection, walletId, id)]))[0],
       ),
 
     list: (collection, walletId) =>
-      inTurn(() =>
+      inOrder(() =>
         walletId === undefined
           ? read(collection, 'collection = ?', [collection.name])
-          : read(collection, 'collection = ? AND wallet = ?', [collection.name, walletId]),
+          : read(collection, OF_WALLET, [collection.name, walletId]),
       ),
 
-    owners: (collection) => inTurn(() => walletsWhere('collection = ?', [collection.name])),
+    salvage: <Value>(collection: Collection<Value>, walletId: string) =>
+      inOrder(async () => {
+        const rows = await rowsWhere(OF_WALLET, [collection.name, walletId]);
+        const values: Value[] = [];
+        for (const row of rows) {
+          await open(collection, row).then(
+            (value) => values.push(value),
+            (error: unknown) => hasCode(error, 'storageDamaged') || Promise.reject(error),
+          );
+        }
+        return { values, damaged: rows.length - values.length };
+      }),
+
+    owners: (collection) => inOrder(() => walletsWhere('collection = ?', [collection.name])),
 
     async write(changes) {
       // Taken now, since the caller may change its values while this waits for its turn.
       const taken = changes.map((change) => ({ change, text: JSON.stringify(change.value) }));
-      await inTurn(async () => {
+      await inOrder(async () => {
         const kept = taken.filter(({ change }) => !erasedWallets.has(change.walletId));
         if (kept.length === 0) return;
         for (const { change } of kept) await checkWritable(change.collection);
@@ -119,16 +139,22 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
     },
 
     eraseWallet: (walletId) =>
-      inTurn(async () => {
+      inOrder(async () => {
         await database.run([{ sql: 'DELETE FROM records WHERE wallet = ?', params: [walletId] }]);
         erasedWallets.add(walletId);
       }),
 
     eraseAll: () =>
-      inTurn(async () => {
+      inOrder(async () => {
         const walletIds = await walletsWhere('TRUE', []);
         await database.run([{ sql: 'DELETE FROM records', params: [] }]);
         walletIds.forEach((walletId) => erasedWallets.add(walletId));
+      }).catch((error: unknown) => {
+        if (!hasCode(error, 'storageFailed')) throw error;
+        return queue(async () => {
+          await database.setAside();
+          prepared = false;
+        });
       }),
   };
 }

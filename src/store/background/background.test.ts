@@ -1,8 +1,8 @@
 import { installApp, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
 import { changeAndSave } from '../network/editNetwork';
 import { selectIsSynced } from '../sync/syncSelectors';
-import { selectBytesLeft, selectWaitsForWifi } from './backgroundSelectors';
-import { backgroundSyncSwitched, wifiOnlySwitched } from './backgroundSlice';
+import { selectBytesLeft, selectWaitsForWifi } from '../sync/backgroundSelectors';
+import { backgroundSyncSwitched, wifiOnlySwitched } from '../sync/backgroundSlice';
 import { runBackgroundSync } from './runBackgroundSync';
 
 const YEAR_OF_BLOCKS = 262_800;

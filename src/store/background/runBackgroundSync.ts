@@ -4,7 +4,7 @@ import { startApp } from '../startApp';
 import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncTurn';
 import type { AppThunk } from '../types';
 import { openWallets } from '../wallets/openWallets';
-import { selectMayPoll } from './backgroundSelectors';
+import { selectMayPoll } from '../sync/backgroundSelectors';
 
 /**
  * One run of the periodic task, in a cold process or a live one. It needs the sync key alone: what the

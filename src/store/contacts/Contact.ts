@@ -2,7 +2,6 @@ import type { Address } from '../../monero/address';
 import { looksLikeAlias, parseAlias, type Alias } from '../../monero/openAlias/alias';
 import { parsePaymentRequest } from '../../monero/uri';
 import { WalletError } from '../../monero/WalletError';
-import type { Collection } from '../../services/records/Records';
 import { foldText } from '../history/filterHistory';
 
 export const CONTACT_NAME_LIMIT = 60;
@@ -14,8 +13,6 @@ export interface Contact {
   readonly destination: Address | Alias;
   readonly createdAt: number;
 }
-
-export const CONTACTS: Collection<Contact> = { name: 'contacts', version: 1 };
 
 /** Two contacts of one name would let the user pay the wrong one. */
 export function parseContactName(text: string, others: readonly Contact[]): string {

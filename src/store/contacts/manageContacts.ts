@@ -1,14 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { NO_WALLET, putRecord, removeRecord } from '../../services/records/Records';
-import { createQueue } from '../../utils/createQueue';
-import { perStore } from '../perStore';
 import { appStarted } from '../security/securitySlice';
+import { COLLECTIONS } from '../collections';
+import { inQueue } from '../queues';
 import type { AppThunk, StartListening } from '../types';
 import { walletDeleted } from '../wallets/walletsSlice';
-import { CONTACTS, parseContactName, parseDestination } from './Contact';
+import { parseContactName, parseDestination } from './Contact';
 import { contactsListed, selectContacts } from './contactsSlice';
 
-const queueOf = perStore(createQueue);
+const CONTACTS = COLLECTIONS.contacts;
 
 export interface ContactFields {
   name: string;
@@ -26,8 +26,8 @@ export function listenForContacts(startListening: StartListening): void {
 const loadContacts = (): AppThunk<Promise<void>> => (dispatch, getState, services) => {
   const { list, unreadableIds } = getState().wallets;
   const hasWallets = list.length + unreadableIds.length > 0;
-  return queueOf(services)(async () => {
-    const contacts = await services.records.list(CONTACTS, NO_WALLET);
+  return inQueue(services, 'contacts', async () => {
+    const { values: contacts } = await services.records.salvage(CONTACTS, NO_WALLET);
     dispatch(contactsListed(hasWallets ? contacts : []));
     if (!hasWallets && contacts.length > 0) {
       await services.records.write(contacts.map(({ id }) => removeRecord(CONTACTS, NO_WALLET, id)));
@@ -39,7 +39,7 @@ const loadContacts = (): AppThunk<Promise<void>> => (dispatch, getState, service
 export const saveContact =
   (fields: ContactFields, id?: string): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
-    queueOf(services)(async () => {
+    inQueue(services, 'contacts', async () => {
       const contacts = selectContacts(getState());
       const others = contacts.filter((other) => other.id !== id);
       const contact = {
@@ -55,7 +55,7 @@ export const saveContact =
 export const deleteContact =
   (id: string): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
-    queueOf(services)(async () => {
+    inQueue(services, 'contacts', async () => {
       await services.records.write([removeRecord(CONTACTS, NO_WALLET, id)]);
       dispatch(contactsListed(selectContacts(getState()).filter((other) => other.id !== id)));
     });

@@ -1,10 +1,15 @@
 import { filterHistory } from './filterHistory';
 
 const rows = [
-  { txid: 'cafe01'.repeat(10), direction: 'out', memo: 'Rent, March', address: '4AbCdEfGhJkMnP' },
+  {
+    txid: 'cafe01'.repeat(10),
+    direction: 'out',
+    memo: 'Rent, March',
+    recipients: [{ address: '4AbCdEfGhJkMnP' }],
+  },
   { txid: '123456'.repeat(10), direction: 'in', memo: 'Café with Zoë' },
   { txid: 'fedcba'.repeat(10), direction: 'in', subaddresses: [{ account: 0, index: 2 }] },
-].map((row) => ({ memo: '', subaddresses: [], ...row }));
+].map((row) => ({ memo: '', subaddresses: [], recipients: [], ...row }));
 const subaddresses = [{ account: 0, index: 2, address: '8ZyXwVuTsRq', label: 'Market stall' }];
 const found = (text, direction = 'all') =>
   filterHistory(rows, { text, direction }, subaddresses).map((row) => rows.indexOf(row));

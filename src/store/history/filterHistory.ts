@@ -1,6 +1,7 @@
 import { INVISIBLE_MARKS } from '../../monero/invisibleMarks';
-import { indexKey, type Subaddress } from '../receive/AddressBook';
-import type { HistoryRow } from './HistoryRow';
+import { indexKey } from '../../monero/ledger/addressBook';
+import type { Subaddress } from '../../monero/ledger/facts';
+import type { HistoryRow } from '../../monero/ledger/rows';
 
 export interface HistoryFilter {
   text: string;
@@ -50,9 +51,11 @@ export function filterHistory(
 
   return inDirection.filter(
     (row) =>
-      matchesWords(`${row.memo} ${row.alias ?? ''} ${nameOf(row) ?? ''}`) ||
+      matchesWords(
+        `${row.memo} ${row.recipients.map(({ alias }) => alias ?? '').join(' ')} ${nameOf(row) ?? ''}`,
+      ) ||
       matchesId(row.txid) ||
-      matchesId(row.address) ||
+      row.recipients.some(({ address }) => matchesId(address)) ||
       row.subaddresses.some((paid) => matchingSubaddresses.has(indexKey(paid))),
   );
 }

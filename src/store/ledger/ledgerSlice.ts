@@ -1,26 +1,33 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { PaymentChanges } from '../payments/Payment';
+import type { WalletFacts } from '../../monero/ledger/facts';
 import { walletDeleted } from '../wallets/walletsSlice';
-import type { Ledger } from './Ledger';
+
+interface LedgerState {
+  /** What the records hold, by wallet id. A wallet is missing until they have been read. */
+  facts: Record<string, WalletFacts>;
+  /** Grows when a row of any history may have changed, and not with an empty block. */
+  revision: number;
+}
+
+const initialState: LedgerState = { facts: {}, revision: 0 };
+
+type Stored = { walletId: string; facts: WalletFacts; changesRows: boolean };
 
 export const ledgerSlice = createSlice({
   name: 'ledger',
-  /** A copy of the records, by wallet id. */
-  initialState: {} as Record<string, Ledger>,
+  initialState,
   reducers: {
-    /** Carries the payments that changed with it, so that no screen sees one without the other. */
-    ledgerStored(
-      state,
-      { payload }: PayloadAction<{ walletId: string; ledger: Ledger; payments?: PaymentChanges }>,
-    ) {
-      state[payload.walletId] = payload.ledger;
+    factsStored(state, { payload }: PayloadAction<Stored>) {
+      state.facts[payload.walletId] = payload.facts;
+      if (payload.changesRows) state.revision += 1;
     },
   },
   extraReducers: (builder) =>
     builder.addCase(walletDeleted, (state, { payload }) => {
-      delete state[payload.walletId];
+      delete state.facts[payload.walletId];
+      state.revision += 1;
     }),
 });
 
-export const { ledgerStored } = ledgerSlice.actions;
+export const { factsStored } = ledgerSlice.actions;

@@ -63,14 +63,17 @@ test('a transfer counts once in its target while its source lags behind', async 
   }
 });
 
-test.each(['historyPages', 'ledgers'])('damaged %s are read anew from the wallet', async (name) => {
-  const first = await setUpFunded();
-  await damage(first, name);
+test.each(['transactions', 'digests', 'ledgers'])(
+  'damaged %s are read anew from the wallet',
+  async (name) => {
+    const first = await setUpFunded();
+    await damage(first, name);
 
-  const { dispatch, getState } = await restart(first);
-  expect(selectIsSynced(getState(), first.walletId)).toBe(true);
-  expect(await dispatch(readHistory(first.walletId))).toMatchObject([{ amount: `${xmr(3)}` }]);
-});
+    const { dispatch, getState } = await restart(first);
+    expect(selectIsSynced(getState(), first.walletId)).toBe(true);
+    expect(await dispatch(readHistory(first.walletId))).toMatchObject([{ amount: `${xmr(3)}` }]);
+  },
+);
 
 test("one wallet's damaged notes keep no other wallet from paying", async () => {
   const first = await setUpFunded();

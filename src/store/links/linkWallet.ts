@@ -1,28 +1,30 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
-import { parseAddress } from '../../monero/address';
-import { type Atomic, atomic } from '../../monero/amount';
+import { type Atomic, sumAtomic } from '../../monero/amount';
 import { confirmationsOf } from '../../monero/chain';
+import { type OwnedCoin, unspentCoins } from '../../monero/ledger/coins';
+import type { ChainChanges } from '../../monero/ledger/facts';
+import { keyImagesOf, newestAttempt, type PaymentIntent } from '../../monero/ledger/Payment';
+import { isUnseen } from '../../monero/ledger/paymentState';
 import { type ClaimLink, searchEndOf } from '../../monero/link/claimLink';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import type { LinkCalls } from '../../services/engine/linkCalls';
-import type { WalletSnapshot } from '../../services/engine/walletCalls';
-import { checkNode } from '../network/checkNode';
-import {
-  isChecking,
-  isUnseen,
-  newestAttempt,
-  type PaymentIntent,
-  type PreparedPayment,
-} from '../payments/Payment';
-import { selectPayments } from '../payments/paymentSelectors';
-import { signPayment } from '../payments/signPayment';
+import { selectPayments } from '../ledger/ledgerSelectors';
+import type { PreparedPayment } from '../payments/paymentsSlice';
+import { buildFrom, signPayment } from '../payments/signPayment';
 import { selectKeysOpen } from '../security/securitySelectors';
+import { checkNode } from '../sync/checkNode';
 import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
-import { notReady } from './linkRecords';
 import { linkScanMoved } from './linksSlice';
+import { notReady } from './shareLink';
+
+interface LinkFunds {
+  amount: Atomic;
+  coins: OwnedCoin[];
+  height: number;
+}
 
 type LinkMaker = Parameters<LinkCalls['openLink']>[0]['madeBy'];
 
@@ -35,13 +37,13 @@ export function linkWalletIdOf({ secret }: ClaimLink): string {
 export const closeLinkWallet =
   (walletId: string): AppThunk<Promise<void>> =>
   (_dispatch, _getState, { engine }) =>
-    // It has no files, so a failure leaves nothing behind.
+    // A failure leaves nothing behind but a wallet in memory.
     engine.deleteWallet({ walletId }).catch(() => undefined);
 
 /** What a link can give now. Rejects with `linkInvalid`, `linkNotReady` or `linkUsed`. */
 export const scanLink =
-  (link: ClaimLink, madeBy?: LinkMaker): AppThunk<Promise<{ amount: Atomic; height: number }>> =>
-  async (dispatch, getState, { engine }) => {
+  (link: ClaimLink, madeBy?: LinkMaker): AppThunk<Promise<LinkFunds>> =>
+  async (dispatch, getState, { engine, clock }) => {
     const walletId = linkWalletIdOf(link);
     const { secret, startHeight } = link;
     if (startHeight >= (await dispatch(checkNode())).height) throw new WalletError('linkInvalid');
@@ -49,9 +51,10 @@ export const scanLink =
     await engine.openLink({ walletId, secret, height: startHeight, madeBy });
 
     const read = async () => {
-      const snapshot = await engine.readWallet({ walletId, fromHeight: 0, reservedKeyImages: [] });
-      refuseDeadLink(link, snapshot);
-      return snapshot;
+      const found = await engine.readChanges({ walletId });
+      if (!found.hasKeyImages) throw new WalletError('walletLocked');
+      refuseDeadLink(link, found);
+      return found;
     };
     let unsubscribe = () => {};
     // A link that is used or was never funded shows that long before the scan is at the tip.
@@ -65,10 +68,12 @@ export const scanLink =
 
     try {
       await Promise.race([engine.sync({ walletIds: [walletId] }), foundDead]);
-      const { accounts, transactions, height } = await read();
-      const amount = atomic(accounts[0]?.unlocked ?? '0');
-      if (amount === 0n) throw notReady(confirmationsOf(transactions[0]?.height ?? null, height));
-      return { amount, height };
+      const { added, height } = await read();
+      const coins = unspentCoins(added, { height, asOf: clock.now() }).filter(
+        (it) => it.unlockHeight <= height,
+      );
+      if (coins.length === 0) throw notReady(confirmationsOf(added[0]?.height ?? null, height));
+      return { amount: sumAtomic(coins.map(({ amount }) => amount)), coins, height };
     } catch (error) {
       if (hasCode(error, 'linkInvalid', 'linkUsed')) await dispatch(closeLinkWallet(walletId));
       throw error;
@@ -78,9 +83,9 @@ export const scanLink =
     }
   };
 
-function refuseDeadLink(link: ClaimLink, { transactions, pool, height }: WalletSnapshot): void {
-  const all = [...transactions, ...pool];
-  if (all.some(({ spent }) => spent !== '0')) throw new WalletError('linkUsed');
+function refuseDeadLink(link: ClaimLink, { added, pool, height }: ChainChanges): void {
+  const all = [...added, ...pool];
+  if (all.some(({ spends }) => spends)) throw new WalletError('linkUsed');
   if (all.length === 0 && height > searchEndOf(link)) throw new WalletError('linkInvalid');
 }
 
@@ -92,32 +97,49 @@ export const signSweep =
   ): AppThunk<Promise<PreparedPayment>> =>
   async (dispatch, getState, { engine }) => {
     const { walletId, linkId } = intent;
-    const madeBy = linkId === undefined ? undefined : { walletId, sourceKeyImage: linkId };
+    const madeBy = linkId === undefined ? undefined : { walletId, linkId };
     const sourceWalletId = linkWalletIdOf(link);
-    const { height } = await dispatch(scanLink(link, madeBy));
+    const { coins, height } = await dispatch(scanLink(link, madeBy));
+    const sign = async (sweep: PaymentIntent, from: OwnedCoin[]) => {
+      const built = await dispatch(buildFrom(sweep, from)).catch((error: unknown) => {
+        throw hasCode(error, 'notEnoughFunds') ? new WalletError('linkTooSmall') : error;
+      });
+      return withSweptCoin(await dispatch(signPayment(built)));
+    };
+
     const earlier = selectPayments(getState()).find(
-      (payment) => payment.intent.sourceWalletId === sourceWalletId && isUnseen(payment),
+      ({ payment, state }) => payment.intent.sourceWalletId === sourceWalletId && isUnseen(state),
     );
     if (earlier) {
-      if (!isChecking(earlier) || earlier.intent.walletId !== walletId) {
+      const { payment, state } = earlier;
+      if (state.status !== 'checking' || payment.intent.walletId !== walletId) {
         throw new WalletError('linkBeingClaimed');
       }
-      // Nodes may refuse its bytes for ever. Both sweeps spend the same output, so one at most is mined.
-      const again = await dispatch(signPayment(earlier.intent, newestAttempt(earlier).keyImages));
-      return { ...again, replaces: earlier.id };
+      // Nodes may refuse its bytes for ever. Both sweeps spend the same coin, so one at most is mined.
+      const inputs: (string | null)[] = keyImagesOf(newestAttempt(payment));
+      const again = await sign(
+        payment.intent,
+        coins.filter(({ keyImage }) => inputs.includes(keyImage)),
+      );
+      return { ...again, replaces: payment.id };
     }
-    const wallet = selectWallet(getState(), walletId);
-    if (!wallet) throw new WalletError('walletNotOpen');
 
     // Nobody learns this address, so the primary one spares a subaddress.
-    const address = parseAddress(wallet.address);
-    const prepared = await dispatch(
-      signPayment({ ...intent, address, account: 0, amount: 'max', sourceWalletId }),
-    ).catch((error: unknown) => {
-      throw hasCode(error, 'notEnoughFunds') ? new WalletError('linkTooSmall') : error;
+    const address = selectWallet(getState(), walletId)?.address;
+    if (!address) throw new WalletError('walletNotOpen');
+    const recipients = [{ address, amount: 'max' as const }];
+    const prepared = await sign({ ...intent, recipients, account: 0, sourceWalletId }, coins);
+    // The receiving wallet follows the link's coin from here on, and so sees who wins a race.
+    await engine.watchCoins({
+      walletId,
+      keyImages: keyImagesOf(prepared.attempt),
+      fromHeight: height,
     });
-    // The receiving wallet follows the link's output from here on, and so sees who wins a race.
-    const { keyImages } = prepared.attempt;
-    await engine.watchOutputs({ walletId, keyImages, fromHeight: height });
     return prepared;
   };
+
+/** The link's wallet has signed, and the payment is kept by the wallet that it pays. */
+function withSweptCoin({ attempt, ...prepared }: PreparedPayment): PreparedPayment {
+  const coins = attempt.recipients.map(({ amount }) => ({ amount, account: 0, index: 0 }));
+  return { ...prepared, attempt: { ...attempt, coins } };
+}

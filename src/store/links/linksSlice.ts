@@ -2,8 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AtomicText } from '../../monero/amount';
 import type { Problem } from '../../monero/WalletError';
-import { walletDeleted } from '../wallets/walletsSlice';
-import type { PaymentLink } from './PaymentLink';
 
 /** The link that the user has opened, without its secret. */
 export interface Claim {
@@ -16,22 +14,17 @@ export interface Claim {
 }
 
 interface LinksState {
-  /** A copy of the records. */
-  byId: Record<string, PaymentLink>;
   claim: Claim | null;
   /** How far the scan for a claim has come, from 0 to 1. */
   scanned: number | null;
 }
 
-const initialState: LinksState = { byId: {}, claim: null, scanned: null };
+const initialState: LinksState = { claim: null, scanned: null };
 
 export const linksSlice = createSlice({
   name: 'links',
   initialState,
   reducers: {
-    linksStored(state, { payload }: PayloadAction<PaymentLink[]>) {
-      for (const link of payload) state.byId[link.id] = link;
-    },
     claimOpened(state, { payload }: PayloadAction<Omit<Claim, 'finding'>>) {
       state.claim = { ...payload, finding: null };
     },
@@ -45,13 +38,6 @@ export const linksSlice = createSlice({
       state.scanned = payload;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(walletDeleted, (state, { payload }) => {
-      for (const link of Object.values(state.byId)) {
-        if (link.walletId === payload.walletId) delete state.byId[link.id];
-      }
-    }),
 });
 
-export const { linksStored, claimOpened, claimChanged, claimClosed, linkScanMoved } =
-  linksSlice.actions;
+export const { claimOpened, claimChanged, claimClosed, linkScanMoved } = linksSlice.actions;

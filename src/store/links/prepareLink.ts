@@ -1,76 +1,62 @@
 import { parseAddress } from '../../monero/address';
-import { atomicText } from '../../monero/amount';
+import { atomicText, sumAtomic } from '../../monero/amount';
+import type { PaymentIntent } from '../../monero/ledger/Payment';
 import { claimFeeFor } from '../../monero/link/claimFee';
 import { WalletError } from '../../monero/WalletError';
-import type { PaymentIntent, PreparedPayment } from '../payments/Payment';
-import { reviewPayment } from '../payments/preparePayment';
-import { signPayment } from '../payments/signPayment';
+import { type PaymentFields, reviewPayment } from '../payments/preparePayment';
+import { buildFrom, buildPayment, type BuiltPayment, signPayment } from '../payments/signPayment';
 import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
-import { linkChange, secretChange } from './linkRecords';
-import type { PaymentLink } from './PaymentLink';
 
-type LinkOrder = Pick<PaymentIntent, 'walletId' | 'account' | 'amount' | 'memo'>;
-
-/** Opens Review on the payment that funds a new link. Confirm stores the link with it. */
+/** Opens Review on the payment that funds a new link. */
 export const prepareLink =
-  (order: LinkOrder): AppThunk<Promise<void>> =>
+  (fields: PaymentFields): AppThunk<Promise<void>> =>
   (dispatch) =>
-    dispatch(reviewPayment(async () => dispatch(signFunding(await dispatch(signDraft(order))))));
+    dispatch(
+      reviewPayment(async () => {
+        const trial = await dispatch(buildTrial(fields));
+        return dispatch(signPayment(await dispatch(buildFunding(trial))));
+      }),
+    );
 
 /**
  * A link's address comes from the inputs that pay it, and its claim fee from their fee rate. This
- * payment to the wallet itself finds both, and is never sent.
+ * payment to the wallet itself finds both, and is never signed.
  */
-const signDraft =
-  ({ walletId, account, amount, memo }: LinkOrder): AppThunk<Promise<PreparedPayment>> =>
+const buildTrial =
+  ({ amount, ...fields }: PaymentFields): AppThunk<Promise<BuiltPayment>> =>
   async (dispatch, getState) => {
-    const wallet = selectWallet(getState(), walletId);
-    if (!wallet) throw new WalletError('walletNotOpen');
-    const address = parseAddress(wallet.address);
-    const asked = { kind: 'link', walletId, account, amount, memo, address } as const;
-    const draft = await dispatch(signPayment(asked));
+    const address = selectWallet(getState(), fields.walletId)?.address;
+    if (!address) throw new WalletError('walletNotOpen');
+    const trial = await dispatch(
+      buildPayment({ ...fields, kind: 'link', recipients: [{ address, amount }] }),
+    );
 
-    const { fee, change, blob } = draft.attempt;
-    const claimFee = claimFeeFor(BigInt(fee), blob.length / 2);
+    const [fee, change] = [BigInt(trial.transaction.fee), BigInt(trial.transaction.change)];
+    const claimFee = claimFeeFor(fee, trial.transaction.weight);
     const intent: PaymentIntent = {
-      ...draft.intent,
-      amount: amount === 'max' ? amount : atomicText(BigInt(amount) + claimFee),
+      ...trial.intent,
+      recipients: [
+        { address, amount: amount === 'max' ? amount : atomicText(BigInt(amount) + claimFee) },
+      ],
       claimFee: atomicText(claimFee),
     };
-    if (amount === 'max' && BigInt(draft.attempt.amount) <= claimFee) {
+    if (amount === 'max' && sumAtomic(trial.inputs.map((it) => it.amount)) - fee <= claimFee) {
       throw new WalletError('notEnoughFunds');
     }
-    const inputsSuffice = amount === 'max' || BigInt(change) >= claimFee + BigInt(fee);
-    return inputsSuffice ? { ...draft, intent } : dispatch(signPayment(intent));
+    const inputsSuffice = amount === 'max' || change >= claimFee + fee;
+    return inputsSuffice ? { ...trial, intent } : dispatch(buildPayment(intent));
   };
 
-const signFunding =
-  (draft: PreparedPayment): AppThunk<Promise<PreparedPayment>> =>
-  async (dispatch, _getState, services) => {
-    const { walletId, memo, claimFee = '0' } = draft.intent;
-    const [id = ''] = draft.attempt.keyImages;
-    const key = await services.engine.linkKey({ walletId, sourceKeyImage: id });
-    const intent = { ...draft.intent, address: parseAddress(key.address), linkId: id };
-    const funding = await dispatch(signPayment(intent, draft.attempt.keyImages));
+const buildFunding =
+  ({ intent, inputs, transaction }: BuiltPayment): AppThunk<Promise<BuiltPayment>> =>
+  async (dispatch, _getState, { engine }) => {
+    const [linkId = ''] = transaction.keyImages;
+    const address = parseAddress(
+      (await engine.linkKey({ walletId: intent.walletId, linkId })).address,
+    );
+    const recipients = intent.recipients.map(({ amount }) => ({ address, amount }));
+    const funding = await dispatch(buildFrom({ ...intent, recipients, linkId }, inputs));
     // It did without that input, so a restore would not find this link. Fewer inputs remain each time.
-    if (funding.attempt.keyImages[0] !== id) return dispatch(signFunding(funding));
-
-    const link: PaymentLink = {
-      id,
-      walletId,
-      txid: funding.attempt.txid,
-      amount: atomicText(BigInt(funding.attempt.amount) - BigInt(claimFee)),
-      memo,
-      createdAt: services.clock.now(),
-      height: null,
-      confirmations: 0,
-      spentBy: null,
-      cameBack: false,
-      reclaimWanted: false,
-    };
-    return {
-      ...funding,
-      alsoStore: [linkChange(link), await secretChange(services, link, key.secret)],
-    };
+    return funding.transaction.keyImages[0] === linkId ? funding : dispatch(buildFunding(funding));
   };

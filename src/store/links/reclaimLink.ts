@@ -1,9 +1,20 @@
 import { WalletError } from '../../monero/WalletError';
+import { changeLedger } from '../ledger/changeLedger';
 import { reviewPayment } from '../payments/preparePayment';
 import type { AppThunk } from '../types';
-import { readClaimLink, setReclaimWanted } from './linkRecords';
+import { readClaimLink } from './shareLink';
 import { selectLink } from './linkSelectors';
 import { closeLinkWallet, linkWalletIdOf, signSweep } from './linkWallet';
+
+export const setReclaimWanted =
+  (linkId: string, reclaimWanted: boolean): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const link = selectLink(getState(), linkId);
+    if (link)
+      await dispatch(
+        changeLedger(link.walletId, () => ({ notes: { [link.txid]: { reclaimWanted } } })),
+      );
+  };
 
 /** Opens Review on the sweep of a link back to its wallet. Before its funds unlock, it notes the wish. */
 export const reclaimLink =

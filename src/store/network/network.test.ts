@@ -1,7 +1,7 @@
 import { installApp, NODE_URL, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
-import { rescanWallet } from '../restore/rescanWallet';
+import { rescanWallet } from '../sync/rescanWallet';
 import { eraseApp, startApp } from '../startApp';
-import { testNode } from './checkNode';
+import { testNode } from '../sync/checkNode';
 import { changeAndSave, saveNode } from './editNetwork';
 import { selectNodeProblem } from './networkSelectors';
 import { nodeDeleted, nodeSelected, torSwitched } from './networkSlice';
@@ -115,7 +115,7 @@ test('a rescan gets away from a node that made up blocks past the true tip', asy
   await app.dispatch(rescanWallet(app.walletId, null));
   await pass();
   expect(selectNodeProblem(app.getState())).toBeNull();
-  expect(app.getState().ledger[app.walletId].height).toBe(app.node.height);
+  expect(app.getState().ledger.facts[app.walletId].head.height).toBe(app.node.height);
 });
 
 test("a late fault of the node before is not laid at the new one's door", async () => {

@@ -1,24 +1,21 @@
+import { confirmationChanges } from '../../monero/ledger/confirm';
+import { doubtOf } from '../../monero/ledger/paymentState';
 import { WalletError } from '../../monero/WalletError';
 import { putRecord } from '../../services/records/Records';
-import { writeCached } from '../history/cachedRecords';
-import { type Note, noteChanges } from '../history/notes';
-import { inTurn } from '../ledger/inTurn';
-import { storeSubaddresses } from '../receive/subaddresses';
+import { COLLECTIONS } from '../collections';
+import { changeLedger } from '../ledger/changeLedger';
+import { selectPayment, selectViews } from '../ledger/ledgerSelectors';
 import { requestApproval } from '../security/approval';
 import { syncRequested } from '../sync/syncSlice';
-import type { AppThunk, RootState } from '../types';
-import { broadcastPayment, refreshPaymentRows } from './broadcastPayment';
+import type { AppThunk } from '../types';
+import { broadcastPayment } from './broadcastPayment';
 import {
-  isChecking,
-  isUnseen,
-  type Payment,
-  PAYMENTS,
+  paymentStored,
   type PreparedPayment,
-  reservedKeyImages,
-  TRANSACTION_KEYS,
-} from './Payment';
-import { selectReview, selectWalletPayments } from './paymentSelectors';
-import { paymentsStored, reviewEnded, reviewMoved } from './paymentsSlice';
+  reviewEnded,
+  reviewMoved,
+  selectReview,
+} from './paymentsSlice';
 
 /** `declined`: the PIN was not given, or this was a second tap, and nothing happened. */
 export type ConfirmOutcome = 'sent' | 'checking' | 'declined';
@@ -42,10 +39,14 @@ export const confirmPayment =
 
     dispatch(reviewMoved({ ...review, step: 'sending' }));
     try {
-      const id = await inTurn(services, () => dispatch(storePayment(prepared)));
-      await dispatch(broadcastPayment(id, { isFirst: prepared.replaces === undefined }));
-      const payment = getState().payments.byId[id];
-      return payment && isChecking(payment) ? 'checking' : 'sent';
+      await dispatch(storePayment(prepared));
+      dispatch(paymentStored(prepared.intent.kind));
+      const { replaces, attempt } = prepared;
+      await dispatch(
+        broadcastPayment(replaces ?? attempt.txid, { isFirst: replaces === undefined }),
+      );
+      const stored = selectPayment(getState(), attempt.txid);
+      return stored && doubtOf(stored.state) ? 'checking' : 'sent';
     } finally {
       dispatch(reviewEnded({ request }));
       dispatch(syncRequested());
@@ -53,62 +54,27 @@ export const confirmPayment =
   };
 
 const storePayment =
-  (prepared: PreparedPayment): AppThunk<Promise<string>> =>
-  async (dispatch, getState, services) => {
-    const { intent, attempt, sealedTransactionKey, targetSubaddress, alsoStore = [] } = prepared;
-    const { walletId, targetWalletId, kind, address, alias, linkId, memo } = intent;
-    const { txid, amount, cancels } = attempt;
-    const payment = paymentOf(prepared, getState(), services.clock.now());
-    const note: Note = cancels
-      ? { kind: 'cancel', memo }
-      : { kind, memo, amount, address, alias, linkId, otherWalletId: targetWalletId };
-
+  (prepared: PreparedPayment): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { clock }) => {
+    const { intent, attempt, sealedTransactionKey, targetSubaddress } = prepared;
+    const { walletId, targetWalletId, kind, memo } = intent;
     try {
-      if (targetWalletId && targetSubaddress) {
-        await dispatch(storeSubaddresses(targetWalletId, [targetSubaddress]));
+      // The target first: without the payment, its note and its used address do no harm.
+      if (targetWalletId) {
+        const notes = { [attempt.txid]: { kind, memo, otherWalletId: walletId } };
+        const subaddresses = targetSubaddress && [targetSubaddress];
+        await dispatch(changeLedger(targetWalletId, () => ({ notes, subaddresses })));
       }
-      const targetNote = { [txid]: { kind, memo, otherWalletId: walletId } };
-      await writeCached(services, [
-        putRecord(PAYMENTS, walletId, payment.id, payment),
-        putRecord(TRANSACTION_KEYS, walletId, txid, sealedTransactionKey),
-        ...(await noteChanges(services, walletId, { [txid]: note })),
-        ...(targetWalletId ? await noteChanges(services, targetWalletId, targetNote) : []),
-        ...alsoStore,
-      ]);
-    } catch {
-      throw new WalletError('paymentNotSaved');
+      await dispatch(
+        changeLedger(walletId, (view) => ({
+          ...confirmationChanges(view, selectViews(getState()), prepared, clock.now()),
+          also: [
+            putRecord(COLLECTIONS.transactionKeys, walletId, attempt.txid, sealedTransactionKey),
+          ],
+        })),
+      );
+    } catch (error) {
+      const isRefusal = error instanceof WalletError && error.code.startsWith('payment');
+      throw isRefusal ? error : new WalletError('paymentNotSaved');
     }
-    dispatch(paymentsStored({ put: [payment] }));
-    await dispatch(refreshPaymentRows(payment));
-    return payment.id;
   };
-
-function paymentOf(prepared: PreparedPayment, state: RootState, now: number): Payment {
-  const { intent, attempt, replaces } = prepared;
-  // Stored as unanswered, which is the truth if the app is killed before the node replies.
-  const unsent = {
-    acceptedAt: null,
-    doubt: { code: 'paymentUnanswered' },
-    wasInDoubt: true,
-  } as const;
-
-  if (replaces !== undefined) {
-    const earlier = state.payments.byId[replaces];
-    if (!earlier || !isUnseen(earlier)) throw new WalletError('paymentSettled');
-    return { ...earlier, ...unsent, attempts: [...earlier.attempts, attempt] };
-  }
-  const reserved = reservedKeyImages(selectWalletPayments(state, intent.walletId));
-  if (attempt.keyImages.some((keyImage) => reserved.includes(keyImage))) {
-    throw new WalletError('paymentOutdated');
-  }
-  return {
-    id: attempt.txid,
-    intent,
-    createdAt: now,
-    attempts: [attempt],
-    ...unsent,
-    seen: null,
-    overtaken: false,
-    ended: false,
-  };
-}

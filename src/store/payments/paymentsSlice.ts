@@ -1,35 +1,42 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { ledgerStored } from '../ledger/ledgerSlice';
+import type { Confirmation } from '../../monero/ledger/confirm';
+import type { Subaddress } from '../../monero/ledger/facts';
+import type { PaymentKind } from '../../monero/ledger/Payment';
 import { keysDropped } from '../security/securitySlice';
+import type { RootState } from '../types';
 import { walletDeleted } from '../wallets/walletsSlice';
-import type { Payment, PaymentChanges, PreparedPayment } from './Payment';
+
+/** What Review shows and Confirm sends. Only `signPayment` makes one. */
+export interface PreparedPayment extends Confirmation {
+  sealedTransactionKey: string;
+  /** The fresh subaddress that a transfer pays, which its target keeps once it is confirmed. */
+  targetSubaddress?: Subaddress;
+}
 
 export type Review =
   | { step: 'preparing'; request: number }
   | { step: 'ready' | 'approving' | 'sending'; request: number; prepared: PreparedPayment };
 
 interface PaymentsState {
-  /** A copy of the records, by payment id. */
-  byId: Record<string, Payment>;
   review: Review | null;
   /** Counts reviews, so that a slow one cannot land on a later one. */
   lastRequest: number;
+  /** When each payment was last posted since the app started. Null while a post is under way. */
+  postedAt: Record<string, number | null>;
 }
 
-const initialState: PaymentsState = { byId: {}, review: null, lastRequest: 0 };
+const initialState: PaymentsState = { review: null, lastRequest: 0, postedAt: {} };
 
-function applyChanges(byId: Record<string, Payment>, { put, removed = [] }: PaymentChanges) {
-  for (const payment of put) byId[payment.id] = payment;
-  for (const id of removed) delete byId[id];
-}
+/** The payment on Review is on disk, and is about to be posted. */
+export const paymentStored = createAction<PaymentKind>('payments/stored');
 
 export const paymentsSlice = createSlice({
   name: 'payments',
   initialState,
   reducers: {
-    paymentsStored(state, { payload }: PayloadAction<PaymentChanges>) {
-      applyChanges(state.byId, payload);
+    paymentPosted(state, { payload }: PayloadAction<{ id: string; at: number | null }>) {
+      state.postedAt[payload.id] = payload.at;
     },
     reviewRequested(state) {
       state.lastRequest += 1;
@@ -48,19 +55,15 @@ export const paymentsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(ledgerStored, (state, { payload }) => {
-        if (payload.payments) applyChanges(state.byId, payload.payments);
-      })
       .addCase(keysDropped, (state) => {
         state.review = null;
       })
-      .addCase(walletDeleted, (state, { payload }) => {
+      .addCase(walletDeleted, (state) => {
         state.review = null;
-        for (const payment of Object.values(state.byId)) {
-          if (payment.intent.walletId === payload.walletId) delete state.byId[payment.id];
-        }
       }),
 });
 
-export const { paymentsStored, reviewRequested, reviewMoved, reviewEnded, reviewClosed } =
+export const { paymentPosted, reviewRequested, reviewMoved, reviewEnded, reviewClosed } =
   paymentsSlice.actions;
+
+export const selectReview = (state: RootState) => state.payments.review;

@@ -6,7 +6,8 @@ import { networkAllowed } from '../network/networkSlice';
 import { endSync } from '../sync/syncLoop';
 import { selectIsSynced } from '../sync/syncSelectors';
 import { confirmPayment } from './confirmPayment';
-import { prepareCancel, preparePayment } from './preparePayment';
+import { preparePayment } from './preparePayment';
+import { prepareCancel } from './waysOut';
 
 /** A synced wallet with coins of 1 and 2 XMR, which polls no more. */
 async function setUp() {
@@ -16,7 +17,10 @@ async function setUp() {
   app.dispatch(networkAllowed());
   await waitFor(() => selectIsSynced(app.state(), walletId));
   await app.dispatch(endSync());
-  return { ...app, order: { walletId, account: 0, address, amount: `${xmr(2.5)}`, memo: '' } };
+  return {
+    ...app,
+    order: { walletId, account: 0, recipients: [{ address, amount: `${xmr(2.5)}` }], memo: '' },
+  };
 }
 
 test('a refused payment can be cancelled before the next poll, from its largest input', async () => {
@@ -32,17 +36,38 @@ test('a refused payment can be cancelled before the next poll, from its largest 
 
   await dispatch(prepareCancel(txid));
   const { attempt } = state().payments.review.prepared;
-  expect(BigInt(attempt.amount) + BigInt(attempt.fee)).toBe(xmr(2));
+  expect(BigInt(attempt.recipients[0].amount) + BigInt(attempt.fee)).toBe(xmr(2));
+});
+
+const withRecipient = (change) => (order) => ({
+  ...order,
+  recipients: [{ ...order.recipients[0], ...change }],
+});
+
+// The engine builds something else, and then reports truly what it has signed.
+test.each([
+  ['pays another address', withRecipient({ address: '4'.repeat(95) })],
+  ['pays another amount', withRecipient({ amount: `${xmr(2.6)}` })],
+  [
+    'also pays someone else',
+    (order) => ({ ...order, recipients: [...order.recipients, { address: '4', amount: '1' }] }),
+  ],
+])('a transaction that %s never reaches Review', async (_what, changed) => {
+  const { dispatch, state, services, order } = await setUp();
+  const { buildPayment } = services.engine;
+  services.engine.buildPayment = (asked) => buildPayment(changed(asked));
+  await expect(dispatch(preparePayment(order))).rejects.toThrow('paymentMismatch');
+  expect(state().payments.review).toBeNull();
 });
 
 test.each([
-  ['address', { address: '4'.repeat(95) }],
-  ['amount', { amount: `${xmr(2.6)}` }],
-  ['fee', { fee: `${xmr(0.4)}` }],
-])('a transaction with another %s than was asked never reaches Review', async (_what, lie) => {
+  ['a higher fee', { fee: `${xmr(0.4)}` }],
+  ['a time lock', { unlockTime: 1 }],
+  ['an input that was not offered', { keyImages: ['00'] }],
+])('a transaction with %s never reaches Review', async (_what, found) => {
   const { dispatch, state, services, order } = await setUp();
-  const { preparePayment: sign } = services.engine;
-  services.engine.preparePayment = async (asked) => ({ ...(await sign(asked)), ...lie });
+  const { signPayment } = services.engine;
+  services.engine.signPayment = async (asked) => ({ ...(await signPayment(asked)), ...found });
   await expect(dispatch(preparePayment(order))).rejects.toThrow('paymentMismatch');
   expect(state().payments.review).toBeNull();
 });

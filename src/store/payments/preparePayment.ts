@@ -1,23 +1,27 @@
 import { parseAddress } from '../../monero/address';
+import type { Subaddress } from '../../monero/ledger/facts';
+import type { PaymentIntent } from '../../monero/ledger/Payment';
 import { WalletError } from '../../monero/WalletError';
-import type { Services } from '../../services/Services';
-import { readNotes } from '../history/notes';
-import { selectLedger } from '../ledger/ledgerSelectors';
+import { readLedger } from '../ledger/changeLedger';
 import { selectCurrentSubaddress } from '../receive/receiveSelectors';
 import { nextSubaddress } from '../receive/subaddresses';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
 import {
-  isUnseen,
-  newestAttempt,
-  type Payment,
-  type PaymentIntent,
   type PreparedPayment,
-  wasPaid,
-  waysOut,
-} from './Payment';
-import { selectPayments, selectReview } from './paymentSelectors';
-import { reviewEnded, reviewMoved, reviewRequested } from './paymentsSlice';
-import { signPayment } from './signPayment';
+  reviewEnded,
+  reviewMoved,
+  reviewRequested,
+  selectReview,
+} from './paymentsSlice';
+import { buildPayment, signPayment } from './signPayment';
+
+/** What a payment form gives, but for whom it pays. */
+export interface PaymentFields extends Pick<
+  PaymentIntent,
+  'walletId' | 'account' | 'memo' | 'level'
+> {
+  amount: PaymentIntent['recipients'][number]['amount'];
+}
 
 /** Opens Review on what `build` signs. Rejects with the reason if there is nothing to review. */
 export const reviewPayment =
@@ -36,127 +40,40 @@ export const reviewPayment =
     }
   };
 
+/** `coins` are key images. Left out, it may use all that the account can spend. */
 export const preparePayment =
-  (intent: Omit<PaymentIntent, 'kind'>): AppThunk<Promise<void>> =>
-  (dispatch, getState) =>
+  (
+    order: Omit<PaymentFields, 'amount'> & Pick<PaymentIntent, 'recipients'>,
+    coins?: string[],
+  ): AppThunk<Promise<void>> =>
+  (dispatch) =>
     dispatch(
-      reviewPayment(() => {
-        refuseSecondPayment(
-          getState(),
-          intent.amount,
-          ({ address, alias }) => address === intent.address || (!!alias && alias === intent.alias),
-        );
-        return dispatch(signPayment({ ...intent, kind: 'normal' }));
-      }),
+      reviewPayment(async () =>
+        dispatch(signPayment(await dispatch(buildPayment({ ...order, kind: 'normal' }, coins)))),
+      ),
     );
 
 export const prepareTransfer =
-  (
-    intent: Omit<PaymentIntent, 'kind' | 'address'> & { targetWalletId: string },
-  ): AppThunk<Promise<void>> =>
-  (dispatch, getState) =>
+  ({ amount, ...order }: PaymentFields & { targetWalletId: string }): AppThunk<Promise<void>> =>
+  (dispatch) =>
     dispatch(
       reviewPayment(async () => {
-        const { walletId, targetWalletId } = intent;
-        refuseSecondPayment(
-          getState(),
-          intent.amount,
-          (earlier) => earlier.walletId === walletId && earlier.targetWalletId === targetWalletId,
-        );
-        const target = await dispatch(freshSubaddress(targetWalletId));
-        const address = parseAddress(target.address);
-        const prepared = await dispatch(signPayment({ ...intent, kind: 'transfer', address }));
-        return { ...prepared, targetSubaddress: target };
+        const targetSubaddress = await dispatch(freshSubaddress(order.targetWalletId));
+        const recipients = [{ address: parseAddress(targetSubaddress.address), amount }];
+        const built = await dispatch(buildPayment({ ...order, kind: 'transfer', recipients }));
+        return { ...(await dispatch(signPayment(built))), targetSubaddress };
       }),
     );
 
-/** Where the gap allows no new subaddress, one that was never paid will do. */
+/** Where the look-ahead allows no new subaddress, one that was never paid will do. */
 const freshSubaddress =
-  (walletId: string): AppThunk<Promise<NonNullable<PreparedPayment['targetSubaddress']>>> =>
-  async (dispatch, getState) => {
-    const next = await dispatch(nextSubaddress(walletId));
+  (walletId: string): AppThunk<Promise<Subaddress>> =>
+  async (dispatch, getState, services) => {
+    const next = await dispatch(
+      readLedger(walletId, ({ facts }) => nextSubaddress(services, walletId, facts)),
+    );
     if (next) return { ...next, used: true, forTransfer: true };
     const unused = selectCurrentSubaddress(getState(), walletId);
     if (!unused) throw new WalletError('walletNotOpen');
     return { ...unused, used: true };
   };
-
-/** Signs a "checking" payment anew from its own inputs, so that only one of the two can be mined. */
-export const preparePayAgain =
-  (paymentId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState, services) =>
-    dispatch(
-      reviewPayment(async () => {
-        const payment = paymentWith(getState(), paymentId, 'canPayAgain');
-        const intent = { ...payment.intent, memo: await memoOf(services, payment) };
-        const { keyImages } = newestAttempt(payment);
-        return { ...(await dispatch(signPayment(intent, keyImages))), replaces: paymentId };
-      }),
-    );
-
-/** Sweeps the largest input of a "checking" payment back to its account. */
-export const prepareCancel =
-  (paymentId: string): AppThunk<Promise<void>> =>
-  (dispatch, getState, services) =>
-    dispatch(
-      reviewPayment(async () => {
-        const payment = paymentWith(getState(), paymentId, 'canCancel');
-        const { engine } = services;
-        const { walletId, account } = payment.intent;
-        const memo = await memoOf(services, payment);
-        // From the engine, since the ledger may not have settled since the payment was made.
-        const { reserved } = await engine.readWallet({
-          walletId,
-          fromHeight: selectLedger(getState(), walletId).height,
-          reservedKeyImages: newestAttempt(payment).keyImages,
-        });
-        const [largest] = reserved.sort((first, second) =>
-          Number(BigInt(second.amount) - BigInt(first.amount)),
-        );
-        if (!largest) throw new WalletError('notSynced');
-
-        const [own = ''] = await engine.subaddresses({ walletId, account, from: 0, count: 1 });
-        const address = parseAddress(own);
-        const sweep = await dispatch(
-          signPayment({ kind: 'normal', walletId, account, address, amount: 'max', memo }, [
-            largest.keyImage,
-          ]),
-        );
-        return { ...sweep, attempt: { ...sweep.attempt, cancels: true }, replaces: paymentId };
-      }),
-    );
-
-function paymentWith(state: RootState, id: string, way: keyof ReturnType<typeof waysOut>): Payment {
-  const payment = state.payments.byId[id];
-  if (!payment || !waysOut(payment)[way]) throw new WalletError('paymentSettled');
-  return payment;
-}
-
-/** The user may have edited it since the payment was made. */
-async function memoOf(services: Services, { id, intent }: Payment): Promise<string> {
-  return (await readNotes(services, intent.walletId, [id]))(id)?.memo ?? intent.memo;
-}
-
-/** Someone who saw a payment fail will try again from Send. Other inputs would then pay twice. */
-function refuseSecondPayment(
-  state: RootState,
-  amount: PaymentIntent['amount'],
-  hasSamePayee: (earlier: PaymentIntent) => boolean,
-): void {
-  const earlier = selectPayments(state).filter(
-    ({ intent, wasInDoubt, ended }) => wasInDoubt && !ended && hasSamePayee(intent),
-  );
-  if (earlier.some(isUnseen)) throw new WalletError('paymentUnsettled');
-  // Whatever took its inputs can still lose them to it, in the pool or in a reorg.
-  if (!earlier.every(wasPaid)) throw new WalletError('paymentReplaced');
-  if (earlier.some(({ intent }) => isAboutTheSame(intent.amount, amount))) {
-    throw new WalletError('paymentWentThrough');
-  }
-}
-
-/** Within a tenth, since a sum in fiat comes to another amount whenever the price moves. */
-function isAboutTheSame(earlier: PaymentIntent['amount'], later: PaymentIntent['amount']): boolean {
-  if (earlier === 'max' || later === 'max') return earlier === later;
-  const margin = BigInt(earlier) / 10n;
-  return BigInt(later) >= BigInt(earlier) - margin && BigInt(later) <= BigInt(earlier) + margin;
-}

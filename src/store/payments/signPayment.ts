@@ -1,86 +1,112 @@
-import { minutesUntil } from '../../monero/chain';
+// Builds, signs and checks one transaction. Nothing is stored and nothing is sent.
+import { checkSigned } from '../../monero/ledger/checkSigned';
+import type { Coin } from '../../monero/ledger/facts';
+import { checkMemo } from '../../monero/ledger/memo';
+import { keyImagesOf, type PaymentIntent } from '../../monero/ledger/Payment';
+import {
+  keepsTies,
+  paymentReplaced,
+  refuseSecondPayment,
+  tiesFor,
+} from '../../monero/ledger/secondPayment';
+import { explainShortfall } from '../../monero/ledger/shortfall';
+import { coinsOf, isSpendable } from '../../monero/ledger/view';
 import { hasCode, WalletError } from '../../monero/WalletError';
-import type { PaymentOrder, SignedTransaction } from '../../services/engine/paymentCalls';
-import { checkMemo } from '../history/notes';
-import { selectBalance, selectLedger } from '../ledger/ledgerSelectors';
+import type { UnsignedTransaction } from '../../services/engine/paymentCalls';
+import { readWholeLedger } from '../ledger/changeLedger';
+import { selectViews } from '../ledger/ledgerSelectors';
+import { selectIsNetworkAllowed, selectNodeProblem } from '../network/networkSelectors';
 import { selectIsSynced } from '../sync/syncSelectors';
 import type { AppThunk, RootState } from '../types';
-import {
-  isOutgoing,
-  type PaymentIntent,
-  type PreparedPayment,
-  reservedKeyImages,
-  transactionKeyId,
-} from './Payment';
-import { selectWalletPayments } from './paymentSelectors';
+import { type PreparedPayment, selectReview } from './paymentsSlice';
+import { transactionKeyId } from './readTransactionKey';
 
 /** Atomic units a byte: 25 times mainnet's usual rate. `wallet2` itself would pay whatever a node asks. */
 const MAX_FEE_RATE = 500_000;
 
-/** Builds, signs and checks one transaction. Nothing is stored and nothing is sent. */
-export const signPayment =
-  (intent: PaymentIntent, onlyKeyImages?: string[]): AppThunk<Promise<PreparedPayment>> =>
-  async (_dispatch, getState, { engine, vault, config }) => {
+export interface BuiltPayment {
+  intent: PaymentIntent;
+  /** The coins that it spends. */
+  inputs: Coin[];
+  transaction: UnsignedTransaction;
+}
+
+export function requireSynced(state: RootState, walletId: string): void {
+  if (selectIsSynced(state, walletId)) return;
+  const isOffline = selectNodeProblem(state) || !selectIsNetworkAllowed(state);
+  throw new WalletError(isOffline ? 'needsConnection' : 'notSynced');
+}
+
+/** From these coins alone, whatever holds them. */
+export const buildFrom =
+  (intent: PaymentIntent, coins: readonly Coin[]): AppThunk<Promise<BuiltPayment>> =>
+  async (_dispatch, getState, { engine, config }) => {
     const memo = checkMemo(intent.memo);
-    if (!selectIsSynced(getState(), intent.walletId)) throw new WalletError('notSynced');
-    const order: PaymentOrder = {
+    // The engine cancels the step that is under way, and this the ones after it.
+    if (selectReview(getState())?.step !== 'preparing') throw new WalletError('stopped');
+    requireSynced(getState(), intent.walletId);
+    const transaction = await engine.buildPayment({
       walletId: intent.sourceWalletId ?? intent.walletId,
-      account: intent.account,
-      address: intent.address,
-      amount: intent.amount,
-      reservedKeyImages: reservedKeyImages(selectWalletPayments(getState(), intent.walletId)),
-      onlyKeyImages,
+      coins: coins.flatMap(({ keyImage }) => keyImage ?? []),
+      recipients: intent.recipients.map(({ address, amount }) => ({ address, amount })),
+      level: intent.level,
       maxFeeRate: config.maxFeeRate ?? MAX_FEE_RATE,
-    };
-
-    const signed = await engine.preparePayment(order).catch((error: unknown) => {
-      const isOwnChoice = isOutgoing({ intent }) && !onlyKeyImages;
-      throw isOwnChoice && hasCode(error, 'notEnoughFunds')
-        ? explainShortfall(getState(), intent, error)
-        : error;
     });
-    if (!fulfils(signed, order)) throw new WalletError('paymentMismatch');
-
-    const { txid, blob, amount, fee, change, keyImages, transactionKey } = signed;
-    return {
-      intent: { ...intent, memo },
-      attempt: { txid, blob, amount, fee, change, keyImages, cancels: false },
-      sealedTransactionKey: await vault.seal(transactionKeyId(txid), transactionKey),
-    };
+    const spent = new Set<string | null>(transaction.keyImages);
+    const inputs = coins.filter(({ keyImage }) => spent.has(keyImage));
+    return { intent: { ...intent, memo }, inputs, transaction };
   };
 
-function fulfils(signed: SignedTransaction, order: PaymentOrder): boolean {
-  const { onlyKeyImages, reservedKeyImages: reserved } = order;
-  const mayUse = (keyImage: string) =>
-    onlyKeyImages?.includes(keyImage) ?? !reserved.includes(keyImage);
-  return (
-    signed.address === order.address &&
-    (order.amount === 'max' ? BigInt(signed.amount) > 0n : signed.amount === order.amount) &&
-    BigInt(signed.fee) <= BigInt(order.maxFeeRate) * BigInt(signed.weight) &&
-    signed.keyImages.length > 0 &&
-    signed.keyImages.every(mayUse)
-  );
-}
+/** A new payment, from what its account can spend, or from those of the `chosen` coins that it can. */
+export const buildPayment =
+  (intent: PaymentIntent, chosen?: readonly string[]): AppThunk<Promise<BuiltPayment>> =>
+  async (dispatch, getState) => {
+    const { view, chain } = await dispatch(readWholeLedger(intent.walletId));
+    refuseSecondPayment(selectViews(getState()), intent);
+    const isChosen = new Set<string | null>(chosen);
+    const coins = coinsOf(view, chain).filter(
+      ({ account, keyImage }) => account === intent.account && (!chosen || isChosen.has(keyImage)),
+    );
+    const spendable = coins.filter((coin) => isSpendable(view, coin));
+    const ties = tiesFor(view, chain, intent);
+    const isTied = new Set(ties.flat());
 
-/** Tells "not enough" from "not yet". */
-function explainShortfall(
-  state: RootState,
-  intent: PaymentIntent,
-  error: WalletError,
-): WalletError {
-  const balance = selectBalance(state, intent.walletId).accounts.find(
-    ({ account }) => account === intent.account,
-  );
-  const amount = intent.amount === 'max' ? 1n : BigInt(intent.amount);
-  const needed = amount + BigInt(error.details.fee ?? 1);
-  if (!balance || balance.total < needed || balance.total === balance.unlocked) return error;
+    // wallet2 cannot be made to take a coin, so it is first offered no others.
+    const isMax = intent.recipients.some(({ amount }) => amount === 'max');
+    const offers = [spendable.filter(({ keyImage }) => isTied.has(keyImage)), spendable];
+    for (const offer of ties.length > 0 && !isMax ? offers : [spendable]) {
+      const built = await dispatch(buildFrom(intent, offer)).catch((error: unknown) => {
+        if (!hasCode(error, 'notEnoughFunds')) throw error;
+        if (offer !== spendable) return undefined;
+        const { fee = 0, feePerInput = 0 } = error.details;
+        throw explainShortfall(view, coins, intent, {
+          fee: BigInt(fee),
+          feePerInput: BigInt(feePerInput),
+        });
+      });
+      if (!built || !keepsTies(built.transaction.keyImages, ties)) continue;
+      const kept = ties.map((tied) =>
+        built.transaction.keyImages.filter((it) => tied.includes(it)),
+      );
+      return { ...built, intent: { ...built.intent, ties: kept } };
+    }
+    throw paymentReplaced();
+  };
 
-  let spendable: bigint = balance.unlocked;
-  for (const { amount: part, unlockHeight } of balance.unlocking) {
-    spendable += BigInt(part);
-    if (spendable < needed) continue;
-    const minutes = minutesUntil(unlockHeight, selectLedger(state, intent.walletId).height);
-    return new WalletError('fundsLocked', { minutes: Math.max(minutes, 1) });
-  }
-  return new WalletError('fundsReserved');
-}
+export const signPayment =
+  ({ intent, inputs, transaction }: BuiltPayment): AppThunk<Promise<PreparedPayment>> =>
+  async (_dispatch, _getState, { engine, vault }) => {
+    const signed = await engine.signPayment({
+      walletId: intent.sourceWalletId ?? intent.walletId,
+      unsigned: transaction.unsigned,
+      addresses: intent.recipients.map(({ address }) => address),
+    });
+    const attempt = checkSigned(signed, intent, inputs);
+    if (attempt.fee !== transaction.fee) throw new WalletError('paymentMismatch');
+    if (!keepsTies(keyImagesOf(attempt), intent.ties)) throw paymentReplaced();
+    const sealedTransactionKey = await vault.seal(
+      transactionKeyId(attempt.txid),
+      signed.transactionKey,
+    );
+    return { intent, attempt, sealedTransactionKey };
+  };

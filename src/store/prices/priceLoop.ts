@@ -1,4 +1,4 @@
-import { selectMayPoll } from '../background/backgroundSelectors';
+import { selectMayPoll } from '../sync/backgroundSelectors';
 import type { RootState, StartListening } from '../types';
 import { selectBackendUrl } from './priceSelectors';
 import { refreshPrices } from './refreshPrices';

@@ -7,7 +7,6 @@ import { networkAllowed, torSwitched } from '../network/networkSlice';
 import { saveSettings } from '../persistence';
 import { startApp } from '../startApp';
 import { addAlert } from './addAlert';
-import { balanceHistoryOf } from './balanceHistory';
 import { chooseBackend, parseBackendUrl } from './chooseBackend';
 import { fetchPriceHistory, readPriceHistory } from './priceHistory';
 import { selectEntryPrice, selectPriceProblem, selectQuote } from './priceSelectors';
@@ -175,17 +174,3 @@ test.each(['ftp://example.org', 'two words', 'https://me:secret@example.org'])(
     expect(() => parseBackendUrl(text)).toThrow('priceServerAddress');
   },
 );
-
-test('balance history counts change and fees, and never runs backwards', () => {
-  const transactions = [
-    { timestamp: 10, received: '100', spent: '0' },
-    { timestamp: 9, received: '69', spent: '100' },
-  ];
-  expect(balanceHistoryOf(transactions, 110_000)).toEqual([
-    { time: 5_000, balance: 0n },
-    { time: 10_000, balance: 100n },
-    { time: 10_000, balance: 69n },
-    { time: 110_000, balance: 69n },
-  ]);
-  expect(balanceHistoryOf([], 50_000)).toEqual([]);
-});

@@ -1,13 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isReceiving } from '../../monero/ledger/addressBook';
+import { selectFacts } from '../ledger/ledgerSelectors';
 import type { RootState } from '../types';
-import { isReceiving, type Subaddress } from './AddressBook';
-
-const NONE: Subaddress[] = [];
 
 /** Of every account, the primary address included once it is paid. */
 export const selectSubaddresses = (state: RootState, walletId: string) =>
-  state.receive[walletId] ?? NONE;
+  selectFacts(state, walletId).subaddresses;
 
 /** Receive's list, newest first. */
 export const selectReceivingSubaddresses = createSelector([selectSubaddresses], (subaddresses) =>

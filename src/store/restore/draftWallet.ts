@@ -16,6 +16,7 @@ import { perStore } from '../perStore';
 import { selectChainHeight } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
 import type { NewWallet } from '../wallets/manageWallets';
+import type { Wallet } from '../wallets/Wallet';
 import { selectWallets } from '../wallets/walletSelectors';
 
 /** A wallet that is not stored yet. It holds the seed, so it stays out of the store. */
@@ -56,6 +57,15 @@ export const restoreHeightFor =
     const birthday = phrase && phraseBirthday(phrase);
     const own = defaultRestoreHeight(birthday);
     return birthday === null ? (typed ?? own) : Math.min(typed ?? own, own);
+  };
+
+/** The height for a typed point. Blank means the wallet's own start. */
+export const rescanHeightFor =
+  ({ restoreHeight }: Wallet, text: string): AppThunk<number> =>
+  (dispatch) => {
+    const height = parseRestorePoint(text, dispatch(readPresent())) ?? restoreHeight;
+    if (height > restoreHeight) throw new WalletError('rescanTooLate');
+    return height;
   };
 
 /** Rejects with `walletExists` before the user goes any further. */

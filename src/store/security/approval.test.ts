@@ -1,6 +1,7 @@
 import { approved, MemoryPhone, PIN, seedNamed, unlock } from '../../../tests/support/keyedApp';
 import { deleteWallet } from '../wallets/deleteWallet';
-import { openSpendKey, revealSeed } from '../wallets/manageWallets';
+import { revealSeed } from '../wallets/manageWallets';
+import { openSeed, readWalletRecord } from '../wallets/walletRecord';
 import { declineApproval, requestApproval } from './approval';
 import { lockApp } from './keys';
 import { beginPinChange, chooseAutoLock, choosePin, enableBiometrics } from './securitySettings';
@@ -14,6 +15,9 @@ async function setUp() {
   const app = await phone.launch();
   return { ...app, phone, walletId: first.ids[0], security: () => app.state().security };
 }
+
+const openSpendKey = (walletId) => async (_dispatch, _getState, services) =>
+  (await openSeed(services, await readWalletRecord(services, walletId))).spendKey;
 
 test('C1: cancelled biometrics leave the app locked, and nothing can be asked for', async () => {
   const { phone, dispatch, security, walletId } = await setUp();

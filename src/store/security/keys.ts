@@ -1,7 +1,6 @@
 import { toProblem, WalletError } from '../../monero/WalletError';
 import { perStore } from '../perStore';
 import type { AppThunk } from '../types';
-import { openWallets } from '../wallets/openWallets';
 import { declineApproval } from './approval';
 import { appLocked, keysDropped, keysOpened, storageRefused } from './securitySlice';
 
@@ -22,7 +21,6 @@ export const openKeys = (): AppThunk<Promise<void>> => async (dispatch, getState
   }
   if (keys.drops !== dropsBefore || getState().security.keysOpen) return;
   dispatch(keysOpened());
-  void dispatch(openWallets());
 };
 
 /** Takes effect at once. The promise only tells when the engine has dropped its spend keys too. */

@@ -21,7 +21,7 @@ async function setUp(minutes = 1) {
     presence,
     locked: () => app.state().security.locked,
     holdsSpendKey: () =>
-      engine.readWallet({ walletId: app.ids[0], fromHeight: 0, reservedKeyImages: [] }).then(
+      engine.linkKey({ walletId: app.ids[0], linkId: '00' }).then(
         () => true,
         () => false,
       ),

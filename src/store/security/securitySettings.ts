@@ -1,7 +1,7 @@
 import { WalletError } from '../../monero/WalletError';
+import { COLLECTIONS } from '../collections';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
-import { WALLETS } from '../wallets/walletRecord';
 import { approveWeakening, requestApproval } from './approval';
 import { openKeys } from './keys';
 import { noticeLeaving, promptBiometrics } from './leaving';
@@ -16,7 +16,7 @@ import {
 export const choosePin =
   (pin: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    const stored = await services.records.owners(WALLETS);
+    const stored = await services.records.owners(COLLECTIONS.wallets);
     if (stored.length > 0 || getState().security.hasPin) throw new WalletError('walletLocked');
     await services.biometrics.forget();
     await services.vault.renew();

@@ -1,14 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { selectMayPoll } from '../background/backgroundSelectors';
-import { wifiOnlySwitched } from '../background/backgroundSlice';
+import { selectMayPoll } from './backgroundSelectors';
+import { wifiOnlySwitched } from './backgroundSlice';
 import { selectNodeProblem } from '../network/networkSelectors';
 import { networkApplied } from '../network/networkSlice';
 import { perStore } from '../perStore';
-import { walletRescanned } from '../restore/actions';
 import type { AppThunk, StartListening } from '../types';
+import { openWallets } from '../wallets/openWallets';
 import { walletOpened } from '../wallets/walletsSlice';
-import { syncRequested } from './syncSlice';
+import { syncRequested, walletRescanned } from './syncSlice';
 import { findWalletsToScan, scanWallets, stopScans } from './syncTurn';
 
 const POLL_MS = 20_000;
@@ -81,6 +81,7 @@ const takeTurn = (): AppThunk<Promise<void>> => async (dispatch, getState, servi
 
   clearTimeout(loop.timer);
   loop.turning = true;
+  void dispatch(openWallets({ retry: true }));
   const walletIds = await dispatch(findWalletsToScan()).catch(() => null);
   loop.turning = false;
   if (walletIds && !selectNodeProblem(getState())) loop.failures = 0;

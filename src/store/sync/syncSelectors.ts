@@ -1,4 +1,3 @@
-import { selectLedger } from '../ledger/ledgerSelectors';
 import { selectNodeProblem } from '../network/networkSelectors';
 import type { RootState } from '../types';
 
@@ -16,7 +15,3 @@ export const selectScanHeight = ({ sync }: RootState, walletId: string) =>
 /** Whether the wallet may pay. A new block does not change that; a lock, a node fault or a long lag does. */
 export const selectIsSynced = (state: RootState, walletId: string) =>
   selectWalletSync(state, walletId)?.settled === true && !selectNodeProblem(state);
-
-/** The height to count a wallet's confirmations from: the one that its figures belong to. */
-export const selectSettledHeight = (state: RootState, walletId: string) =>
-  selectLedger(state, walletId).height;

@@ -3,7 +3,6 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Problem } from '../../monero/WalletError';
 import type { SyncEvent } from '../../services/engine/syncCalls';
 import { networkApplied } from '../network/networkSlice';
-import { walletRescanned } from '../restore/actions';
 import { keysDropped } from '../security/securitySlice';
 import { walletDeleted, walletOpened } from '../wallets/walletsSlice';
 
@@ -60,6 +59,11 @@ function unsettle(state: SyncState): void {
 
 /** Asks for a turn of the sync loop now, and not at the next poll. */
 export const syncRequested = createAction('sync/requested');
+
+/** The engine has forgotten the wallet's chain, and its next scan starts at `height`. */
+export const walletRescanned = createAction<{ walletId: string; height: number }>(
+  'sync/walletRescanned',
+);
 
 export const syncSlice = createSlice({
   name: 'sync',

@@ -1,9 +1,9 @@
 import { hasCode, toProblem } from '../../monero/WalletError';
-import { selectWaitsForWifi } from '../background/backgroundSelectors';
-import { connectionChanged } from '../background/backgroundSlice';
-import { checkNode } from '../network/checkNode';
+import { selectWaitsForWifi } from './backgroundSelectors';
+import { connectionChanged } from './backgroundSlice';
+import { checkNode } from './checkNode';
 import { perStore } from '../perStore';
-import { checkRestoreHeights } from '../restore/checkRestoreHeights';
+import { checkRestoreHeights } from './checkRestoreHeights';
 import type { AppThunk } from '../types';
 import { selectAccess, selectWallet, selectWallets } from '../wallets/walletSelectors';
 import { scansEnded, scansFailed } from './syncSlice';

@@ -15,5 +15,14 @@ export interface Wallet {
   readonly createdAt: number;
 }
 
+/** A wallet exists exactly while this one record does. The engine's files are only a cache of it. */
+export interface WalletRecord {
+  wallet: Wallet;
+  syncPassword: string;
+  /** Sealed by the vault. They are apart, so that unlocking never opens the seed. */
+  sealedPassword: string;
+  sealedSeed: string;
+}
+
 /** What the engine holds of a wallet: nothing, its view key, or its spend key too. */
 export type WalletAccess = 'closed' | 'view' | 'full';

@@ -2,8 +2,9 @@ import { saveSettings } from '../persistence';
 import { requestApproval } from '../security/approval';
 import { dropKeys } from '../security/keys';
 import { pinRemoved } from '../security/securitySlice';
+import { COLLECTIONS } from '../collections';
+import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
-import { fileQueueOf, recordQueueOf, WALLETS } from './walletRecord';
 import { walletDeleted } from './walletsSlice';
 
 /** Asks for the PIN, and gives false when it was not given. The last wallet takes the PIN with it. */
@@ -11,7 +12,7 @@ export const deleteWallet =
   (walletId: string): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
     if (!(await dispatch(requestApproval('deleteWallet')))) return false;
-    await recordQueueOf(services)(async () => {
+    await inQueue(services, 'wallet records', async () => {
       // This one write decides. Whatever a kill leaves after it is cleared at the next start.
       await services.records.eraseWallet(walletId);
       dispatch(walletDeleted({ walletId }));
@@ -37,9 +38,9 @@ export const removePin = (): AppThunk<Promise<void>> => async (dispatch, _getSta
 
 /** Erases the engine's files of wallets that have no record. */
 export const removeOrphanFiles = (): AppThunk<Promise<void>> => (_dispatch, _getState, services) =>
-  fileQueueOf(services)(async () => {
+  inQueue(services, 'wallet files', async () => {
     const withFiles = await services.engine.listWallets();
-    const recorded = await services.records.owners(WALLETS);
+    const recorded = await services.records.owners(COLLECTIONS.wallets);
     for (const walletId of withFiles.filter((id) => !recorded.includes(id))) {
       await services.engine.deleteWallet({ walletId });
     }

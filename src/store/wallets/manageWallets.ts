@@ -2,18 +2,12 @@ import { primaryAddressOf } from '../../monero/keys';
 import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { requestApproval } from '../security/approval';
+import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
 import { openWallets, takeStep } from './openWallets';
 import { selectAccess, selectWallets } from './walletSelectors';
 import { type Wallet, WALLET_NAME_LIMIT } from './Wallet';
-import {
-  fileQueueOf,
-  openSeed,
-  readWalletRecord,
-  recordQueueOf,
-  sealWalletRecord,
-  writeWalletRecord,
-} from './walletRecord';
+import { openSeed, readWalletRecord, sealWalletRecord, writeWalletRecord } from './walletRecord';
 import { walletAdded, walletUpdated } from './walletsSlice';
 
 export interface NewWallet {
@@ -30,7 +24,7 @@ export interface NewWallet {
 export const addWallet =
   ({ name, seed, restoreHeight, startCheck }: NewWallet): AppThunk<Promise<Wallet>> =>
   async (dispatch, getState, services) => {
-    const { wallet, built } = await recordQueueOf(services)(async () => {
+    const { wallet, built } = await inQueue(services, 'wallet records', async () => {
       const address = primaryAddressOf(seed.spendKey);
       const wallets = selectWallets(getState());
       const twin = wallets.find((listed) => listed.address === address);
@@ -58,7 +52,7 @@ export const addWallet =
 const buildNewWallet =
   (walletId: string): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
-    fileQueueOf(services)(async () => {
+    inQueue(services, 'wallet files', async () => {
       if (getState().security.keysOpen && selectAccess(getState(), walletId) === 'closed') {
         await dispatch(takeStep({ walletId, kind: 'build' }));
       }
@@ -71,7 +65,7 @@ export const updateWallet =
     changes: Partial<Pick<Wallet, 'name' | 'restoreHeight' | 'startCheck'>>,
   ): AppThunk<Promise<void>> =>
   (dispatch, _getState, services) =>
-    recordQueueOf(services)(async () => {
+    inQueue(services, 'wallet records', async () => {
       const record = await readWalletRecord(services, walletId);
       const wallet = { ...record.wallet, ...changes };
       await writeWalletRecord(services, { ...record, wallet });
@@ -90,12 +84,6 @@ export const revealSeed =
     (await dispatch(requestApproval('viewSeed')))
       ? openSeed(services, await readWalletRecord(services, walletId))
       : null;
-
-/** For deriving other keys. Rejects with `walletLocked` unless the keys are open. */
-export const openSpendKey =
-  (walletId: string): AppThunk<Promise<string>> =>
-  async (_dispatch, _getState, services) =>
-    (await openSeed(services, await readWalletRecord(services, walletId))).spendKey;
 
 export function parseWalletName(text: string): string {
   const name = text.replace(/\s+/g, ' ').trim();

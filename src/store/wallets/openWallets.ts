@@ -1,14 +1,11 @@
-import { hasCode, toProblem, WalletError } from '../../monero/WalletError';
+import { type ErrorCode, hasCode, toProblem, WalletError } from '../../monero/WalletError';
 import type { Services } from '../../services/Services';
-import type { AppThunk, RootState } from '../types';
+import { keysOpened } from '../security/securitySlice';
+import { inQueue } from '../queues';
+import type { AppThunk, RootState, StartListening } from '../types';
+import type { WalletRecord } from './Wallet';
 import { selectAccess, selectWallet, selectWalletProblem } from './walletSelectors';
-import {
-  fileQueueOf,
-  openPassword,
-  openSeed,
-  readWalletRecord,
-  type WalletRecord,
-} from './walletRecord';
+import { openPassword, openSeed, readWalletRecord } from './walletRecord';
 import { walletFailed, walletOpened } from './walletsSlice';
 
 interface Step {
@@ -16,21 +13,36 @@ interface Step {
   kind: 'open' | 'unlock' | 'build';
 }
 
+/** Faults that pass by themselves, such as a full disk. */
+const PASSING_FAULTS: ErrorCode[] = ['readFailed', 'saveFailed', 'storageFailed'];
+
+export function listenForWallets(startListening: StartListening): void {
+  startListening({
+    actionCreator: keysOpened,
+    effect: (_action, { dispatch }) => dispatch(openWallets()),
+  });
+}
+
 /**
  * Gives each wallet all the access that the keys allow, the active one first, and builds damaged
  * files anew from the seed. Each step is chosen when its turn comes, so a lock, a switch or a
  * deletion in between is heeded. Never rejects.
  */
-export const openWallets = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
-  const takeNextStep = async () => {
-    const step = nextStep(getState());
-    if (step) await dispatch(takeStep(step));
-    return step !== undefined;
+export const openWallets =
+  ({ retry = false } = {}): AppThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    const tried = new Set<string>();
+    const takeNextStep = async () => {
+      const step = nextStep(getState(), (walletId) => retry && !tried.has(walletId));
+      if (!step) return false;
+      tried.add(step.walletId);
+      await dispatch(takeStep(step));
+      return true;
+    };
+    while (await inQueue(services, 'wallet files', takeNextStep));
   };
-  while (await fileQueueOf(services)(takeNextStep));
-};
 
-function nextStep(state: RootState): Step | undefined {
+function nextStep(state: RootState, mayRetry: (walletId: string) => boolean): Step | undefined {
   const { list, activeId } = state.wallets;
   const { keysOpen } = state.security;
   const ids = list.map(({ id }) => id);
@@ -38,7 +50,7 @@ function nextStep(state: RootState): Step | undefined {
     const problem = selectWalletProblem(state, walletId);
     const access = selectAccess(state, walletId);
     if (problem?.code === 'walletDamaged' && keysOpen) return { walletId, kind: 'build' };
-    if (problem) continue;
+    if (problem && !(PASSING_FAULTS.includes(problem.code) && mayRetry(walletId))) continue;
     if (access === 'closed') return { walletId, kind: 'open' };
     if (access === 'view' && keysOpen) return { walletId, kind: 'unlock' };
   }
@@ -77,7 +89,7 @@ export const takeStep =
       if (!listed() || (hasCode(error, 'walletLocked', 'stopped') && !keysKept())) return;
       // Files that are damaged when new would be built for ever.
       const hopeless = kind === 'build' && hasCode(error, 'walletDamaged');
-      const problem = toProblem(hopeless ? new WalletError('storageFailed') : error);
+      const problem = toProblem(hopeless ? new WalletError('unexpected') : error);
       dispatch(walletFailed({ walletId, problem }));
     }
   };

@@ -92,7 +92,7 @@ test('a wallet that will not build is reported once, and tried again at the next
   const builds = jest.spyOn(app.services.engine, 'createWallet');
   builds.mockRejectedValueOnce(new WalletError('walletDamaged'));
   await app.dispatch(rebuildWallet(two));
-  expect(app.state().wallets.problems[two].code).toBe('storageFailed');
+  expect(app.state().wallets.problems[two].code).toBe('unexpected');
   await app.dispatch(lockApp());
   await unlock(app.store);
   expect(app.state().wallets.access).toEqual({ [one]: 'full', [two]: 'full' });
@@ -112,8 +112,7 @@ test('a lock that overtakes an unlock on its way to the engine still wins', asyn
   gate.resolve();
   await app.dispatch(openWallets());
   expect(app.state().wallets.access[walletId]).toBe('view');
-  const reading = engine.readWallet({ walletId, fromHeight: 0, reservedKeyImages: [] });
-  await expect(reading).rejects.toThrow('walletLocked');
+  await expect(engine.linkKey({ walletId, linkId: '00' })).rejects.toThrow('walletLocked');
 });
 
 test('however locks, returns and rebuilds interleave, the engine ends as the store says', async () => {
@@ -135,9 +134,7 @@ test('however locks, returns and rebuilds interleave, the engine ends as the sto
 
       const inFront = presence.current() === 'active';
       for (const { id: walletId } of app.state().wallets.list) {
-        const [reading] = await Promise.allSettled([
-          engine.readWallet({ walletId, fromHeight: 0, reservedKeyImages: [] }),
-        ]);
+        const [reading] = await Promise.allSettled([engine.linkKey({ walletId, linkId: '00' })]);
         expect(reading.status === 'fulfilled').toBe(inFront);
         expect(app.state().wallets.access[walletId] === 'full').toBe(inFront);
       }

@@ -9,7 +9,7 @@ export interface WalletsState {
   list: Wallet[];
   activeId: string | null;
   access: Record<string, WalletAccess>;
-  /** Why a wallet did not open. It is tried again at the next unlock. */
+  /** Why a wallet did not open. It is tried again at the next unlock, and a passing fault sooner. */
   problems: Record<string, Problem>;
   /** Wallets whose record is there and cannot be read. Nothing of theirs is touched. */
   unreadableIds: string[];

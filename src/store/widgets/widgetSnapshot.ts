@@ -2,9 +2,8 @@ import type { Format } from '../../i18n/createFormat';
 import { formatPrice } from '../../i18n/formatFiat';
 import { i18n } from '../../i18n/i18n';
 import type { WidgetFace, WidgetSnapshot } from '../../services/widgets/Widgets';
-import type { HistoryRow } from '../history/HistoryRow';
-import { selectRecentRows } from '../history/historySelectors';
-import { selectBalance, selectLedger } from '../ledger/ledgerSelectors';
+import { costsOnlyFee, type HistoryRow } from '../../monero/ledger/rows';
+import { selectBalance, selectHead, selectRecentRows } from '../ledger/ledgerSelectors';
 import { selectPreferences } from '../preferences/preferencesSlice';
 import { selectCurrency, selectQuote } from '../prices/priceSelectors';
 import type { RootState } from '../types';
@@ -36,7 +35,7 @@ function priceFace(state: RootState, format: Format): WidgetFace {
 function rowOf({ kind, direction, status, amount, fee, time }: HistoryRow, format: Format) {
   return {
     label: status === 'confirmed' ? format.date(time) : i18n.t(`history.status.${status}`),
-    value: (direction === 'in' ? '+' : '−') + format.xmr(kind === 'cancel' ? fee : amount),
+    value: (direction === 'in' ? '+' : '−') + format.xmr(costsOnlyFee({ kind }) ? fee : amount),
   };
 }
 
@@ -48,7 +47,7 @@ function balanceFace(state: RootState, format: Format): WidgetFace {
   if (selectHideWidgetAmounts(state) || selectPreferences(state).hideBalance) {
     return message(title, i18n.t('widgets.locked'));
   }
-  const settledAt = selectLedger(state, wallet.id).asOf;
+  const settledAt = selectHead(state, wallet.id).asOf;
   const recent = selectRecentRows(state, wallet.id);
   if (settledAt === null || !recent) return message(title, i18n.t('widgets.openApp'));
   return {
@@ -56,7 +55,7 @@ function balanceFace(state: RootState, format: Format): WidgetFace {
     value: format.xmr(selectBalance(state, wallet.id).total),
     caption: asOf(settledAt, format),
     rows: recent
-      .filter(({ status }) => status !== 'dropped')
+      .filter(({ status }) => status !== 'notPaid')
       .slice(0, ROWS_SHOWN)
       .map((row) => rowOf(row, format)),
   };

@@ -1,7 +1,7 @@
 import { WalletError, type ErrorCode } from '../../../../src/monero/WalletError';
 import type { NodeStatus } from '../../../../src/services/engine/networkCalls';
 import type { BroadcastAnswer } from '../../../../src/services/engine/paymentCalls';
-import type { SubaddressIndex } from '../../../../src/services/engine/walletCalls';
+import type { SubaddressIndex } from '../../../../src/monero/ledger/facts';
 
 export interface FakeTransaction {
   txid: string;
@@ -9,7 +9,8 @@ export interface FakeTransaction {
   timestamp: number;
   fee: bigint;
   keyImages: string[];
-  outputs: { address: string; amount: bigint; keyImage: string; isChange?: boolean }[];
+  outputs: { address: string; amount: bigint; keyImage: string }[];
+  unlockTime?: number;
 }
 
 /** A chain in memory, with no cryptography. Tests set its public fields. */
@@ -30,6 +31,8 @@ export class FakeNode {
   fault: ErrorCode | null = null;
   /** Set, every broadcast is refused for this reason. */
   refusal: Extract<BroadcastAnswer, { accepted: false }>['reason'] | null = null;
+  /** Building a payment waits for this. */
+  buildGate: Promise<unknown> = Promise.resolve();
   /** Scans report half of their way and then wait for this. */
   scanGate: Promise<unknown> = Promise.resolve();
 

@@ -19,6 +19,8 @@ export interface MemoryWallet {
   seen: FakeTransaction[];
   /** Key images of other wallets' outputs. */
   watched?: string[];
+  /** The transactions that it has seen with its spend key. */
+  keyed?: Set<string>;
 }
 
 const SUBADDRESS_PREFIX = 42;

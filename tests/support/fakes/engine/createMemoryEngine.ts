@@ -6,8 +6,8 @@ import { WalletError } from '../../../../src/monero/WalletError';
 import { createMemoryLinkCalls } from './createMemoryLinkCalls';
 import { FakeNode } from './FakeNode';
 import { addressOf, type MemoryWallet } from './MemoryWallet';
-import { prepareMemoryPayment } from './prepareMemoryPayment';
-import { outputsOf, readMemoryWallet } from './readMemoryWallet';
+import { buildMemoryPayment, signMemoryPayment } from './memoryPayments';
+import { readMemoryChanges } from './readMemoryChanges';
 import type { NetworkCalls } from '../../../../src/services/engine/networkCalls';
 import type { EngineEvent, WalletEngine } from '../../../../src/services/engine/WalletEngine';
 
@@ -19,6 +19,14 @@ export interface MemoryEngine extends WalletEngine {
   readonly files: Map<string, MemoryWallet>;
 }
 
+function unlessStopped(gate: Promise<unknown>, stoppers: Set<() => void>) {
+  return new Promise((resolve, reject) => {
+    const stop = () => reject(new WalletError('stopped'));
+    stoppers.add(stop);
+    gate.then(resolve, reject).finally(() => stoppers.delete(stop));
+  });
+}
+
 /** For tests of screens and rules. It has no word lists, and no network but its node. */
 export function createMemoryEngine(
   node = new FakeNode(),
@@ -28,6 +36,7 @@ export function createMemoryEngine(
   const access = new Map<string, 'view' | 'full'>();
   const listeners = new Set<(event: EngineEvent) => void>();
   const stoppers = new Set<() => void>();
+  const cancellers = new Set<() => void>();
   let network: Parameters<NetworkCalls['setNetwork']>[0] | undefined;
 
   const emit = (event: EngineEvent) => listeners.forEach((listener) => listener(event));
@@ -77,30 +86,17 @@ export function createMemoryEngine(
         secondsLeft: null,
       });
     }
-    await new Promise((resolve, reject) => {
-      const stop = () => reject(new WalletError('stopped'));
-      stoppers.add(stop);
-      node.scanGate.then(resolve, reject).finally(() => stoppers.delete(stop));
-    });
+    await unlessStopped(node.scanGate, stoppers);
     if (!access.has(walletId)) return;
-    const known = new Set(outputsOf(node, wallet).map(({ txid }) => txid));
     wallet.height = reach().height;
     wallet.seen = node.transactions
       .filter(({ height }) => (height ?? Infinity) >= wallet.restoreHeight)
       .map((transaction) => ({ ...transaction }));
-    const found = outputsOf(node, wallet).filter(({ txid }) => !known.has(txid));
-    const awaitingUnlock = access.get(walletId) === 'full' ? 0 : found.length;
-    emit({
-      event: 'walletSynced',
-      walletId,
-      height: wallet.height,
-      blockTime: node.blockTime,
-      awaitingUnlock,
-    });
+    emit({ event: 'walletSynced', walletId, height: wallet.height, blockTime: node.blockTime });
   }
 
   return {
-    ...createMemoryLinkCalls({ node, unlocked, openWithoutFiles }),
+    ...createMemoryLinkCalls({ unlocked, openWithoutFiles }),
     node,
     files,
     subscribe(listener) {
@@ -143,7 +139,8 @@ export function createMemoryEngine(
       Array.from({ length: count }, (_, step) =>
         addressOf(node, opened(walletId), account, from + step),
       ),
-    readWallet: async (params) => readMemoryWallet(node, unlocked(params.walletId), params),
+    readChanges: async ({ walletId, after }) =>
+      readMemoryChanges(node, opened(walletId), after, access.get(walletId) === 'full'),
 
     sync: async ({ walletIds }) => void (await Promise.all(walletIds.map(scan))),
     stopSync: async () => stoppers.forEach((stop) => stop()),
@@ -151,10 +148,13 @@ export function createMemoryEngine(
       Object.assign(unlocked(walletId), { restoreHeight: height, height, seen: [] });
     },
 
-    async preparePayment(order) {
-      const wallet = unlocked(order.walletId);
-      return prepareMemoryPayment(reach(), wallet, order);
+    async buildPayment(order) {
+      const wallet = opened(order.walletId);
+      await unlessStopped(reach().buildGate, cancellers);
+      return buildMemoryPayment(node, wallet, order);
     },
+    signPayment: async (params) => signMemoryPayment(node, unlocked(params.walletId), params),
+    cancelPayments: async () => cancellers.forEach((cancel) => cancel()),
     broadcast: async ({ blob }) => reach().submit(blob),
   };
 }

@@ -41,7 +41,7 @@ monero_sources(src/net error.cpp http.cpp i2p_address.cpp parse.cpp socks.cpp so
 monero_sources(src/ringct bulletproofs.cc bulletproofs_plus.cc multiexp.cc rctCryptoOps.c
   rctOps.cpp rctSigs.cpp rctTypes.cpp)
 monero_sources(src/wallet message_store.cpp message_transporter.cpp node_rpc_proxy.cpp
-  pending_tx_validation.cpp ringdb.cpp wallet2.cpp wallet_args.cpp wallet_rpc_payments.cpp)
+  pending_tx_validation.cpp wallet2.cpp wallet_args.cpp wallet_rpc_payments.cpp)
 monero_sources(src checkpoints/checkpoints.cpp cryptonote_core/cryptonote_tx_utils.cpp
   cryptonote_core/tx_sanity_check.cpp device/device.cpp device/device_default.cpp
   device_trezor/device_trezor.cpp hardforks/hardforks.cpp mnemonics/electrum-words.cpp

@@ -1,0 +1,120 @@
+import type { Address } from '../address';
+import { type AtomicText, sumAtomic } from '../amount';
+import type { Problem } from '../WalletError';
+
+export type PaymentKind = 'normal' | 'transfer' | 'link' | 'claim' | 'reclaim';
+
+/** Monero's own, from the slowest to the fastest. */
+export type FeeLevel = 1 | 2 | 3 | 4;
+
+export interface Recipient<Amount = AtomicText> {
+  address: Address;
+  amount: Amount;
+  /** The OpenAlias name that the address was resolved from. */
+  alias?: string;
+  /** The address is the paying wallet's own. */
+  isOwn?: true;
+}
+
+/** What the user asks for. Send, Transfer, Link, Claim and Reclaim differ only in this. */
+export interface PaymentIntent {
+  kind: PaymentKind;
+  /** The wallet whose records keep the payment. */
+  walletId: string;
+  account: number;
+  /** `'max'` stands alone. */
+  recipients: Recipient<AtomicText | 'max'>[];
+  memo: string;
+  /** Unset, it follows how full the blocks are. */
+  level?: FeeLevel;
+  /** The other wallet of a transfer. */
+  targetWalletId?: string;
+  /** The engine's wallet that signs, when the money comes into `walletId` from a link. */
+  sourceWalletId?: string;
+  linkId?: string;
+  /** The part of a link's amount that prepays its claim. */
+  claimFee?: AtomicText;
+  /** Every attempt spends a coin of each of these sets. See `tiesFor`. */
+  ties?: string[][];
+}
+
+export interface Input {
+  keyImage: string;
+  /** Where the coin stood when it was signed for. The signature holds for no other place. */
+  outputIndex?: number;
+}
+
+/** One signed transaction of a payment. */
+export interface Attempt {
+  txid: string;
+  /** The bytes to broadcast, in hex. Empty once they are too old to matter. */
+  blob: string;
+  fee: AtomicText;
+  inputs: Input[];
+  recipients: Recipient[];
+  /** What it pays to the wallet that keeps the payment, change included. */
+  coins: { amount: AtomicText; account: number; index: number }[];
+  /** It sweeps one input back to the wallet instead of paying. */
+  cancels: boolean;
+}
+
+/**
+ * A payment whose bytes may have left the phone. Each attempt spends only inputs of the one before,
+ * so any two share an input and a chain can hold at most one of them.
+ */
+export interface Payment {
+  /** The id of its first transaction. */
+  id: string;
+  intent: PaymentIntent;
+  createdAt: number;
+  /** The wallet's height at Confirm. */
+  height: number;
+  attempts: [Attempt, ...Attempt[]];
+  /** When a node first accepted the newest attempt. */
+  acceptedAt: number | null;
+  /** Why it is in doubt whenever no attempt is seen. Null while a node's word for it still counts. */
+  doubt: Problem | null;
+  /** The user may believe that it failed, even now that it has gone through. */
+  wasInDoubt: boolean;
+  /** The user has stopped the automatic resending. */
+  isPaused?: boolean;
+}
+
+/** How a new attempt is stored, which is the truth if the app is killed before the node replies. */
+export const UNANSWERED = {
+  acceptedAt: null,
+  doubt: { code: 'paymentUnanswered' },
+  wasInDoubt: true,
+  isPaused: false,
+} as const;
+
+export function newestAttempt({ attempts }: Payment): Attempt {
+  return attempts[attempts.length - 1] ?? attempts[0];
+}
+
+/** The newest one that pays the recipients. Its inputs are inputs of all the others that do. */
+export function payingAttempt({ attempts }: Payment): Attempt {
+  return attempts.filter(({ cancels }) => !cancels).at(-1) ?? attempts[0];
+}
+
+/** Whether the money leaves the wallet that keeps the payment. */
+export function isOutgoing({ intent }: Pick<Payment, 'intent'>): boolean {
+  return intent.sourceWalletId === undefined;
+}
+
+export function amountOf({ recipients }: Pick<Attempt, 'recipients'>): bigint {
+  return sumAtomic(recipients.map(({ amount }) => amount));
+}
+
+/** Every recipient is the paying wallet itself. */
+export function isToItself({ recipients }: { recipients: Pick<Recipient, 'isOwn'>[] }): boolean {
+  return recipients.every(({ isOwn }) => isOwn);
+}
+
+export function keyImagesOf({ inputs }: Attempt): string[] {
+  return inputs.map(({ keyImage }) => keyImage);
+}
+
+export function inputKey({ keyImage, outputIndex }: Input): string {
+  return `${keyImage}/${outputIndex ?? ''}`;
+}

@@ -1,0 +1,135 @@
+// What is stored of a wallet. All else is derived from it, so nothing here says how a payment or a
+// link has ended. Facts are plain JSON and are never changed in place.
+import type { AtomicText } from '../amount';
+import type { Payment, PaymentKind, Recipient } from './Payment';
+
+export interface SubaddressIndex {
+  account: number;
+  index: number;
+}
+
+export interface Coin extends SubaddressIndex {
+  /** Null until the spend key has been there. */
+  keyImage: string | null;
+  amount: AtomicText;
+  /** Its place among the chain's outputs, by which rings name it. A reorg can change it. */
+  outputIndex?: number;
+  /** The amount of an earlier coin with the same key, which can no longer be spent. */
+  replaces?: AtomicText;
+}
+
+/** What one transaction did to one wallet, over all of its accounts. */
+export interface ChainTransaction {
+  txid: string;
+  /** Null while it is in no block. */
+  height: number | null;
+  /** Seconds since 1970: the block's time, or when it was first seen. */
+  timestamp: number;
+  fee: AtomicText;
+  /** The wallet's outputs in it, change included. */
+  coins: Coin[];
+  /** The wallet's coins among its inputs. */
+  spends?: { keyImage: string; amount: AtomicText; account: number }[];
+  /** The key images of links among its inputs. */
+  linkSpends?: string[];
+  /** The link that it funds. Its id is the key image that its secret comes from. */
+  link?: { id: string; keyImage: string; amount: AtomicText };
+  /** Monero's field: a height, or from 500,000,000 on a time in seconds. */
+  unlockTime?: number;
+  /** It seems to spend coins that the scan began too late to see. */
+  missesInputs?: true;
+}
+
+/** Of the reader's confirmed transactions, the first `kept` stay and `added` follow. */
+export interface ChainChanges {
+  /** Where the next reading goes on. */
+  cursor: string;
+  /** The count of blocks that are judged. */
+  height: number;
+  kept: number;
+  added: ChainTransaction[];
+  /** All of it. It is up to date only right after a sync. */
+  pool: ChainTransaction[];
+  /** False while some coins wait for the spend key. Spends may then be missing. */
+  hasKeyImages: boolean;
+}
+
+/** Where a wallet's copy of the chain stands. */
+export interface ChainHead {
+  cursor: string | null;
+  height: number;
+  /** Of confirmed transactions. */
+  count: number;
+  /** When the wallet was last at the node's tip, or null if it never was. */
+  asOf: number | null;
+  pool: ChainTransaction[];
+  /** The height at which each input of a payment was first missed, by `inputKey`. */
+  lostInputs: Record<string, number>;
+  /** The wallet has a past that is still to be read from the engine, so its figures mean nothing. */
+  awaitsEngine?: true;
+}
+
+/** The confirmed transactions that the view needs, and the sums of the others. See digest.ts. */
+export interface Digest {
+  transactions: ChainTransaction[];
+  /** What the others add up to, by account. */
+  rest: Record<number, AtomicText>;
+  /** Of the first account. */
+  highestPaidIndex: number;
+  missesInputs: boolean;
+}
+
+/** What the chain cannot give back about a transaction. A rescan leaves it alone. */
+export interface Note {
+  memo?: string;
+  kind?: PaymentKind | 'cancel';
+  recipients?: Recipient[];
+  otherWalletId?: string;
+  /** Of a link's funding. The amount is without the prepaid claim fee. */
+  link?: { amount: AtomicText; createdAt: number };
+  /** The user asked for the link back before it could be spent. */
+  reclaimWanted?: boolean;
+}
+
+export type Notes = Record<string, Note>;
+
+export interface Subaddress extends SubaddressIndex {
+  address: string;
+  label: string;
+  /** Seen paid, in the pool or on the chain, or given to a transfer. */
+  used: boolean;
+  /** Made for a transfer, so Receive does not move on because of it. */
+  forTransfer?: true;
+}
+
+/** Records that were found damaged. */
+export interface Losses {
+  labels?: true;
+  notes?: true;
+  /**
+   * The lost payment may still be mined, and nothing says whom it pays. These are the coins that it
+   * could spend, or null until the wallet has been at the tip.
+   */
+  payments?: { suspects: string[] | null };
+}
+
+export interface WalletFacts {
+  head: ChainHead;
+  digest: Digest;
+  /** Oldest first. */
+  payments: Payment[];
+  /** Only those that the view shows: see `notedTxids`. */
+  notes: Notes;
+  /** Those that were handed out or paid, in the order of account and index. */
+  subaddresses: Subaddress[];
+  losses: Losses;
+}
+
+export const NO_FACTS: WalletFacts = {
+  head: { cursor: null, height: 0, count: 0, asOf: null, pool: [], lostInputs: {} },
+  digest: { transactions: [], rest: {}, highestPaidIndex: 0, missesInputs: false },
+  payments: [],
+  notes: {},
+  subaddresses: [],
+  losses: {},
+};

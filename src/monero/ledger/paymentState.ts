@@ -1,0 +1,145 @@
+// A payment's state follows from the chain and the pool each time. Transactions never expire, and a
+// node can refuse one and still relay it, so only the chain ends a payment, and a reorg reopens it.
+import { UNLOCK_CONFIRMATIONS } from '../chain';
+import type { Problem } from '../WalletError';
+import type { ChainTransaction, Coin, WalletFacts } from './facts';
+import {
+  type Attempt,
+  type Input,
+  inputKey,
+  isOutgoing,
+  newestAttempt,
+  payingAttempt,
+  type Payment,
+} from './Payment';
+
+export type NotPaidCause = 'cancelled' | 'overtaken' | 'inputLost';
+
+export type PaymentState =
+  /** It is in the pool, or a node has just accepted it. */
+  | { status: 'pending'; attempt: Attempt; isInPool: boolean }
+  /** Nothing shows it, and it can still be mined. */
+  | { status: 'checking'; attempt: Attempt; reason: Problem }
+  /** `attempt` is the cancellation, which is in doubt if there is a reason. */
+  | { status: 'cancelling'; attempt: Attempt; isInPool: boolean; reason: Problem | null }
+  | { status: 'confirmed'; attempt: Attempt; height: number }
+  /** `height` is that of the block that decided it, or where the input was first missed. */
+  | { status: 'notPaid'; attempt: Attempt; cause: NotPaidCause; height: number };
+
+export interface TrackedPayment {
+  payment: Payment;
+  state: PaymentState;
+  memo: string;
+}
+
+/** The look-ups that the states need, over the transactions of a digest and a pool. */
+export function indexChain({ digest, head }: Pick<WalletFacts, 'digest' | 'head'>) {
+  const heights = new Map<string, number>();
+  const coins = new Map<string | null, Coin>();
+  const spenders = new Map<string, ChainTransaction>();
+  for (const transaction of digest.transactions) {
+    heights.set(transaction.txid, transaction.height ?? 0);
+    for (const coin of transaction.coins) coins.set(coin.keyImage, coin);
+    for (const keyImage of inputsOf(transaction)) spenders.set(keyImage, transaction);
+  }
+  return {
+    heights,
+    spenders,
+    pooled: new Set(head.pool.map(({ txid }) => txid)),
+    /** Undefined if the chain no longer has the coin where it was signed for. */
+    coinFor({ keyImage, outputIndex }: Input): Coin | undefined {
+      const coin = coins.get(keyImage);
+      return outputIndex === undefined || coin?.outputIndex === outputIndex ? coin : undefined;
+    },
+  };
+}
+
+export type ChainIndex = ReturnType<typeof indexChain>;
+
+export function inputsOf({ spends = [], linkSpends = [] }: ChainTransaction): string[] {
+  return spends.map(({ keyImage }) => keyImage).concat(linkSpends);
+}
+
+/** A link's coin is no coin of the wallet that sweeps it, so it is never missed. */
+export function missingInputs(payment: Payment, attempt: Attempt, chain: ChainIndex): Input[] {
+  return isOutgoing(payment) ? attempt.inputs.filter((input) => !chain.coinFor(input)) : [];
+}
+
+export function trackPayments(facts: WalletFacts, chain = indexChain(facts)): TrackedPayment[] {
+  return facts.payments.map((payment) => ({
+    payment,
+    state: stateOf(payment, facts, chain),
+    memo: facts.notes[payment.id]?.memo ?? payment.intent.memo,
+  }));
+}
+
+function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): PaymentState {
+  const paying = payingAttempt(payment);
+  for (const attempt of payment.attempts) {
+    const height = chain.heights.get(attempt.txid);
+    if (height === undefined) continue;
+    return attempt.cancels
+      ? { status: 'notPaid', attempt: paying, cause: 'cancelled', height }
+      : { status: 'confirmed', attempt, height };
+  }
+
+  // A rival in the pool decides nothing: ours could still be mined in its place.
+  const takenAt = paying.inputs.flatMap(
+    ({ keyImage }) => chain.spenders.get(keyImage)?.height ?? [],
+  );
+  const missing = missingInputs(payment, paying, chain);
+  const lostAt = Math.min(...missing.map((input) => head.lostInputs[inputKey(input)] ?? Infinity));
+  if (head.height >= lostAt + UNLOCK_CONFIRMATIONS) {
+    return { status: 'notPaid', attempt: paying, cause: 'inputLost', height: lostAt };
+  }
+  if (takenAt.length > 0) {
+    return { status: 'notPaid', attempt: paying, cause: 'overtaken', height: Math.min(...takenAt) };
+  }
+
+  // A node keeps the transactions of replaced blocks in its pool, also those that are now void.
+  const pooled = payment.attempts.find(
+    (it) => chain.pooled.has(it.txid) && missingInputs(payment, it, chain).length === 0,
+  );
+  const attempt = pooled ?? newestAttempt(payment);
+  const isInPool = pooled !== undefined;
+  const isVoid = missingInputs(payment, attempt, chain).length > 0;
+  const reason = isInPool ? null : isVoid ? INPUT_LOST : payment.doubt;
+  if (attempt.cancels) return { status: 'cancelling', attempt, isInPool, reason };
+  return reason
+    ? { status: 'checking', attempt, reason }
+    : { status: 'pending', attempt, isInPool };
+}
+
+const INPUT_LOST: Problem = { code: 'paymentInputLost' };
+
+/** It can still be mined on the present chain. */
+export function isOpen({ status }: PaymentState): boolean {
+  return status !== 'confirmed' && status !== 'notPaid';
+}
+
+/** It is open, and the node does not list it. */
+export function isUnseen(state: PaymentState): boolean {
+  return isOpen(state) && !('isInPool' in state && state.isInPool);
+}
+
+/** Why its newest bytes should be posted again, if they should. */
+export function doubtOf(state: PaymentState): Problem | null {
+  return 'reason' in state ? state.reason : null;
+}
+
+/** What the user can do about a payment in doubt. None of it can pay twice. */
+export function waysOut({ payment, state }: TrackedPayment) {
+  const reason = doubtOf(state);
+  if (!reason) return undefined;
+  const canCancel = isOutgoing(payment) && reason !== INPUT_LOST;
+  return {
+    reason,
+    canResend: reason !== INPUT_LOST,
+    canCancel,
+    // A link's key comes from the inputs of its first transaction.
+    canPayAgain: canCancel && state.status === 'checking' && payment.intent.kind !== 'link',
+    isPaused: payment.isPaused === true,
+  };
+}
+
+export type WaysOut = NonNullable<ReturnType<typeof waysOut>>;

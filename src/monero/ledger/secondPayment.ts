@@ -1,0 +1,115 @@
+// Someone who saw a payment fail will try again from Send, and other coins would then pay twice.
+import { confirmationsOf, DEEPEST_REORG, UNLOCK_CONFIRMATIONS } from '../chain';
+import { WalletError } from '../WalletError';
+import type { ChainTransaction } from './facts';
+import { isOutgoing, isToItself, keyImagesOf, payingAttempt, type PaymentIntent } from './Payment';
+import { inputsOf, isUnseen, type TrackedPayment } from './paymentState';
+import type { WalletView } from './view';
+
+type Asked = PaymentIntent['recipients'][number];
+
+/** A payment to the same payee that the user may take for failed. */
+interface Earlier extends TrackedPayment {
+  /** Of the block that decided it. */
+  confirmations: number;
+  isAboutTheSameAmount: boolean;
+}
+
+/** Within a tenth, since a sum in fiat comes to another amount whenever the price moves. */
+function isAboutTheSame({ amount: earlier }: Asked, { amount: later }: Asked): boolean {
+  if (earlier === 'max' || later === 'max') return earlier === later;
+  const margin = BigInt(earlier) / 10n;
+  return BigInt(later) >= BigInt(earlier) - margin && BigInt(later) <= BigInt(earlier) + margin;
+}
+
+function earlierPayments(views: readonly WalletView[], intent: PaymentIntent): Earlier[] {
+  const { kind, walletId, targetWalletId } = intent;
+  // Nobody has a link before it is ready, and a sweep spends the same coin each time.
+  if (kind !== 'normal' && kind !== 'transfer') return [];
+  return views.flatMap(({ payments, facts }) =>
+    payments.flatMap((tracked) => {
+      const { payment, state } = tracked;
+      const isGood = state.status === 'pending' || state.status === 'confirmed';
+      if ((isGood && !payment.wasInDoubt) || !isOutgoing(payment)) return [];
+      const isSameTransfer =
+        targetWalletId !== undefined &&
+        payment.intent.targetWalletId === targetWalletId &&
+        payment.intent.walletId === walletId;
+      const pairs = payment.intent.recipients.flatMap((then) =>
+        intent.recipients
+          .filter(
+            ({ address, alias }) =>
+              isSameTransfer || address === then.address || (!!alias && alias === then.alias),
+          )
+          .map((now) => isAboutTheSame(then, now)),
+      );
+      if (pairs.length === 0) return [];
+      const confirmations = confirmationsOf(
+        'height' in state ? state.height : null,
+        facts.head.height,
+      );
+      return { ...tracked, confirmations, isAboutTheSameAmount: pairs.includes(true) };
+    }),
+  );
+}
+
+/** Another transaction took its inputs, and a reorg could still give them back. */
+function couldReturn({ state, confirmations }: Earlier): boolean {
+  return (
+    state.status === 'notPaid' && state.cause !== 'inputLost' && confirmations <= DEEPEST_REORG
+  );
+}
+
+export function paymentReplaced(needed = DEEPEST_REORG + 1): WalletError {
+  return new WalletError('paymentReplaced', { needed });
+}
+
+/** `views` are those of all wallets. Throws while the payment could be a second one. */
+export function refuseSecondPayment(views: readonly WalletView[], intent: PaymentIntent): void {
+  const hasLostPayment = views.some(
+    (view) => view.walletId === intent.walletId && view.suspects !== undefined,
+  );
+  const leavesWallet = isOutgoing({ intent }) && !isToItself(intent);
+  if (hasLostPayment && leavesWallet) throw new WalletError('paymentRecordLost');
+
+  const earlier = earlierPayments(views, intent);
+  if (earlier.some(({ state }) => isUnseen(state))) throw new WalletError('paymentUnsettled');
+  const replaced = earlier.filter((it) => it.state.status === 'cancelling' || couldReturn(it));
+  // Only the coins of its own wallet can be tied to it.
+  if (replaced.some(({ payment }) => payment.intent.walletId !== intent.walletId)) {
+    throw paymentReplaced();
+  }
+  const isYoung = ({ confirmations }: Earlier) => confirmations < UNLOCK_CONFIRMATIONS;
+  if (replaced.some(isYoung)) throw paymentReplaced(UNLOCK_CONFIRMATIONS);
+  if (
+    earlier.some((it) => it.state.status !== 'notPaid' && isYoung(it) && it.isAboutTheSameAmount)
+  ) {
+    throw new WalletError('paymentWentThrough');
+  }
+}
+
+/**
+ * For each earlier payment that could return, the coins that no chain can spend beside it: its own
+ * inputs, and whatever comes from a transaction that spends one. A payment that spends a coin of each
+ * set is therefore safe from any reorg.
+ */
+export function tiesFor(
+  view: WalletView,
+  chain: readonly ChainTransaction[],
+  intent: PaymentIntent,
+): string[][] {
+  return earlierPayments([view], intent)
+    .filter(couldReturn)
+    .map(({ payment }) => {
+      const tied = new Set(keyImagesOf(payingAttempt(payment)));
+      for (const transaction of chain) {
+        if (!inputsOf(transaction).some((keyImage) => tied.has(keyImage))) continue;
+        for (const { keyImage } of transaction.coins) if (keyImage) tied.add(keyImage);
+      }
+      return [...tied];
+    });
+}
+
+export function keepsTies(keyImages: readonly string[], ties: readonly string[][] = []): boolean {
+  return ties.every((tied) => tied.some((keyImage) => keyImages.includes(keyImage)));
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button/Button';
+import { Notice } from '../../components/Notice/Notice';
+import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import { selectView } from '../../store/ledger/ledgerSelectors';
+import { dismissLosses } from '../../store/ledger/settleWallet';
+import { prepareSafetyMove } from '../../store/payments/waysOut';
+
+/** Names the wallet's records that were found damaged, and offers the way on. */
+export function LossNotices({ walletId }: { walletId: string }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { facts, suspects } = useAppSelector((state) => selectView(state, walletId));
+  const { run, busy, problem } = useAction();
+  const lost = [
+    facts.losses.labels && t('home.lostLabels'),
+    facts.losses.notes && t('home.lostNotes'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {suspects !== undefined && (
+        <Notice tone="warning" title={t('home.lostPaymentTitle')} message={t('home.lostPayment')}>
+          <Button
+            compact
+            label={t('home.moveCoins')}
+            busy={busy}
+            onPress={() => run(() => dispatch(prepareSafetyMove(walletId)))}
+          />
+        </Notice>
+      )}
+      {lost.length > 0 && (
+        <Notice
+          tone="warning"
+          message={lost.join('\n\n')}
+          action={{
+            label: t('home.understood'),
+            onPress: () => run(() => dispatch(dismissLosses(walletId))),
+          }}
+        />
+      )}
+      {problem && <ProblemNotice problem={problem} />}
+    </>
+  );
+}
