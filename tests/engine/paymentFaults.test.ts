@@ -1,230 +1,282 @@
-// FAULT_PAYMENTS and FAULT_SEED make a longer or another run.
-import { join } from 'node:path';
-
-import fc from 'fast-check';
-
-import { startChain } from '../../tools/chain/Chain';
+// FAULT_PAYMENTS and FAULT_SEED make a longer or another run. FAULT_EVENTS is a pattern that keeps
+// only some of the events in faultPlans.ts.
 import * as faults from '../../tools/chain/faults';
-import { startRelay } from '../../tools/chain/relay';
-import { endChild, spawnScript } from '../../tools/support/spawnChild';
-import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
-import { KILL_STEPS } from '../support/killPoints';
+import { planPayments } from '../support/faultPlans';
+import { startHostileNode } from '../support/hostileNode';
+import { startPayer } from '../support/startPayer';
 import { xmr } from '../support/xmr';
 
-const PAYMENT_COUNT = Number(process.env.FAULT_PAYMENTS ?? 14);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
+const PAYMENT_COUNT = Number(process.env.FAULT_PAYMENTS ?? 14);
+const plans = planPayments(PAYMENT_COUNT, SEED, RegExp(process.env.FAULT_EVENTS));
 
-const NODE_FAULTS = ['none', 'dropReply', 'refuseYetRelay', 'refuse', 'hangUp'];
-const REACTIONS = ['reviewPayAgain', 'startOver', 'reviewCancel', 'resend', 'wait'];
+/** Enough that a wallet seldom waits for its change, since mining is the dearest part of a run. */
+const COINS = Array(10).fill(xmr(2));
+const MORE_THAN_A_WALLET_HOLDS = xmr(30);
+/** Replays come at least every few payments, so this reaches past the deepest reorg. */
+const REPLAYS_IN_A_DEEP_REORG = 20;
+/** A ring that is kept through a reorg may now hold a mined coin, which is locked for 60 blocks. */
+const MOST_BLOCKS_TO_SETTLE = 80;
 
-const plans = fc
-  .sample(
-    fc.noBias(
-      fc.record({
-        from: fc.nat(2),
-        /** 0 is a stranger, and 1 and 2 count on from the payer's wallet. */
-        to: fc.nat(2),
-        nodeFault: fc.constantFrom(...NODE_FAULTS),
-        reaction: fc.constantFrom(...REACTIONS),
-        taps: fc.constantFrom(1, 2),
-        blocks: fc.nat(3),
-        reorg: fc.constantFrom(null, null, null, 'keeps the pool', 'empties the pool'),
-        replaysFirst: fc.boolean(),
-      }),
-    ),
-    { seed: SEED, numRuns: PAYMENT_COUNT },
-  )
-  .map((plan, index) => ({
-    ...plan,
-    amount: xmr(0.01) + BigInt(index),
-    memo: `Payment ${index}`,
-    killAt: index % 2 ? KILL_STEPS[((index - 1) / 2) % KILL_STEPS.length] : null,
-  }));
+const SECOND_TRY_REFUSED = /^payment(Unsettled|Replaced|WentThrough)$/;
+const NO_FUNDS_YET = /^funds(Locked|Reserved)$/;
 
 const counts = {};
-const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
-let chain, relay, payee, judges, directory, child, walletIds;
+const count = (name, times = 1) => (counts[name] = (counts[name] ?? 0) + times);
+let node, chain, payer, payee, judges, walletIds, fundedHeight;
 
-/** Resolves to `{ killed: true }` if the app dies first. */
-function answer() {
-  return new Promise((resolve) => {
-    const onExit = () => resolve({ killed: true });
-    child.once('exit', onExit).once('message', (reply) => {
-      child.off('exit', onExit);
-      resolve(reply);
-    });
-  });
-}
-
-async function ask(...command) {
-  child.send(command);
-  const { result, error, killed } = await answer();
-  if (error || killed) throw new Error(`${command[0]}: ${error ?? 'the app died'}`);
-  return result;
-}
-
-async function launch() {
-  child = spawnScript(join(__dirname, '../support/payerProcess.ts'), [directory, relay.url], {
-    serialization: 'advanced',
-  });
-  expect(await answer()).toEqual({});
-}
-
-const sync = async () => ask('syncTo', await chain.height());
-const mine = async (blocks) => ask('syncTo', await chain.mine(blocks));
-const allRows = async () => {
-  const rows = [];
-  for (const id of walletIds) rows.push(...(await ask('rows', id)));
-  return rows;
-};
+const sync = async () => payer.ask('catchUp', await chain.height());
+const rowsIn = (wallet) => payer.ask('rows', walletIds[wallet]);
 const rowsOf = async ({ from, memo }) =>
-  (await ask('rows', walletIds[from])).filter((row) => row.memo === memo && row.kind !== 'cancel');
+  (await rowsIn(from)).filter((row) => row.memo === memo && row.kind !== 'cancel');
+const isNotPaid = ({ status }) => status === 'notPaid';
+
+/** Only a reorg under its rings excuses a payment from going through by itself. */
+const isUndercut = ({ txids }) => node.rings.undercut().some((txid) => txids.includes(txid));
+
+async function mine(blocks) {
+  count('blocks', blocks);
+  await payer.ask('catchUp', await chain.mine(blocks));
+}
+
+/** Gives `{ result }`, or `{ error }` with the code. */
+async function review(command, taps = 1) {
+  const { result, error, died } = await payer.attempt('tapContinue', taps, ...command);
+  expect(died).toBeUndefined();
+  if (result && node.rings.note(result.blob, result.txid)) count('known and new coins mixed');
+  return { result, error };
+}
 
 /** Gives the outcome, the code of the error, or 'killed'. */
-async function pay(review, { taps = 1, killAt = null } = {}) {
-  child.send(['tapContinue', taps, ...review]);
-  const reviewed = await answer();
-  if (!reviewed.result) return reviewed.error;
-  child.send(['tapConfirm', taps, killAt]);
-  const { result, error, killed } = await answer();
-  if (!killed) return result ?? error;
-  expect(killAt).not.toBeNull();
+async function pay(plan, command, { taps = 1, killAt = null } = {}) {
+  const reviewed = await review(command, taps);
+  if (reviewed.error) return reviewed.error;
+  plan.txids.push(reviewed.result.txid);
+  const { result, error, died } = await payer.attempt('tapConfirm', taps, killAt);
+  if (!died) return result ?? error;
+  expect([died, killAt]).toEqual(['SIGKILL', expect.any(String)]);
   count('kills');
-  await launch();
+  await payer.launch();
   await sync();
   return 'killed';
 }
 
-function payAsPlanned({ from, to, amount, memo, address }, options) {
+function orderOf({ from, to, amount, memo, address }) {
   return to === 0
-    ? pay(['review', walletIds[from], { to: [{ address, amount }], memo }], options)
-    : pay(['reviewTransfer', walletIds[from], walletIds[(from + to) % 3], amount, memo], options);
+    ? ['review', walletIds[from], { to: [{ address, amount }], memo }]
+    : ['reviewTransfer', walletIds[from], walletIds[(from + to) % 3], amount, memo];
 }
 
-/** The worst that a node can do: it kept every transaction that it was shown, and relays them now. */
-async function replayAll() {
-  const posts = relay.requests.splice(0).filter(({ name }) => faults.BROADCAST.test(name));
-  for (const { body } of posts) {
-    await chain.post('/send_raw_transaction', JSON.parse(body)).catch(() => undefined);
-  }
+async function openRows() {
+  const rows = [];
+  for (const wallet of walletIds.keys()) rows.push(...(await rowsIn(wallet)));
+  return rows.filter(({ status }) => ['pending', 'checking', 'cancelling'].includes(status));
+}
+
+/** No node will take the bytes of such a payment again, so the user has it signed anew. */
+async function signAnewIfUndercut({ txid, memo, status, direction, kind }) {
+  const plan = plans.find((it) => it.memo === memo);
+  if (status === 'pending' || direction === 'in' || kind === 'cancel' || !isUndercut(plan)) return;
+  const isOnlyTry = (await rowsOf(plan)).filter((row) => !isNotPaid(row)).length === 1;
+  const verb = isOnlyTry && !plan.mayBeCancelled ? 'reviewPayAgain' : 'reviewCancel';
+  const outcome = await pay(plan, [verb, txid]);
+  // Its input may be gone, or be back and still locked.
+  expect(outcome).toMatch(/^(sent|checking|paymentSettled|notEnoughFunds|funds.*)$/);
+  count(`signed anew after a reorg: ${outcome}`);
 }
 
 async function settleEverything() {
-  // Past the wait for an accepted payment to show, and past the pause between posts.
-  const isOpen = ({ status }) => status === 'pending' || status === 'checking';
-  for (let round = 0; (await allRows()).some(isOpen); round++) {
-    expect(round).toBeLessThan(50);
-    await ask('passTime', 3 * 60_000);
-    await mine(1);
+  for (let round = 0, open; (open = await openRows()).length > 0; round++) {
+    if (round === MOST_BLOCKS_TO_SETTLE) expect(open).toEqual([]);
+    if (round % 4 === 3) for (const row of open) await signAnewIfUndercut(row);
+    // Past the wait for an accepted payment to show, and past the pause between posts.
+    await payer.ask('passTime', 3 * 60_000);
+    await node.mineAndExpirePool();
+    count('blocks');
+    await sync();
   }
   await mine(10);
 }
 
-async function carryOut(plan) {
-  for (;;) {
-    const fault = faults[plan.nodeFault]?.();
-    const endFault = fault ? relay.on(faults.BROADCAST, fault) : () => {};
-    const outcome = await payAsPlanned(plan, plan);
+/** Waits out every refusal that time mends. */
+async function carryOut(plan, { nodeFault = 'none', ...options } = {}) {
+  for (let tries = 1; ; tries++) {
+    const fault = faults[nodeFault]?.();
+    const endFault = fault ? node.relay.on(faults.BROADCAST, fault) : () => {};
+    const outcome = await pay(plan, orderOf(plan), options);
     endFault();
     if (['sent', 'checking', 'killed'].includes(outcome)) return outcome;
-    expect(outcome).toMatch(
-      /^(fundsLocked|fundsReserved|payment(Unsettled|Replaced|WentThrough))$/,
-    );
+    if (!NO_FUNDS_YET.test(outcome)) expect(outcome).toMatch(SECOND_TRY_REFUSED);
+    expect({ outcome, gaveUp: tries === 6 }).toEqual({ outcome, gaveUp: false });
+    count(`waited for ${outcome}`);
     await settleEverything();
   }
 }
 
 /** What a user does who has not been told that the payment went through. */
-async function react(plan) {
-  const [row] = await rowsOf(plan);
-  if (!row) return expect(await payAsPlanned(plan)).toBe('sent');
-  if (plan.reaction === 'startOver' && (plan.outcome === 'checking' || row.status === 'checking')) {
+async function react(plan, outcome) {
+  const row = (await rowsOf(plan)).find(({ txid }) => txid === plan.txids.at(-1));
+  if (!row) return expect(await pay(plan, orderOf(plan))).toBe('sent');
+  const isChecking = row.status === 'checking';
+  if (plan.reaction === 'startOver' && (outcome === 'checking' || isChecking)) {
     count('second tries refused');
-    return expect(await payAsPlanned(plan)).toMatch(/^payment(Unsettled|WentThrough)$/);
+    return expect(await pay(plan, orderOf(plan))).toMatch(/^payment(Unsettled|WentThrough)$/);
   }
-  if (row.status !== 'checking' || ['startOver', 'wait'].includes(plan.reaction)) return;
+  if (!isChecking || ['startOver', 'wait'].includes(plan.reaction)) return;
   count(plan.reaction);
-  if (plan.reaction === 'resend') return ask('resend', row.txid);
+  if (plan.reaction === 'resend') return payer.ask('resend', row.txid);
   plan.mayBeCancelled = plan.reaction === 'reviewCancel';
-  const outcome = await pay([plan.reaction, row.txid], { taps: plan.taps });
-  expect(outcome).toMatch(/^(sent|checking|paymentSettled)$/);
+  const reacted = await pay(plan, [plan.reaction, row.txid], { taps: plan.taps });
+  expect(reacted).toMatch(/^(sent|checking|paymentSettled)$/);
 }
 
-async function disturbChain({ blocks, reorg, replaysFirst }) {
+/** Two reviews that are never confirmed. The second needs the first one's coins, and others. */
+async function mixRings({ from }) {
+  const { unlocked } = await payer.ask('figures', walletIds[from]);
+  for (const amount of [unlocked / 100n, (unlocked * 95n) / 100n]) {
+    if (amount === 0n) continue;
+    const order = orderOf({ from, to: 0, amount, address: chain.faucetAddress });
+    expect((await review(order)).error).toBeUndefined();
+  }
+  await payer.ask('closeReview');
+}
+
+/** Pays from a coin that a reorg then removes for good. */
+async function loseInput(plan) {
+  const amount = MORE_THAN_A_WALLET_HOLDS;
+  await chain.pay(judges[plan.from].address, amount + xmr(1));
+  await mine(10);
+  expect(await pay(plan, orderOf({ ...plan, amount }))).toBe('sent');
+  await mine(plan.blocks + 1);
+  await node.popBlocks(plan.blocks + 11, { keepsPool: false });
+  await mine(plan.blocks + 12);
+  await node.replay({ goingBack: REPLAYS_IN_A_DEEP_REORG });
+  await mine(10);
+  expect(await rowsOf(plan)).toMatchObject([{ status: 'notPaid', effect: 0n }]);
+  plan.timesRepaid += 1;
+}
+
+async function reorganizeDeeply(plan) {
+  const { depth, buried, keepsPool, replaysFirst, replaysNewestFirst: newestFirst } = plan;
+  const replay = () => node.replay({ goingBack: REPLAYS_IN_A_DEEP_REORG, newestFirst });
+  // The wallets' first coins stay.
+  await mine(Math.max(Math.min(buried, depth), fundedHeight + depth - (await chain.height())));
+  const rowCount = (await rowsOf(plan)).length;
+  const endFault = node.relay.on(faults.BROADCAST, faults.hangUp());
+  await node.popBlocks(depth, { keepsPool });
+  if (replaysFirst) await replay();
+  await mine(depth + 1);
+
+  const rows = await rowsOf(plan);
+  expect(rows).toHaveLength(rowCount);
+  if (rows.some(({ status }) => status === 'checking')) {
+    count('second tries refused after a deep reorg');
+    expect((await review(orderOf(plan))).error).toMatch(SECOND_TRY_REFUSED);
+  }
+  endFault();
+  // Half of the time it is left to the app to send them again.
+  if (plan.taps === 2) await replay();
+}
+
+async function disturbChain({ blocks, hasShallowReorg, keepsPool, replaysFirst }) {
   if (replaysFirst) {
     await chain.flushPool();
-    await replayAll();
+    await node.replay();
   }
   if (blocks > 0) await mine(blocks);
-  if (!reorg || blocks === 0) return;
-  count('reorgs');
-  await chain.popBlocks(blocks);
-  if (reorg === 'empties the pool') await chain.flushPool();
+  if (!hasShallowReorg || blocks === 0) return;
+  count('shallow reorgs');
+  await node.popBlocks(blocks, { keepsPool });
   await mine(blocks + 1);
 }
 
+/** A deep reorg can void the transaction whose change a later payment spent. */
+async function repayWhatWasNotPaid() {
+  for (const plan of plans.filter((it) => !it.mayBeCancelled && isUndercut(it))) {
+    const rows = await rowsOf(plan);
+    if (rows.length === 0 || !rows.every(isNotPaid)) continue;
+    count('repaid after a reorg took the change that it spent');
+    plan.timesRepaid += 1;
+    await carryOut(plan);
+  }
+}
+
+async function expectPaidOnce(plan, received) {
+  const { from, to, amount, memo, address } = plan;
+  const target = (from + to) % 3;
+  const paid =
+    to === 0
+      ? received[0].filter((row) => row.address === address)
+      : received[target + 1].filter((row) => row.amount === amount);
+  const isCancelled = plan.mayBeCancelled && paid.length === 0;
+  count(isCancelled ? 'cancelled' : 'paid once');
+  const amounts = paid.map((row) => row.amount);
+  expect({ memo, amounts }).toEqual({ memo, amounts: isCancelled ? [] : [amount] });
+
+  const recipient = to === 0 ? { recipients: [address] } : { otherWalletId: walletIds[target] };
+  const fate = isCancelled ? { status: 'notPaid' } : { status: 'confirmed', txid: paid[0].txid };
+  const rows = await rowsOf(plan);
+  const isLastTry = (row) => row.amount === amount && row.status === fate.status;
+  expect([...rows.filter(isLastTry), ...rows.filter((row) => !isLastTry(row))]).toMatchObject([
+    { amount, ...recipient, ...fate },
+    ...Array(plan.timesRepaid).fill({ ...recipient, status: 'notPaid' }),
+  ]);
+  if (to === 0) return;
+  const inTarget = { kind: 'transfer', otherWalletId: walletIds[from], ...fate };
+  expect(await rowsOf({ from: target, memo })).toMatchObject(isCancelled ? [] : [inTarget]);
+}
+
 beforeAll(async () => {
-  chain = await startChain();
-  relay = await startRelay(chain.url);
+  node = await startHostileNode();
+  ({ chain } = node);
   [payee, ...judges] = await Promise.all([0, 1, 2, 3].map(() => chain.wallet()));
-  directory = temporaryDirectory('faults');
-  await launch();
+  payer = await startPayer(node.relay.url);
   walletIds = [];
   for (const judge of judges) {
-    walletIds.push(await ask('addSpendKey', await judge.secret('spend_key')));
+    walletIds.push(await payer.ask('addSpendKey', await judge.secret('spend_key')));
+    await chain.payMany(COINS.map((amount) => ({ address: judge.address, amount })));
   }
-  await chain.payMany(judges.flatMap(({ address }) => Array(5).fill({ address, amount: xmr(2) })));
+  fundedHeight = (await chain.height()) + 1;
   await mine(10);
 });
 
 afterAll(async () => {
-  if (child) await endChild(child);
-  await relay?.stop();
-  await chain?.stop();
-  removeDirectory(directory);
+  if (process.env.FAULT_PAYMENTS) console.log({ seed: SEED, ...counts });
+  await payer?.stop();
+  await node?.stop();
 });
 
 test(
-  'through lost replies, false refusals, double taps, reorgs and kills, nothing is paid twice or lost',
+  'through lost replies, false refusals, double taps, reorgs and kills, nothing is paid twice or lost, and no ring changes',
   async () => {
     for (const [index, plan] of plans.entries()) {
+      count('payments');
+      if (plan.event) count(plan.event);
       ({ address: plan.address } = await payee.call('create_address', { account_index: 0 }));
-      plan.outcome = await carryOut(plan);
+      if (plan.event === 'mixedRings') await mixRings(plan);
+      if (plan.event === 'vanishedInput') await loseInput(plan);
+      const outcome = await carryOut(plan, plan);
       count(`node fault: ${plan.nodeFault}`);
       if (plan.taps > 1) count('double taps');
-      if (plan.outcome !== 'sent') await react(plan);
-      await disturbChain(plan);
+      if (outcome !== 'sent') await react(plan, outcome);
+      await (plan.event === 'deepReorg' ? reorganizeDeeply(plan) : disturbChain(plan));
       // Monero's wallet widens its subaddress table only between refreshes.
       if (index % 50 === 49) await Promise.all(judges.map((judge) => judge.refresh()));
     }
-    await replayAll();
+    await node.replay({ goingBack: Infinity });
+    await settleEverything();
+    await repayWhatWasNotPaid();
+    await node.replay({ goingBack: REPLAYS_IN_A_DEEP_REORG });
     await settleEverything();
 
     const received = await Promise.all([payee, ...judges].map((wallet) => wallet.received()));
-    for (const plan of plans) {
-      const { from, to, amount, memo } = plan;
-      const target = (from + to) % 3;
-      const paid = received[to === 0 ? 0 : target + 1].filter((row) => row.amount === amount);
-      const isCancelled = plan.mayBeCancelled && paid.length === 0;
-      if (isCancelled) count('cancelled');
-      expect({ memo, payments: paid.length }).toEqual({ memo, payments: isCancelled ? 0 : 1 });
-
-      const recipient =
-        to === 0 ? { recipients: [plan.address] } : { otherWalletId: walletIds[target] };
-      const fate = isCancelled
-        ? { status: 'notPaid' }
-        : { status: 'confirmed', txid: paid[0].txid };
-      expect(await rowsOf(plan)).toMatchObject([{ amount, ...recipient, ...fate }]);
-      if (to !== 0) {
-        const inTarget = { kind: 'transfer', otherWalletId: walletIds[from], ...fate };
-        expect(await rowsOf({ from: target, memo })).toMatchObject(isCancelled ? [] : [inTarget]);
-      }
-    }
+    for (const plan of plans) await expectPaidOnce(plan, received);
     for (const [index, judge] of judges.entries()) {
-      const { balance, unlocked } = await ask('figures', walletIds[index]);
+      const { balance, unlocked } = await payer.ask('figures', walletIds[index]);
       expect({ balance, unlocked }).toEqual(await judge.balance());
     }
-    if (process.env.FAULT_PAYMENTS) console.log(counts);
+    if (counts.mixedRings) expect(counts['known and new coins mixed']).toBeGreaterThan(0);
+    expect(node.rings.changes).toEqual([]);
   },
   PAYMENT_COUNT * 30_000,
 );

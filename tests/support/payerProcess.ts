@@ -1,14 +1,22 @@
 // The driver in a process of its own, which can be killed at any step of a payment.
 import { openDriver } from '../../tools/headless/openDriver';
+import { waitFor } from '../../tools/support/waitFor';
 import { watchConfirmSteps } from './killPoints';
 
 async function serve(directory, nodeUrl) {
-  const driver = await openDriver({ directory, nodeUrl });
+  const driver = await openDriver({ directory, nodeUrl, pollMs: 1000 });
   const dieAt = watchConfirmSteps(driver);
   const verbsFor = (taps) => (taps === 2 ? driver.twice : driver);
 
   const commands = {
     ...driver,
+    /** Unlike `syncTo`, it reads the pool afresh and waits for no poll. */
+    catchUp: (height) =>
+      waitFor(async () => {
+        await driver.sync();
+        const figures = driver.wallets().map(({ id }) => driver.figures(id));
+        return figures.every((wallet) => wallet.canSend && wallet.height === height);
+      }),
     tapContinue: (taps, verb, ...values) => verbsFor(taps)[verb](...values),
     async tapConfirm(taps, killAt) {
       if (killAt) dieAt(killAt);

@@ -14,14 +14,9 @@ export async function endChild(child: ChildProcess, signal: NodeJS.Signals = 'SI
 }
 
 /** Runs a TypeScript file in a child with an IPC channel. */
-export function spawnScript(
-  file: string,
-  flags: string[] = [],
-  options?: SpawnOptions,
-): ChildProcess {
+export function spawnScript(file: string, flags: string[] = []): ChildProcess {
   return spawnChild(process.execPath, ['--import', 'tsx', file, ...flags], {
     cwd: PROJECT_ROOT,
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
-    ...options,
   });
 }
