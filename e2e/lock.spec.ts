@@ -226,3 +226,37 @@ test('onboarding offers biometrics on a phone that has them', async ({ phone }) 
   await phone.restart();
   await expect(balance(page)).toBeVisible();
 });
+
+test('G6, G7: words are not discarded unasked, a shuffled pad unlocks, and erasing leads to Welcome', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await phone.open();
+  await button(page, 'Create a wallet').click();
+  await readSeedWords(page);
+  await button(page, 'Back').click();
+  await expect(page.getByText('Discard these words?')).toBeVisible();
+  await inspect(page, 'create-discard');
+  await button(page, 'Discard the words').click();
+  await createWallet(page);
+
+  await button(page, 'Settings').click();
+  await page.getByText(/^Tacit \d[\d.]+ · Monero 0\.\d[\d.]+$/).scrollIntoViewIfNeeded();
+  await inspect(page, 'settings-versions');
+  await button(page, 'PIN, biometrics and auto-lock').click();
+  await page.getByRole('switch', { name: /Shuffle the PIN pad/ }).click();
+  await inspect(page, 'security-shuffle');
+
+  await stayAway(phone);
+  const digits = page.getByRole('button', { name: /^\d$/ });
+  await expect(digits).toHaveCount(10);
+  await expect(digits).not.toHaveText([...'1234567890']);
+  await inspect(page, 'lock-shuffled');
+  await enterPin(page);
+  await expect(lock(page)).toBeHidden();
+
+  await stayAway(phone);
+  await lock(page).click();
+  await erase(page);
+  await expect(button(page, 'Create a wallet')).toBeVisible();
+});

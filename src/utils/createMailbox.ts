@@ -2,6 +2,8 @@ export interface Mailbox<Letter> {
   /** Replaces a letter that nobody has taken. */
   put(letter: Letter): void;
   clear(): void;
+  /** Keeps letters waiting until the result is called. */
+  hold(): () => void;
   /** Hands over the waiting letter at once, and later ones as they come, until the result is called. */
   deliverTo(receive: (letter: Letter) => void): () => void;
 }
@@ -10,9 +12,10 @@ export interface Mailbox<Letter> {
 export function createMailbox<Letter>(): Mailbox<Letter> {
   let waiting: Letter | undefined;
   let receiver: ((letter: Letter) => void) | undefined;
+  let holds = 0;
 
   function deliver() {
-    if (waiting === undefined || !receiver) return;
+    if (waiting === undefined || !receiver || holds > 0) return;
     const letter = waiting;
     waiting = undefined;
     receiver(letter);
@@ -25,6 +28,13 @@ export function createMailbox<Letter>(): Mailbox<Letter> {
     },
     clear() {
       waiting = undefined;
+    },
+    hold() {
+      holds += 1;
+      return () => {
+        holds -= 1;
+        deliver();
+      };
     },
     deliverTo(receive) {
       receiver = receive;

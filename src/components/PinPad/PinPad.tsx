@@ -9,15 +9,17 @@ import { useSecretScreen } from '../SecretScreen/SecretScreen';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useIsShortScreen } from './useIsShortScreen';
+import { useKeyOrder } from './useKeyOrder';
 
-const ROWS = ['123', '456', '789'];
+/** Places in the order of the keys. The last row has place 9 alone. */
+const ROWS = [0, 3, 6].map((first) => [first, first + 1, first + 2]);
 
 interface PinPadProps {
   /** The pad takes no digits until this settles, and then starts empty. */
   onPin: (pin: string) => Promise<void> | void;
   error?: string;
   disabled?: boolean;
-  /** The key to the left of 0. */
+  /** The key at the bottom left. */
   extraKey?: { icon: IconName; label: string; onPress: () => void };
 }
 
@@ -29,7 +31,8 @@ export function PinPad({ onPin, error, disabled, extraKey }: PinPadProps) {
   // Quick taps can come before a render, so the digits are not state.
   const digits = useRef('');
   const [entered, setEntered] = useState(0);
-  const closed = disabled || entered === PIN_LENGTH;
+  const { order, reshuffle } = useKeyOrder();
+  const closed = disabled || !order || entered === PIN_LENGTH;
 
   function show(next: string) {
     digits.current = next;
@@ -44,14 +47,18 @@ export function PinPad({ onPin, error, disabled, extraKey }: PinPadProps) {
       await onPin(digits.current);
     } finally {
       show('');
+      reshuffle();
     }
   }
 
-  const digitKey = (digit: string): ReactNode => (
-    <Key key={digit} $size={size} $filled disabled={closed} onPress={() => add(digit)}>
-      <Text variant="heading">{digit}</Text>
-    </Key>
-  );
+  function digitKey(place: number): ReactNode {
+    const digit = order?.[place] ?? '';
+    return (
+      <Key key={place} $size={size} $filled disabled={closed} onPress={() => add(digit)}>
+        <Text variant="heading">{digit}</Text>
+      </Key>
+    );
+  }
 
   return (
     <Column $center $gap="sm">
@@ -75,8 +82,8 @@ export function PinPad({ onPin, error, disabled, extraKey }: PinPadProps) {
       </Message>
       <Keys>
         {ROWS.map((row) => (
-          <Inline key={row} $gap="lg">
-            {[...row].map(digitKey)}
+          <Inline key={row[0]} $gap="lg">
+            {row.map(digitKey)}
           </Inline>
         ))}
         <Inline $gap="lg" $justify="flex-end">
@@ -85,7 +92,7 @@ export function PinPad({ onPin, error, disabled, extraKey }: PinPadProps) {
               <Icon name={extraKey.icon} size={32} />
             </Key>
           )}
-          {digitKey('0')}
+          {digitKey(9)}
           <Key
             $size={size}
             aria-label={t('pin.backspace')}

@@ -1,8 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { approved, MemoryPhone, PIN } from '../../../tests/support/keyedApp';
+import { keeperChanged } from '../../store/sync/backgroundSlice';
+import { preferencesChanged } from '../../store/preferences/preferencesSlice';
 import { lockApp } from '../../store/security/keys';
 import { enableBiometrics } from '../../store/security/securitySettings';
 import { AppProviders } from '../shell/AppProviders';
@@ -101,4 +103,44 @@ test('what was typed outlives a lock, and not an erasure', async () => {
   await press('Erase all wallets');
   expect((await screen.findByLabelText('Memo')) === field).toBe(false);
   expect(app.state().wallets.list).toEqual([]);
+});
+
+test('a shuffled pad has every digit, takes the PIN, and changes after each attempt', async () => {
+  const app = await (await lockedPhone()).launch();
+  app.dispatch(preferencesChanged({ shufflePinPad: true }));
+  const draws = [0, 1].map((odd) =>
+    Uint8Array.from({ length: 40 }, (_, at) => (odd ? at : 99 - at)),
+  );
+  app.services.random.bytes = async () => draws.shift() ?? new Uint8Array(40);
+  const order = () =>
+    screen
+      .getAllByText(/^\d$/)
+      .map(({ children }) => children[0])
+      .join('');
+  await draw(app);
+  await waitFor(() => expect(order()).toBe('9876543210'));
+  await type('000000');
+  await waitFor(() => expect(order()).toBe('0123456789'));
+  await type(PIN);
+  expect(await screen.findByLabelText('Memo')).toBeVisible();
+});
+
+test('G9: while the app keeps the screen on, it locks after a minute without a touch', async () => {
+  const app = await new MemoryPhone().setUp('Savings');
+  await draw(app);
+  jest.useFakeTimers();
+  const isLockedAfter = async (seconds) => {
+    await act(async () => jest.advanceTimersByTime(seconds * 1000));
+    return app.state().security.locked;
+  };
+  try {
+    expect(await isLockedAfter(600)).toBe(false);
+    await act(async () => void app.dispatch(keeperChanged('screen')));
+    expect(await isLockedAfter(50)).toBe(false);
+    screen.getByTestId('lock-gate').props.onStartShouldSetResponderCapture();
+    expect(await isLockedAfter(50)).toBe(false);
+    expect(await isLockedAfter(10)).toBe(true);
+  } finally {
+    jest.useRealTimers();
+  }
 });

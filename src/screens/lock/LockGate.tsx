@@ -10,6 +10,7 @@ import { SheetHost } from '../../components/Sheet/SheetHost';
 import { ApprovalSheet } from './ApprovalSheet';
 import { LockScreen } from './LockScreen';
 import { StorageProblem } from './StorageProblem';
+import { useIdleLock } from './useIdleLock';
 
 // Phones know only the first of these.
 const HIDDEN = { flex: 1, opacity: 0, visibility: 'hidden' } as ViewStyle;
@@ -22,6 +23,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   const { screenGuard } = useServices();
   const { started, problem, locked, erasures } = useAppSelector(selectSecurity);
   const covered = useAppSelector(selectCovered);
+  const noteTouch = useIdleLock();
   const shut = !started || problem !== null || locked;
 
   // Whoever erases the app has shown no PIN, so nothing typed before may be left for them.
@@ -38,7 +40,13 @@ export function LockGate({ children }: { children: ReactNode }) {
   }, [shut]);
 
   return (
-    <Ground>
+    <Ground
+      testID="lock-gate"
+      onStartShouldSetResponderCapture={() => {
+        noteTouch();
+        return false;
+      }}
+    >
       <Inert inert={shut} style={shut ? HIDDEN : { flex: 1 }}>
         {admittedAt === erasures && (
           <SheetHost key={erasures}>

@@ -55,6 +55,13 @@ export function SecuritySettings() {
           disabled={unavailable && !settings.biometrics}
           onChange={settings.switchBiometrics}
         />
+        <SwitchRow
+          icon="swap"
+          title={t('security.shuffle')}
+          caption={t('security.shuffleHint')}
+          value={settings.shufflePinPad}
+          onChange={settings.switchShuffle}
+        />
       </CardGroup>
       <Section title={t('security.autoLock')}>
         <OptionList

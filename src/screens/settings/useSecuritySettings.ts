@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Problem, toProblem } from '../../monero/WalletError';
 import { selectSecurity } from '../../store/security/securitySelectors';
+import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import {
   beginPinChange,
   chooseAutoLock,
@@ -17,6 +18,7 @@ export function useSecuritySettings() {
   const dispatch = useAppDispatch();
   const services = useServices();
   const { autoLockMinutes, biometrics, session } = useAppSelector(selectSecurity);
+  const { shufflePinPad } = useAppSelector(selectPreferences);
   const [biometricsAvailable, setBiometricsAvailable] = useState<boolean>();
   const [problem, setProblem] = useState<Problem>();
   const [pinChange, setPinChange] = useState<{
@@ -39,6 +41,8 @@ export function useSecuritySettings() {
     biometrics,
     biometricsAvailable,
     problem,
+    shufflePinPad,
+    switchShuffle: (on: boolean) => void dispatch(preferencesChanged({ shufflePinPad: on })),
     /** There from when the present PIN is given until the change ends or the user leaves the app. */
     setPin: pinChange?.session === session ? pinChange.setPin : undefined,
     chooseAutoLock: (minutes: AutoLockMinutes) => attempt(dispatch(chooseAutoLock(minutes))),

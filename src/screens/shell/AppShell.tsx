@@ -6,6 +6,7 @@ import { LockGate } from '../lock/LockGate';
 import { ReviewSheet } from '../review/ReviewSheet';
 import { SheetHost } from '../../components/Sheet/SheetHost';
 import { ToastHost } from '../../components/Toast/Toast';
+import { WelcomeAfterErasure } from './WelcomeAfterErasure';
 
 /** What surrounds every screen. Sheets and toasts are inside the gate, so the lock covers them too. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -21,6 +22,7 @@ export function AppShell({ children }: { children: ReactNode }) {
       </SheetHost>
       <ToastHost />
       <IncomingLinks />
+      <WelcomeAfterErasure />
     </LockGate>
   );
 }

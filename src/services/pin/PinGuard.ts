@@ -39,7 +39,7 @@ export interface PinGuard {
   clear(): Promise<void>;
 }
 
-const hashOf = (pin: string, salt: string) =>
+export const hashOf = (pin: string, salt: string) =>
   PBKDF2(pin, salt, { keySize: 8, iterations: ROUNDS }).toString();
 
 const waitAfter = (failures: number) =>
@@ -65,7 +65,10 @@ export function createPinGuard({
   }
 
   const write = (stored: StoredPin) =>
-    keystore.set('pin', JSON.stringify({ ...stored, since: clock.elapsed() }));
+    keystore.set(
+      'pin',
+      JSON.stringify({ ...stored, since: stored.waitMs > 0 ? clock.elapsed() : undefined }),
+    );
 
   /**
    * Uptime below `since` proves a reboot, and then all of it was served. A reboot that it does not

@@ -42,7 +42,9 @@ export const broadcastPayment =
     const { blob, txid } = newestAttempt(posted.payment);
 
     dispatch(paymentPosted({ id, at: null }));
-    const answer = await services.engine.broadcast({ blob }).catch(() => null);
+    const answer = await services.background
+      .finish(services.engine.broadcast({ blob }))
+      .catch(() => null);
     dispatch(paymentPosted({ id, at: services.clock.now() }));
 
     await dispatch(

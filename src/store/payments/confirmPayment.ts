@@ -39,7 +39,7 @@ export const confirmPayment =
 
     dispatch(reviewMoved({ ...review, step: 'sending' }));
     try {
-      await dispatch(storePayment(prepared));
+      await services.background.finish(dispatch(storePayment(prepared)));
       dispatch(paymentStored(prepared.intent.kind));
       const { replaces, attempt } = prepared;
       await dispatch(

@@ -5,9 +5,15 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   language: Language | 'system';
   hideBalance: boolean;
+  shufflePinPad: boolean;
 }
 
-const initialState: Preferences = { theme: 'system', language: 'system', hideBalance: false };
+const initialState: Preferences = {
+  theme: 'system',
+  language: 'system',
+  hideBalance: false,
+  shufflePinPad: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Currency, Price } from '../../monero/price';
 import type { Problem } from '../../monero/WalletError';
 import type { Quote } from '../../services/prices/PriceSource';
+import { hasNoWalletLeft } from '../security/securitySlice';
 
 export interface PriceAlert {
   id: string;
@@ -81,6 +82,10 @@ export const pricesSlice = createSlice({
       state.alerts = state.alerts.filter(({ id }) => id !== payload);
     },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(hasNoWalletLeft, (state) => {
+      state.alerts = [];
+    }),
 });
 
 export const {

@@ -124,8 +124,28 @@ describe('a biometric prompt that sends the app to the background', () => {
     expect([app.paid, app.locked(), await app.holdsSpendKey()]).toEqual([true, false, true]);
   });
 
+  test('P6: does not keep the keys for long if it never answers', async () => {
+    const app = await promptToPay(({ presence, services }) => {
+      services.background.wait = async () => undefined;
+      presence.set('background');
+      return new Promise(() => {});
+    });
+    expect([app.paid, app.locked(), await app.holdsSpendKey()]).toEqual([false, true, false]);
+    expect(app.state().security.errands).toBe(0);
+  });
+
   test('locks when the user has really left', async () => {
     const app = await promptToPay(({ presence }) => presence.set('background') ?? false);
     expect([app.paid, app.locked(), await app.holdsSpendKey()]).toEqual([false, true, false]);
   });
+});
+
+test('P9: leaving asks the system for time until the settings are saved', async () => {
+  const { presence, services } = await setUp();
+  const saved = Promise.withResolvers();
+  services.settings.write = () => saved.promise;
+  presence.set('background');
+  await waitFor(() => services.background.finishing === 1);
+  saved.resolve();
+  await waitFor(() => services.background.finishing === 0);
 });

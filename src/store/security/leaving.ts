@@ -10,6 +10,8 @@ const MINUTE_MS = 60_000;
 const ERRAND_LIMIT_MS = 2 * MINUTE_MS;
 /** Android reports a share sheet as done just before the app gives way to it. */
 const ERRAND_ECHO_MS = 1000;
+/** Android never answers a prompt that starts as the app leaves. */
+const PROMPT_LIMIT_MS = 10_000;
 
 const absenceOf = perStore(() => ({
   watching: false,
@@ -41,17 +43,28 @@ export const withoutLeaving =
 
 /**
  * A biometric prompt keeps the keys too, or it would undo the payment that it approves. The system
- * cancels the prompt when the user really leaves, and then they are dropped.
+ * cancels the prompt when the user really leaves, and then they are dropped. Null when the app has
+ * left and no answer has come in time.
  */
 export const promptBiometrics =
-  <Result>(prompt: () => Promise<Result>): AppThunk<Promise<Result>> =>
+  <Result>(prompt: () => Promise<Result>): AppThunk<Promise<Result | null>> =>
   async (dispatch, _getState, services) => {
     const absence = absenceOf(services);
     absence.biometricPrompts += 1;
     dispatch(errandsChanged(1));
+    const { background, presence } = services;
+    let unsubscribe = () => {};
+    const abandoned = new Promise<null>((resolve) => {
+      const watch = (state: PresenceState) => {
+        if (state === 'background') void background.wait(PROMPT_LIMIT_MS).then(() => resolve(null));
+      };
+      unsubscribe = presence.subscribe(watch);
+      watch(presence.current());
+    });
     try {
-      return await prompt();
+      return await background.finish(Promise.race([prompt(), abandoned]));
     } finally {
+      unsubscribe();
       absence.biometricPrompts -= 1;
       dispatch(errandsChanged(-1));
     }
@@ -96,9 +109,9 @@ const followPresence =
 
 const secureForAbsence =
   (excused: boolean): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { background }) => {
     const lockNow = getState().security.autoLockMinutes === 0 && !excused;
-    void dispatch(lockNow ? lockApp() : dropKeys());
+    void background.finish(dispatch(lockNow ? lockApp() : dropKeys()));
     // Timers stop in the background. A failure is met again, and shown, at the next save.
-    dispatch(saveSettings()).catch(() => undefined);
+    background.finish(dispatch(saveSettings())).catch(() => undefined);
   };

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../monero/WalletError';
 import type { PresenceState } from '../../services/presence/Presence';
@@ -131,3 +131,7 @@ export const {
   storageRefused,
   unlocked,
 } = slice.actions;
+
+/** The next wallet may be someone else's. A start counts too, since a kill can precede the save. */
+export const hasNoWalletLeft = (action: UnknownAction) =>
+  pinRemoved.match(action) || (appStarted.match(action) && !action.payload.hasWallets);

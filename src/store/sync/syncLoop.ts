@@ -55,7 +55,8 @@ export const endSync = (): AppThunk<Promise<void>> => (dispatch, _getState, serv
 
 const pause = (): AppThunk<Promise<void>> => (dispatch, _getState, services) => {
   clearTimeout(loopOf(services).timer);
-  return dispatch(stopScans());
+  // A scan saves its place as it stops.
+  return services.background.finish(dispatch(stopScans()));
 };
 
 const mayTurn = (): AppThunk<boolean> => (_dispatch, getState, services) =>

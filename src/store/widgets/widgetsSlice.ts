@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { hasNoWalletLeft } from '../security/securitySlice';
 
 export const widgetsSlice = createSlice({
   name: 'widgets',
@@ -8,6 +9,7 @@ export const widgetsSlice = createSlice({
       state.hideAmounts = payload;
     },
   },
+  extraReducers: (builder) => builder.addMatcher(hasNoWalletLeft, () => ({ hideAmounts: true })),
   selectors: { selectHideWidgetAmounts: (state) => state.hideAmounts },
 });
 

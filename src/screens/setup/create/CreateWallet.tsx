@@ -1,6 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNewSeed } from './useNewSeed';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { incomingLinks } from '../../../services/incomingLinks/incomingLinks';
+import { goBack } from '../../../utils/goBack';
+import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
 import { Button } from '../../../components/Button/Button';
 import { FinishSetup } from '../FinishSetup';
 import { ProblemNotice } from '../../../components/ProblemNotice/ProblemNotice';
@@ -15,10 +19,12 @@ import { BackupCheck } from './BackupCheck';
 const WORDS_HEIGHT = 424;
 
 export function CreateWallet() {
-  const { t } = useTranslation();
-  const { made, problem, retry } = useNewSeed();
+  const seed = useNewSeed();
+  const { made } = seed;
   const [step, setStep] = useState<'words' | 'check' | 'finish'>('words');
   const [name, setName] = useState('');
+  // A link would lead away from words that the user may have written down.
+  useEffect(() => incomingLinks.hold(), []);
 
   if (made && step === 'finish') {
     return <FinishSetup draft={made.draft} name={name} onBack={() => setStep('words')} />;
@@ -35,14 +41,29 @@ export function CreateWallet() {
       />
     );
   }
+  return <NewWords {...seed} onContinue={() => setStep('check')} />;
+}
+
+function NewWords({
+  made,
+  problem,
+  retry,
+  onContinue,
+}: ReturnType<typeof useNewSeed> & { onContinue: () => void }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const leave = () => (made ? setAsking(true) : goBack());
+  useBackButton(leave);
+
   return (
     <Screen
       title={t('create.title')}
+      onLeave={leave}
       footer={
         problem ? (
           <Button label={t('common.retry')} onPress={retry} />
         ) : (
-          <Button label={t('common.continue')} disabled={!made} onPress={() => setStep('check')} />
+          <Button label={t('common.continue')} disabled={!made} onPress={onContinue} />
         )
       }
     >
@@ -50,6 +71,15 @@ export function CreateWallet() {
       <SecretScreen>{made && <SeedWords words={made.draft.seed.words} />}</SecretScreen>
       {problem && <ProblemNotice problem={problem} />}
       {!made && !problem && <Skeleton height={WORDS_HEIGHT} />}
+      <ConfirmDialog
+        danger
+        open={asking}
+        title={t('create.discardTitle')}
+        message={t('create.discardMessage')}
+        confirmLabel={t('create.discard')}
+        onConfirm={goBack}
+        onCancel={() => setAsking(false)}
+      />
     </Screen>
   );
 }
