@@ -24,8 +24,26 @@ const INTEGRATED_LENGTH = 106;
 const CHECKSUM_BYTES = 4;
 const KEY_BYTES = 32;
 
+/** The last address whose keys were found sound, since a payment checks it at several steps. */
+let lastSound = '';
+
 /** Spaces, line breaks and invisible marks anywhere in the text are ignored. */
 export function parseAddress(input: string): Address {
+  const text = tidyAddress(input);
+  if (text !== lastSound) {
+    const body = base58xmr.decode(text);
+    const keys = [1, 1 + KEY_BYTES].map((start) => body.subarray(start, start + KEY_BYTES));
+    if (!keys.every(isSoundKey)) throw new WalletError('addressUnusable');
+    lastSound = text;
+  }
+  return text as Address;
+}
+
+/**
+ * For a form, at each keystroke. It finds every slip of the hand, and leaves out the check of the
+ * keys, which takes several frames and fails only for an address that was made to.
+ */
+export function tidyAddress(input: string): string {
   const text = input.replace(/\s/g, '').replace(INVISIBLE_MARKS, '');
   if (text === '') throw new WalletError('addressMissing');
   const foreign = /[^1-9A-HJ-NP-Za-km-z]/u.exec(text);
@@ -34,16 +52,13 @@ export function parseAddress(input: string): Address {
     throw new WalletError('addressLength', { length: text.length });
   }
 
-  const body = checkedBody(text);
-  const prefix = body[0] ?? 0;
+  const prefix = checkedBody(text)[0] ?? 0;
   if (TEST_PREFIXES.includes(prefix)) throw new WalletError('addressNetwork');
   const length = prefix === MAINNET_PREFIXES.integrated ? INTEGRATED_LENGTH : PLAIN_LENGTH;
-  const isPayable =
-    Object.values(MAINNET_PREFIXES).includes(prefix) &&
-    text.length === length &&
-    [1, 1 + KEY_BYTES].every((start) => isSoundKey(body.subarray(start, start + KEY_BYTES)));
-  if (!isPayable) throw new WalletError('addressUnusable');
-  return text as Address;
+  if (!Object.values(MAINNET_PREFIXES).includes(prefix) || text.length !== length) {
+    throw new WalletError('addressUnusable');
+  }
+  return text;
 }
 
 export function addressKind(address: Address): AddressKind {

@@ -1,12 +1,12 @@
-import { type Address, parseAddress } from './address';
+import { type Address, parseAddress, tidyAddress } from './address';
 import { type AtomicText, atomicText, formatXmr, MAX_ATOMIC, XMR_DECIMALS } from './amount';
 import { scaleDigits } from './amountInput';
 import { INVISIBLE_MARKS } from './invisibleMarks';
 import { WalletError } from './WalletError';
 
 /** The name and description are the other party's words, and nothing vouches for them. */
-export interface PaymentRequest {
-  address: Address;
+export interface PaymentRequest<Recipient = Address> {
+  address: Recipient;
   amount: AtomicText | null;
   recipientName: string | null;
   description: string | null;
@@ -16,7 +16,15 @@ export interface PaymentRequest {
 export const MAX_REQUEST_LENGTH = 4096;
 
 /** The one parser for an address or a `monero:` URI, whether typed, pasted, scanned or opened. */
-export function parsePaymentRequest(input: string): PaymentRequest {
+export const parsePaymentRequest = (input: string) => readRequest(input, parseAddress);
+
+/** For a form, which must answer within a frame. Its address is not yet one that can be paid. */
+export const previewPaymentRequest = (input: string) => readRequest(input, tidyAddress);
+
+function readRequest<Recipient>(
+  input: string,
+  readAddress: (text: string) => Recipient,
+): PaymentRequest<Recipient> {
   if (input.length > MAX_REQUEST_LENGTH) throw new WalletError('requestTooLong');
   // No URL class: it would lower-case an address that follows "//".
   const [, head = '', query = ''] = /^([^?]*)\??([^]*)$/.exec(input.trim()) ?? [];
@@ -25,7 +33,7 @@ export function parsePaymentRequest(input: string): PaymentRequest {
   if (scheme.toLowerCase() !== 'monero') throw new WalletError('requestScheme');
   if (target.includes(';')) throw new WalletError('requestSeveralRecipients');
 
-  const address = parseAddress(target.replace(/\/$/, ''));
+  const address = readAddress(target.replace(/\/$/, ''));
   const parameters = readQuery(query);
   // Dropping the id could leave a deposit uncredited.
   if (parameters.get('tx_payment_id')) throw new WalletError('requestPaymentId');

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
-import { primaryAddressOf } from '../../src/monero/keys';
 import { deriveSeed } from '../../src/monero/seed/deriveSeed';
 import { isUnchecked, parsePhrase, phraseBirthday } from '../../src/monero/seed/readPhrase';
 import { suggestWords } from '../../src/monero/seed/suggestWords';
@@ -29,8 +28,9 @@ afterAll(() => {
 
 async function restore(text, { passphrase = '', derivation = 'direct' } = {}) {
   const phrase = parsePhrase(text, lists);
-  const seed = await deriveSeed(phrase, { passphrase, derivation }, engine.applySeedOffset);
-  return { ...seed, phrase, primaryAddress: primaryAddressOf(seed.spendKey) };
+  const seed = await deriveSeed(phrase, { passphrase, derivation }, engine);
+  const { address } = await engine.primaryAddress({ spendKey: seed.spendKey });
+  return { ...seed, phrase, primaryAddress: address };
 }
 
 function problemOf(text) {

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { primaryAddressOf, reduceToKey } from '../../src/monero/keys';
 import type { EngineEvent, WalletEngine } from '../../src/services/engine/WalletEngine';
+import { MONERO_VERSION } from '../../tools/engine/pin';
+import { nodeKeyMath } from '../../tools/support/nodeKeyMath';
 import { engineWallet } from './engineWallet';
 import { qrPhoto } from './qrPhoto';
 import { xmr } from './xmr';
@@ -41,6 +43,20 @@ export function describeEngineContract(world: () => EngineWorld) {
 
   beforeAll(async () => {
     engine = await world().restart();
+  });
+
+  test('the engine is the pinned library, and does the math of keys as Node does', async () => {
+    expect(await engine.libraryVersion()).toBe(MONERO_VERSION);
+    const key = '0123456789abcdef'.repeat(3) + '0011223344556607';
+    for (const [call, params] of [
+      ['stretchKey', { password: key, salt: '00ff', rounds: 10_000, hash: 'sha256' }],
+      ['stretchKey', { password: '', salt: key, rounds: 2048, hash: 'sha512' }],
+      ['secp256k1PublicKey', { secretKey: key }],
+      ['primaryAddress', { spendKey: key }],
+    ]) {
+      expect(await engine[call](params)).toEqual(await nodeKeyMath[call](params));
+    }
+    await expect(engine.secp256k1PublicKey({ secretKey: '00'.repeat(32) })).rejects.toBeDefined();
   });
 
   test('creates a wallet with no node, and is offline until it is given one', async () => {

@@ -49,7 +49,7 @@ export async function startTestApp(services = createMemoryServices()) {
     /** Adds a wallet with one spendable coin for each amount, and makes it the active one. */
     async addWallet(name: string, ...amounts: bigint[]) {
       if (!store.getState().security.hasPin) await store.dispatch(choosePin(PIN));
-      const seed = await createSeed(await services.random.bytes(19), Date.now());
+      const seed = await createSeed(await services.random.bytes(19), Date.now(), services.engine);
       const wallet = await store.dispatch(
         addWallet({ name, seed, restoreHeight: 0, startCheck: 'done' }),
       );

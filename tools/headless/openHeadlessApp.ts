@@ -118,6 +118,7 @@ export async function openHeadlessApp({
       seed ??= await createSeed(
         await services.random.bytes(POLYSEED_ENTROPY_BYTES),
         Date.now() / 1000,
+        services.engine,
       );
       return dispatch(addWallet({ name, seed, restoreHeight, startCheck: 'done' }));
     },

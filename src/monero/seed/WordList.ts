@@ -24,7 +24,8 @@ export function spellingsOf(words: readonly string[]): Spelling[] {
 }
 
 export class WordList {
-  private readonly byInitial = new Map<string, ListedWord[]>();
+  /** By their first letter and by their first two, since each keystroke looks 25 words up in every list. */
+  private readonly byStart = new Map<string, ListedWord[]>();
 
   /** `prefixLength` is the fewest letters that may stand for a word. */
   constructor(
@@ -33,19 +34,26 @@ export class WordList {
     readonly prefixLength: number,
   ) {
     spellingsOf(words).forEach(({ exact, plain }, index) => {
-      const group = this.byInitial.get(plain.charAt(0)) ?? [];
-      group.push({ exact, plain, word: words[index] ?? exact, index });
-      this.byInitial.set(plain.charAt(0), group);
+      const listed = { exact, plain, word: words[index] ?? exact, index };
+      this.file(plain.slice(0, 1), listed);
+      if (plain.length > 1) this.file(plain.slice(0, 2), listed);
     });
   }
 
+  private file(start: string, word: ListedWord) {
+    const group = this.byStart.get(start);
+    if (group) group.push(word);
+    else this.byStart.set(start, [word]);
+  }
+
   startingWith(plain: string): ListedWord[] {
-    return this.byInitial.get(plain.charAt(0))?.filter((one) => one.plain.startsWith(plain)) ?? [];
+    return this.byStart.get(plain.slice(0, 2))?.filter((one) => one.plain.startsWith(plain)) ?? [];
   }
 
   /** The whole word, or else the only word that starts so. Accents count only to break a tie. */
   match(typed: Spelling): WordMatch | null {
     const candidates = this.startingWith(typed.plain);
+    if (candidates.length === 0) return null;
     const whole =
       candidates.find((one) => one.exact === typed.exact) ??
       onlyOne(candidates.filter((one) => one.plain === typed.plain));

@@ -1,6 +1,7 @@
 import { wordlist as english } from '@scure/bip39/wordlists/english.js';
 import { WalletError } from '../WalletError';
 import { bip39Key } from './bip39';
+import type { KeyMath } from './KeyMath';
 import { decryptPolyseed, encodePolyseed, newPolyseed, polyseedKey } from './polyseed';
 import { needsPassphrase, type Phrase } from './readPhrase';
 import type { Derivation, Seed } from './Seed';
@@ -12,35 +13,33 @@ export interface SeedOptions {
   readonly derivation: Derivation;
 }
 
-/** Monero's seed offset needs CryptoNight, which only the engine has. */
-export type ApplySeedOffset = (params: {
-  spendKey: string;
-  passphrase: string;
-}) => Promise<{ spendKey: string }>;
-
-/** The slow steps yield every 10 ms, so a screen can show progress meanwhile. */
 export async function deriveSeed(
   phrase: Phrase,
   { passphrase, derivation }: SeedOptions,
-  applySeedOffset: ApplySeedOffset,
+  math: KeyMath,
 ): Promise<Seed> {
   const { type, scheme, words } = phrase;
   const seed = { type, scheme, words, passphrase, derivation: null };
   if (phrase.scheme === 'bip39') {
-    return { ...seed, derivation, spendKey: await bip39Key(words, passphrase, derivation) };
+    return { ...seed, derivation, spendKey: await bip39Key(words, passphrase, derivation, math) };
   }
   if (phrase.scheme === 'polyseed' && needsPassphrase(phrase)) {
     if (passphrase === '') throw new WalletError('seedPassphraseNeeded');
-    const decrypted = await decryptPolyseed(phrase.polyseed, passphrase);
-    return { ...seed, spendKey: await polyseedKey(decrypted) };
+    const decrypted = await decryptPolyseed(phrase.polyseed, passphrase, math);
+    return { ...seed, spendKey: await polyseedKey(decrypted, math) };
   }
-  const spendKey = phrase.scheme === 'monero' ? phrase.key : await polyseedKey(phrase.polyseed);
+  const spendKey =
+    phrase.scheme === 'monero' ? phrase.key : await polyseedKey(phrase.polyseed, math);
   if (passphrase === '') return { ...seed, spendKey };
-  return { ...seed, spendKey: (await applySeedOffset({ spendKey, passphrase })).spendKey };
+  return { ...seed, spendKey: (await math.applySeedOffset({ spendKey, passphrase })).spendKey };
 }
 
 /** A new Polyseed in English, which every wallet reads. `createdAt` is in seconds. */
-export async function createSeed(entropy: Uint8Array, createdAt: number): Promise<Seed> {
+export async function createSeed(
+  entropy: Uint8Array,
+  createdAt: number,
+  math: KeyMath,
+): Promise<Seed> {
   const polyseed = newPolyseed(entropy, createdAt);
   return {
     type: 'polyseed16',
@@ -48,6 +47,6 @@ export async function createSeed(entropy: Uint8Array, createdAt: number): Promis
     words: encodePolyseed(polyseed).map((index) => english[index] ?? ''),
     passphrase: '',
     derivation: null,
-    spendKey: await polyseedKey(polyseed),
+    spendKey: await polyseedKey(polyseed, math),
   };
 }

@@ -1,9 +1,8 @@
 import { bytesToNumberBE, numberToBytesBE } from '@noble/curves/utils.js';
-import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { WalletError } from '../WalletError';
 import { reduceToKey } from '../keys';
+import { stretch, type Stretcher } from './KeyMath';
 import { withoutAccents } from './typedWords';
 import type { ListedWord, WordList } from './WordList';
 
@@ -15,7 +14,7 @@ const MONTH_SECONDS = 2629746;
 const LAST_MONTH = 1023;
 const ENCRYPTED = 0b10000;
 const DATA_WORDS = 15;
-const KDF = { c: 10000, dkLen: 32 };
+const KDF = { rounds: 10000, hash: 'sha256' } as const;
 
 export interface Polyseed {
   /** 150 bits. */
@@ -64,9 +63,13 @@ export function decodePolyseed(indices: readonly number[]): Polyseed {
 }
 
 /** Any passphrase gives some seed: the format cannot tell a wrong one. */
-export async function decryptPolyseed(seed: Polyseed, passphrase: string): Promise<Polyseed> {
+export async function decryptPolyseed(
+  seed: Polyseed,
+  passphrase: string,
+  math: Stretcher,
+): Promise<Polyseed> {
   const salt = concatBytes(utf8ToBytes('POLYSEED mask'), Uint8Array.of(0, 0xff, 0xff));
-  const mask = await pbkdf2Async(sha256, utf8ToBytes(passphrase.normalize('NFKD')), salt, KDF);
+  const mask = await stretch(math, utf8ToBytes(passphrase.normalize('NFKD')), salt, KDF);
   return {
     ...seed,
     secret: seed.secret ^ secretFromBytes(mask),
@@ -74,7 +77,10 @@ export async function decryptPolyseed(seed: Polyseed, passphrase: string): Promi
   };
 }
 
-export async function polyseedKey({ secret, month, features }: Polyseed): Promise<string> {
+export async function polyseedKey(
+  { secret, month, features }: Polyseed,
+  math: Stretcher,
+): Promise<string> {
   const salt = new Uint8Array(32);
   salt.set(utf8ToBytes('POLYSEED key'));
   salt.fill(0xff, 13, 16);
@@ -86,7 +92,7 @@ export async function polyseedKey({ secret, month, features }: Polyseed): Promis
     numberToBytesBE(secret >> 6n, 18),
     Uint8Array.of(Number(secret & 0x3fn)),
   );
-  return bytesToHex(reduceToKey(await pbkdf2Async(sha256, password, salt, KDF)));
+  return bytesToHex(reduceToKey(await stretch(math, password, salt, KDF)));
 }
 
 const RESORTED_LANGUAGES = ['Japanese', 'Spanish', 'Czech'];

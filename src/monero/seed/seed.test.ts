@@ -1,7 +1,10 @@
-import { entropyToMnemonic } from '@scure/bip39';
+import { HDKey } from '@scure/bip32';
+import { entropyToMnemonic, mnemonicToSeedSync } from '@scure/bip39';
 import fc from 'fast-check';
 import vectors from '../../../tests/vectors/seeds.json';
-import { primaryAddressOf } from '../keys';
+import { nodeKeyMath } from '../../../tools/support/nodeKeyMath';
+import { primaryAddressOf, reduceToKey } from '../keys';
+import { bip39Key } from './bip39';
 import { createSeed, deriveSeed } from './deriveSeed';
 import { decodePolyseed, encodePolyseed, newPolyseed, polyseedIndices } from './polyseed';
 import { parsePhrase, phraseBirthday } from './readPhrase';
@@ -22,9 +25,9 @@ test('writes the words that the reference library writes', () => {
 });
 
 test('a new seed restores to its own key and birthday', async () => {
-  const seed = await createSeed(new Uint8Array(19).fill(0xa7), english.createdAt);
+  const seed = await createSeed(new Uint8Array(19).fill(0xa7), english.createdAt, nodeKeyMath);
   const phrase = parsePhrase(seed.words.join(' '), lists);
-  expect(await deriveSeed(phrase, PLAIN, jest.fn())).toEqual(seed);
+  expect(await deriveSeed(phrase, PLAIN, nodeKeyMath)).toEqual(seed);
   expect(phraseBirthday(phrase)).toBe(english.birthday);
 });
 
@@ -95,8 +98,23 @@ test('reads Polyseeds and 12-word BIP39 phrases in all ten languages', () => {
 
 test("12 words give the address that a Trezor shows for BIP39's test phrase", async () => {
   const phrase = parsePhrase(`${'abandon '.repeat(11)}about`, lists);
-  const { spendKey } = await deriveSeed(phrase, { ...PLAIN, derivation: 'trezor' }, jest.fn());
+  const { spendKey } = await deriveSeed(phrase, { ...PLAIN, derivation: 'trezor' }, nodeKeyMath);
   expect(primaryAddressOf(spendKey)).toBe(
     '44jKQv6ZKMd5ecLLmkNJGi7azgSptEq8ki7TFiat1TfLfdDQ1tQ7ZYa3cRh7X2uRwvLDjddWh97ajeyhR2seKSECQeDx1WR',
+  );
+});
+
+test('any BIP39 phrase and passphrase give the key that a BIP32 library gives', async () => {
+  const entropy = fc.uint8Array({ minLength: 32, maxLength: 32 });
+  await fc.assert(
+    fc.asyncProperty(entropy, fc.string({ unit: 'grapheme' }), async (bytes, passphrase) => {
+      const phrase = entropyToMnemonic(bytes, lists.bip39[bytes[0] % 6].words);
+      const master = HDKey.fromMasterSeed(mnemonicToSeedSync(phrase, passphrase));
+      const key = reduceToKey(master.derive("m/44'/128'/0'/0/0").privateKey);
+      expect(await bip39Key(phrase.split(' '), passphrase, 'direct', nodeKeyMath)).toBe(
+        Buffer.from(key).toString('hex'),
+      );
+    }),
+    { seed: 39, numRuns: 20 },
   );
 });

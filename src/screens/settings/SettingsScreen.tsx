@@ -15,6 +15,7 @@ import { Section } from '../../components/Section/Section';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { Text } from '../../components/Text/Text';
 
+import { Versions } from './Versions';
 import { WidgetSetting } from './WidgetSetting';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -81,6 +82,7 @@ export function SettingsScreen() {
       <Text variant="small" color="muted" align="center">
         {t('settings.promise')}
       </Text>
+      <Versions />
     </Screen>
   );
 }

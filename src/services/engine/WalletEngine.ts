@@ -1,3 +1,4 @@
+import type { KeyMath } from '../../monero/seed/KeyMath';
 import type { LinkCalls } from './linkCalls';
 import type { NetworkCalls } from './networkCalls';
 import type { PaymentCalls } from './paymentCalls';
@@ -13,7 +14,7 @@ import type { WalletCalls } from './walletCalls';
  * `height - 1` and a transaction has `height - transaction.height` confirmations.
  */
 export interface WalletEngine
-  extends NetworkCalls, WalletCalls, SyncCalls, PaymentCalls, LinkCalls, QrCalls {
+  extends KeyMath, NetworkCalls, WalletCalls, SyncCalls, PaymentCalls, LinkCalls, QrCalls {
   /** Returns the function that ends the subscription. */
   subscribe(listener: (event: EngineEvent) => void): () => void;
 }

@@ -11,8 +11,8 @@ export interface WalletCalls {
   /** The lists of Monero's 25-word seeds. */
   seedWordLists(): Promise<SeedWordList[]>;
 
-  /** Monero's "seed offset": the spend key that a passphrase makes of a seed's key. */
-  applySeedOffset(params: { spendKey: string; passphrase: string }): Promise<{ spendKey: string }>;
+  /** The version of Monero's library. */
+  libraryVersion(): Promise<string>;
 
   /** Writes a wallet's files, replacing any under that id, and leaves it open and unlocked. Needs no node. */
   createWallet(params: {

@@ -1,4 +1,3 @@
-import { primaryAddressOf } from '../../monero/keys';
 import type { Address } from '../../monero/address';
 import { parseRestorePoint } from '../../monero/restoreHeight/parseRestorePoint';
 import {
@@ -40,11 +39,12 @@ export const readPresent =
 /** Dated by what is known now, before anyone has seen its words and could pay it. */
 export const draftNewWallet =
   (): AppThunk<Promise<WalletDraft>> =>
-  async (dispatch, _getState, { random }) => {
+  async (dispatch, _getState, { random, engine }) => {
     const present = dispatch(readPresent());
     const seed = await createSeed(
       await random.bytes(POLYSEED_ENTROPY_BYTES),
       newWalletTime(present),
+      engine,
     );
     return { seed, restoreHeight: newWalletHeight(present), startCheck: 'created' };
   };
@@ -76,8 +76,8 @@ export const draftRestoredWallet =
   ): AppThunk<Promise<RestoredDraft>> =>
   async (dispatch, getState, { engine }) => {
     const height = dispatch(restoreHeightFor(phrase, options.restorePoint));
-    const seed = await deriveSeed(phrase, options, (params) => engine.applySeedOffset(params));
-    const address = primaryAddressOf(seed.spendKey);
+    const seed = await deriveSeed(phrase, options, engine);
+    const { address } = await engine.primaryAddress({ spendKey: seed.spendKey });
     const twin = selectWallets(getState()).find((wallet) => wallet.address === address);
     if (twin) throw new WalletError('walletExists', { name: twin.name });
     return { seed, address, restoreHeight: height, startCheck: 'restored' };

@@ -1,4 +1,3 @@
-import { primaryAddressOf } from '../../monero/keys';
 import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { requestApproval } from '../security/approval';
@@ -25,14 +24,14 @@ export const addWallet =
   ({ name, seed, restoreHeight, startCheck }: NewWallet): AppThunk<Promise<Wallet>> =>
   async (dispatch, getState, services) => {
     const { wallet, built } = await inQueue(services, 'wallet records', async () => {
-      const address = primaryAddressOf(seed.spendKey);
+      const { address } = await services.engine.primaryAddress({ spendKey: seed.spendKey });
       const wallets = selectWallets(getState());
       const twin = wallets.find((listed) => listed.address === address);
       if (twin) throw new WalletError('walletExists', { name: twin.name });
 
       const added: Wallet = {
         id: await services.random.id(),
-        name: parseWalletName(name),
+        name: distinctName(parseWalletName(name), wallets),
         seedType: seed.type,
         address,
         restoreHeight,
@@ -74,8 +73,12 @@ export const updateWallet =
 
 export const renameWallet =
   (walletId: string, name: string): AppThunk<Promise<void>> =>
-  async (dispatch) =>
-    dispatch(updateWallet(walletId, { name: parseWalletName(name) }));
+  async (dispatch, getState) => {
+    const parsed = parseWalletName(name);
+    const others = selectWallets(getState()).filter(({ id }) => id !== walletId);
+    if (isNameTaken(parsed, others)) throw new WalletError('walletNameTaken');
+    await dispatch(updateWallet(walletId, { name: parsed }));
+  };
 
 /** Asks for the PIN. Null when it was not given. */
 export const revealSeed =
@@ -91,4 +94,22 @@ export function parseWalletName(text: string): string {
     throw new WalletError('walletNameLength', { limit: WALLET_NAME_LIMIT });
   }
   return name;
+}
+
+/** With two wallets of one name, the user could pay from the wrong one, or delete it. */
+const isNameTaken = (name: string, others: readonly Wallet[]) =>
+  others.some((other) => other.name.toLowerCase().normalize() === name.toLowerCase().normalize());
+
+/** A new wallet is numbered and not refused, since its seed is already on paper. */
+function distinctName(name: string, others: readonly Wallet[]): string {
+  let distinct = name;
+  for (let number = 2; isNameTaken(distinct, others); number++) {
+    const suffix = ` ${number}`;
+    distinct =
+      [...name]
+        .slice(0, WALLET_NAME_LIMIT - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
+  }
+  return distinct;
 }

@@ -5,8 +5,10 @@ import { waitFor } from '../../../tools/support/waitFor';
 import { WalletError } from '../../monero/WalletError';
 import { putRecord } from '../../services/records/Records';
 import { saveSettings } from '../persistence';
+import { alertAdded } from '../prices/pricesSlice';
 import { lockApp } from '../security/keys';
 import { submitPin } from '../security/unlock';
+import { widgetAmountsHidden } from '../widgets/widgetsSlice';
 import { deleteWallet } from './deleteWallet';
 import { renameWallet, updateWallet } from './manageWallets';
 import { openWallets } from './openWallets';
@@ -142,3 +144,32 @@ test('however locks, returns and rebuilds interleave, the engine ends as the sto
     { seed: 1, numRuns: 60 },
   );
 });
+
+test('G10: no two wallets have one name', async () => {
+  const { dispatch, state, ids } = await new MemoryPhone().setUp('Savings', 'savings', 'SAVINGS');
+  expect(state().wallets.list.map(({ name }) => name)).toEqual([
+    'Savings',
+    'savings 2',
+    'SAVINGS 3',
+  ]);
+  await expect(dispatch(renameWallet(ids[1], ' saVings'))).rejects.toThrow('walletNameTaken');
+  await dispatch(renameWallet(ids[0], 'SAVINGS'));
+});
+
+test.each([false, true])(
+  'G10: the last wallet takes its settings along (killed: %p)',
+  async (killed) => {
+    const phone = new MemoryPhone();
+    let app = await phone.setUp('Savings');
+    app.dispatch(widgetAmountsHidden(false));
+    app.dispatch(alertAdded({ id: 'a', currency: 'USD', direction: 'above', target: 1 }));
+    await app.dispatch(saveSettings());
+    if (killed) {
+      await app.services.records.eraseWallet(app.ids[0]);
+      app = await phone.launch();
+    } else {
+      await approved(app.store, app.dispatch(deleteWallet(app.ids[0])));
+    }
+    expect(app.state()).toMatchObject({ widgets: { hideAmounts: true }, prices: { alerts: [] } });
+  },
+);

@@ -4,6 +4,8 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { primaryAddressOf, reduceToKey } from '../../../../src/monero/keys';
 import { WalletError } from '../../../../src/monero/WalletError';
 import { createMemoryLinkCalls } from './createMemoryLinkCalls';
+import { MONERO_VERSION } from '../../../../tools/engine/pin';
+import { nodeKeyMath } from '../../../../tools/support/nodeKeyMath';
 import { FakeNode } from './FakeNode';
 import { addressOf, type MemoryWallet } from './MemoryWallet';
 import { buildMemoryPayment, signMemoryPayment } from './memoryPayments';
@@ -112,6 +114,8 @@ export function createMemoryEngine(
     // Nothing in memory reads pictures.
     decodeQr: async () => ({ text: null }),
 
+    ...nodeKeyMath,
+    libraryVersion: async () => MONERO_VERSION,
     seedWordLists: async () => [],
     // Monero's offset needs CryptoNight, so this one only gives each passphrase a key of its own.
     applySeedOffset: async ({ spendKey, passphrase }) => ({
