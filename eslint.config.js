@@ -18,6 +18,28 @@ const upwardImports = layers.slice(1).map((layer, index) => ({
 const oneTransport = 'Every byte leaves through the engine, which knows the Tor setting.';
 const notOnHermes = 'Hermes lacks it.';
 
+// Node and Chromium have all of these, so no test would fail on them.
+const lackingMembers = Object.entries({
+  '': `toSorted toReversed toSpliced with isWellFormed toWellFormed union intersection difference
+    symmetricDifference isSubsetOf isSupersetOf isDisjointFrom`,
+  Array: 'fromAsync',
+  Intl: 'DisplayNames DurationFormat ListFormat Locale RelativeTimeFormat Segmenter',
+  Map: 'groupBy',
+  Object: 'groupBy',
+  Promise: 'try withResolvers',
+  RegExp: 'escape',
+}).flatMap(([object, names]) =>
+  names.split(/\s+/).map((property) => (object ? { object, property } : { property })),
+);
+const lackingGlobals =
+  'Atomics Buffer crypto FinalizationRegistry Iterator SharedArrayBuffer WebAssembly';
+// As in `map.values().filter(…)`.
+const iteratorHelpers = [
+  'MemberExpression[property.name!=/^(next|return)$/]',
+  '> CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/]',
+  ':not([callee.object.name="Object"])',
+].join('');
+
 module.exports = defineConfig([
   { ignores: ['android/', 'ios/', 'dist/', '.expo/', 'test-results/', 'expo-env.d.ts'] },
   expo,
@@ -45,13 +67,9 @@ module.exports = defineConfig([
         'error',
         { object: 'Math', property: 'random', message: 'Use the random service.' },
         { property: 'getRandomBytes', message: 'It can fall back to Math.random.' },
-        ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({
-          property,
-          message: notOnHermes,
-        })),
-        { object: 'Object', property: 'groupBy', message: notOnHermes },
-        { object: 'Map', property: 'groupBy', message: notOnHermes },
+        ...lackingMembers.map((member) => ({ ...member, message: notOnHermes })),
       ],
+      'no-restricted-syntax': ['error', { selector: iteratorHelpers, message: notOnHermes }],
       'no-restricted-imports': [
         'error',
         { name: 'expo-crypto', importNames: ['getRandomBytes'], message: 'Use the async one.' },
@@ -69,7 +87,7 @@ module.exports = defineConfig([
           name,
           message: oneTransport,
         })),
-        ...['Buffer', 'crypto'].map((name) => ({ name, message: notOnHermes })),
+        ...lackingGlobals.split(' ').map((name) => ({ name, message: notOnHermes })),
       ],
     },
   },

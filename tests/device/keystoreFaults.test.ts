@@ -2,17 +2,21 @@
 // the process is killed. `npm run check:phones` sets TACIT_RUNS to 10,000.
 import fc from 'fast-check';
 
+import { primaryAddressOf } from '../../src/monero/keys';
 import { createDeviceKeystore } from '../../src/services/keystore/deviceKeystore';
-import { requestApproval } from '../../src/store/security/approval';
+import { networkAllowed } from '../../src/store/network/networkSlice';
+import { confirmPayment } from '../../src/store/payments/confirmPayment';
+import { preparePayment } from '../../src/store/payments/preparePayment';
 import { beginPinChange, choosePin } from '../../src/store/security/securitySettings';
 import { submitPin } from '../../src/store/security/unlock';
 import { startApp } from '../../src/store/startApp';
-import { openSeed, readWalletRecord } from '../../src/store/wallets/walletRecord';
+import { syncRequested } from '../../src/store/sync/syncSlice';
 import { newPhone } from '../support/fakes/native/platform';
 import { addNamed, MemoryPhone, PIN, seedNamed } from '../support/keyedApp';
+import { xmr } from '../support/xmr';
 
 const RUNS = Number(process.env.TACIT_RUNS ?? 150);
-const YEAR_MS = 365 * 86_400_000;
+const SHOPS = Array.from({ length: 17 }, (_, n) => primaryAddressOf(seedNamed(`${n}`).spendKey));
 
 const oneOf = fc.constantFrom;
 const span = (max) => fc.record({ from: fc.nat({ max }), length: oneOf(1, 1, 2, 5, Infinity) });
@@ -54,6 +58,7 @@ class Owner {
   /** A change that was cut short leaves either PIN. */
   pins = [PIN];
   wrongInARow = 0;
+  shopsVisited = 0;
 
   constructor(private readonly tally) {}
 
@@ -74,7 +79,7 @@ class Owner {
   }
 
   async enter({ dispatch, services }, pin) {
-    services.clock.pass(YEAR_MS);
+    services.clock.pass(await services.pin.waitLeft());
     const before = this.wrongInARow;
     // A right PIN may reset the count and be killed before it says so.
     if (this.pins.includes(pin)) this.wrongInARow = 0;
@@ -94,12 +99,19 @@ class Owner {
   }
 
   async pay(app) {
-    const approval = app.dispatch(requestApproval('pay'));
-    await this.givePin(app);
-    expect(await approval).toBe(true);
-    const record = await readWalletRecord(app.services, app.state().wallets.list[0].id);
-    const { spendKey } = await openSeed(app.services, record);
-    expect(spendKey).toBe(seedNamed('Savings').spendKey);
+    const { dispatch, state, services } = app;
+    const { node } = services.engine;
+    const { id: walletId, address } = state().wallets.list[0];
+    node.pay(address, xmr(1));
+    node.mine(10);
+    dispatch(networkAllowed());
+    dispatch(syncRequested());
+    await jest.advanceTimersByTimeAsync(0);
+
+    const recipients = [{ address: SHOPS[this.shopsVisited++], amount: `${xmr(0.5)}` }];
+    await dispatch(preparePayment({ walletId, account: 0, recipients, memo: '' }));
+    const [outcome] = await Promise.all([dispatch(confirmPayment()), this.givePin(app)]);
+    expect(outcome).toBe('sent');
     this.tally.payments += 1;
   }
 
@@ -156,6 +168,9 @@ async function run(script, tally) {
   if (hasWallet) expect(app.state().wallets.list).toHaveLength(1);
   await owner.live(app, ['pay']);
   expect(app.state().security).toMatchObject({ problem: null, keysOpen: true });
+  for (const item of ['syncKey', 'vaultKey', 'pin']) {
+    expect(secureStore.stored(item)).toHaveLength(2);
+  }
 }
 
 test(

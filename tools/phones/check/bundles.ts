@@ -1,26 +1,27 @@
-import { globSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { run } from '../../engine/run';
 import { PROJECT_ROOT } from '../../support/projectRoot';
+import { startBundle } from '../hermes/startBundle';
 import { linkedModules } from '../linkedModules';
 import { listLicences } from '../listLicences';
 
 const OUTPUT = 'dist/phones';
 const LICENCES = 'src/screens/settings/licences/licences.json';
-const HERMES_MAGIC = 'c61fbc03c103191f';
+const HERMES_COMPILER = 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc';
 
 const REFUSED_FILE =
   /^\/(tools|tests|e2e|server)\/|^\/(src|modules)\/.*(\.web\.|\.test\.|\/preview\/|\/node\/|memory)/i;
 const REFUSED_TEXT = /regtest|FakeNode|standIn\.|TACIT_/;
 
 /** Returns the files that the platform's bundle was made from. */
-function checkBundle(platform: string): string[] {
-  const [bundle] = globSync(`${OUTPUT}/_expo/static/js/${platform}/*.hbc`);
+async function checkBundle(platform: 'android' | 'ios'): Promise<string[]> {
+  const [bundle] = globSync(`${OUTPUT}/_expo/static/js/${platform}/*.js`);
   if (!bundle) throw new Error(`There is no bundle for ${platform}.`);
-  const bytes = readFileSync(bundle);
-  if (bytes.toString('hex', 0, 8) !== HERMES_MAGIC)
-    throw new Error(`${bundle} is not Hermes bytecode.`);
+  const bytecode = `${bundle}.hbc`;
+  await run(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  const bytes = readFileSync(bytecode);
 
   const files: string[] = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources;
   if (!files.includes('/src/services/engine/enginePort.ts'))
@@ -31,8 +32,9 @@ function checkBundle(platform: string): string[] {
   ];
   if (refused.length > 0) throw new Error(`The ${platform} bundle holds ${refused.join(', ')}.`);
 
+  await startBundle(platform, bundle);
   console.log(
-    `${platform}: ${files.length} modules, ${(statSync(bundle).size / 1e6).toFixed(1)} MB of bytecode`,
+    `${platform}: ${files.length} modules, ${(bytes.length / 1e6).toFixed(1)} MB of bytecode, and it draws Welcome`,
   );
   return files;
 }
@@ -60,9 +62,12 @@ export async function checkBundles() {
     'android',
     '--platform',
     'ios',
+    // As text, which can be started here. The phones' compiler is then run on it.
+    '--no-bytecode',
+    '--no-minify',
     '--source-maps',
     '--output-dir',
     OUTPUT,
   ]);
-  await checkLicences(['android', 'ios'].flatMap(checkBundle));
+  await checkLicences([...(await checkBundle('android')), ...(await checkBundle('ios'))]);
 }

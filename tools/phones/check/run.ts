@@ -4,6 +4,8 @@ import { PROBE_PACKAGES } from '../../sieve/buildProbe';
 import { runCommand } from '../../support/runCommand';
 import { checkArm64 } from './arm64';
 import { checkBundles } from './bundles';
+import { checkHermes } from './hermes';
+import { checkKeystore } from './keystore';
 import { checkKotlin } from './kotlin';
 import { checkLint } from './lint';
 import { checkMemory, checkThreads } from './sanitizers';
@@ -20,6 +22,8 @@ const SWIFT = ['debootstrap', 'bubblewrap'];
 const STEPS: Record<string, { packages: string[]; check(): Promise<void> }> = {
   lint: { packages: [...SWIFT, 'ruby', 'libxml2-utils'], check: checkLint },
   bundles: { packages: ['xz-utils'], check: checkBundles },
+  hermes: { packages: [], check: checkHermes },
+  keystore: { packages: [], check: checkKeystore },
   arm64: { packages: [...CLANG, ...ARM64, 'qemu-user'], check: checkArm64 },
   sieve: { packages: [...PROBE_PACKAGES, 'valgrind'], check: checkSieve },
   kotlin: { packages: CLANG, check: checkKotlin },

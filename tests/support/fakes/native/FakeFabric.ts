@@ -1,0 +1,52 @@
+interface ShadowNode {
+  name: string;
+  props: Record<string, unknown>;
+  children: ShadowNode[];
+}
+
+type Props = ShadowNode['props'];
+type EventHandler = (handle: unknown, type: string, event: object) => void;
+
+const WINDOW = {
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+};
+
+const textsOf = ({ name, props, children }: ShadowNode): string[] =>
+  name === 'RCTRawText' ? [`${props.text}`] : children.flatMap(textsOf);
+
+/** The native half of React Native's renderer. It keeps the tree, and lays nothing out. */
+export class FakeFabric {
+  private root: ShadowNode[] = [];
+  private dispatch: EventHandler = () => {};
+
+  /** Every text of the last committed tree. */
+  texts() {
+    return this.root.flatMap(textsOf);
+  }
+
+  readonly manager = {
+    registerEventHandler: (handler: EventHandler) => void (this.dispatch = handler),
+    createNode: (_tag: number, name: string, _root: number, props: Props, handle: unknown) => {
+      // It draws nothing until the phone has measured it.
+      if (name === 'RNCSafeAreaProvider') {
+        setImmediate(() => this.dispatch(handle, 'topInsetsChange', WINDOW));
+      }
+      return { name, props: props ?? {}, children: [] };
+    },
+    cloneNodeWithNewProps: (node: ShadowNode, props: Props) => ({
+      ...node,
+      props: { ...node.props, ...props },
+    }),
+    cloneNodeWithNewChildren: (node: ShadowNode) => ({ ...node, children: [] }),
+    cloneNodeWithNewChildrenAndProps: (node: ShadowNode, props: Props) => ({
+      ...node,
+      props: { ...node.props, ...props },
+      children: [],
+    }),
+    appendChild: (parent: ShadowNode, child: ShadowNode) => void parent.children.push(child),
+    createChildSet: () => [],
+    appendChildToSet: (set: ShadowNode[], child: ShadowNode) => void set.push(child),
+    completeRoot: (_root: number, set: ShadowNode[]) => void (this.root = set),
+  };
+}
