@@ -12,4 +12,6 @@ export interface BuildSettings {
   /** For private chains, whose fees and block times are not mainnet's. */
   readonly maxFeeRate?: number;
   readonly pollMs?: number;
+  /** Listed after the default, as the public nodes are on mainnet. */
+  readonly spareNodeUrls?: string[];
 }

@@ -77,6 +77,14 @@ export function splitNodeUrl(url: string) {
   return { scheme, host, port, path };
 }
 
+/** `host:port`. An onion name is too long for a line, and its two ends tell it apart. */
+export function nodeNameOf(url: string): string {
+  const { host, port } = splitNodeUrl(url);
+  return `${shortenOnion(host)}:${port}`;
+}
+
+export const shortenOnion = (host: string) => host.replace(/(\w{8})\w{44}(\w{4}\.onion)/, '$1…$2');
+
 function parseHostAndPort(text: string, portText: string, defaultPort?: number): HostAndPort {
   if (text === '') throw new WalletError('hostMissing');
   const [, name = text, ownPort = ''] =

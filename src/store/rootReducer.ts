@@ -49,8 +49,8 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   links: [],
 };
 
-/** Erasing the app resets every other slice. Tor stays on for the restore that follows. */
-const KEPT_ON_ERASE: (keyof RootState)[] = ['network', 'preferences', 'security'];
+/** Erasing the app resets every other slice. The node, Tor and its resolvers stay for the restore. */
+const KEPT_ON_ERASE: (keyof RootState)[] = ['network', 'names', 'preferences', 'security'];
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (!state || !appErased.match(action)) return slices(state, action);

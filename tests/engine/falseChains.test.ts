@@ -48,12 +48,15 @@ describe('F7: a chain that undoes more than 100 blocks', () => {
     expect(await standing()).toEqual([610, liar.balance()]);
   });
 
-  test('cannot do so in small steps', async () => {
+  test('cannot do so in small steps, with restarts between', async () => {
     const { liar, scan, lying, syncOn } = await syncedBesideLiar(600);
     const faults = [];
     for (const height of [540, 480]) {
       liar.chain.dropFrom(height);
       faults.push(await syncOn(lying.relay));
+      await scan.restart();
+      await scan.open('a');
+      await scan.unlock('a');
     }
     expect([faults, (await scan.read('a')).height]).toEqual([['none', 'nodeBehind'], 540]);
   });

@@ -270,7 +270,7 @@ describe('a wallet with links in every state', () => {
     await restored.driver.stop();
   });
 
-  test('a scan that passed its links while locked goes back to see which were spent', async () => {
+  test('a scan that passed its links while locked knows which were spent, and does not go back', async () => {
     const engine = await openNodeEngine({ directory: join(root, 'locked'), regtest: true });
     const wallet = { walletId: 'locked', spendKey: maker.spendKey, restoreHeight: 0, ...PASSWORDS };
     const sync = () => engine.sync({ walletIds: [wallet.walletId] });
@@ -280,10 +280,8 @@ describe('a wallet with links in every state', () => {
       await Promise.all([engine.createWallet(wallet), engine.lockWallets()]);
       await sync();
       await engine.unlockWallet(wallet);
-      const firstFunding = Math.min(...maker.links().map(({ height }) => height));
-      expect((await read()).height).toBeLessThanOrEqual(firstFunding + 10);
+      expect((await read()).height).toBe(await chain.height());
 
-      await sync();
       const { transactions } = await read();
       const spenderOf = ({ keyImage }) =>
         transactions.find((it) => it.linkSpends?.includes(keyImage));

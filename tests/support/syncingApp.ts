@@ -1,5 +1,6 @@
 import { createMemoryServices } from './fakes/createMemoryServices';
 import { createMemoryEngine } from './fakes/engine/createMemoryEngine';
+import type { BuildSettings } from '../../src/config/BuildSettings.types';
 import { createStore } from '../../src/store/createStore';
 import { networkAllowed } from '../../src/store/network/networkSlice';
 import { saveSettings } from '../../src/store/persistence';
@@ -17,10 +18,13 @@ afterEach(() => jest.clearAllTimers());
 export const pass = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
 
 /** The store on the in-memory engine and fake timers, with the engine's network calls spied on. */
-export function installApp(phone = new MemoryPhone()) {
+export function installApp(phone = new MemoryPhone(), settings: Partial<BuildSettings> = {}) {
   const engine = createMemoryEngine(phone.install().services.engine.node, phone.files);
   const config = { scheme: 'tacit', nodeNetwork: 'fakechain', defaultNodeUrl: NODE_URL } as const;
-  const services = createMemoryServices({ engine, config }, phone.ports);
+  const services = createMemoryServices(
+    { engine, config: { ...config, ...settings } },
+    phone.ports,
+  );
   const { dispatch, getState } = createStore(services);
   return {
     phone,

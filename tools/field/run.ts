@@ -14,7 +14,7 @@ runCommand(async () => {
   await buildMoneroProgram('monero-wallet-rpc');
   await debianProgram('tor');
   await chainTemplate();
-  const jest = ['jest', '--runInBand', '--forceExit', '--selectProjects=field', '--verbose'];
+  const jest = ['jest', '--runInBand', '--selectProjects=field', '--verbose'];
   const { status } = spawnSync(
     'unshare',
     [

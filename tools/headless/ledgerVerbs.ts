@@ -32,7 +32,7 @@ export function statusOf(state: RootState, id: string) {
   const problem =
     selectWalletProblem(state, id) ??
     selectWalletSync(state, id)?.problem ??
-    selectNodeProblem(state);
+    selectNodeProblem(state, id);
   return {
     height: selectHead(state, id).height,
     canSend: selectIsSynced(state, id),

@@ -6,7 +6,7 @@ import { toProblem, WalletError } from '../../src/monero/WalletError';
 import type { AppStore } from '../../src/store/createStore';
 import { readWholeLedger } from '../../src/store/ledger/changeLedger';
 import { selectBalance, selectHead } from '../../src/store/ledger/ledgerSelectors';
-import { testNode } from '../../src/store/sync/checkNode';
+import { askNode } from '../../src/store/sync/checkNode';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
 import { nodeInUse } from '../../src/store/network/nodeList';
@@ -102,6 +102,6 @@ const reachNode =
     if (node) await dispatch(saveNode(node));
     const url = nodeInUse(getState().network, config)?.url;
     if (!url) throw new WalletError('offline');
-    const { height } = await dispatch(testNode({ url, login: node?.login }));
+    const { height } = await dispatch(askNode({ url, login: node?.login }));
     dispatch(chainHeightSeen(height));
   };

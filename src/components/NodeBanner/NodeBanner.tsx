@@ -8,15 +8,21 @@ import { networkAllowed } from '../../store/network/networkSlice';
 import { Button } from '../Button/Button';
 import { Notice } from '../Notice/Notice';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { FollowNode } from './FollowNode';
 
-/** What keeps the app from the chain, with the way to mend it. Draws nothing while all is well. */
-export function NodeBanner() {
+/** What keeps a wallet from the chain, with the way to mend it. Draws nothing while all is well. */
+export function NodeBanner({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const allowed = useAppSelector(selectIsNetworkAllowed);
-  const problem = useAppSelector(selectNodeProblem);
+  const problem = useAppSelector((state) => selectNodeProblem(state, walletId));
 
-  if (allowed) return problem && <ProblemNotice problem={problem} />;
+  if (allowed) {
+    const mayFollow = problem?.code === 'nodeBehind' || problem?.code === 'nodeOtherChain';
+    return (
+      problem && <ProblemNotice problem={problem}>{mayFollow && <FollowNode />}</ProblemNotice>
+    );
+  }
 
   // A wallet with no leave to connect: its settings were lost, and Tor may have been among them.
   return (

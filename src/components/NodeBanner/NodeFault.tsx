@@ -6,6 +6,6 @@ import { Notice } from '../Notice/Notice';
 /** The banner's message alone, for the screens that it leads to. */
 export function NodeFault() {
   const format = useFormat();
-  const problem = useAppSelector(selectNodeProblem);
+  const problem = useAppSelector((state) => selectNodeProblem(state));
   return problem && <Notice tone="danger" icon="offline" message={format.problem(problem)} />;
 }

@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import type { Problem } from '../../monero/WalletError';
 import { Notice } from '../Notice/Notice';
 
+/** After a fork, another node that works would be one on the chain that has died. */
 const NODE_FAULT =
-  /^(node|feeTooHigh|onionNeedsTor|notLoopback|badEndpoint|offline|needsConnection)/;
+  /^(node(?!NewerFork)|feeTooHigh|onionNeedsTor|notLoopback|badEndpoint|offline|needsConnection)/;
 const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough)$/;
 
 /** A failure's sentence, with a way to the screen that mends it where there is one. */
-export function ProblemNotice({ problem }: { problem: Problem }) {
+export function ProblemNotice({ problem, children }: PropsWithChildren<{ problem: Problem }>) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -31,5 +33,9 @@ export function ProblemNotice({ problem }: { problem: Problem }) {
     return undefined;
   }
 
-  return <Notice tone="danger" message={format.problem(problem)} action={action()} />;
+  return (
+    <Notice tone="danger" message={format.problem(problem)} action={action()}>
+      {children}
+    </Notice>
+  );
 }

@@ -11,18 +11,22 @@ import { Text } from '../Text/Text';
 /** 100% means that the wallet can pay, so a scan that has yet to settle stops short of it. */
 const ALMOST = 0.99;
 
+const NO_CONNECTION = /^(proxy|nodeUnreachable|nodeStalled|offline)/;
+
 export function SyncBar({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const sync = useAppSelector((state) => selectWalletSync(state, walletId));
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
-  const isOffline = useAppSelector((state) => !!selectNodeProblem(state));
+  const problem = useAppSelector((state) => selectNodeProblem(state, walletId));
+  const isOffline = problem !== null;
   const asOf = useAppSelector((state) => selectHead(state, walletId).asOf);
   const fraction = isSynced ? 1 : Math.min(sync?.fraction ?? 0, ALMOST);
 
   function status() {
     if (isSynced) return t('syncBar.synced');
-    if (isOffline) return t('syncBar.offline');
+    if (problem)
+      return t(NO_CONNECTION.test(problem.code) ? 'syncBar.offline' : 'syncBar.notSynced');
     if (!sync) return t('syncBar.connecting');
     const percent = Math.floor(fraction * 100);
     return sync.secondsLeft

@@ -14,7 +14,7 @@ export function WalletNotices({ walletId }: { walletId: string }) {
   );
   return (
     <>
-      <NodeBanner />
+      <NodeBanner walletId={walletId} />
       <LongScanNotice walletId={walletId} />
       {problem && <Notice tone="danger" message={format.problem(problem)} />}
     </>

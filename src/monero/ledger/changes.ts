@@ -26,7 +26,7 @@ import { byFirstSight } from './unmined';
 
 export interface ChangeSet {
   /** `atTip`: a sync has just ended there, so the pool is current and what is not seen is absent. */
-  chain?: ChainChanges & { atTip: boolean };
+  chain?: ChainChanges & { atTip: boolean; staleAt?: number };
   /** Adds it, or replaces the one with its id. */
   payment?: Payment;
   /** Merged into the stored ones, field by field. The caller then loads those of `notedTxids`. */
@@ -119,12 +119,13 @@ function movedHead(
   const pool = atTip
     ? chain.pool.map((it) => ({ ...it, timestamp: firstSeen.get(it.txid) ?? it.timestamp }))
     : head.pool.filter(({ txid }) => !mined.has(txid));
-  const isFresh = head.asOf !== null && Math.abs(now - head.asOf) < AS_OF_STEP_MS;
+  const asOf = chain.staleAt ?? now;
+  const isFresh = head.asOf !== null && Math.abs(asOf - head.asOf) < AS_OF_STEP_MS;
   return {
     cursor,
     height,
     count: kept + added.length,
-    asOf: atTip && !isFresh ? now : head.asOf,
+    asOf: atTip && !isFresh ? asOf : head.asOf,
     pool: sameContent(pool, head.pool) ? head.pool : pool,
     lostInputs: head.lostInputs,
   };

@@ -13,6 +13,7 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { IconBadge } from '../../components/Icon/Icon';
 import { Column } from '../../components/Layout/Layout';
+import { LongScanNotice } from '../../components/LongScanNotice/LongScanNotice';
 import { OptionPicker } from '../../components/OptionPicker/OptionPicker';
 import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
 import { Screen } from '../../components/Screen/Screen';
@@ -28,13 +29,14 @@ interface ClaimFundsProps {
   activeId: string;
 }
 
-export function ClaimFunds({ frame, claim: { finding }, activeId }: ClaimFundsProps) {
+export function ClaimFunds({ frame, claim: { id, finding }, activeId }: ClaimFundsProps) {
   if (finding === null) {
     return (
       <Screen {...frame}>
         <Card>
           <LinkScanBar />
         </Card>
+        <LongScanNotice walletId={id} />
       </Screen>
     );
   }

@@ -7,6 +7,7 @@ import { BalanceChart } from './BalanceChart';
 import { Column } from '../../components/Layout/Layout';
 import { LinkNotices } from './LinkNotices';
 import { LossNotices } from './LossNotices';
+import { NodeSign } from './NodeSign';
 import { PriceRow } from './PriceRow';
 import { ScanStartNotice } from './ScanStartNotice';
 import { Screen } from '../../components/Screen/Screen';
@@ -30,8 +31,9 @@ export function HomeScreen() {
       }
     >
       <Balance walletId={id} />
-      <SyncBar walletId={id} />
       <Column $gap="xs">
+        <SyncBar walletId={id} />
+        <NodeSign />
         <ActionTiles />
         <Shortcuts />
       </Column>

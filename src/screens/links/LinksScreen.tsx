@@ -27,7 +27,7 @@ export function LinksScreen() {
       scroll={false}
       footer={<Button label={t('links.create')} onPress={() => sendAsLink()} />}
     >
-      <NodeBanner />
+      <NodeBanner walletId={wallet.id} />
       <FlatList
         data={links}
         keyExtractor={({ txid }) => txid}

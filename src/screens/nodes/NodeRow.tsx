@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/store';
-import { isEncryptedUrl, isOnionUrl, splitNodeUrl } from '../../monero/nodeUrl';
+import { isEncryptedUrl, isOnionUrl, shortenOnion, splitNodeUrl } from '../../monero/nodeUrl';
+import { ANY_CERTIFICATE } from '../../services/engine/networkCalls';
 import { selectNetwork } from '../../store/network/networkSelectors';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Row } from '../../components/Row/Row';
@@ -14,15 +15,16 @@ interface NodeRowProps {
   onOpen: () => void;
 }
 
-/** An onion name is too long for a row, and its two ends tell it apart. */
-const shortenOnion = (host: string) => host.replace(/(\w{8})\w{44}(\w{4}\.onion)/, '$1…$2');
-
 export function NodeRow({ url, isDefault, isInUse, onSelect, onOpen }: NodeRowProps) {
   const { t } = useTranslation();
   const latency = useAppSelector((state) => selectNetwork(state).readings[url]?.latencyMs);
   const { host, port } = splitNodeUrl(url);
   const name = shortenOnion(host);
-  const protection = isEncryptedUrl(url) ? t('nodes.encrypted') : t('nodes.plain');
+  const isUnchecked = useAppSelector(
+    (state) => selectNetwork(state).fingerprints[url] === ANY_CERTIFICATE,
+  );
+  const encryption = t(isUnchecked ? 'nodes.unchecked' : 'nodes.encrypted');
+  const protection = isEncryptedUrl(url) ? encryption : t('nodes.plain');
   const facts = [
     isDefault && t('nodes.default'),
     t('nodes.portNumber', { port }),

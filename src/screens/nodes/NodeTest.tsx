@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNodeTest } from './useNodeTest';
+import { useSavedChange } from '../../hooks/network/useSavedChange';
 import { useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
+import { ANY_CERTIFICATE } from '../../services/engine/networkCalls';
 import { selectNetwork } from '../../store/network/networkSelectors';
+import { fingerprintForgotten } from '../../store/network/networkSlice';
 import type { NodeEntry } from '../../store/network/NodeEntry';
 import { Button } from '../../components/Button/Button';
 import { Notice } from '../../components/Notice/Notice';
@@ -22,9 +25,9 @@ export function NodeTest({ node, onInvalid }: NodeTestProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { test, status, problem, busy } = useNodeTest(node);
-  const wasAccepted = useAppSelector(
-    (state) => !!node && node.url in selectNetwork(state).fingerprints,
-  );
+  const { change } = useSavedChange();
+  const accepted = useAppSelector((state) => node && selectNetwork(state).fingerprints[node.url]);
+  const wasAccepted = accepted !== undefined;
   const fingerprint = problem?.code === 'nodeCertificate' && String(problem.details?.fingerprint);
 
   return (
@@ -50,6 +53,23 @@ export function NodeTest({ node, onInvalid }: NodeTestProps) {
             {spellOut(fingerprint)}
           </Text>
         </Notice>
+      )}
+      {!!fingerprint && wasAccepted && (
+        <Notice
+          tone="warning"
+          message={t('nodes.uncheckedHint')}
+          action={{ label: t('nodes.unchecked'), onPress: () => void test(ANY_CERTIFICATE) }}
+        />
+      )}
+      {node && accepted === ANY_CERTIFICATE && (
+        <Notice
+          tone="warning"
+          message={t('nodes.unchecked')}
+          action={{
+            label: t('nodes.checkAgain'),
+            onPress: () => change(fingerprintForgotten(node.url)),
+          }}
+        />
       )}
       <Button
         variant="secondary"

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, startTestApp } from '../../../tests/support/renderApp';
 import { ROUTES } from '../../constants/routes';
 import { describeProblem } from '../../i18n/describeProblem';
-import type { ErrorCode } from '../../monero/WalletError';
+import { WalletError, type ErrorCode } from '../../monero/WalletError';
 import { saveNode } from '../../store/network/editNetwork';
 import { syncRequested } from '../../store/sync/syncSlice';
 
@@ -75,7 +75,7 @@ test('each fault has its own banner on Home, with a way out', async () => {
     ['nodeSyncing', 'Switch node'],
     ['nodeBehind', 'Switch node'],
     ['nodeCertificate', 'Switch node'],
-    ['nodeNewerFork', 'Switch node'],
+    ['nodeStale', 'Switch node'],
     ['onionNeedsTor', 'Switch node'],
     ['proxyUnreachable', 'Tor settings'],
     ['proxyTimedOut', 'Tor settings'],
@@ -87,4 +87,42 @@ test('each fault has its own banner on Home, with a way out', async () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }
   expect(new Set(ways.map(([code]) => describeProblem({ code }))).size).toBe(ways.length);
+});
+
+test('F6: an unknown fork asks for an update, and offers no other node', async () => {
+  const app = await startTestApp();
+  await app.addWallet('Main');
+  await renderApp(app);
+  app.node.status.forkUnknown = true;
+  await act(() => void app.store.dispatch(syncRequested()));
+  await screen.findByText(/Update the app.*funds are safe/);
+  expect(screen.queryByRole('button', { name: 'Switch node' })).toBeNull();
+});
+
+test('F9: a certificate goes unchecked only once an accepted one has changed, and is marked so', async () => {
+  const app = await openOwnNode();
+  const { engine } = app.services;
+  const { probeNode } = engine;
+  let current = 'aa';
+  engine.probeNode = async (params) => {
+    if ([current, 'any'].includes(params.node?.fingerprint)) return probeNode(params);
+    throw new WalletError('nodeCertificate', { fingerprint: current });
+  };
+  const UNCHECKED = 'Encrypted, identity not checked';
+  await press('Test');
+  await screen.findByText('No authority vouches for this certificate');
+  expect(screen.queryByRole('button', { name: UNCHECKED })).toBeNull();
+  await press('Trust this certificate');
+  await screen.findByText(/^The node works/);
+
+  current = 'bb';
+  await press('Test');
+  await press(UNCHECKED);
+  await screen.findByText(/^The node works/);
+  expect(
+    screen.getByText(new RegExp(`Port 18089 · ${UNCHECKED}`), { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+
+  await press('Check its identity again');
+  expect(app.store.getState().network.fingerprints).toEqual({});
 });

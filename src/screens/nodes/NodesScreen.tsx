@@ -18,6 +18,7 @@ import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { Section } from '../../components/Section/Section';
 import { Sheet } from '../../components/Sheet/Sheet';
+import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { Text } from '../../components/Text/Text';
 import { CustomNodeSheet } from './CustomNodeSheet';
 import { NodeRow } from './NodeRow';
@@ -86,6 +87,15 @@ export function NodesScreen() {
       )}
       {listedUrls.length > 0 && (
         <Section title={t('nodes.public')}>
+          {shipped.length > 1 && (
+            <SwitchRow
+              icon="refresh"
+              title={t('nodes.automatic')}
+              caption={t('nodes.automaticHint')}
+              value={network.selectedUrl === null}
+              onChange={(isOn) => change(nodeSelected(isOn ? null : (urlInUse ?? null)))}
+            />
+          )}
           {listedUrls.map((url) => row(url, () => setOpened({ kind: 'listed', node: { url } })))}
         </Section>
       )}

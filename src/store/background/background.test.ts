@@ -1,4 +1,7 @@
 import { installApp, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
+import { formatClaimLink } from '../../monero/link/claimLink';
+import { checkClaim, closeClaim, openClaimLink } from '../links/claimLink';
+import { linkWalletIdOf } from '../links/linkWallet';
 import { changeAndSave } from '../network/editNetwork';
 import { selectIsSynced } from '../sync/syncSelectors';
 import { selectBytesLeft, selectWaitsForWifi } from '../sync/backgroundSelectors';
@@ -34,6 +37,35 @@ test('on mobile data a large scan waits, with its size known, until the user let
   app.dispatch(wifiOnlySwitched(false));
   await app.finish();
   expect(selectIsSynced(app.getState(), app.walletId)).toBe(true);
+});
+
+test("F14: an old link's scan waits for Wi-Fi, and stops in the background, like any other", async () => {
+  const app = await setUp();
+  app.node.mine(YEAR_OF_BLOCKS);
+  await pass(POLL_MS);
+  app.services.connection.setMetered(true);
+  const link = { secret: 'ab'.repeat(16), startHeight: 100 };
+  const linkId = linkWalletIdOf(link);
+  const linkScans = () =>
+    app.sync.mock.calls.filter(([{ walletIds }]) => walletIds.includes(linkId));
+  app.dispatch(openClaimLink(formatClaimLink(link, app.services.config)));
+  void app.dispatch(checkClaim());
+  await pass(2 * POLL_MS);
+  expect([linkScans().length, selectWaitsForWifi(app.getState(), linkId)]).toEqual([0, true]);
+
+  app.node.scanGate = never;
+  app.services.connection.setMetered(false);
+  await pass();
+  expect([linkScans().length, app.services.background.awake]).toEqual([1, true]);
+
+  const stopSync = jest.spyOn(app.services.engine, 'stopSync');
+  app.services.presence.set('background');
+  await pass(2 * POLL_MS);
+  expect([linkScans().length, stopSync.mock.calls.length]).toEqual([1, 1]);
+
+  app.dispatch(closeClaim());
+  await pass();
+  expect([app.getState().sync.guests, app.services.background.awake]).toEqual([{}, false]);
 });
 
 test('a large scan stops when Wi-Fi is lost, and goes on when it is back', async () => {

@@ -9,13 +9,14 @@ interface Reading {
   after: string | null;
   /** Where the wallet's scan has just ended, or null in mid-scan. */
   tipHeight: number | null;
+  staleAt?: number;
 }
 
 /** What the engine has found, as a change set. Null while the stored facts are the better ones. */
 export async function readChainChanges(
   services: Services,
   { head, digest, subaddresses: book }: WalletFacts,
-  { walletId, after, tipHeight }: Reading,
+  { walletId, after, tipHeight, staleAt }: Reading,
 ): Promise<ChangeSet | null> {
   const changes = await services.engine.readChanges({ walletId, after });
   // The view key alone cannot see every spend.
@@ -25,7 +26,7 @@ export async function readChainChanges(
   if (!atTip && changes.height < head.height) return null;
   const entries = entriesAfter(book, [...changes.added, ...changes.pool], digest.highestPaidIndex);
   return {
-    chain: { ...changes, atTip },
+    chain: { ...changes, atTip, staleAt },
     subaddresses: await withAddresses(services, walletId, entries),
   };
 }

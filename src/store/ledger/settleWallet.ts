@@ -12,15 +12,16 @@ export const loadLedgers = (): AppThunk<Promise<unknown>> => (dispatch, getState
 
 /**
  * Brings an unlocked wallet's facts up to what the engine has found, and says whether that is the tip.
- * `tipHeight` is where its scan has just ended, or null in mid-scan.
+ * `tipHeight` is where its scan has just ended, or null in mid-scan. `staleAt` is the date of a chain
+ * that stands still, which the figures then belong to.
  */
 export const settleWallet =
-  (walletId: string, tipHeight: number | null): AppThunk<Promise<boolean>> =>
+  (walletId: string, tipHeight: number | null, staleAt?: number): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, services) => {
     let atTip = false;
     await dispatch(
       changeLedger(walletId, async ({ facts }) => {
-        const reading = { walletId, after: facts.head.cursor, tipHeight };
+        const reading = { walletId, after: facts.head.cursor, tipHeight, staleAt };
         const changes = await readChainChanges(services, facts, reading);
         atTip = changes?.chain?.atTip === true;
         return changes;

@@ -14,7 +14,9 @@ import { selectPayments } from '../ledger/ledgerSelectors';
 import type { PreparedPayment } from '../payments/paymentsSlice';
 import { buildFrom, signPayment } from '../payments/signPayment';
 import { selectKeysOpen } from '../security/securitySelectors';
-import { checkNode } from '../sync/checkNode';
+import { scanGuest } from '../sync/scanGuest';
+import { guestLeft } from '../sync/syncSlice';
+import { reachNode } from '../sync/syncTurn';
 import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 import { linkScanMoved } from './linksSlice';
@@ -36,9 +38,11 @@ export function linkWalletIdOf({ secret }: ClaimLink): string {
 /** Also ends its scan. */
 export const closeLinkWallet =
   (walletId: string): AppThunk<Promise<void>> =>
-  (_dispatch, _getState, { engine }) =>
+  (dispatch, _getState, { engine }) => {
+    dispatch(guestLeft(walletId));
     // A failure leaves nothing behind but a wallet in memory.
-    engine.deleteWallet({ walletId }).catch(() => undefined);
+    return engine.deleteWallet({ walletId }).catch(() => undefined);
+  };
 
 /** What a link can give now. Rejects with `linkInvalid`, `linkNotReady` or `linkUsed`. */
 export const scanLink =
@@ -46,7 +50,7 @@ export const scanLink =
   async (dispatch, getState, { engine, clock }) => {
     const walletId = linkWalletIdOf(link);
     const { secret, startHeight } = link;
-    if (startHeight >= (await dispatch(checkNode())).height) throw new WalletError('linkInvalid');
+    if (startHeight >= (await dispatch(reachNode())).height) throw new WalletError('linkInvalid');
     if (!selectKeysOpen(getState())) throw new WalletError('walletLocked');
     await engine.openLink({ walletId, secret, height: startHeight, madeBy });
 
@@ -67,7 +71,10 @@ export const scanLink =
     });
 
     try {
-      await Promise.race([engine.sync({ walletIds: [walletId] }), foundDead]);
+      const scanned = dispatch(
+        scanGuest(walletId, (await engine.readChanges({ walletId })).height),
+      );
+      await Promise.race([scanned, foundDead]);
       const { added, height } = await read();
       const coins = unspentCoins(added, { height, asOf: clock.now() }).filter(
         (it) => it.unlockHeight <= height,

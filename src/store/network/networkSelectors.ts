@@ -5,6 +5,13 @@ export const selectNetwork = (state: RootState) => state.network;
 export const selectIsNetworkAllowed = (state: RootState) => state.network.allowed;
 export const selectIsTorEnabled = (state: RootState) => state.network.torEnabled;
 
-/** A node that gives its height and fails on blocks keeps its fault until blocks come again. */
-export const selectNodeProblem = (state: RootState): Problem | null =>
-  state.network.problem ?? Object.values(state.sync.faults)[0]?.problem ?? null;
+const STALE: Problem = { code: 'nodeStale' };
+
+/**
+ * What keeps a wallet from the true tip, or without `walletId` any wallet. A node that gives its height
+ * and fails on a wallet's blocks keeps that fault until those blocks come.
+ */
+export function selectNodeProblem({ network, sync }: RootState, walletId?: string): Problem | null {
+  const fault = walletId === undefined ? Object.values(sync.faults)[0] : sync.faults[walletId];
+  return network.problem ?? fault?.problem ?? (sync.isStale ? STALE : null);
+}

@@ -11,6 +11,14 @@ export interface SavedNode {
   login?: { username: string; sealedPassword: string };
 }
 
+/** Where and when a node first told of rules that this build does not know. */
+export interface NewerFork {
+  height: number;
+  time: number;
+  /** Of the build that was told. */
+  newestKnownFork: number;
+}
+
 export interface NetworkState {
   /**
    * The user has had the chance to choose a node and Tor. It is stored with those choices and never
@@ -18,9 +26,14 @@ export interface NetworkState {
    */
   allowed: boolean;
   customNodes: SavedNode[];
-  /** Null means the build's default. */
+  /** Null leaves the choice to the app, which starts with the build's default. */
   selectedUrl: string | null;
-  /** The certificates that the user accepted, by URL. */
+  /** The listed node that the app has moved to since it started. */
+  fallbackUrl: string | null;
+  newerFork: NewerFork | null;
+  /** The user has said that the node in use may undo any number of blocks, once. */
+  followsAnyChain: boolean;
+  /** The certificates that the user accepted, or `ANY_CERTIFICATE`, by URL. */
   fingerprints: Record<string, string>;
   torEnabled: boolean;
   proxy: ProxyEndpoint;
@@ -30,7 +43,7 @@ export interface NetworkState {
   revision: number;
   /** What the last probe of the node in use found wrong. */
   problem: Problem | null;
-  /** The latest good answer of each node since the app started, by URL. */
+  /** The latest answer of each node since the app started, if it was a good one, by URL. */
   readings: Record<string, { height: number; latencyMs: number }>;
 }
 
@@ -38,6 +51,7 @@ export const PERSISTED_NETWORK: (keyof NetworkState)[] = [
   'allowed',
   'customNodes',
   'selectedUrl',
+  'newerFork',
   'fingerprints',
   'torEnabled',
   'proxy',
@@ -47,6 +61,9 @@ const initialState: NetworkState = {
   allowed: false,
   customNodes: [],
   selectedUrl: null,
+  fallbackUrl: null,
+  newerFork: null,
+  followsAnyChain: false,
   fingerprints: {},
   torEnabled: false,
   proxy: { host: '127.0.0.1', port: 9050 },
@@ -69,8 +86,17 @@ const slice = createSlice({
     networkAllowed(state) {
       state.allowed = true;
     },
-    nodeSelected(state, { payload }: PayloadAction<string>) {
+    nodeSelected(state, { payload }: PayloadAction<string | null>) {
       state.selectedUrl = payload;
+    },
+    nodeGaveWay(state, { payload: next }: PayloadAction<string>) {
+      state.fallbackUrl = next;
+    },
+    newerForkSeen(state, { payload }: PayloadAction<NewerFork | null>) {
+      state.newerFork = payload;
+    },
+    anyChainAllowed(state, { payload }: PayloadAction<boolean>) {
+      state.followsAnyChain = payload;
     },
     nodeSaved(state, { payload }: PayloadAction<{ node: SavedNode; replaces?: string }>) {
       const { node, replaces = node.url } = payload;
@@ -86,6 +112,9 @@ const slice = createSlice({
     fingerprintAccepted(state, { payload }: PayloadAction<{ url: string; fingerprint: string }>) {
       state.fingerprints[payload.url] = payload.fingerprint;
     },
+    fingerprintForgotten(state, { payload: url }: PayloadAction<string>) {
+      delete state.fingerprints[url];
+    },
     torSwitched(state, { payload }: PayloadAction<boolean>) {
       state.torEnabled = payload;
     },
@@ -99,6 +128,7 @@ const slice = createSlice({
     networkApplied(state) {
       state.revision += 1;
       state.problem = null;
+      state.followsAnyChain = false;
     },
     nodeChecked(state, { payload }: PayloadAction<Problem | null>) {
       state.problem = payload;
@@ -110,24 +140,29 @@ const slice = createSlice({
       const { url, ...reading } = payload;
       state.readings[url] = reading;
     },
+    nodeFailed(state, { payload: url }: PayloadAction<string>) {
+      delete state.readings[url];
+    },
   },
-  // Erasing takes no PIN, so the user's own nodes go too. Tor stays on for whoever starts again.
+  // The node and Tor stay, so that the restore which follows goes where the user wanted.
   extraReducers: (builder) =>
-    builder.addCase(appErased, ({ torEnabled, proxy, revision }) => ({
-      ...initialState,
-      torEnabled,
-      proxy,
-      revision,
-    })),
+    builder.addCase(appErased, (state) => {
+      state.allowed = false;
+    }),
 });
 
 export const networkReducer = slice.reducer;
 export const {
+  anyChainAllowed,
   fingerprintAccepted,
+  fingerprintForgotten,
   networkAllowed,
   networkApplied,
+  newerForkSeen,
   nodeChecked,
   nodeDeleted,
+  nodeFailed,
+  nodeGaveWay,
   nodeRead,
   nodeSaved,
   nodeSelected,

@@ -33,7 +33,7 @@ export interface BuiltPayment {
 
 export function requireSynced(state: RootState, walletId: string): void {
   if (selectIsSynced(state, walletId)) return;
-  const isOffline = selectNodeProblem(state) || !selectIsNetworkAllowed(state);
+  const isOffline = selectNodeProblem(state, walletId) || !selectIsNetworkAllowed(state);
   throw new WalletError(isOffline ? 'needsConnection' : 'notSynced');
 }
 

@@ -11,6 +11,8 @@ const triggersOf = (state: RootState) =>
   [
     selectMayPoll(state),
     state.network.revision,
+    // The way out may be open again, long before the wait after its last failure is over.
+    state.network.problem === null,
     state.prices.currency,
     state.prices.backendUrl,
   ].join();

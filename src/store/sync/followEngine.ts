@@ -3,10 +3,11 @@ import type { EngineEvent } from '../../services/engine/WalletEngine';
 import { openLedgersOf } from '../ledger/changeLedger';
 import { selectHead } from '../ledger/ledgerSelectors';
 import { loadLedgers, readyAddress, settleWallet } from '../ledger/settleWallet';
+import { isStale } from '../network/judgeNode';
 import { appStarted } from '../security/securitySlice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { walletDeleted, walletOpened } from '../wallets/walletsSlice';
-import { settleFailed, syncProgressed, tipReached } from './syncSlice';
+import { settleFailed, syncProgressed, tipDated, tipReached } from './syncSlice';
 
 /** A long restore shows what it has found so far this often. */
 const MID_SCAN_SETTLE_MS = 5000;
@@ -49,8 +50,7 @@ const follow =
   async (dispatch, getState, { clock }) => {
     if (event.event === 'syncFailed') return;
     const { walletId, height } = event;
-    // The engine also scans wallets that exist only to claim a link.
-    if (!getState().wallets.access[walletId]) return;
+    if (!getState().wallets.access[walletId] && !getState().sync.guests[walletId]) return;
     const isUnlocked = () => hasSpendKey(getState(), walletId);
 
     if (event.event === 'syncProgress') {
@@ -62,11 +62,14 @@ const follow =
       settledAt.set(walletId, Infinity);
       await dispatch(reportingFaults(walletId, () => dispatch(settleWallet(walletId, null))));
       settledAt.set(walletId, clock.elapsed());
-    } else if (event.event === 'walletSynced') {
+    } else {
+      const { blockTime } = event;
+      const staleAt = isStale(blockTime, clock.now()) ? blockTime * 1000 : undefined;
+      if (blockTime !== null) dispatch(tipDated({ isStale: staleAt !== undefined }));
       await dispatch(
         reportingFaults(walletId, async () => {
           const wasUnlocked = isUnlocked();
-          if (wasUnlocked && !(await dispatch(settleWallet(walletId, height)))) return;
+          if (wasUnlocked && !(await dispatch(settleWallet(walletId, height, staleAt)))) return;
           dispatch(tipReached({ walletId, height, settled: wasUnlocked && isUnlocked() }));
         }),
       );

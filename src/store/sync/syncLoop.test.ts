@@ -1,8 +1,9 @@
 import { addNamed } from '../../../tests/support/keyedApp';
-import { pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
+import { installApp, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
 import { WalletError } from '../../monero/WalletError';
 import { selectNodeProblem } from '../network/networkSelectors';
 import { nodeSelected } from '../network/networkSlice';
+import { selectPriceProblem } from '../prices/priceSelectors';
 import { selectIsSynced } from './syncSelectors';
 
 test('it backs off from a dead node, and resumes by itself', async () => {
@@ -65,6 +66,37 @@ test('a long restore holds up no other wallet, and is not started twice', async 
 
   await pass(3 * POLL_MS);
   expect(app.sync.mock.calls).toEqual(Array(3).fill([{ walletIds: [app.walletId] }]));
+});
+
+test("F4: a restore's fault is its own, and the other wallet can pay", async () => {
+  const app = await setUp();
+  app.sync.mockRejectedValue(new WalletError('nodeStalled'));
+  const { id } = await app.dispatch(addNamed('Restored'));
+  await pass();
+  expect(selectNodeProblem(app.getState(), id)?.code).toBe('nodeStalled');
+
+  app.sync.mockRestore();
+  const { sync } = app.services.engine;
+  app.services.engine.sync = async () => {
+    await sync({ walletIds: [app.walletId] });
+    throw new WalletError('nodeStalled');
+  };
+  await pass(POLL_MS);
+  expect([id, app.walletId].map((it) => selectIsSynced(app.getState(), it))).toEqual([false, true]);
+});
+
+test('F18: after the proxy was down for 6 minutes, prices return with the sync', async () => {
+  const app = await setUp(installApp(undefined, { priceUrl: 'http://prices.test' }));
+  const latest = jest.spyOn(app.services.prices, 'latest');
+  app.node.fault = 'proxyUnreachable';
+  latest.mockRejectedValue(new WalletError('proxyUnreachable'));
+  await pass(6 * 60_000);
+
+  app.node.fault = null;
+  latest.mockRestore();
+  while (!selectIsSynced(app.getState(), app.walletId)) await pass(1000);
+  await pass(1000);
+  expect(selectPriceProblem(app.getState())).toBeNull();
 });
 
 test('it rests in the background, and turns again on return', async () => {

@@ -3,12 +3,12 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { selectMayPoll } from './backgroundSelectors';
 import { wifiOnlySwitched } from './backgroundSlice';
 import { selectNodeProblem } from '../network/networkSelectors';
-import { networkApplied } from '../network/networkSlice';
+import { anyChainAllowed, networkApplied } from '../network/networkSlice';
 import { perStore } from '../perStore';
 import type { AppThunk, StartListening } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { walletOpened } from '../wallets/walletsSlice';
-import { syncRequested, walletRescanned } from './syncSlice';
+import { guestArrived, syncRequested, walletRescanned } from './syncSlice';
 import { findWalletsToScan, scanWallets, stopScans } from './syncTurn';
 
 const POLL_MS = 20_000;
@@ -34,6 +34,8 @@ export function listenForSync(startListening: StartListening): void {
       walletOpened,
       walletRescanned,
       wifiOnlySwitched,
+      guestArrived,
+      anyChainAllowed,
     ),
     effect(action, { dispatch, extra: services }) {
       if (networkApplied.match(action)) loopOf(services).failures = 0;

@@ -2,6 +2,7 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { Problem } from '../../monero/WalletError';
 import type { SyncEvent } from '../../services/engine/syncCalls';
+import { TOLERATED_LAG } from '../network/judgeNode';
 import { networkApplied } from '../network/networkSlice';
 import { keysDropped } from '../security/securitySlice';
 import { walletDeleted, walletOpened } from '../wallets/walletsSlice';
@@ -28,10 +29,11 @@ interface SyncState {
   longScans: Record<string, true>;
   /** Why a wallet's last scan failed, and how far it had come. */
   faults: Record<string, { problem: Problem; height: number }>;
+  /** The newest block of the node in use is hours old. */
+  isStale: boolean;
+  /** Wallets that are scanned beside the user's, until they reach the tip. */
+  guests: Record<string, true>;
 }
-
-/** A few new blocks are scanned in moments, and must not turn Send off under the user's hands. */
-const TOLERATED_LAG = 20;
 
 /** Worth a notification, and worth going on with in the background. */
 const LONG_SCAN_BLOCKS = 2000;
@@ -44,6 +46,8 @@ const initialState: SyncState = {
   startHeights: {},
   longScans: {},
   faults: {},
+  isStale: false,
+  guests: {},
 };
 
 function forgetScan(state: SyncState, walletId: string): void {
@@ -51,6 +55,7 @@ function forgetScan(state: SyncState, walletId: string): void {
   delete state.startHeights[walletId];
   delete state.longScans[walletId];
   delete state.faults[walletId];
+  delete state.guests[walletId];
 }
 
 function unsettle(state: SyncState): void {
@@ -72,6 +77,7 @@ export const syncSlice = createSlice({
     chainHeightSeen(state, { payload }: PayloadAction<number>) {
       state.chainHeight = payload;
       for (const wallet of Object.values(state.wallets)) {
+        // A few new blocks are scanned in moments, and must not turn Send off under the user's hands.
         if (!wallet.settled || payload - wallet.height <= TOLERATED_LAG) continue;
         Object.assign(wallet, {
           ...NOT_BEGUN,
@@ -106,6 +112,16 @@ export const syncSlice = createSlice({
         settled,
       };
     },
+    tipDated(state, { payload }: PayloadAction<{ isStale: boolean }>) {
+      state.isStale = payload.isStale;
+    },
+    guestArrived(state, { payload }: PayloadAction<{ walletId: string; height: number }>) {
+      state.guests[payload.walletId] = true;
+      state.startHeights[payload.walletId] = payload.height;
+    },
+    guestLeft(state, { payload: walletId }: PayloadAction<string>) {
+      forgetScan(state, walletId);
+    },
     /** These wallets have no scan under way that could be at fault. */
     scansEnded(state, { payload }: PayloadAction<string[]>) {
       for (const walletId of payload) {
@@ -130,6 +146,7 @@ export const syncSlice = createSlice({
       .addCase(networkApplied, (state) => {
         unsettle(state);
         state.faults = {};
+        state.isStale = false;
       })
       .addCase(walletOpened, (state, { payload: { walletId, rebuilt, height } }) => {
         if (rebuilt) forgetScan(state, walletId);
@@ -144,9 +161,12 @@ export const syncSlice = createSlice({
 
 export const {
   chainHeightSeen,
+  guestArrived,
+  guestLeft,
   scansEnded,
   scansFailed,
   settleFailed,
   syncProgressed,
+  tipDated,
   tipReached,
 } = syncSlice.actions;

@@ -44,8 +44,7 @@ monero_sources(src/wallet message_store.cpp message_transporter.cpp node_rpc_pro
   pending_tx_validation.cpp wallet2.cpp wallet_args.cpp wallet_rpc_payments.cpp)
 monero_sources(src checkpoints/checkpoints.cpp cryptonote_core/cryptonote_tx_utils.cpp
   cryptonote_core/tx_sanity_check.cpp device/device.cpp device/device_default.cpp
-  device_trezor/device_trezor.cpp hardforks/hardforks.cpp mnemonics/electrum-words.cpp
-  rpc/rpc_payment_signature.cpp)
+  device_trezor/device_trezor.cpp hardforks/hardforks.cpp mnemonics/electrum-words.cpp)
 
 set_target_properties(monero_wallet PROPERTIES CXX_STANDARD 14 C_STANDARD 11)
 target_include_directories(monero_wallet SYSTEM PUBLIC "${generated}" "${MONERO}/src"

@@ -1,0 +1,79 @@
+import { installApp, NODE_URL, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
+import { WalletError } from '../../monero/WalletError';
+import { selectNodeProblem } from '../network/networkSelectors';
+import { nodeSelected, torSwitched } from '../network/networkSlice';
+import { selectIsSynced } from './syncSelectors';
+
+const [ONION, UNVERIFIED, SPARE] = [
+  'http://hidden.onion:18089',
+  'https://self-signed.test:443',
+  'https://spare.test:443',
+];
+
+/** `quirks` says by URL how a node differs from a good one. */
+async function setUpListed() {
+  const app = await setUp(installApp(undefined, { spareNodeUrls: [ONION, UNVERIFIED, SPARE] }));
+  const quirks = { [UNVERIFIED]: { fault: 'nodeCertificate' } };
+  const inUse = () => app.setNetwork.mock.lastCall[0].node.url;
+  const asked = new Set();
+  app.probeNode.mockImplementation(async ({ node: { url } = { url: inUse() } }) => {
+    asked.add(url);
+    const { fault, lag = 0 } = quirks[url] ?? {};
+    if (fault) throw new WalletError(fault);
+    return { ...app.node.status, height: app.node.height - lag };
+  });
+  return { ...app, quirks, inUse, asked };
+}
+
+test.each([{ fault: 'nodeUnreachable' }, { fault: 'nodeSyncing' }, { lag: 21 }])(
+  'a default node with %j gives way to the next one that can be verified',
+  async (quirk) => {
+    const app = await setUpListed();
+    app.quirks[NODE_URL] = quirk;
+    await pass(POLL_MS);
+    expect(app.inUse()).toBe(SPARE);
+    expect(app.asked).not.toContain(ONION);
+    expect(selectIsSynced(app.getState(), app.walletId)).toBe(true);
+  },
+);
+
+test('so does a stale one', async () => {
+  const app = await setUpListed();
+  app.node.blockTime = Date.now() / 1000 - 30 * 86400;
+  await pass(2 * POLL_MS);
+  expect([app.inUse(), selectNodeProblem(app.getState())?.code]).toEqual([NODE_URL, 'nodeStale']);
+
+  jest
+    .spyOn(app.services.engine, 'probeBlocks')
+    .mockResolvedValue({ blockTime: Date.now() / 1000 });
+  await pass(POLL_MS);
+  expect(app.inUse()).toBe(SPARE);
+});
+
+test('with Tor on an onion node may take over', async () => {
+  const app = await setUpListed();
+  app.quirks[NODE_URL] = { fault: 'nodeUnreachable' };
+  app.dispatch(torSwitched(true));
+  await pass();
+  expect(app.inUse()).toBe(ONION);
+});
+
+test.each([
+  ['the user chose the node', 'nodeUnreachable', [nodeSelected(NODE_URL)]],
+  ["the fault is the proxy's", 'proxyUnreachable', []],
+])('no other node is even asked when %s', async (_why, fault, actions) => {
+  const app = await setUpListed();
+  actions.forEach((action) => app.dispatch(action));
+  app.quirks[NODE_URL] = { fault };
+  await pass(20 * POLL_MS);
+  expect([...app.asked]).toEqual([NODE_URL]);
+  expect(selectNodeProblem(app.getState())?.code).toBe(fault);
+});
+
+test('a fault that every node shows only to the scan comes to rest in a banner', async () => {
+  const app = await setUpListed();
+  app.sync.mockRejectedValue(new WalletError('nodeOtherChain'));
+  await pass(10 * POLL_MS);
+  expect(app.setNetwork.mock.calls.map(([{ node }]) => node.url)).toEqual([NODE_URL, SPARE]);
+  expect(selectNodeProblem(app.getState())?.code).toBe('nodeOtherChain');
+});
