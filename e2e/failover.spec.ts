@@ -1,5 +1,7 @@
 import { EVERYTHING, answerStatus } from '../tools/chain/faults';
 import { startRelay } from '../tools/chain/relay';
+import { GeneratedChain } from '../tools/generatedChain/GeneratedChain';
+import { serveChain } from '../tools/generatedChain/serveChain';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 import { createWallet } from './support/onboarding';
@@ -45,4 +47,32 @@ test('@failover a default node that fails gives way to the next, and a chosen on
   await expect(sign).toHaveText(`127.0.0.1:${relay.port}`);
   expect(spare.requests).toEqual([]);
   await spare.stop();
+});
+
+test("a chain that stands still is not Synced, and a far shorter one takes the user's word", async ({
+  phone,
+  page,
+  preview,
+}) => {
+  const chain = new GeneratedChain({ seed: 'unfit', transactionsPerBlock: 0 });
+  chain.mineUpTo(200);
+  const node = await serveChain(chain);
+  preview.settings.defaultNodeUrl = node.url;
+  await phone.open();
+  await createWallet(page);
+  await expect(shown(page, /^The newest block is more than 3 hours old/)).toBeVisible();
+  await expect(shown(page, /^As of .*2023/)).toBeVisible();
+  await inspect(page, 'stale-chain');
+
+  chain.reachToday();
+  chain.mineUpTo(400);
+  await expect(shown(page, 'Block 400')).toBeVisible();
+  chain.dropFrom(250);
+  await expect(shown(page, /^The node is behind.*Nothing was changed/)).toBeVisible();
+  await inspect(page, 'node-behind');
+  await button(page, 'Follow this node').click();
+  await inspect(page, 'follow-node');
+  await button(page, 'Confirm').click();
+  await expect(shown(page, 'Block 250')).toBeVisible();
+  await node.stop();
 });

@@ -33,6 +33,7 @@ const crawlNearKill: Fault = (request, forward) => {
 
 test('D5: a scan that is killed at 60% resumes near 60%', async () => {
   const chain = new GeneratedChain({ seed: 'killed scan', transactionsPerBlock: 0 });
+  chain.reachToday();
   chain.mineUpTo(HEIGHT);
   const relay = await keep(startRelay((await keep(serveChain(chain))).url));
   const status = { nettype: 'fakechain', synchronized: true, version: 16 };
@@ -61,7 +62,11 @@ test('D5: a scan that is killed at 60% resumes near 60%', async () => {
   relay.requests.length = 0;
   const app = await keep(openHeadlessApp({ directory, nodeUrl: relay.url }));
   await app.until((state) => selectIsSynced(state, progress.walletId));
-  const starts = relay.requests.filter(({ name }) => BLOCKS.test(name)).map(startOf);
+  // A request by ids starts at 0.
+  const starts = relay.requests
+    .filter(({ name }) => BLOCKS.test(name))
+    .map(startOf)
+    .filter(Boolean);
   expect(Math.min(...starts)).toBeGreaterThan(0.55 * HEIGHT);
   expect(Math.min(...starts)).toBeLessThanOrEqual(progress.height + 10);
 });

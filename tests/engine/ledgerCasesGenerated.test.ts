@@ -17,6 +17,7 @@ const PAGE = 4096;
 
 async function setUp() {
   const chain = new GeneratedChain({ seed: 'ledger cases', transactionsPerBlock: 0 });
+  chain.reachToday();
   chain.mineUpTo(20);
   const phone = await openPhone((await keep(serveChain(chain))).url, payee);
   await phone.sync();

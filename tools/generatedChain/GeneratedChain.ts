@@ -44,6 +44,11 @@ export class GeneratedChain {
     return this.blocks.length;
   }
 
+  /** The blocks from here on bear today's date. The app does not pay on a chain that ended long ago. */
+  reachToday(): void {
+    this.time = Math.floor(Date.now() / 1000);
+  }
+
   newKey() {
     return transactionKey(this.random.bytes(32));
   }
