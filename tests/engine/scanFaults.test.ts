@@ -39,7 +39,7 @@ describe.each([false, true])('reorgs (locked: %s)', (locked) => {
     const scan = await scanGenerated(chain);
     await scan.add('a', payee);
     if (locked) await scan.engine.lockWallets();
-    const held = holdRanges(scan.relay, 400, 500);
+    const held = holdRanges(scan.relay, 400, chain.height);
     const syncing = scan.engine.sync({ walletIds: ['a'], followAnyChain: true });
     await held.reached;
     reorg(20, 1210);
