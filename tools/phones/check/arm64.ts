@@ -9,5 +9,8 @@ const STACK_BYTES = 512 * 1024;
 export async function checkArm64() {
   const host = join(await buildCore(await arm64Toolchain(), ['archives', 'host']), 'host');
   const qemu = ['qemu-aarch64', '-cpu', 'cortex-a53', '-L', '/usr/aarch64-linux-gnu'];
-  testHost(['prlimit', `--stack=${STACK_BYTES}`, ...qemu, host], BINDING_TESTS);
+  testHost(
+    ['prlimit', `--stack=${STACK_BYTES}`, ...qemu, host],
+    [...BINDING_TESTS, 'tests/engine/scanDifferential.test.ts'],
+  );
 }
