@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { join } from 'node:path';
-import { DatabaseSync } from 'node:sqlite';
 
 import { EVERYTHING, hangUp } from '../../tools/chain/faults';
+import { damageRecords } from '../support/damageRecords';
 import { eventually } from '../support/eventually';
 import { order, sharedChain } from '../support/phones';
 import { copyReleasedProfile, EDITED_MEMO } from '../support/releasedProfile';
@@ -12,21 +12,6 @@ import { xmr } from '../support/xmr';
 
 const { chain, fund, mine, newShop, phoneWith, relayLate } = sharedChain();
 const toFaucet = (amount, memo?) => order(chain().faucetAddress, amount, memo);
-
-/** Breaks the seal of the records that the phone's first wallet has in such a collection. */
-function damageRecords(phone, collection: RegExp) {
-  const database = new DatabaseSync(join(phone.directory, 'records.db'));
-  const rows = database
-    .prepare('SELECT rowid, collection, sealed FROM records WHERE wallet = ?')
-    .all(phone.id)
-    .filter((row) => collection.test(row.collection));
-  for (const { rowid, sealed } of rows) {
-    const damaged = sealed.slice(0, 30) + (sealed[30] === 'A' ? 'B' : 'A') + sealed.slice(31);
-    database.prepare('UPDATE records SET sealed = ? WHERE rowid = ?').run(damaged, rowid);
-  }
-  database.close();
-  expect(rows).not.toEqual([]);
-}
 
 /** Adds a second wallet, and returns a check that it has come to no harm. */
 async function addHealthyWallet(phone) {
@@ -54,7 +39,7 @@ test.each([
     await phone.newAddress(phone.id, 'Shop');
     await phone.setMemo(phone.id, txid, 'Salary');
     const checkHealthy = await addHealthyWallet(phone);
-    await phone.restart(() => damageRecords(phone, collection));
+    await phone.restart(() => damageRecords(phone.directory, collection, phone.id));
     await phone.sync();
 
     const healthy = await checkHealthy();
@@ -74,7 +59,7 @@ test('E13: a wallet that lost a payment pays again only after it has moved its c
   const [phone, shop] = [await phoneWith(2, 2), await newShop()];
   const checkHealthy = await addHealthyWallet(phone);
   const lost = await phone.sendRefused(phone.review(phone.id, order(shop.address, 1)));
-  await phone.restart(() => damageRecords(phone, /payment/i));
+  await phone.restart(() => damageRecords(phone.directory, /payment/i, phone.id));
   await phone.sync();
 
   expect((await checkHealthy()).losses).toEqual([]);
