@@ -118,6 +118,9 @@ test('a payment in doubt can be paused and cancelled, and its loss has a safe wa
     await button(page, 'Back').click();
     await expect.poll(() => chain.pool()).not.toEqual([]);
     await chain.mine(1);
-    await expect(shown(page, 'The record of a payment is lost')).toBeHidden();
+    await expect(shown(page, /You can pay again once that has 31 confirmations/)).toBeVisible();
+    await inspect(page, 'home-moved');
+    await chain.mine(30);
+    await expect(shown(page, /You can pay again|record of a payment/)).toBeHidden();
   });
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { type Problem, toProblem } from '../monero/WalletError';
 
 /** Runs one piece of work at a time, and keeps its failure for the screen to show. */
@@ -22,5 +22,5 @@ export function useAction() {
     }
   }
 
-  return { run, busy, problem };
+  return { run, busy, problem, isRunning: useCallback(() => isRunning.current, []) };
 }

@@ -78,7 +78,7 @@ test('E13: a wallet that lost a payment pays again only after it has moved its c
   const move = await phone.send(phone.reviewSafetyMove(phone.id));
   expect(move.keyImages).toEqual(expect.arrayContaining(lost.keyImages));
   await expectRefusals();
-  await mine(phone, 10);
+  await mine(phone, 31);
   expect((await phone.read(phone.id)).balance).toBe(xmr(4) - move.fee);
 
   await phone.send(phone.review(phone.id, order(shop.address, 1)));

@@ -81,7 +81,9 @@ async function signAnewIfUndercut({ txid, memo, status, direction, kind }) {
   const verb = isOnlyTry && !plan.mayBeCancelled ? 'reviewPayAgain' : 'reviewCancel';
   const outcome = await pay(plan, [verb, txid]);
   // Its input may be gone, or be back and still locked.
-  expect(outcome).toMatch(/^(sent|checking|paymentSettled|notEnoughFunds|funds.*)$/);
+  expect(outcome).toMatch(
+    /^(sent|checking|payment(Settled|InputLost|Ended)|notEnoughFunds|funds.*)$/,
+  );
   count(`signed anew after a reorg: ${outcome}`);
 }
 
@@ -127,7 +129,7 @@ async function react(plan, outcome) {
   if (plan.reaction === 'resend') return payer.ask('resend', row.txid);
   plan.mayBeCancelled = plan.reaction === 'reviewCancel';
   const reacted = await pay(plan, [plan.reaction, row.txid], { taps: plan.taps });
-  expect(reacted).toMatch(/^(sent|checking|paymentSettled)$/);
+  expect(reacted).toMatch(/^(sent|checking|paymentSettled|paymentEnded)$/);
 }
 
 /** Two reviews that are never confirmed. The second needs the first one's coins, and others. */

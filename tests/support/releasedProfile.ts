@@ -84,6 +84,9 @@ export function comparable(profile) {
       .filter(({ kind, status }) => kind !== 'cancel' || status === 'confirmed')
       .map((row) => {
         if (row.txid === made.selfPayment.txid) return { ...row, kind: 'move' };
+        // 0.1.0 counted a sweep in doubt as money on its way.
+        if (row.kind.endsWith('claim') && row.status === 'checking')
+          return { ...row, effect: null };
         if (row.txid !== made.cancelling.txid) return row;
         return { ...row, effect: null, status: row.status.replace('checking', 'cancelling') };
       })

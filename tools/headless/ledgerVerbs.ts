@@ -1,8 +1,8 @@
+import { chartOf } from '../../src/monero/ledger/chart';
 import type { Losses } from '../../src/monero/ledger/facts';
 import type { HistoryRow } from '../../src/monero/ledger/rows';
 import { coinsOf, isSpendable } from '../../src/monero/ledger/view';
 import { WalletError } from '../../src/monero/WalletError';
-import { readBalanceHistory } from '../../src/store/history/balanceHistory';
 import { filterHistory } from '../../src/store/history/filterHistory';
 import { FIRST_ROWS, readHistory } from '../../src/store/history/readHistory';
 import { setMemo } from '../../src/store/history/setMemo';
@@ -56,7 +56,7 @@ export function figuresOf(state: RootState, id: string) {
     unlocking,
     timeLocked: timeLocked.map(({ amount, until }) => ({ amount: amount as bigint, until })),
     losses: (Object.keys(losses) as (keyof Losses)[]).filter((loss) =>
-      loss === 'payments' ? selectView(state, id).suspects !== undefined : losses[loss],
+      loss === 'payments' ? selectView(state, id).lostPayment : losses[loss],
     ),
     missedInputs: selectStartDoubt(state, id) === 'missedInputs',
     /** Those that hold money. */
@@ -109,11 +109,12 @@ function linksOf(state: RootState, id: string) {
 }
 
 /** What a user reads of a wallet, and notes in it. */
-export function ledgerVerbs({ dispatch, getState }: HeadlessApp) {
+export function ledgerVerbs({ dispatch, getState, services }: HeadlessApp) {
   const figures = (id: string) => figuresOf(getState(), id);
   const links = (id: string) => linksOf(getState(), id);
   const shown = (id: string, rows: readonly HistoryRow[]) => rowsOf(getState(), id, rows);
   const rows = async (id: string) => shown(id, await dispatch(readHistory(id)));
+  const chart = (id: string) => chartOf(selectView(getState(), id), services.clock.now());
   const searchable = new Map<string, HistoryRow[]>();
 
   return {
@@ -123,6 +124,7 @@ export function ledgerVerbs({ dispatch, getState }: HeadlessApp) {
     rows,
     home: (id: string) => ({
       ...figures(id),
+      chart: chart(id),
       rows: shown(id, selectRecentRows(getState(), id) ?? []),
     }),
     /** The unspent ones. */
@@ -135,7 +137,7 @@ export function ledgerVerbs({ dispatch, getState }: HeadlessApp) {
         isSpendable: isSpendable(view, coin),
       }));
     },
-    chart: (id: string) => dispatch(readBalanceHistory(id)),
+    chart,
     /** Does what the History screen does, and gives the first screenful. */
     openHistory: async (id: string) => shown(id, await dispatch(readHistory(id, FIRST_ROWS))),
     /** What History does when its search field is tapped. */

@@ -78,6 +78,8 @@ export interface Payment {
   wasInDoubt: boolean;
   /** The user has stopped the automatic resending. */
   isPaused?: boolean;
+  /** It counted as not paid for good, so the recipient may have been paid anew from other coins. */
+  wasGivenUp?: true;
 }
 
 /** How a new attempt is stored, which is the truth if the app is killed before the node replies. */

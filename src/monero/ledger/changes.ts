@@ -1,8 +1,7 @@
-// The one way in which a wallet's facts change. What does not change keeps its identity, so that the
-// caller can tell what to store.
-import { confirmationsOf, DEEPEST_REORG, BLOCK_SECONDS } from '../chain';
+// How a wallet's facts change. What does not change keeps its identity, so that the caller can tell
+// what to store.
+import { BLOCK_SECONDS, confirmationsOf } from '../chain';
 import { withSubaddresses } from './addressBook';
-import { unspentCoins } from './coins';
 import { extendDigest } from './digest';
 import {
   type ChainChanges,
@@ -14,9 +13,11 @@ import {
   type Subaddress,
   type WalletFacts,
 } from './facts';
-import { inputKey, type Payment } from './Payment';
+import { suspectsIn } from './lostPayment';
+import { inputKey, isOutgoing, type Payment } from './Payment';
 import {
   indexChain,
+  isGivenUp,
   isUnseen,
   missingInputs,
   type TrackedPayment,
@@ -131,18 +132,6 @@ function movedHead(
   };
 }
 
-/** What is spendable now, and what a reorg could make so again. */
-function suspectsIn(all: readonly ChainTransaction[], head: ChainHead): string[] {
-  const isFinal = ({ height }: ChainTransaction) =>
-    confirmationsOf(height, head.height) > DEEPEST_REORG;
-  return unspentCoins(
-    all.map((it) => (isFinal(it) ? it : { ...it, spends: [] })),
-    head,
-  )
-    .filter(({ unlockHeight }) => unlockHeight <= head.height)
-    .flatMap(({ keyImage }) => keyImage ?? []);
-}
-
 /** A chain that is shorter than the one before has to catch up before its blocks count. */
 function noteLostInputs(facts: WalletFacts, heightBefore: number): WalletFacts {
   const { head, payments } = facts;
@@ -162,7 +151,10 @@ function observePayments(facts: WalletFacts, now: number): WalletFacts {
   const doubted = trackPayments(facts).map((tracked) => withLapsedTrust(tracked, now));
   const payments = trackPayments({ ...facts, payments: doubted }).flatMap(({ payment, state }) => {
     const isGood = state.status === 'pending' || state.status === 'confirmed';
-    const shown = isGood || payment.wasInDoubt ? payment : { ...payment, wasInDoubt: true };
+    let shown = isGood || payment.wasInDoubt ? payment : { ...payment, wasInDoubt: true };
+    if (!shown.wasGivenUp && isOutgoing(shown) && isGivenUp(state, facts.head.height)) {
+      shown = { ...shown, wasGivenUp: true };
+    }
     const isOld =
       'height' in state && confirmationsOf(state.height, facts.head.height) >= KEPT_CONFIRMATIONS;
     if (!isOld) return shown;

@@ -1,6 +1,7 @@
 import { atomicText } from '../amount';
 import { WalletError } from '../WalletError';
 import type { ChangeSet } from './changes';
+import type { ChainTransaction } from './facts';
 import {
   amountOf,
   type Attempt,
@@ -11,7 +12,7 @@ import {
   type PaymentIntent,
   UNANSWERED,
 } from './Payment';
-import { isOpen, isUnseen } from './paymentState';
+import { inputsOf, isOpen, isUnseen, notInDoubt } from './paymentState';
 import { noteOfAttempt } from './rows';
 import { refuseSecondPayment } from './secondPayment';
 import type { WalletView } from './view';
@@ -26,6 +27,7 @@ export interface Confirmation {
 /** What Confirm stores. The ledger may have moved since Review, so this checks it once more. */
 export function confirmationChanges(
   view: WalletView,
+  chain: readonly ChainTransaction[],
   allViews: readonly WalletView[],
   confirmation: Confirmation,
   now: number,
@@ -35,6 +37,10 @@ export function confirmationChanges(
     replaces === undefined
       ? newPayment(view, allViews, confirmation, now)
       : withAttempt(view, replaces, attempt);
+  const inputs = new Set(keyImagesOf(attempt));
+  if (chain.some((it) => inputsOf(it).some((keyImage) => inputs.has(keyImage)))) {
+    throw new WalletError(isOutgoing(payment) ? 'paymentOutdated' : 'linkUsed');
+  }
   const note = noteOfAttempt({ payment, memo: intent.memo }, attempt);
   if (intent.kind === 'link') {
     const amount = atomicText(amountOf(attempt) - BigInt(intent.claimFee ?? 0));
@@ -66,7 +72,7 @@ function newPayment(
 
 function withAttempt({ payments }: WalletView, id: string, attempt: Attempt): Payment {
   const earlier = payments.find(({ payment }) => payment.id === id);
-  if (!earlier || !isUnseen(earlier.state)) throw new WalletError('paymentSettled');
+  if (!earlier || !isUnseen(earlier.state)) throw notInDoubt(earlier?.state);
   const { payment } = earlier;
   const inputs = keyImagesOf(newestAttempt(payment));
   if (!keyImagesOf(attempt).every((keyImage) => inputs.includes(keyImage))) {

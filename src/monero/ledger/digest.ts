@@ -4,6 +4,7 @@
 // It can take in new transactions and a greater height. After any other change, or for a new payment,
 // it must be made again from the whole chain.
 import { atomicText } from '../amount';
+import { extendSeries } from './balanceSeries';
 import { accountsOf, effectOf, isLockedByTime, unlockHeightOf } from './coins';
 import type { ChainTransaction, Digest, WalletFacts } from './facts';
 import { keyImagesOf, type Payment } from './Payment';
@@ -72,6 +73,7 @@ export function extendDigest(
   return {
     transactions,
     rest: Object.fromEntries([...rest].map(([account, sum]) => [account, atomicText(sum)])),
+    series: extendSeries(digest.series, added.filter(hasRow)),
     highestPaidIndex,
     missesInputs: digest.missesInputs || added.some(({ missesInputs }) => missesInputs),
   };

@@ -69,11 +69,19 @@ export interface ChainHead {
   awaitsEngine?: true;
 }
 
+export interface BalanceStep {
+  /** Milliseconds since 1970. */
+  time: number;
+  balance: AtomicText;
+}
+
 /** The confirmed transactions that the view needs, and the sums of the others. See digest.ts. */
 export interface Digest {
   transactions: ChainTransaction[];
   /** What the others add up to, by account. */
   rest: Record<number, AtomicText>;
+  /** For the chart. */
+  series: BalanceStep[];
   /** Of the first account. */
   highestPaidIndex: number;
   missesInputs: boolean;
@@ -106,10 +114,7 @@ export interface Subaddress extends SubaddressIndex {
 export interface Losses {
   labels?: true;
   notes?: true;
-  /**
-   * The lost payment may still be mined, and nothing says whom it pays. These are the coins that it
-   * could spend, or null until the wallet has been at the tip.
-   */
+  /** The coins that it could spend, or null until the wallet has been at the tip. */
   payments?: { suspects: string[] | null };
 }
 
@@ -127,7 +132,7 @@ export interface WalletFacts {
 
 export const NO_FACTS: WalletFacts = {
   head: { cursor: null, height: 0, count: 0, asOf: null, pool: [], lostInputs: {} },
-  digest: { transactions: [], rest: {}, highestPaidIndex: 0, missesInputs: false },
+  digest: { transactions: [], rest: {}, series: [], highestPaidIndex: 0, missesInputs: false },
   payments: [],
   notes: {},
   subaddresses: [],

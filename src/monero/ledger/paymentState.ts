@@ -1,7 +1,7 @@
 // A payment's state follows from the chain and the pool each time. Transactions never expire, and a
 // node can refuse one and still relay it, so only the chain ends a payment, and a reorg reopens it.
-import { UNLOCK_CONFIRMATIONS } from '../chain';
-import type { Problem } from '../WalletError';
+import { confirmationsOf, DEEPEST_REORG, UNLOCK_CONFIRMATIONS } from '../chain';
+import { type Problem, WalletError } from '../WalletError';
 import type { ChainTransaction, Coin, WalletFacts } from './facts';
 import {
   type Attempt,
@@ -37,14 +37,18 @@ export function indexChain({ digest, head }: Pick<WalletFacts, 'digest' | 'head'
   const heights = new Map<string, number>();
   const coins = new Map<string | null, Coin>();
   const spenders = new Map<string, ChainTransaction>();
+  const linkCoins = new Set<string | undefined>();
   for (const transaction of digest.transactions) {
     heights.set(transaction.txid, transaction.height ?? 0);
+    linkCoins.add(transaction.link?.keyImage);
     for (const coin of transaction.coins) coins.set(coin.keyImage, coin);
     for (const keyImage of inputsOf(transaction)) spenders.set(keyImage, transaction);
   }
   return {
     heights,
     spenders,
+    /** Of the links that the wallet funded. */
+    linkCoins,
     pooled: new Set(head.pool.map(({ txid }) => txid)),
     /** Undefined if the chain no longer has the coin where it was signed for. */
     coinFor({ keyImage, outputIndex }: Input): Coin | undefined {
@@ -60,9 +64,11 @@ export function inputsOf({ spends = [], linkSpends = [] }: ChainTransaction): st
   return spends.map(({ keyImage }) => keyImage).concat(linkSpends);
 }
 
-/** A link's coin is no coin of the wallet that sweeps it, so it is never missed. */
+/** The wallet cannot see the coin that a claim spends, so it never misses that one. */
 export function missingInputs(payment: Payment, attempt: Attempt, chain: ChainIndex): Input[] {
-  return isOutgoing(payment) ? attempt.inputs.filter((input) => !chain.coinFor(input)) : [];
+  if (isOutgoing(payment)) return attempt.inputs.filter((input) => !chain.coinFor(input));
+  const isReclaim = payment.intent.kind === 'reclaim';
+  return attempt.inputs.filter(({ keyImage }) => isReclaim && !chain.linkCoins.has(keyImage));
 }
 
 export function trackPayments(facts: WalletFacts, chain = indexChain(facts)): TrackedPayment[] {
@@ -103,7 +109,8 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
   const attempt = pooled ?? newestAttempt(payment);
   const isInPool = pooled !== undefined;
   const isVoid = missingInputs(payment, attempt, chain).length > 0;
-  const reason = isInPool ? null : isVoid ? INPUT_LOST : payment.doubt;
+  const doubt = payment.wasGivenUp && !attempt.cancels ? RETURNED : payment.doubt;
+  const reason = isInPool ? null : isVoid ? INPUT_LOST : doubt;
   if (attempt.cancels) return { status: 'cancelling', attempt, isInPool, reason };
   return reason
     ? { status: 'checking', attempt, reason }
@@ -111,6 +118,15 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
 }
 
 const INPUT_LOST: Problem = { code: 'paymentInputLost' };
+const RETURNED: Problem = { code: 'paymentReturned' };
+
+/** It is not paid, and the app no longer guards against a reorg that would change that. */
+export function isGivenUp(state: PaymentState, chainHeight: number): boolean {
+  return (
+    state.status === 'notPaid' &&
+    (state.cause === 'inputLost' || confirmationsOf(state.height, chainHeight) > DEEPEST_REORG)
+  );
+}
 
 /** It can still be mined on the present chain. */
 export function isOpen({ status }: PaymentState): boolean {
@@ -127,17 +143,25 @@ export function doubtOf(state: PaymentState): Problem | null {
   return 'reason' in state ? state.reason : null;
 }
 
+/** Why a way out that was offered a moment ago is closed. */
+export function notInDoubt(state: PaymentState | undefined): WalletError {
+  if (state?.status === 'notPaid') return new WalletError('paymentEnded');
+  return new WalletError((state && doubtOf(state)?.code) ?? 'paymentSettled');
+}
+
 /** What the user can do about a payment in doubt. None of it can pay twice. */
 export function waysOut({ payment, state }: TrackedPayment) {
   const reason = doubtOf(state);
   if (!reason) return undefined;
   const canCancel = isOutgoing(payment) && reason !== INPUT_LOST;
+  const canResend = reason !== INPUT_LOST && reason !== RETURNED;
   return {
     reason,
-    canResend: reason !== INPUT_LOST,
+    canResend,
     canCancel,
     // A link's key comes from the inputs of its first transaction.
-    canPayAgain: canCancel && state.status === 'checking' && payment.intent.kind !== 'link',
+    canPayAgain:
+      canCancel && canResend && state.status === 'checking' && payment.intent.kind !== 'link',
     isPaused: payment.isPaused === true,
   };
 }

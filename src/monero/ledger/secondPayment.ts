@@ -3,7 +3,7 @@ import { confirmationsOf, DEEPEST_REORG, UNLOCK_CONFIRMATIONS } from '../chain';
 import { WalletError } from '../WalletError';
 import type { ChainTransaction } from './facts';
 import { isOutgoing, isToItself, keyImagesOf, payingAttempt, type PaymentIntent } from './Payment';
-import { inputsOf, isUnseen, type TrackedPayment } from './paymentState';
+import { inputsOf, isGivenUp, isUnseen, type TrackedPayment } from './paymentState';
 import type { WalletView } from './view';
 
 type Asked = PaymentIntent['recipients'][number];
@@ -12,6 +12,8 @@ type Asked = PaymentIntent['recipients'][number];
 interface Earlier extends TrackedPayment {
   /** Of the block that decided it. */
   confirmations: number;
+  /** Another transaction took its inputs, and a reorg could still give them back. */
+  couldReturn: boolean;
   isAboutTheSameAmount: boolean;
 }
 
@@ -48,15 +50,9 @@ function earlierPayments(views: readonly WalletView[], intent: PaymentIntent): E
         'height' in state ? state.height : null,
         facts.head.height,
       );
-      return { ...tracked, confirmations, isAboutTheSameAmount: pairs.includes(true) };
+      const couldReturn = state.status === 'notPaid' && !isGivenUp(state, facts.head.height);
+      return { ...tracked, confirmations, couldReturn, isAboutTheSameAmount: pairs.includes(true) };
     }),
-  );
-}
-
-/** Another transaction took its inputs, and a reorg could still give them back. */
-function couldReturn({ state, confirmations }: Earlier): boolean {
-  return (
-    state.status === 'notPaid' && state.cause !== 'inputLost' && confirmations <= DEEPEST_REORG
   );
 }
 
@@ -64,17 +60,21 @@ export function paymentReplaced(needed = DEEPEST_REORG + 1): WalletError {
   return new WalletError('paymentReplaced', { needed });
 }
 
+export function safetyMoveUnderWay(): WalletError {
+  return new WalletError('safetyMoveUnderWay', { needed: DEEPEST_REORG + 1 });
+}
+
 /** `views` are those of all wallets. Throws while the payment could be a second one. */
 export function refuseSecondPayment(views: readonly WalletView[], intent: PaymentIntent): void {
-  const hasLostPayment = views.some(
-    (view) => view.walletId === intent.walletId && view.suspects !== undefined,
-  );
+  const lostPayment = views.find(({ walletId }) => walletId === intent.walletId)?.lostPayment;
   const leavesWallet = isOutgoing({ intent }) && !isToItself(intent);
-  if (hasLostPayment && leavesWallet) throw new WalletError('paymentRecordLost');
+  if (lostPayment && leavesWallet) {
+    throw lostPayment.isMoved ? safetyMoveUnderWay() : new WalletError('paymentRecordLost');
+  }
 
   const earlier = earlierPayments(views, intent);
   if (earlier.some(({ state }) => isUnseen(state))) throw new WalletError('paymentUnsettled');
-  const replaced = earlier.filter((it) => it.state.status === 'cancelling' || couldReturn(it));
+  const replaced = earlier.filter((it) => it.state.status === 'cancelling' || it.couldReturn);
   // Only the coins of its own wallet can be tied to it.
   if (replaced.some(({ payment }) => payment.intent.walletId !== intent.walletId)) {
     throw paymentReplaced();
@@ -99,7 +99,7 @@ export function tiesFor(
   intent: PaymentIntent,
 ): string[][] {
   return earlierPayments([view], intent)
-    .filter(couldReturn)
+    .filter(({ couldReturn }) => couldReturn)
     .map(({ payment }) => {
       const tied = new Set(keyImagesOf(payingAttempt(payment)));
       for (const transaction of chain) {

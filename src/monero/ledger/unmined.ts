@@ -5,6 +5,7 @@ import type { ChainTransaction, WalletFacts } from './facts';
 import { amountOf, type Attempt, isOutgoing, keyImagesOf, type Payment } from './Payment';
 import {
   type ChainIndex,
+  doubtOf,
   inputsOf,
   isUnseen,
   missingInputs,
@@ -23,8 +24,9 @@ export function unminedTransactions(
         .map(({ txid }) => txid),
     ),
   );
+  // Money out counts as gone while in doubt, and money in does not count yet.
   const expected = payments
-    .filter(({ state }) => isUnseen(state))
+    .filter(({ payment, state }) => isUnseen(state) && (isOutgoing(payment) || !doubtOf(state)))
     .map(({ payment, state }) => expectedTransaction(payment, state.attempt, chain));
 
   const taken = new Set<string>();

@@ -8,6 +8,7 @@ import { unlockHeightOf, unspentOf } from '../../../tests/support/ledgerModel/Mo
 import { WALLETS } from '../../../tests/support/ledgerModel/ModelPhone';
 import { createWorld, MOVES } from '../../../tests/support/ledgerModel/moves';
 import { WalletError } from '../WalletError';
+import { chartOf } from './chart';
 import { hasRow, RECENT_COUNT } from './digest';
 import { doubtOf, isOpen } from './paymentState';
 import { chainRow, mergeRows } from './rows';
@@ -43,6 +44,8 @@ function expectFiguresToAgree(phone, id) {
   const waiting = [...unlocking, ...timeLocked.filter(({ isMined }) => isMined)];
   assert.equal(unlocked + held + amountOf(waiting), total);
   assert.equal(amountOf(coinsOf(view, chain).filter((coin) => isSpendable(view, coin))), unlocked);
+
+  assert.equal(chartOf(view, 0).at(-1)?.balance ?? 0n, total);
 
   const undigested = phone.view(id, { ...facts, digest: { transactions: chain, rest: {} } });
   assert.deepEqual(view.balance, undigested.balance);

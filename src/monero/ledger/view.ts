@@ -5,6 +5,7 @@ import { type OwnedCoin, unspentCoins } from './coins';
 import { newestWithRows, RECENT_COUNT } from './digest';
 import type { ChainTransaction, WalletFacts } from './facts';
 import { linksOf, type PaymentLink } from './links';
+import { lostPaymentOf } from './lostPayment';
 import { isOutgoing, keyImagesOf, payingAttempt } from './Payment';
 import { doubtOf, indexChain, isOpen, type TrackedPayment, trackPayments } from './paymentState';
 import { chainRow, type HistoryRow, mergeRows, unminedRows } from './rows';
@@ -20,8 +21,7 @@ export interface WalletView extends Unmined {
   unminedRows: HistoryRow[];
   /** The newest rows of all. */
   recentRows: HistoryRow[];
-  /** While a lost payment could be mined, the coins that it could spend, or null if not known yet. */
-  suspects: string[] | null | undefined;
+  lostPayment: ReturnType<typeof lostPaymentOf>;
 }
 
 /** `transfersIn` are other wallets' payments to this one. */
@@ -54,9 +54,6 @@ export function viewOf(
     chainRow(transaction, facts.notes[transaction.txid]),
   );
 
-  const suspects = facts.losses.payments?.suspects?.filter(
-    (keyImage) => chain.coinFor({ keyImage }) && !chain.spenders.has(keyImage),
-  );
   return {
     ...unmined,
     walletId,
@@ -66,11 +63,7 @@ export function viewOf(
     links: linksOf(facts, payments),
     unminedRows: rows,
     recentRows: mergeRows(rows, recent, RECENT_COUNT),
-    suspects: suspects
-      ? suspects.length > 0
-        ? suspects
-        : undefined
-      : facts.losses.payments && null,
+    lostPayment: lostPaymentOf(facts, chain),
   };
 }
 

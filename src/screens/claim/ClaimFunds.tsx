@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useAction } from '../../hooks/useAction';
+import { useReviewAction } from '../../hooks/payment/useReviewAction';
 import { useFormat } from '../../hooks/useFormat';
 import type { AtomicText } from '../../monero/amount';
 import { prepareClaim } from '../../store/links/claimLink';
@@ -55,7 +55,7 @@ function Claimable({
   const wallets = useAppSelector(selectWallets);
   const [walletId, setWalletId] = useState(activeId);
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
-  const claiming = useAction();
+  const claiming = useReviewAction();
 
   return (
     <Screen

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
-import { useLedgerReading } from '../../hooks/useLedgerReading';
-import { readBalanceHistory } from '../../store/history/balanceHistory';
+import { chartOf } from '../../monero/ledger/chart';
+import { selectView } from '../../store/ledger/ledgerSelectors';
 import { useFormat } from '../../hooks/useFormat';
 import { Chart } from '../../components/Chart/Chart';
 import { Section } from '../../components/Section/Section';
@@ -12,17 +12,17 @@ export function BalanceChart({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isHidden = useAppSelector((state) => state.preferences.hideBalance);
-  const history = useLedgerReading(readBalanceHistory, walletId, undefined).value;
+  const view = useAppSelector((state) => selectView(state, walletId));
   const points = useMemo(
     () =>
-      history?.map(({ time, balance }) => ({
+      chartOf(view, view.facts.head.asOf ?? 0).map(({ time, balance }) => ({
         time,
         value: Number(balance),
         label: format.xmr(balance),
       })),
-    [history, format],
+    [view, format],
   );
-  if (isHidden || !points?.length) return null;
+  if (isHidden || points.length === 0) return null;
   return (
     <Section title={t('chart.balance')}>
       <Chart key={walletId} steps label={t('chart.balance')} points={points} height={96} />

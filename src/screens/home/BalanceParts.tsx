@@ -8,17 +8,29 @@ import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { sumAtomic } from '../../monero/amount';
 import { minutesUntil } from '../../monero/chain';
+import type { Balance } from '../../monero/ledger/balance';
 import { selectBalance, selectHead } from '../../store/ledger/ledgerSelectors';
 
 /** Of each kind. The last line then sums up all the later parts. */
 const MOST_LINES = 3;
 
-function fewLines<Part extends { amount: bigint }>(parts: readonly Part[]): Part[] {
-  const later = parts.slice(MOST_LINES - 1);
+function fewLines<Part extends { amount: bigint }>(
+  parts: readonly Part[],
+  most = MOST_LINES,
+): Part[] {
+  const later = parts.slice(most - 1);
   const last = later.at(-1);
   const amount = sumAtomic(later.map((part) => part.amount));
-  return [...parts.slice(0, MOST_LINES - 1), ...(last ? [{ ...last, amount }] : [])];
+  return [...parts.slice(0, most - 1), ...(last ? [{ ...last, amount }] : [])];
 }
+
+const lockLines = (parts: Balance['timeLocked']) => [
+  ...fewLines(parts.filter(({ until }) => until !== null)),
+  ...fewLines(
+    parts.filter(({ until }) => until === null),
+    1,
+  ),
+];
 
 /** What cannot be spent now, and why. The soonest leads. */
 export function BalanceParts({ walletId }: { walletId: string }) {
@@ -40,11 +52,11 @@ export function BalanceParts({ walletId }: { walletId: string }) {
   if (incoming > 0n) lines.push(['receive', t('home.incoming', { amount: xmr(incoming) })]);
 
   const mined = balance.timeLocked.filter(({ isMined }) => isMined);
-  for (const { amount, until } of fewLines(mined)) {
+  for (const { amount, until } of lockLines(mined)) {
     const values = { amount: xmr(amount), date: format.moment(until ?? 0) };
     lines.push(['alert', t(until === null ? 'home.lockedForEver' : 'home.lockedUntil', values)]);
   }
-  for (const { amount, until } of fewLines(lockedOnItsWay)) {
+  for (const { amount, until } of lockLines(lockedOnItsWay)) {
     const values = { amount: xmr(amount), date: format.moment(until ?? 0) };
     const key = until === null ? 'home.incomingLockedForEver' : 'home.incomingLockedUntil';
     lines.push(['alert', t(key, values)]);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/store';
-import { useAction } from '../../hooks/useAction';
+import { useReviewAction } from '../../hooks/payment/useReviewAction';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
@@ -29,7 +29,7 @@ export function LinkCard({ link, onShare }: { link: PaymentLink; onShare: () => 
   const format = useFormat();
   const mask = useAmountMask();
   const dispatch = useAppDispatch();
-  const action = useAction();
+  const action = useReviewAction();
   const { id, state, confirmations, reclaimWanted } = link;
   const { icon, color } = LOOKS[state];
   const needed = UNLOCK_CONFIRMATIONS;

@@ -179,3 +179,21 @@ test('a refused payment reads "Checking", leaves no form behind, and can be canc
     node.transactions.flatMap(({ outputs }) => outputs).filter(({ address }) => address === PAYEE),
   ).toEqual([]);
 });
+
+test('leaving a payment while its cancellation waits for the node ends that build', async () => {
+  const { node, store } = await openSend();
+  node.refusal = 'invalid';
+  await fireEvent.changeText(field('Amount'), '1');
+  await expectReviewed('1 XMR');
+  await press('Confirm');
+  await enterPin();
+  await press(/Checking/);
+
+  node.buildGate = new Promise(() => {});
+  await press(/Cancel payment/);
+  await waitFor(() =>
+    expect(store.getState().payments.review).toMatchObject({ step: 'preparing' }),
+  );
+  await press('Back');
+  await waitFor(() => expect(store.getState().payments.review).toBeNull());
+});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useAppDispatch, useAppStore } from '../../hooks/store';
-import { useAction } from '../../hooks/useAction';
+import { useReviewAction } from '../../hooks/payment/useReviewAction';
 import { useFormat } from '../../hooks/useFormat';
 import { doubtOf, type WaysOut as Ways } from '../../monero/ledger/paymentState';
 import { selectPayment } from '../../store/ledger/ledgerSelectors';
@@ -27,7 +27,7 @@ export function WaysOut({
   const format = useFormat();
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const { run, busy, problem } = useAction();
+  const { run, busy, problem } = useReviewAction();
 
   async function resend() {
     await dispatch(broadcastPayment(paymentId));
@@ -37,54 +37,61 @@ export function WaysOut({
     else if (state?.status !== 'notPaid') showToast(t('review.sent'));
   }
 
-  // Its bytes are void for as long as a coin that they spend is missing.
-  if (!canResend) return <Notice tone="warning" icon="clock" message={format.problem(reason)} />;
-
   return (
     <>
-      <Notice
-        tone="warning"
-        icon="clock"
-        title={format.problem(reason)}
-        message={t(isPaused ? 'transaction.paused' : 'transaction.checking')}
-        action={{ label: t('common.switchNode'), onPress: () => router.navigate(ROUTES.nodes) }}
-      />
-      {problem && <ProblemNotice problem={problem} />}
-      <CardGroup>
-        <Row
-          icon="refresh"
-          title={t('transaction.resend')}
-          caption={t('transaction.resendHint')}
-          disabled={busy}
-          onPress={() => run(resend)}
-        />
-        <Row
+      {canResend ? (
+        <Notice
+          tone="warning"
           icon="clock"
-          title={t(isPaused ? 'transaction.resume' : 'transaction.pause')}
-          caption={t(isPaused ? 'transaction.resumeHint' : 'transaction.pauseHint')}
-          disabled={busy}
-          onPress={() => run(() => dispatch(pauseResending(paymentId, !isPaused)))}
+          title={format.problem(reason)}
+          message={t(isPaused ? 'transaction.paused' : 'transaction.checking')}
+          action={{ label: t('common.switchNode'), onPress: () => router.navigate(ROUTES.nodes) }}
         />
-        {canPayAgain && (
-          <Row
-            icon="send"
-            title={t('transaction.payAgain')}
-            caption={t('transaction.payAgainHint')}
-            disabled={busy}
-            onPress={() => run(() => dispatch(preparePayAgain(paymentId)))}
-          />
-        )}
-        {canCancel && (
-          <Row
-            icon="undo"
-            iconColor="danger"
-            title={t('transaction.cancel')}
-            caption={t('transaction.cancelHint')}
-            disabled={busy}
-            onPress={() => run(() => dispatch(prepareCancel(paymentId)))}
-          />
-        )}
-      </CardGroup>
+      ) : (
+        <Notice tone="warning" icon="clock" message={format.problem(reason)} />
+      )}
+      {problem && <ProblemNotice problem={problem} />}
+      {(canResend || canCancel) && (
+        <CardGroup>
+          {canResend && (
+            <Row
+              icon="refresh"
+              title={t('transaction.resend')}
+              caption={t('transaction.resendHint')}
+              disabled={busy}
+              onPress={() => run(resend)}
+            />
+          )}
+          {canResend && (
+            <Row
+              icon="clock"
+              title={t(isPaused ? 'transaction.resume' : 'transaction.pause')}
+              caption={t(isPaused ? 'transaction.resumeHint' : 'transaction.pauseHint')}
+              disabled={busy}
+              onPress={() => run(() => dispatch(pauseResending(paymentId, !isPaused)))}
+            />
+          )}
+          {canPayAgain && (
+            <Row
+              icon="send"
+              title={t('transaction.payAgain')}
+              caption={t('transaction.payAgainHint')}
+              disabled={busy}
+              onPress={() => run(() => dispatch(preparePayAgain(paymentId)))}
+            />
+          )}
+          {canCancel && (
+            <Row
+              icon="undo"
+              iconColor="danger"
+              title={t('transaction.cancel')}
+              caption={t('transaction.cancelHint')}
+              disabled={busy}
+              onPress={() => run(() => dispatch(prepareCancel(paymentId)))}
+            />
+          )}
+        </CardGroup>
+      )}
     </>
   );
 }

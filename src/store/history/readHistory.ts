@@ -26,14 +26,20 @@ export const readHistory = (walletId: string, limit = Infinity) =>
 /** The row of a transaction, or of the attempt that has taken its place. Null if there is none. */
 export const findRow =
   (walletId: string, txid: string): AppThunk<Promise<HistoryRow | null>> =>
-  async (dispatch, getState) => {
-    const attempts = selectPayment(getState(), txid)?.payment.attempts ?? [];
-    const isSibling = (row: HistoryRow) =>
-      attempts.some((it) => it.txid === row.txid && !it.cancels);
-    for (const limit of [FIRST_ROWS, Infinity]) {
-      const rows = await dispatch(readHistory(walletId, limit));
-      const row = rows.find((it) => it.txid === txid) ?? rows.find(isSibling);
-      if (row) return row;
-    }
-    return null;
-  };
+  (dispatch, getState) =>
+    dispatch(
+      readLedger(walletId, async ({ facts: { head }, unminedRows }, records) => {
+        const attempts = selectPayment(getState(), txid)?.payment.attempts ?? [];
+        const txids = [txid, ...attempts.filter((it) => !it.cancels).map((it) => it.txid)];
+        const among = <Item extends { txid: string }>(items: readonly Item[]) =>
+          items.find((it) => it.txid === txid) ?? items.find((it) => txids.includes(it.txid));
+
+        const unmined = among(unminedRows);
+        if (unmined?.txid === txid) return unmined;
+        for (let end = head.count, span = FIRST_ROWS; end > 0; end -= span, span *= 4) {
+          const found = among(await records.readChain(Math.max(end - span, 0), end));
+          if (found) return chainRow(found, (await records.readNotes([found.txid]))(found.txid));
+        }
+        return unmined ?? null;
+      }),
+    );

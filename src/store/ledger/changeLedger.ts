@@ -3,6 +3,7 @@
 import { shallowEqual } from '../../utils/shallowEqual';
 import { applyChanges, type ChangeSet, needsWholeChain } from '../../monero/ledger/changes';
 import type { Notes, WalletFacts } from '../../monero/ledger/facts';
+import { trackPayments } from '../../monero/ledger/paymentState';
 import { notedTxids, type WalletView } from '../../monero/ledger/view';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import type { RecordChange } from '../../services/records/Records';
@@ -52,12 +53,15 @@ export const readLedger =
 export const changeLedger =
   (
     walletId: string,
-    plan: (view: WalletView) => LedgerChange | null | Promise<LedgerChange | null>,
+    plan: (
+      view: WalletView,
+      records: LedgerRecords,
+    ) => LedgerChange | null | Promise<LedgerChange | null>,
   ): AppThunk<Promise<void>> =>
   (dispatch) =>
     dispatch(
       readLedger(walletId, async (view, records) => {
-        const changes = await plan(view);
+        const changes = await plan(view, records);
         if (changes) await dispatch(commit(walletId, records, changes));
       }),
     );
@@ -101,11 +105,16 @@ const commit =
     const changesRows =
       changes.notes !== undefined ||
       after.head.pool !== before.head.pool ||
-      Object.keys(after.head.lostInputs).length > 0 ||
+      statusesOf(after) !== statusesOf(before) ||
       !shallowEqual({ ...after, head: null }, { ...before, head: null });
     if (selectWallet(getState(), walletId))
       dispatch(factsStored({ walletId, facts: after, changesRows }));
   };
+
+const statusesOf = (facts: WalletFacts) =>
+  trackPayments(facts)
+    .map(({ state }) => state.status)
+    .join();
 
 async function shownNotes(records: LedgerRecords, facts: WalletFacts, changes: Notes = {}) {
   const txids = notedTxids(facts);

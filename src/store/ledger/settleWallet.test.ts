@@ -1,28 +1,11 @@
-import { setUpFunded } from '../../../tests/support/fundedApp';
-import { addNamed, PIN } from '../../../tests/support/keyedApp';
-import { installApp, pass } from '../../../tests/support/syncingApp';
+import { damage, restart, setUpFunded } from '../../../tests/support/fundedApp';
+import { addNamed } from '../../../tests/support/keyedApp';
+import { pass } from '../../../tests/support/syncingApp';
 import { xmr } from '../../../tests/support/xmr';
 import { readHistory } from '../history/readHistory';
 import { prepareTransfer } from '../payments/preparePayment';
-import { submitPin } from '../security/unlock';
-import { startApp } from '../startApp';
-import { endSync } from '../sync/syncLoop';
 import { selectIsSynced } from '../sync/syncSelectors';
 import { selectBalance } from './ledgerSelectors';
-
-async function restart(first) {
-  await first.dispatch(endSync());
-  const app = installApp(first.phone);
-  await app.dispatch(startApp());
-  await app.dispatch(submitPin(PIN));
-  await pass();
-  return app;
-}
-
-const damage = ({ phone }, collection) =>
-  phone.ports.database.run([
-    { sql: "UPDATE records SET sealed = 'AAAA' WHERE collection = ?", params: [collection] },
-  ]);
 
 test('a payment in the pool stays in the balance and the history after an offline start', async () => {
   const first = await setUpFunded();
@@ -83,4 +66,16 @@ test("one wallet's damaged notes keep no other wallet from paying", async () => 
 
   const { getState } = await restart(first);
   expect(selectIsSynced(getState(), other.id)).toBe(true);
+});
+
+test('an empty block changes no row, also after an input was once lost', async () => {
+  const { node, pay, mine, getState } = await setUpFunded();
+  node.refusal = 'invalid';
+  await pay();
+  node.transactions.shift();
+  for (const blocks of [1, 10, 1]) await mine(blocks);
+  const { revision } = getState().ledger;
+  await mine(1);
+  await pass(300_000);
+  expect(getState().ledger.revision).toBe(revision);
 });

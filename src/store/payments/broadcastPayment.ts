@@ -38,7 +38,7 @@ export const broadcastPayment =
   (id: string, { isFirst = false } = {}): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
     const posted = selectPayment(getState(), id);
-    if (!posted || !isUnseen(posted.state)) return;
+    if (!posted || !isUnseen(posted.state) || waysOut(posted)?.canResend === false) return;
     const { blob, txid } = newestAttempt(posted.payment);
 
     dispatch(paymentPosted({ id, at: null }));

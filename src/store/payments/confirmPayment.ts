@@ -1,6 +1,6 @@
 import { confirmationChanges } from '../../monero/ledger/confirm';
-import { doubtOf } from '../../monero/ledger/paymentState';
-import { WalletError } from '../../monero/WalletError';
+import { doubtOf, notInDoubt } from '../../monero/ledger/paymentState';
+import { toProblem, WalletError } from '../../monero/WalletError';
 import { putRecord } from '../../services/records/Records';
 import { COLLECTIONS } from '../collections';
 import { changeLedger } from '../ledger/changeLedger';
@@ -21,8 +21,8 @@ import {
 export type ConfirmOutcome = 'sent' | 'checking' | 'declined';
 
 /**
- * Sends the transaction on Review, after PIN or biometrics. It rejects only while nothing has left
- * the phone: from the moment the payment is stored, the worst outcome is "checking".
+ * Sends the transaction on Review, after PIN or biometrics. It rejects only if nothing has left the
+ * phone, or a block has already decided against it. Any other fault ends as "checking".
  */
 export const confirmPayment =
   (): AppThunk<Promise<ConfirmOutcome>> => async (dispatch, getState, services) => {
@@ -46,6 +46,7 @@ export const confirmPayment =
         broadcastPayment(replaces ?? attempt.txid, { isFirst: replaces === undefined }),
       );
       const stored = selectPayment(getState(), attempt.txid);
+      if (stored?.state.status === 'notPaid') throw notInDoubt(stored.state);
       return stored && doubtOf(stored.state) ? 'checking' : 'sent';
     } finally {
       dispatch(reviewEnded({ request }));
@@ -66,15 +67,21 @@ const storePayment =
         await dispatch(changeLedger(targetWalletId, () => ({ notes, subaddresses })));
       }
       await dispatch(
-        changeLedger(walletId, (view) => ({
-          ...confirmationChanges(view, selectViews(getState()), prepared, clock.now()),
+        changeLedger(walletId, async (view, records) => ({
+          ...confirmationChanges(
+            view,
+            await records.readChain(0, view.facts.head.count),
+            selectViews(getState()),
+            prepared,
+            clock.now(),
+          ),
           also: [
             putRecord(COLLECTIONS.transactionKeys, walletId, attempt.txid, sealedTransactionKey),
           ],
         })),
       );
     } catch (error) {
-      const isRefusal = error instanceof WalletError && error.code.startsWith('payment');
-      throw isRefusal ? error : new WalletError('paymentNotSaved');
+      const isStorageFault = /^(storage|unexpected)/.test(toProblem(error).code);
+      throw isStorageFault ? new WalletError('paymentNotSaved') : error;
     }
   };

@@ -13,11 +13,12 @@ import { explainShortfall } from '../../monero/ledger/shortfall';
 import { coinsOf, isSpendable } from '../../monero/ledger/view';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import type { UnsignedTransaction } from '../../services/engine/paymentCalls';
-import { readWholeLedger } from '../ledger/changeLedger';
+import { changeLedger, readWholeLedger } from '../ledger/changeLedger';
 import { selectViews } from '../ledger/ledgerSelectors';
 import { selectIsNetworkAllowed, selectNodeProblem } from '../network/networkSelectors';
 import { selectIsSynced } from '../sync/syncSelectors';
 import type { AppThunk, RootState } from '../types';
+import { selectWallets } from '../wallets/walletSelectors';
 import { type PreparedPayment, selectReview } from './paymentsSlice';
 import { transactionKeyId } from './readTransactionKey';
 
@@ -61,6 +62,10 @@ export const buildFrom =
 export const buildPayment =
   (intent: PaymentIntent, chosen?: readonly string[]): AppThunk<Promise<BuiltPayment>> =>
   async (dispatch, getState) => {
+    // A wallet whose records could not be read may have a payment to the same recipient.
+    for (const { id } of selectWallets(getState())) {
+      if (!(id in getState().ledger.facts)) await dispatch(changeLedger(id, () => null));
+    }
     const { view, chain } = await dispatch(readWholeLedger(intent.walletId));
     refuseSecondPayment(selectViews(getState()), intent);
     const isChosen = new Set<string | null>(chosen);

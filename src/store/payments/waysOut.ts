@@ -4,11 +4,13 @@ import { parseAddress } from '../../monero/address';
 import { minutesUntil } from '../../monero/chain';
 import { type OwnedCoin, unspentCoins } from '../../monero/ledger/coins';
 import { keyImagesOf, newestAttempt, type PaymentIntent } from '../../monero/ledger/Payment';
-import { waysOut } from '../../monero/ledger/paymentState';
+import { notInDoubt, waysOut } from '../../monero/ledger/paymentState';
+import { safetyMoveUnderWay } from '../../monero/ledger/secondPayment';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectFacts, selectPayment, selectView } from '../ledger/ledgerSelectors';
 import type { AppThunk, RootState } from '../types';
+import { selectWallet } from '../wallets/walletSelectors';
 import type { PreparedPayment } from './paymentsSlice';
 import { reviewPayment } from './preparePayment';
 import { buildFrom, requireSynced, signPayment } from './signPayment';
@@ -29,7 +31,7 @@ function unlockedCoins(state: RootState, walletId: string, keyImages: readonly s
 
 function inDoubt(state: RootState, paymentId: string, way: 'canPayAgain' | 'canCancel') {
   const tracked = selectPayment(state, paymentId);
-  if (!tracked || !waysOut(tracked)?.[way]) throw new WalletError('paymentSettled');
+  if (!tracked || !waysOut(tracked)?.[way]) throw notInDoubt(tracked?.state);
   const { payment, memo } = tracked;
   const coins = unlockedCoins(state, payment.intent.walletId, keyImagesOf(newestAttempt(payment)));
   return { intent: { ...payment.intent, memo }, coins, replaces: payment.id };
@@ -56,10 +58,13 @@ export const preparePayAgain =
     dispatch(
       reviewPayment(async () => {
         const { intent, coins, replaces } = inDoubt(getState(), paymentId, 'canPayAgain');
-        return {
-          ...(await dispatch(signPayment(await dispatch(buildFrom(intent, coins))))),
-          replaces,
-        };
+        if (!selectWallet(getState(), intent.targetWalletId ?? intent.walletId)) {
+          throw new WalletError('walletGone');
+        }
+        const built = await dispatch(buildFrom(intent, coins)).catch((error: unknown) => {
+          throw hasCode(error, 'notEnoughFunds') ? new WalletError('paymentFeeRose') : error;
+        });
+        return { ...(await dispatch(signPayment(built))), replaces };
       }),
     );
 
@@ -97,16 +102,16 @@ export const prepareSafetyMove =
   (dispatch, getState) =>
     dispatch(
       reviewPayment(async () => {
-        const { suspects, leaving } = selectView(getState(), walletId);
+        const { lostPayment, leaving } = selectView(getState(), walletId);
         const moving = new Set(
           leaving.flatMap(({ spends = [] }) => spends.map((it) => it.keyImage)),
         );
         const all = unlockedCoins(
           getState(),
           walletId,
-          suspects?.filter((it) => !moving.has(it)) ?? [],
+          lostPayment?.toMove.filter((it) => !moving.has(it)) ?? [],
         );
-        if (all.length === 0) throw new WalletError('safetyMoveUnderWay');
+        if (all.length === 0) throw safetyMoveUnderWay();
         const coins = all
           .filter(({ account }) => account === all[0]?.account)
           .slice(0, COINS_PER_MOVE);

@@ -89,7 +89,13 @@ export class ModelPhone {
         .map(({ account, index, ...coin }) => ({ account, index, amount: `${coin.amount}` })),
     };
     const confirmation = { intent, attempt, replaces };
-    const changes = confirmationChanges(this.view(walletId), this.views(), confirmation, this.now);
+    const changes = confirmationChanges(
+      this.view(walletId),
+      this.wallets[walletId].chain,
+      this.views(),
+      confirmation,
+      this.now,
+    );
     if (targetWalletId && !cancels) {
       const notes = { [signed.txid]: { kind: 'transfer', otherWalletId: walletId } };
       this.commit(targetWalletId, { notes });
