@@ -136,6 +136,11 @@ test('a payment of more coins than fit is refused before the node is asked, and 
     await expect(wallet.sign(chain.faucetAddress, amount)).rejects.toThrow('paymentTooLarge');
   }
   expect(relay.requests).toEqual([]);
+  const smallest = BigInt((await wallet.read()).coins.at(-1).amount);
+  // The coins that fit cover this amount, and not its fee.
+  await expect(wallet.sign(chain.faucetAddress, all - smallest - 1n)).rejects.toThrow(
+    'paymentTooLarge',
+  );
   await expect(wallet.sign(chain.faucetAddress, all + 1n)).rejects.toThrow('notEnoughFunds');
   const part = await wallet.sign(chain.faucetAddress, xmr(50));
   expect(await engine.broadcast(part)).toEqual({ accepted: true });
