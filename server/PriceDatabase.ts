@@ -1,7 +1,7 @@
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import { MAX_HISTORY_POINTS, PRICE_RANGES, priceText } from '../src/monero/price';
 import type { Currency, Price, PriceRange } from '../src/monero/price';
-import { thinSeries } from '../src/utils/thinSeries';
+import { thinSeries } from '../src/monero/thinSeries';
 
 export interface PriceRow {
   currency: Currency;

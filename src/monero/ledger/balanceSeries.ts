@@ -1,4 +1,4 @@
-import { thinSeries } from '../../utils/thinSeries';
+import { thinSeries } from '../thinSeries';
 import { atomicText } from '../amount';
 import { effectOf } from './coins';
 import type { BalanceStep, ChainTransaction } from './facts';

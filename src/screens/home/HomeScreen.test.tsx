@@ -62,17 +62,20 @@ test('a history of 1,000 rows draws only the first few, and a new block does not
 test.each([
   [4_102_444_800, /until about .*(2099|2100)/, /until about .*(2099|2100)/],
   [2 ** 53, /for ever/, /can never be spent/],
-])('money with the time lock %i stands apart, from the pool on', async (unlockTime, soon, later) => {
-  const app = await startTestApp();
-  const { address } = await app.addWallet('Savings');
-  app.node.pay(address, xmr(2));
-  app.node.transactions.at(-1).unlockTime = unlockTime;
-  await app.sync();
-  await renderApp(app);
-  expect(screen.getByText(/^2 XMR on its way, locked by its sender/)).toHaveTextContent(soon);
+])(
+  'money with the time lock %i stands apart, from the pool on',
+  async (unlockTime, soon, later) => {
+    const app = await startTestApp();
+    const { address } = await app.addWallet('Savings');
+    app.node.pay(address, xmr(2));
+    app.node.transactions.at(-1).unlockTime = unlockTime;
+    await app.sync();
+    await renderApp(app);
+    expect(screen.getByText(/^2 XMR on its way, locked by its sender/)).toHaveTextContent(soon);
 
-  app.node.mine(1);
-  await act(app.sync);
-  expect(screen.getByText(/^2 XMR is locked by its sender/)).toHaveTextContent(later);
-  expect(screen.queryByText(/unlocks in|Spendable in/)).toBeNull();
-});
+    app.node.mine(1);
+    await act(app.sync);
+    expect(screen.getByText(/^2 XMR is locked by its sender/)).toHaveTextContent(later);
+    expect(screen.queryByText(/unlocks in|Spendable in/)).toBeNull();
+  },
+);
