@@ -23,7 +23,10 @@ async function checkBundle(platform: 'android' | 'ios'): Promise<string[]> {
   await run(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
   const bytes = readFileSync(bytecode);
 
-  const files: string[] = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources;
+  const sections: { map: { sources: string[] } }[] = JSON.parse(
+    readFileSync(`${bundle}.map`, 'utf8'),
+  ).sections;
+  const files = sections.flatMap(({ map }) => map.sources);
   if (!files.includes('/src/services/engine/enginePort.ts'))
     throw new Error(`${bundle} lacks the phone's engine.`);
   const refused = [
