@@ -262,8 +262,9 @@ test(
       if (plan.taps > 1) count('double taps');
       if (outcome !== 'sent') await react(plan, outcome);
       await (plan.event === 'deepReorg' ? reorganizeDeeply(plan) : disturbChain(plan));
-      // Monero's wallet widens its subaddress table only between refreshes.
-      if (index % 50 === 49) await Promise.all(judges.map((judge) => judge.refresh()));
+      // Monero's wallet widens its subaddress table only between refreshes, and fails on a
+      // connection that the node has closed after half an hour of silence.
+      if (index % 50 === 49) await Promise.all([payee, ...judges].map((it) => it.refresh()));
     }
     await node.replay({ goingBack: Infinity });
     await settleEverything();
