@@ -28,7 +28,7 @@ monero_sources(contrib/epee/src abstract_http_client.cpp byte_slice.cpp byte_str
 monero_sources(external db_drivers/liblmdb/mdb.c db_drivers/liblmdb/midl.c
   easylogging++/easylogging++.cc)
 monero_sources(src/common aligned.c base58.cpp combinator.cpp command_line.cpp dns_utils.cpp
-  i18n.cpp notify.cpp password.cpp perf_timer.cpp spawn.cpp threadpool.cpp util.cpp)
+  error.cpp i18n.cpp notify.cpp password.cpp perf_timer.cpp spawn.cpp threadpool.cpp util.cpp)
 monero_sources(src/crypto CryptonightR_JIT.c aesb.c blake256.c chacha.c crypto-ops-data.c
   crypto-ops.c crypto.cpp groestl.c hash-extra-blake.c hash-extra-groestl.c hash-extra-jh.c
   hash-extra-skein.c hash.c jh.c keccak.c oaes_lib.c random.c skein.c slow-hash.c tree-hash.c)
