@@ -43,6 +43,7 @@ test('acceptance 11: with Tor on and its proxy stopped, sync says so and the nod
 
   await createWallet(page);
   await expect(shown(page, /^Tor proxy unreachable/)).toBeVisible();
+  await expect(page.getByTestId('node-sign')).toHaveText(/, through Tor$/);
   await inspect(page, 'banner');
   await phone.restart();
   await enterPin(page);

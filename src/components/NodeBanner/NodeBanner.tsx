@@ -8,7 +8,7 @@ import { networkAllowed } from '../../store/network/networkSlice';
 import { Button } from '../Button/Button';
 import { Notice } from '../Notice/Notice';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
-import { FollowNode } from './FollowNode';
+import { OtherChainNotice } from './OtherChainNotice';
 
 /** What keeps a wallet from the chain, with the way to mend it. Draws nothing while all is well. */
 export function NodeBanner({ walletId }: { walletId: string }) {
@@ -18,10 +18,10 @@ export function NodeBanner({ walletId }: { walletId: string }) {
   const problem = useAppSelector((state) => selectNodeProblem(state, walletId));
 
   if (allowed) {
-    const mayFollow = problem?.code === 'nodeBehind' || problem?.code === 'nodeOtherChain';
-    return (
-      problem && <ProblemNotice problem={problem}>{mayFollow && <FollowNode />}</ProblemNotice>
-    );
+    if (problem?.code === 'nodeBehind' || problem?.code === 'nodeOtherChain') {
+      return <OtherChainNotice problem={problem} />;
+    }
+    return problem && <ProblemNotice problem={problem} />;
   }
 
   // A wallet with no leave to connect: its settings were lost, and Tor may have been among them.

@@ -15,16 +15,31 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  /** Beside `action`, for the rarer way out. */
+  otherAction?: NoticeAction;
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'info', icon, title, message, action, children }: NoticeProps) {
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  otherAction,
+  children,
+}: NoticeProps) {
   const { color } = TONES[tone];
   return (
     <Frame $color={color} role={tone === 'danger' ? 'alert' : undefined}>
@@ -36,6 +51,7 @@ export function Notice({ tone = 'info', icon, title, message, action, children }
         {action && (
           <Action>
             <Button compact variant="text" {...action} />
+            {otherAction && <Button compact variant="text" {...otherAction} />}
           </Action>
         )}
       </Column>
@@ -53,6 +69,8 @@ const Frame = styled.View<{ $color: ColorName }>`
 
 // Lines the button's label up with the message.
 const Action = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
   align-items: flex-start;
   margin: -4px 0 -12px -8px;
 `;

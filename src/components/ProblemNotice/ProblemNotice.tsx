@@ -1,18 +1,22 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import type { Problem } from '../../monero/WalletError';
-import { Notice } from '../Notice/Notice';
+import { Notice, type NoticeAction } from '../Notice/Notice';
 
 /** After a fork, another node that works would be one on the chain that has died. */
 const NODE_FAULT =
   /^(node(?!NewerFork)|feeTooHigh|onionNeedsTor|notLoopback|badEndpoint|offline|needsConnection)/;
 const SEE_HISTORY = /^(paymentUnsettled|paymentWentThrough)$/;
 
+interface ProblemNoticeProps {
+  problem: Problem;
+  otherAction?: NoticeAction;
+}
+
 /** A failure's sentence, with a way to the screen that mends it where there is one. */
-export function ProblemNotice({ problem, children }: PropsWithChildren<{ problem: Problem }>) {
+export function ProblemNotice({ problem, otherAction }: ProblemNoticeProps) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -34,8 +38,11 @@ export function ProblemNotice({ problem, children }: PropsWithChildren<{ problem
   }
 
   return (
-    <Notice tone="danger" message={format.problem(problem)} action={action()}>
-      {children}
-    </Notice>
+    <Notice
+      tone="danger"
+      message={format.problem(problem)}
+      action={action()}
+      otherAction={otherAction}
+    />
   );
 }

@@ -1,7 +1,8 @@
 import { installApp, NODE_URL, pass, POLL_MS, setUp } from '../../../tests/support/syncingApp';
 import { WalletError } from '../../monero/WalletError';
+import { ANY_CERTIFICATE } from '../../services/engine/networkCalls';
 import { selectNodeProblem } from '../network/networkSelectors';
-import { nodeSelected, torSwitched } from '../network/networkSlice';
+import { fingerprintAccepted, nodeSelected, torSwitched } from '../network/networkSlice';
 import { selectIsSynced } from './syncSelectors';
 
 const [ONION, UNVERIFIED, SPARE] = [
@@ -46,6 +47,15 @@ test('so does a stale one', async () => {
   jest
     .spyOn(app.services.engine, 'probeBlocks')
     .mockResolvedValue({ blockTime: Date.now() / 1000 });
+  await pass(POLL_MS);
+  expect(app.inUse()).toBe(SPARE);
+});
+
+test('a node whose identity is not checked never takes over', async () => {
+  const app = await setUpListed();
+  app.dispatch(fingerprintAccepted({ url: UNVERIFIED, fingerprint: ANY_CERTIFICATE }));
+  app.quirks[UNVERIFIED] = {};
+  app.quirks[NODE_URL] = { fault: 'nodeUnreachable' };
   await pass(POLL_MS);
   expect(app.inUse()).toBe(SPARE);
 });

@@ -1,4 +1,5 @@
 import { isOnionUrl } from '../../monero/nodeUrl';
+import { ANY_CERTIFICATE } from '../../services/engine/networkCalls';
 import { TOLERATED_LAG } from '../network/judgeNode';
 import { nodeGaveWay } from '../network/networkSlice';
 import { nodeInUse, shippedUrls } from '../network/nodeList';
@@ -47,6 +48,7 @@ const moveToNext = (): AppThunk<Promise<boolean>> => async (dispatch, getState, 
   const candidates = [...listed.slice(place + 1), ...listed.slice(0, Math.max(place, 0))].filter(
     (url) =>
       (network.torEnabled || !isOnionUrl(url)) &&
+      network.fingerprints[url] !== ANY_CERTIFICATE &&
       clock.elapsed() - (leftAt.get(url) ?? -Infinity) >= REST_MS,
   );
   const isUnchanged = () => {

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/store';
+import type { Problem } from '../../monero/WalletError';
 import { anyChainAllowed } from '../../store/network/networkSlice';
-import { Button } from '../Button/Button';
 import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
+import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 
-/** The user's word that the node in use is right, and the blocks that the wallet has seen were not. */
-export function FollowNode() {
+/** Also takes the user's word that the node in use is right, and the blocks that the wallet has seen were not. */
+export function OtherChainNotice({ problem }: { problem: Problem }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isAsking, setIsAsking] = useState(false);
@@ -19,11 +20,9 @@ export function FollowNode() {
 
   return (
     <>
-      <Button
-        compact
-        variant="secondary"
-        label={t('nodes.follow')}
-        onPress={() => setIsAsking(true)}
+      <ProblemNotice
+        problem={problem}
+        otherAction={{ label: t('nodes.follow'), onPress: () => setIsAsking(true) }}
       />
       <ConfirmDialog
         danger
