@@ -67,7 +67,7 @@ test('B1: a blank height, 0, 1, a date and a birthday all find the funds on a sh
 
 test('B3: a wallet made offline with the clock a year ahead finds its payment, also if first online while locked', async () => {
   const now = Date.now();
-  jest.spyOn(systemClock, 'now').mockImplementation(() => Date.now() + YEAR_MS);
+  const wrongClock = jest.spyOn(systemClock, 'now').mockImplementation(() => Date.now() + YEAR_MS);
   const goOnline = relay.on(EVERYTHING, hangUp());
   await start();
   const draft = await app.dispatch(draftNewWallet());
@@ -81,6 +81,10 @@ test('B3: a wallet made offline with the clock a year ahead finds its payment, a
   await start({ locked: true });
   await app.until((state) => selectWallet(state, id).startCheck === 'rescan');
   await driver.unlock();
+  await driver.app.until(
+    () => driver.figures(id).balance === XMR && driver.figures(id).problem === 'nodeStale',
+  );
+  wrongClock.mockRestore();
   expect(await syncedBalance(id)).toBe(XMR);
 });
 

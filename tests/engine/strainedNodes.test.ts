@@ -145,6 +145,8 @@ describe('F4: a node that is slow with old blocks', () => {
 
 test('F10: a flood of 10,000 hides no payment, and no wallet waits for it', async () => {
   const { chain } = busyChain('flood', 5);
+  const funding = chain.payment(payee, { amount: 9n });
+  chain.mine([funding]);
   const paid = (amount: bigint) => chain.identify(chain.payment(payee, { amount }));
   const padded = chain.identify({
     ...chain.crowd.transaction(),
@@ -155,7 +157,7 @@ test('F10: a flood of 10,000 hides no payment, and no wallet waits for it', asyn
   chain.pool = [...flood.slice(0, 150), paid(1n), ...flood.slice(150)];
   const scan = await scanGenerated(chain);
   const pending = async (id: string) =>
-    (await scan.read(id)).pool.map(({ received }) => received).sort();
+    (await scan.read(id)).pool.map(({ coins }) => coins[0]?.amount ?? 'spend').sort();
   const fetches = () =>
     scan.relay.requests.filter(({ name }) => name === '/gettransactions').length;
   await scan.add('a', payee);
@@ -167,20 +169,20 @@ test('F10: a flood of 10,000 hides no payment, and no wallet waits for it', asyn
   const reading = scan.sync('a');
   await waitFor(() => fetches() === 2);
   expect(scan.events.at(-1)).toMatchObject({ event: 'walletSynced' });
-  chain.pool.push(paid(2n));
+  chain.pool.push(paid(2n), chain.identify(chain.sweep(funding.output)));
   await scan.sync('a');
-  expect(await pending('a')).toEqual(['2']);
+  expect(await pending('a')).toEqual(['2', 'spend']);
 
   end();
   gate.resolve();
   await reading;
   chain.pool.push(paid(3n));
   await scan.sync('a');
-  expect(await pending('a')).toEqual(['1', '2', '3']);
+  expect(await pending('a')).toEqual(['1', '2', '3', 'spend']);
   expect(fetches()).toBeLessThan(105);
 
   // It needs what had to make room meanwhile.
   await scan.add('later', payee);
   await scan.sync('a', 'later');
-  expect(await pending('later')).toEqual(['1', '2', '3']);
+  expect(await pending('later')).toEqual(['1', '2', '3', 'spend']);
 });
