@@ -4,7 +4,7 @@ import { loadLedgers } from '../../src/store/ledger/settleWallet';
 import { selectKeysOpen } from '../../src/store/security/securitySelectors';
 import { selectChainHeight } from '../../src/store/sync/syncSelectors';
 import { syncRequested } from '../../src/store/sync/syncSlice';
-import { findWalletsToScan, scanWallets } from '../../src/store/sync/syncTurn';
+import { findWalletsToScan, scanWallets } from '../../src/store/sync/syncRound';
 import { openWallets } from '../../src/store/wallets/openWallets';
 import { selectWallets } from '../../src/store/wallets/walletSelectors';
 import { waitFor } from '../support/waitFor';

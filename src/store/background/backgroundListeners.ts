@@ -2,7 +2,7 @@ import { createQueue } from '../../utils/createQueue';
 import { withoutLeaving } from '../security/leaving';
 import { appStarted } from '../security/securitySlice';
 import { syncRequested } from '../sync/syncSlice';
-import { heedWifiOnly } from '../sync/syncTurn';
+import { heedWifiOnly } from '../sync/syncRound';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { selectLongScanPercent } from '../sync/backgroundSelectors';
 import { keeperChanged } from '../sync/backgroundSlice';

@@ -1,7 +1,7 @@
 import { saveSettings } from '../persistence';
 import { refreshPrices } from '../prices/refreshPrices';
 import { startApp } from '../startApp';
-import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncTurn';
+import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncRound';
 import type { AppThunk } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { selectMayPoll } from '../sync/backgroundSelectors';

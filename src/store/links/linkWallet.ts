@@ -16,7 +16,7 @@ import { buildFrom, signPayment } from '../payments/signPayment';
 import { selectKeysOpen } from '../security/securitySelectors';
 import { scanGuest } from '../sync/scanGuest';
 import { guestLeft } from '../sync/syncSlice';
-import { reachNode } from '../sync/syncTurn';
+import { reachNode } from '../sync/syncRound';
 import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 import { linkScanMoved } from './linksSlice';

@@ -23,7 +23,7 @@ export function selectLongScanPercent({ sync }: RootState): number | null {
   return fractions.length > 0 ? Math.floor(Math.min(...fractions) * 100) : null;
 }
 
-/** Whether the sync loop runs. The periodic background task takes its one turn outside it. */
+/** Whether the sync loop runs. The periodic background task takes its one round outside it. */
 export const selectMayPoll = ({ security, network, background }: RootState) =>
   security.started &&
   network.allowed &&

@@ -2,7 +2,13 @@ import { heightAfter } from '../../monero/restoreHeight/chainTime';
 import { hasCode, toProblem, WalletError } from '../../monero/WalletError';
 import type { NodeEndpoint, NodeStatus } from '../../services/engine/networkCalls';
 import { applyNetwork } from '../network/applyNetwork';
-import { blocksDueIn, DEEPEST_UNDO, isStale, judgeNode, TOLERATED_LAG } from '../network/judgeNode';
+import {
+  blocksDueIn,
+  DEEPEST_UNDO,
+  isStale,
+  requireFitNode,
+  TOLERATED_LAG,
+} from '../network/nodeFitness';
 import {
   newerForkSeen,
   nodeChecked,
@@ -29,7 +35,7 @@ export const checkNode =
       const status = await services.engine.probeNode({});
       if (!isCurrent()) throw new WalletError('networkChanged');
       dispatch(noteNewerFork(status));
-      dispatch(judge(status, getState().network.followsAnyChain ? Infinity : DEEPEST_UNDO));
+      dispatch(requireFit(status, getState().network.followsAnyChain ? Infinity : DEEPEST_UNDO));
       dispatch(newerForkSeen(null));
       dispatch(nodeRead({ url, height: status.height, latencyMs: status.latencyMs }));
       dispatch(nodeChecked(null));
@@ -51,7 +57,7 @@ export const askNode =
     dispatch(
       visit(node, async (endpoint) => {
         const status = await engine.probeNode({ node: endpoint });
-        dispatch(judge(status, lag));
+        dispatch(requireFit(status, lag));
         return status;
       }),
     );
@@ -118,10 +124,10 @@ const visit =
     }
   };
 
-const judge =
+const requireFit =
   (status: NodeStatus, lag: number): AppThunk =>
   (_dispatch, getState, { config, clock }) =>
-    judgeNode(status, {
+    requireFitNode(status, {
       network: config.nodeNetwork,
       lowestHeight: selectHeightSeen(getState()) - lag,
       newerFork: getState().network.newerFork,

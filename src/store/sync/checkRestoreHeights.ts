@@ -19,7 +19,7 @@ export const checkRestoreHeights =
         try {
           await dispatch(checkStart(wallet, chainHeight));
         } catch (error) {
-          // What is still due is stored with the wallet, so a later turn does it.
+          // What is still due is stored with the wallet, so a later round does it.
           if (!hasCode(error, 'walletLocked', 'walletNotOpen', 'walletGone', 'stopped'))
             throw error;
         }

@@ -1,6 +1,6 @@
 import { isOnionUrl } from '../../monero/nodeUrl';
 import { ANY_CERTIFICATE } from '../../services/engine/networkCalls';
-import { TOLERATED_LAG } from '../network/judgeNode';
+import { TOLERATED_LAG } from '../network/nodeFitness';
 import { nodeGaveWay } from '../network/networkSlice';
 import { nodeInUse, shippedUrls } from '../network/nodeList';
 import { perStore } from '../perStore';

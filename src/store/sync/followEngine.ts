@@ -3,7 +3,7 @@ import type { EngineEvent } from '../../services/engine/WalletEngine';
 import { openLedgersOf } from '../ledger/changeLedger';
 import { selectHead } from '../ledger/ledgerSelectors';
 import { loadLedgers, readyAddress, settleWallet } from '../ledger/settleWallet';
-import { isStale } from '../network/judgeNode';
+import { isStale } from '../network/nodeFitness';
 import { appStarted } from '../security/securitySlice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { walletDeleted, walletOpened } from '../wallets/walletsSlice';

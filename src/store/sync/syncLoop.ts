@@ -9,13 +9,13 @@ import type { AppThunk, StartListening } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { walletOpened } from '../wallets/walletsSlice';
 import { guestArrived, syncRequested, walletRescanned } from './syncSlice';
-import { findWalletsToScan, scanWallets, stopScans } from './syncTurn';
+import { findWalletsToScan, scanWallets, stopScans } from './syncRound';
 
 const POLL_MS = 20_000;
 
 const loopOf = perStore(() => ({
   timer: undefined as ReturnType<typeof setTimeout> | undefined,
-  turning: false,
+  isRunning: false,
   wokenMeanwhile: false,
   failures: 0,
   ended: false,
@@ -39,13 +39,13 @@ export function listenForSync(startListening: StartListening): void {
     ),
     effect(action, { dispatch, extra: services }) {
       if (networkApplied.match(action)) loopOf(services).failures = 0;
-      return dispatch(takeTurn());
+      return dispatch(runRound());
     },
   });
   startListening({
     predicate: (_action, now, before) => selectMayPoll(now) !== selectMayPoll(before),
     effect: (_action, { dispatch, getState }) =>
-      dispatch(selectMayPoll(getState()) ? takeTurn() : pause()),
+      dispatch(selectMayPoll(getState()) ? runRound() : pause()),
   });
 }
 
@@ -61,38 +61,38 @@ const pause = (): AppThunk<Promise<void>> => (dispatch, _getState, services) => 
   return services.background.finish(dispatch(stopScans()));
 };
 
-const mayTurn = (): AppThunk<boolean> => (_dispatch, getState, services) =>
+const mayRun = (): AppThunk<boolean> => (_dispatch, getState, services) =>
   !loopOf(services).ended && selectMayPoll(getState());
 
-const planTurn =
+const planRound =
   ({ failed }: { failed: boolean }): AppThunk =>
   (dispatch, _getState, services) => {
     const loop = loopOf(services);
     clearTimeout(loop.timer);
     if (failed) loop.failures += 1;
-    if (!dispatch(mayTurn())) return;
+    if (!dispatch(mayRun())) return;
     const delay = delayAfter(failed ? loop.failures : 0, services.config.pollMs ?? POLL_MS);
-    loop.timer = setTimeout(() => void dispatch(takeTurn()), delay);
+    loop.timer = setTimeout(() => void dispatch(runRound()), delay);
   };
 
 /** Does not wait for its scans, so that the node is still checked during a long one. Never rejects. */
-const takeTurn = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+const runRound = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
   const loop = loopOf(services);
-  if (!dispatch(mayTurn())) return;
-  loop.wokenMeanwhile = loop.turning;
-  if (loop.turning) return;
+  if (!dispatch(mayRun())) return;
+  loop.wokenMeanwhile = loop.isRunning;
+  if (loop.isRunning) return;
 
   clearTimeout(loop.timer);
-  loop.turning = true;
+  loop.isRunning = true;
   void dispatch(openWallets({ retry: true }));
   const walletIds = await dispatch(findWalletsToScan()).catch(() => null);
-  loop.turning = false;
+  loop.isRunning = false;
   if (walletIds && !selectNodeProblem(getState())) loop.failures = 0;
-  dispatch(planTurn({ failed: !walletIds }));
+  dispatch(planRound({ failed: !walletIds }));
 
-  const scanned = dispatch(scanWallets(walletIds && dispatch(mayTurn()) ? walletIds : []));
-  if (loop.wokenMeanwhile) void dispatch(takeTurn());
+  const scanned = dispatch(scanWallets(walletIds && dispatch(mayRun()) ? walletIds : []));
+  if (loop.wokenMeanwhile) void dispatch(runRound());
   const outcome = await scanned;
-  if (outcome === 'failed') dispatch(planTurn({ failed: true }));
-  if (outcome === 'interrupted') void dispatch(takeTurn());
+  if (outcome === 'failed') dispatch(planRound({ failed: true }));
+  if (outcome === 'interrupted') void dispatch(runRound());
 };

@@ -2,7 +2,7 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { Problem } from '../../monero/WalletError';
 import type { SyncEvent } from '../../services/engine/syncCalls';
-import { TOLERATED_LAG } from '../network/judgeNode';
+import { TOLERATED_LAG } from '../network/nodeFitness';
 import { networkApplied } from '../network/networkSlice';
 import { keysDropped } from '../security/securitySlice';
 import { walletDeleted, walletOpened } from '../wallets/walletsSlice';
@@ -62,7 +62,7 @@ function unsettle(state: SyncState): void {
   for (const wallet of Object.values(state.wallets)) wallet.settled = false;
 }
 
-/** Asks for a turn of the sync loop now, and not at the next poll. */
+/** Asks for a round of the sync loop now, and not at the next poll. */
 export const syncRequested = createAction('sync/requested');
 
 /** The engine has forgotten the wallet's chain, and its next scan starts at `height`. */

@@ -35,7 +35,7 @@ interface Expected {
 }
 
 /** Throws unless the node is fit to sync from. Test and sync both judge by this. */
-export function judgeNode(status: NodeStatus, expected: Expected): void {
+export function requireFitNode(status: NodeStatus, expected: Expected): void {
   const { network, lowestHeight, newerFork, now } = expected;
   if (status.network !== network) {
     throw new WalletError('nodeWrongNetwork', { network: status.network });

@@ -51,7 +51,7 @@ export const heedWifiOnly = (): AppThunk<Promise<void>> => async (dispatch, getS
 
 /**
  * Brings those of the wallets that are not on the feed already to the tip. One that gets there is free
- * for the next turn at once, however long the others take.
+ * for the next round at once, however long the others take.
  */
 export const scanWallets =
   (candidates: string[]): AppThunk<Promise<'done' | 'interrupted' | 'failed'>> =>
@@ -68,7 +68,7 @@ export const scanWallets =
       getState().network.revision !== revision || code === 'stopped' || code === 'networkChanged';
     function fail(ids: string[], problem: Problem): void {
       const failed = release(ids).filter((id) => isScanned(getState(), id));
-      // A wallet that closed under the call is no fault to show, and the next turn leaves it out.
+      // A wallet that closed under the call is no fault to show, and the next round leaves it out.
       if (failed.length === 0 || isInterruption(problem) || problem.code === 'walletNotOpen')
         return;
       dispatch(scansFailed({ walletIds: failed, problem }));
