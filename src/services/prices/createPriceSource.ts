@@ -8,7 +8,8 @@ import type { PriceSource } from './PriceSource';
 const LIMITS = { timeoutMs: 8000, maxBytes: 128 * 1024 };
 
 const price = z
-  .union([z.string(), z.number()])
+  .string()
+  .or(z.number())
   .transform((value) => readPrice(`${value}`) ?? undefined)
   .nonoptional();
 const time = z.iso.datetime({ offset: true }).transform(Date.parse);
