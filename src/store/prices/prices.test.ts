@@ -2,6 +2,7 @@ import {
   createMemoryPorts,
   createMemoryServices,
 } from '../../../tests/support/fakes/createMemoryServices';
+import { MemoryPhone } from '../../../tests/support/keyedApp';
 import { createStore } from '../createStore';
 import { networkAllowed, torSwitched } from '../network/networkSlice';
 import { saveSettings } from '../persistence';
@@ -64,7 +65,10 @@ describe('alerts', () => {
   });
 
   test('survive a restart, and do not fire again after one', async () => {
-    const { dispatch, ports } = await launch();
+    // A start without a wallet drops the alerts.
+    const phone = new MemoryPhone();
+    await phone.setUp('One');
+    const { dispatch, ports } = await launch({ ports: phone.ports });
     await dispatch(addAlert('above', '201', '.'));
     expect((await launch({ ports, price: '202' })).titles()).toHaveLength(1);
     expect((await launch({ ports, price: '203' })).titles()).toEqual([]);
