@@ -14,7 +14,7 @@ import { doubtOf, isOpen } from './paymentState';
 import { chainRow, mergeRows } from './rows';
 import { coinsOf, isSpendable } from './view';
 
-const STEPS = Number(process.env.LEDGER_STEPS ?? 4000);
+const STEPS = Number(process.env.LEDGER_STEPS ?? 10_000);
 const STEPS_PER_RUN = 200;
 const FAR_OFF = 60;
 
