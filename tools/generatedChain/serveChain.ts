@@ -33,6 +33,8 @@ export async function serveChain(chain: GeneratedChain, options: ServingOptions 
     if (!GENESIS.id.equals(ids.subarray(-32))) return Infinity;
     for (let offset = 0; offset < ids.length; offset += 32) {
       const id = ids.subarray(offset, offset + 32);
+      // Looking for the null id in a million blocks would count as the app's time in a benchmark.
+      if (id.every((byte) => byte === 0)) continue;
       const height = chain.blocks.findLastIndex((block) => block.id.equals(id));
       if (height >= 0) return height;
     }
