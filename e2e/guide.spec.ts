@@ -32,6 +32,8 @@ test('draw the pictures of the guide', async ({ page, tour }, { outputDir }) => 
   const fileOf = (name: string) => join(outputDir, `${name}.png`);
   const wanted = new Set(Object.values(STRIPS).flat());
   await tour('en', async (stop) => {
+    // With no picture to take, the next tap could find the screen that is being left.
+    await page.waitForTimeout(200);
     for (const [name, colorScheme] of [
       [`${stop}-light`, 'light'],
       [stop, 'dark'],
