@@ -1,6 +1,7 @@
 // How a wallet's facts change. What does not change keeps its identity, so that the caller can tell
 // what to store.
 import { BLOCK_SECONDS, confirmationsOf } from '../chain';
+import { sameJson } from '../sameJson';
 import { withSubaddresses } from './addressBook';
 import { extendDigest } from './digest';
 import {
@@ -88,7 +89,7 @@ export function applyChanges(
     facts.digest = extendDigest(facts.digest, added, facts, transfersIn);
   }
   if (chain?.atTip) facts = observePayments(noteLostInputs(facts, before.head.height), now);
-  if (sameContent(facts.head, before.head)) facts.head = before.head;
+  if (sameJson(facts.head, before.head)) facts.head = before.head;
   return { facts, added };
 }
 
@@ -97,9 +98,6 @@ export function withNotes(notes: Notes, changes: Notes): Notes {
   for (const [txid, note] of Object.entries(changes)) merged[txid] = { ...merged[txid], ...note };
   return merged;
 }
-
-const sameContent = (first: unknown, second: unknown) =>
-  JSON.stringify(first) === JSON.stringify(second);
 
 function withPayment(payments: Payment[], payment: Payment): Payment[] {
   const isKnown = payments.some(({ id }) => id === payment.id);
@@ -127,7 +125,7 @@ function movedHead(
     height,
     count: kept + added.length,
     asOf: atTip && !isFresh ? asOf : head.asOf,
-    pool: sameContent(pool, head.pool) ? head.pool : pool,
+    pool: sameJson(pool, head.pool) ? head.pool : pool,
     lostInputs: head.lostInputs,
   };
 }
@@ -142,7 +140,7 @@ function noteLostInputs(facts: WalletFacts, heightBefore: number): WalletFacts {
       .map(inputKey)
       .map((key) => [key, head.lostInputs[key] ?? Math.max(head.height, heightBefore)]),
   );
-  return sameContent(lostInputs, head.lostInputs)
+  return sameJson(lostInputs, head.lostInputs)
     ? facts
     : { ...facts, head: { ...head, lostInputs } };
 }

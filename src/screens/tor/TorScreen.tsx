@@ -13,7 +13,7 @@ import { proxyChosen, torSwitched } from '../../store/network/networkSlice';
 import { approveWeakening } from '../../store/security/approval';
 import { goBack } from '../../utils/goBack';
 import { problemOf } from '../../utils/problemOf';
-import { sameJson } from '../../utils/sameJson';
+import { sameJson } from '../../monero/sameJson';
 import { Button } from '../../components/Button/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
 import { NodeFault } from '../../components/NodeBanner/NodeFault';

@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '../../services/widgets/Widgets';
 import { createQueue } from '../../utils/createQueue';
-import { sameJson } from '../../utils/sameJson';
+import { sameJson } from '../../monero/sameJson';
 import type { StartListening } from '../types';
 import { widgetSnapshot } from './widgetSnapshot';
 
