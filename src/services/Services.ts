@@ -5,6 +5,7 @@ import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
 import type { Connection } from './connection/Connection';
 import type { WalletEngine } from './engine/WalletEngine';
+import type { Files } from './files/Files';
 import type { Notifier } from './notifier/Notifier';
 import type { PinGuard } from './pin/PinGuard';
 import type { Presence } from './presence/Presence';
@@ -32,6 +33,7 @@ export interface Services {
   pin: PinGuard;
   biometrics: Biometrics;
   clipboard: Clipboard;
+  files: Files;
   presence: Presence;
   screenGuard: ScreenGuard;
   resolver: NameResolver;

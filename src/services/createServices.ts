@@ -12,6 +12,7 @@ import { deviceConnection } from './connection/deviceConnection';
 import { createStorageServices } from './createStorageServices';
 import { deviceDatabase } from './database/deviceDatabase';
 import { createEnginePort } from './engine/enginePort';
+import { deviceFiles } from './files/deviceFiles';
 import { createDeviceKeystore } from './keystore/deviceKeystore';
 import { deviceNotifier } from './notifier/deviceNotifier';
 import { devicePresence } from './presence/devicePresence';
@@ -38,6 +39,7 @@ export function createServices(): Services {
     engine,
     biometrics: deviceBiometrics,
     clipboard: deviceClipboard,
+    files: deviceFiles,
     presence: devicePresence,
     screenGuard: deviceScreenGuard,
     resolver: createNameResolver(engine, phoneResolvers),

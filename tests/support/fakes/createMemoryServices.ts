@@ -5,6 +5,7 @@ import { openSqlFile } from '../../../tools/support/openSqlFile';
 import { createMemoryBackground } from './createMemoryBackground';
 import { MemoryBiometrics } from './MemoryBiometrics';
 import { MemoryClipboard } from './MemoryClipboard';
+import { MemoryFiles } from './MemoryFiles';
 import { MemoryClock } from './MemoryClock';
 import { createMemoryConnection } from './createMemoryConnection';
 import {
@@ -52,6 +53,7 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
     engine: createMemoryEngine(),
     biometrics: new MemoryBiometrics(),
     clipboard: new MemoryClipboard(),
+    files: new MemoryFiles(),
     presence: new MemoryPresence(),
     screenGuard: new MemoryScreenGuard(),
     resolver: createMemoryResolver(),

@@ -1,13 +1,21 @@
-import { existsSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+/** A test sets these. */
+export const Paths = { cache: '' };
 
 /** Like expo-file-system's, it takes only a URL, and never renames onto another file. */
-export class File {
-  private readonly path: string;
+export class Directory {
+  protected readonly path: string;
 
-  constructor(url: string, ...names: string[]) {
-    this.path = join(fileURLToPath(url), ...names);
+  constructor(parent: string | Directory, ...names: string[]) {
+    this.path = join(typeof parent === 'string' ? fileURLToPath(parent) : parent.path, ...names);
+  }
+
+  get uri() {
+    return pathToFileURL(this.path).href;
   }
 
   get exists() {
@@ -15,7 +23,7 @@ export class File {
   }
 
   delete() {
-    rmSync(this.path);
+    rmSync(this.path, { recursive: true });
   }
 
   rename(newName: string) {
@@ -23,4 +31,18 @@ export class File {
     if (existsSync(target)) throw new Error(`${newName} already exists`);
     renameSync(this.path, target);
   }
+}
+
+export class File extends Directory {
+  get size() {
+    return statSync(this.path).size;
+  }
+
+  create({ intermediates = false }) {
+    if (intermediates) mkdirSync(dirname(this.path), { recursive: true });
+    writeFileSync(this.path, '', { flag: 'wx' });
+  }
+
+  bytes = () => readFile(this.path);
+  write = (bytes: Uint8Array) => writeFile(this.path, bytes);
 }
