@@ -1,5 +1,6 @@
 // Every kind of record. A name and a version are part of the stored format: to change a shape, raise
 // the version and have `upgrade` read the older ones. docs/storage.md lists the same.
+import type { Choices } from '../monero/ledger/choices';
 import type {
   ChainHead,
   ChainTransaction,
@@ -42,6 +43,7 @@ export const COLLECTIONS = {
   /** In buckets: a search opens few records, and an edit rewrites a small one. */
   notes: collection<Notes>('notes', 2, true, upgradeNotes),
   addressBooks: collection<{ subaddresses: Subaddress[] }>('addressBooks', 1, true),
+  choices: collection<Choices>('choices', 1, true),
   losses: collection<Losses>('losses', 1, true),
   /** By transaction id, each sealed by the vault key. */
   transactionKeys: collection<string>('transactionKeys', 1, true),

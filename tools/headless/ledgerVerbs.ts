@@ -7,6 +7,7 @@ import { filterHistory } from '../../src/store/history/filterHistory';
 import { FIRST_ROWS, readHistory } from '../../src/store/history/readHistory';
 import { setMemo } from '../../src/store/history/setMemo';
 import { changeLedger, readWholeLedger } from '../../src/store/ledger/changeLedger';
+import { freezeCoins, nameAccount } from '../../src/store/ledger/editChoices';
 import {
   selectBalance,
   selectFacts,
@@ -44,7 +45,10 @@ export function statusOf(state: RootState, id: string) {
 export function figuresOf(state: RootState, id: string) {
   const wallet = selectWallet(state, id);
   if (!wallet) throw new WalletError('walletGone');
-  const { total, unlocked, incoming, held, unlocking, timeLocked } = selectBalance(state, id);
+  const { total, unlocked, incoming, held, frozen, unlocking, timeLocked } = selectBalance(
+    state,
+    id,
+  );
   const { losses } = selectFacts(state, id);
   return {
     address: wallet.address,
@@ -53,6 +57,7 @@ export function figuresOf(state: RootState, id: string) {
     unlocked: unlocked as bigint,
     incoming: incoming as bigint,
     held: held as bigint,
+    frozen: frozen as bigint,
     unlocking,
     timeLocked: timeLocked.map(({ amount, until }) => ({ amount: amount as bigint, until })),
     losses: (Object.keys(losses) as (keyof Losses)[]).filter((loss) =>
@@ -137,6 +142,10 @@ export function ledgerVerbs({ dispatch, getState, services }: HeadlessApp) {
         isSpendable: isSpendable(view, coin),
       }));
     },
+    freeze: (id: string, keyImages: string[], isFrozen = true) =>
+      dispatch(freezeCoins(id, keyImages, isFrozen)),
+    nameAccount: (id: string, account: number, name: string) =>
+      dispatch(nameAccount(id, account, name)),
     chart,
     /** Does what the History screen does, and gives the first screenful. */
     openHistory: async (id: string) => shown(id, await dispatch(readHistory(id, FIRST_ROWS))),

@@ -1,4 +1,5 @@
 import { type Atomic, atomic, sumAtomic } from '../amount';
+import { isFrozen } from './choices';
 import { accountsOf, effectOf, isFarOff, type OwnedCoin, timeLockOf, unspentCoins } from './coins';
 import type { ChainTransaction, WalletFacts } from './facts';
 
@@ -9,12 +10,14 @@ export interface AccountBalance {
   unlocked: Atomic;
 }
 
-/** `total` is the sum of `unlocked`, `unlocking`, `held` and the mined part of `timeLocked`. */
+/** `total` is the sum of `unlocked`, `unlocking`, `held`, `frozen` and the mined part of `timeLocked`. */
 export interface Balance extends Omit<AccountBalance, 'account'> {
   /** What will soon be spendable, soonest first. */
   unlocking: { amount: Atomic; height: number }[];
   /** What waits for a payment that is in doubt, so that no time can be given. */
   held: Atomic;
+  /** What the user keeps from being spent. */
+  frozen: Atomic;
   /** What its sender has locked: until about that time, or with null for ever. Soonest first. */
   timeLocked: { amount: Atomic; until: number | null; isMined: boolean }[];
   /** Sent to this wallet and not mined yet. It is no part of `total`. */
@@ -32,7 +35,7 @@ export interface Unmined {
 
 const sumOf = (coins: readonly OwnedCoin[]) => sumAtomic(coins.map(({ amount }) => amount));
 
-export function balanceOf({ head, digest }: WalletFacts, unmined: Unmined): Balance {
+export function balanceOf({ head, digest, choices }: WalletFacts, unmined: Unmined): Balance {
   const counted = digest.transactions.concat(unmined.leaving);
   const totals = new Map([[0, 0n]]);
   for (const [account, sum] of Object.entries(digest.rest)) totals.set(+account, BigInt(sum));
@@ -44,11 +47,15 @@ export function balanceOf({ head, digest }: WalletFacts, unmined: Unmined): Bala
 
   const coins = unspentCoins(counted, head);
   const held = coins.filter(unmined.holderOf);
-  const locked = coins.filter((coin) => coin.unlockHeight > head.height && !unmined.holderOf(coin));
+  const free = coins.filter((coin) => !unmined.holderOf(coin));
+  const frozen = free.filter((coin) => isFrozen(choices, coin));
+  const locked = free.filter((coin) => coin.unlockHeight > head.height && !isFrozen(choices, coin));
   const accounts = [...totals]
     .sort(([first], [second]) => first - second)
     .map(([account, total]) => {
-      const unavailable = sumOf([...held, ...locked].filter((coin) => coin.account === account));
+      const unavailable = sumOf(
+        held.concat(frozen, locked).filter((coin) => coin.account === account),
+      );
       return { account, total: atomic(total), unlocked: atomic(total - unavailable) };
     });
 
@@ -74,6 +81,7 @@ export function balanceOf({ head, digest }: WalletFacts, unmined: Unmined): Bala
       .map(([height, amount]) => ({ amount: atomic(amount), height }))
       .sort((first, second) => first.height - second.height),
     held: sumOf(held),
+    frozen: sumOf(frozen),
     timeLocked: [
       ...counted.flatMap((it) => timeLocks(it, farOff.get(it.txid), true)),
       ...unmined.coming.flatMap((it) => timeLocks(it, effectOf(it), false)),

@@ -3,6 +3,7 @@
 import { BLOCK_SECONDS, confirmationsOf } from '../chain';
 import { sameJson } from '../sameJson';
 import { withSubaddresses } from './addressBook';
+import { type Choices, withChoices } from './choices';
 import { extendDigest } from './digest';
 import {
   type ChainChanges,
@@ -34,6 +35,8 @@ export interface ChangeSet {
   /** Merged into the stored ones, field by field. The caller then loads those of `notedTxids`. */
   notes?: Notes;
   subaddresses?: Subaddress[];
+  /** Each edit is taken if it is newer than the stored one. */
+  choices?: Partial<Choices>;
   losses?: Losses;
 }
 
@@ -57,6 +60,7 @@ const AS_OF_STEP_MS = 60_000;
 export function needsWholeChain({ head, payments, losses }: WalletFacts, changes: ChangeSet) {
   const { chain, payment } = changes;
   if (payment && !payments.some(({ id }) => id === payment.id)) return true;
+  if (changes.choices?.frozen) return true;
   if (!chain) return false;
   const awaitsSuspects = chain.atTip && losses.payments?.suspects === null;
   return chain.kept < head.count || chain.height < head.height || awaitsSuspects;
@@ -72,6 +76,7 @@ export function applyChanges(
   let facts = { ...before, losses: changes.losses ?? before.losses };
   if (payment) facts.payments = withPayment(facts.payments, payment);
   if (subaddresses?.length) facts.subaddresses = withSubaddresses(facts.subaddresses, subaddresses);
+  if (changes.choices) facts.choices = withChoices(facts.choices, changes.choices);
 
   const order = byFirstSight(before.head.pool, [...facts.payments, ...transfersIn]);
   const added = [...(chain?.added ?? [])].sort(

@@ -1,10 +1,11 @@
 // A wallet may have 100,000 transactions, and the view needs few of them. A digest is those few and
 // the sums of the rest. It is a cache: the view of a digest equals the view of the whole chain.
 //
-// It can take in new transactions and a greater height. After any other change, or for a new payment,
-// it must be made again from the whole chain.
+// It can take in new transactions and a greater height. After any other change, or for a new payment
+// or frozen coin, it must be made again from the whole chain.
 import { atomicText } from '../amount';
 import { extendSeries } from './balanceSeries';
+import { isFrozen } from './choices';
 import { accountsOf, effectOf, isLockedByTime, unlockHeightOf } from './coins';
 import type { ChainTransaction, Digest, WalletFacts } from './facts';
 import { keyImagesOf, type Payment } from './Payment';
@@ -31,7 +32,7 @@ export function newestWithRows(transactions: readonly ChainTransaction[], count:
 export function extendDigest(
   digest: Digest,
   added: readonly ChainTransaction[],
-  { head, payments, losses }: Pick<WalletFacts, 'head' | 'payments' | 'losses'>,
+  { head, payments, losses, choices }: Omit<WalletFacts, 'digest'>,
   transfersIn: readonly Payment[],
 ): Digest {
   const candidates = digest.transactions.concat(added);
@@ -45,7 +46,8 @@ export function extendDigest(
     // These lock again if the phone's clock goes back.
     ...candidates.filter(isLockedByTime).flatMap(({ coins }) => coins.map((it) => it.keyImage)),
   ]);
-  const isWanted = ({ keyImage }: { keyImage: string | null }) => keyImages.has(keyImage);
+  const isWanted = (coin: { keyImage: string | null }) =>
+    keyImages.has(coin.keyImage) || isFrozen(choices, coin);
 
   const transactions: ChainTransaction[] = [];
   const rest = new Map(Object.entries(digest.rest).map(([key, sum]) => [+key, BigInt(sum)]));

@@ -1,6 +1,7 @@
 // What is stored of a wallet. All else is derived from it, so nothing here says how a payment or a
 // link has ended. Facts are plain JSON and are never changed in place.
 import type { AtomicText } from '../amount';
+import { type Choices, NO_CHOICES } from './choices';
 import type { Payment, PaymentKind, Recipient } from './Payment';
 
 export interface SubaddressIndex {
@@ -114,6 +115,7 @@ export interface Subaddress extends SubaddressIndex {
 export interface Losses {
   labels?: true;
   notes?: true;
+  choices?: true;
   /** The coins that it could spend, or null until the wallet has been at the tip. */
   payments?: { suspects: string[] | null };
 }
@@ -127,6 +129,7 @@ export interface WalletFacts {
   notes: Notes;
   /** Those that were handed out or paid, in the order of account and index. */
   subaddresses: Subaddress[];
+  choices: Choices;
   losses: Losses;
 }
 
@@ -136,5 +139,6 @@ export const NO_FACTS: WalletFacts = {
   payments: [],
   notes: {},
   subaddresses: [],
+  choices: NO_CHOICES,
   losses: {},
 };

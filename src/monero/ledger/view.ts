@@ -1,6 +1,7 @@
 // The one view of a wallet. Home, Wallets, Send, Review, History, the chart and the widgets all read
 // it, so they cannot disagree. It is a pure function of the facts.
 import { type Balance, balanceOf, type Unmined } from './balance';
+import { isFrozen } from './choices';
 import { type OwnedCoin, unspentCoins } from './coins';
 import { newestWithRows, RECENT_COUNT } from './digest';
 import type { ChainTransaction, WalletFacts } from './facts';
@@ -88,9 +89,9 @@ export function isSpendable(
   view: WalletView,
   coin: OwnedCoin,
 ): coin is OwnedCoin & { keyImage: string } {
-  return (
-    coin.keyImage !== null && coin.unlockHeight <= view.facts.head.height && !view.holderOf(coin)
-  );
+  const { head, choices } = view.facts;
+  const isFree = !view.holderOf(coin) && !isFrozen(choices, coin);
+  return coin.keyImage !== null && coin.unlockHeight <= head.height && isFree;
 }
 
 /** The transactions whose notes the view reads. */

@@ -19,6 +19,7 @@ export const SINGLE = {
   heads: 'ledger',
   digests: 'digest',
   addressBooks: 'book',
+  choices: 'choices',
   losses: 'losses',
 };
 
@@ -100,12 +101,13 @@ export class LedgerRecords {
       new Set(before.payments),
       new Set(after.payments.map(({ id }) => id)),
     ];
-    const { heads, digests, addressBooks, losses, transactions, payments } = COLLECTIONS;
+    const { heads, digests, addressBooks, choices, losses, transactions, payments } = COLLECTIONS;
 
     await this.services.records.write(
       [
         after.head !== before.head && put(heads, SINGLE.heads, after.head),
         after.digest !== before.digest && put(digests, SINGLE.digests, after.digest),
+        after.choices !== before.choices && put(choices, SINGLE.choices, after.choices),
         after.losses !== before.losses && put(losses, SINGLE.losses, after.losses),
         after.subaddresses !== before.subaddresses &&
           put(addressBooks, SINGLE.addressBooks, { subaddresses: after.subaddresses }),

@@ -14,19 +14,22 @@ export async function loadFacts(
   ledger: LedgerRecords,
   walletId: string,
 ): Promise<WalletFacts> {
-  const [head, digest, book, storedLosses, { values: payments, damaged }] = await Promise.all([
-    unlessDamaged(records.get(COLLECTIONS.heads, walletId, SINGLE.heads)),
-    unlessDamaged(records.get(COLLECTIONS.digests, walletId, SINGLE.digests)),
-    unlessDamaged(records.get(COLLECTIONS.addressBooks, walletId, SINGLE.addressBooks)),
-    unlessDamaged(records.get(COLLECTIONS.losses, walletId, SINGLE.losses)),
-    records.salvage(COLLECTIONS.payments, walletId),
-  ]);
+  const [head, digest, book, choices, storedLosses, { values: payments, damaged }] =
+    await Promise.all([
+      unlessDamaged(records.get(COLLECTIONS.heads, walletId, SINGLE.heads)),
+      unlessDamaged(records.get(COLLECTIONS.digests, walletId, SINGLE.digests)),
+      unlessDamaged(records.get(COLLECTIONS.addressBooks, walletId, SINGLE.addressBooks)),
+      unlessDamaged(records.get(COLLECTIONS.choices, walletId, SINGLE.choices)),
+      unlessDamaged(records.get(COLLECTIONS.losses, walletId, SINGLE.losses)),
+      records.salvage(COLLECTIONS.payments, walletId),
+    ]);
   const stored: WalletFacts = {
     ...NO_FACTS,
     head: head ?? NO_FACTS.head,
     digest: digest ?? NO_FACTS.digest,
     payments: payments.sort((first, second) => first.createdAt - second.createdAt),
     subaddresses: book?.subaddresses ?? [],
+    choices: choices ?? NO_FACTS.choices,
     losses: storedLosses ?? {},
   };
 
@@ -38,6 +41,12 @@ export async function loadFacts(
     // Reading the chain again brings back which addresses were paid.
     facts.head = { ...facts.head, cursor: null };
     Object.assign(facts, { subaddresses: [], losses: { ...facts.losses, labels: true } });
+  }
+  if (choices === null) {
+    Object.assign(facts, {
+      choices: { ...NO_FACTS.choices },
+      losses: { ...facts.losses, choices: true },
+    });
   }
   if (damaged > 0 || storedLosses === null) {
     facts.losses = { ...facts.losses, payments: { suspects: null } };

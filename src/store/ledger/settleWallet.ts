@@ -41,6 +41,6 @@ export const readyAddress =
       }),
     );
 
-/** The user has read that labels or memos were lost. A lost payment ends only on the chain. */
+/** The user has read that labels, memos or choices were lost. A lost payment ends only on the chain. */
 export const dismissLosses = (walletId: string) =>
   changeLedger(walletId, ({ facts }) => ({ losses: { payments: facts.losses.payments } }));
