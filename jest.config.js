@@ -49,13 +49,12 @@ module.exports = {
       testMatch: ['<rootDir>/tests/device/**/*.test.ts'],
       // The libraries' own JavaScript runs, on fakes of their native halves.
       moduleNameMapper: {
-        '^crypto-es$': '<rootDir>/tests/support/fakes/native/fastPinHash.ts',
         '^(@notifee/react-native|expo-task-manager|expo-background-task)$':
           '<rootDir>/tests/support/fakes/native/backgroundLibraries.ts',
         '^(expo(/.*)?|expo-constants|expo-modules-core|react-native)$':
           '<rootDir>/tests/support/fakes/native/platform.ts',
       },
-      transformIgnorePatterns: transformOnly(['@noble', '@scure', 'expo-']),
+      transformIgnorePatterns: transformOnly(['@noble', '@scure', 'crypto-es', 'expo-']),
     },
     { ...inNode, displayName: 'engine', testMatch: ['<rootDir>/tests/engine/**/*.test.ts'] },
     // Only `npm run check:field` has the network that these need.

@@ -27,14 +27,17 @@ import { deviceWidgets } from './widgets/deviceWidgets';
 export function createServices(): Services {
   const engine = createEngineClient(createEnginePort());
   return {
-    ...createStorageServices({
-      keystore: createDeviceKeystore(),
-      cipher: deviceCipher,
-      database: deviceDatabase,
-      keyValue: AsyncStorage,
-      randomBytes: getRandomBytesAsync,
-      clock: deviceClock,
-    }),
+    ...createStorageServices(
+      {
+        keystore: createDeviceKeystore(),
+        cipher: deviceCipher,
+        database: deviceDatabase,
+        keyValue: AsyncStorage,
+        randomBytes: getRandomBytesAsync,
+        clock: deviceClock,
+      },
+      engine,
+    ),
     config: buildSettings,
     engine,
     biometrics: deviceBiometrics,

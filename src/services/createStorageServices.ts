@@ -1,3 +1,4 @@
+import type { Stretcher } from '../monero/seed/KeyMath';
 import type { Cipher } from './cipher/Cipher';
 import type { Clock } from './clock/Clock';
 import type { Database } from './database/Database';
@@ -19,7 +20,7 @@ export interface StoragePorts {
   clock: Clock;
 }
 
-export function createStorageServices(ports: StoragePorts) {
+export function createStorageServices(ports: StoragePorts, math: Stretcher) {
   const { keystore, cipher, clock } = ports;
   const random = createRandom(ports.randomBytes);
   const syncKey = createStoredKey('syncKey', { keystore, cipher, random });
@@ -28,7 +29,7 @@ export function createStorageServices(ports: StoragePorts) {
     random,
     syncKey,
     vault: createStoredKey('vaultKey', { keystore, cipher, random }),
-    pin: createPinGuard({ keystore, random, clock }),
+    pin: createPinGuard({ keystore, random, clock, math }),
     records: createRecords(ports.database, syncKey),
     settings: createSettingsStorage(ports.keyValue, syncKey),
   };

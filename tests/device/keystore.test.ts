@@ -1,8 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-import { createStorageServices } from '../../src/services/createStorageServices';
 import { createDeviceKeystore } from '../../src/services/keystore/deviceKeystore';
-import { createMemoryPorts } from '../support/fakes/createMemoryServices';
+import { createMemoryPorts, createMemoryServices } from '../support/fakes/createMemoryServices';
 import { newPhone } from '../support/fakes/native/platform';
 
 const ITEMS = ['syncKey', 'vaultKey', 'pin'] as const;
@@ -25,7 +24,7 @@ function failAt(first, count, fault) {
 }
 
 const readAll = (keystore) => Promise.all(ITEMS.map((item) => keystore.get(item)));
-const pinGuard = (keystore) => createStorageServices({ ...createMemoryPorts(), keystore }).pin;
+const pinGuard = (keystore) => createMemoryServices({}, { ...createMemoryPorts(), keystore }).pin;
 
 async function writeAsFirstRelease() {
   for (const item of ITEMS) await SecureStore.setItemAsync(item, item);

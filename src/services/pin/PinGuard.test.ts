@@ -1,5 +1,9 @@
-import { createMemoryPorts } from '../../../tests/support/fakes/createMemoryServices';
-import { createStorageServices } from '../createStorageServices';
+import { PBKDF2 } from 'crypto-es';
+
+import {
+  createMemoryPorts,
+  createMemoryServices,
+} from '../../../tests/support/fakes/createMemoryServices';
 
 const RIGHT = '739154';
 const WRONG = '000000';
@@ -10,7 +14,7 @@ async function setUp(failures = 0) {
     ...createMemoryPorts(),
     clock: { now: () => time.date, elapsed: () => time.elapsed },
   };
-  const restart = () => createStorageServices(ports).pin;
+  const restart = () => createMemoryServices({}, ports).pin;
   const pin = restart();
   await pin.set(RIGHT);
   for (let count = 0; count < failures; count++) await pin.check(WRONG);
@@ -81,6 +85,16 @@ test('a wait that 0.1.0 stored runs from when it is first read', async () => {
   expect(await restart().waitLeft()).toBe(30_000);
   time.elapsed += 5000;
   expect(await restart().waitLeft()).toBe(25_000);
+});
+
+test('a PIN that 0.1.0 hashed stays right, through wrong ones too', async () => {
+  const { pin, keystore } = await setUp();
+  const salt = '0123456789abcdef'.repeat(2);
+  const hash = PBKDF2(RIGHT, salt, { keySize: 8, iterations: 1000 }).toString();
+  await keystore.set('pin', JSON.stringify({ format: 1, salt, hash, failures: 0, waitMs: 0 }));
+  for (const guess of [RIGHT, WRONG, RIGHT]) {
+    expect((await pin.check(guess)).right).toBe(guess === RIGHT);
+  }
 });
 
 test('an attempt is counted before it is checked', async () => {

@@ -1,5 +1,7 @@
-import { PBKDF2 } from 'crypto-es';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { HmacSHA256 } from 'crypto-es';
 
+import { stretch, type Stretcher } from '../../monero/seed/KeyMath';
 import { WalletError } from '../../monero/WalletError';
 import { createQueue } from '../../utils/createQueue';
 import type { Clock } from '../clock/Clock';
@@ -8,12 +10,12 @@ import type { Random } from '../random/Random';
 
 export const PIN_LENGTH = 6;
 
-const FORMAT = 1;
+const FORMAT = 2;
 const FREE_ATTEMPTS = 5;
 const FIRST_WAIT_MS = 30_000;
 const SAVE_WAIT_EVERY_MS = 10_000;
 // No count of rounds protects a million PINs. The keystore and the waits do.
-const ROUNDS = 1000;
+const COST = { rounds: 1000, hash: 'sha256' } as const;
 
 /** One keystore item, so that a change to any part of it is atomic. */
 interface StoredPin {
@@ -39,8 +41,18 @@ export interface PinGuard {
   clear(): Promise<void>;
 }
 
-export const hashOf = (pin: string, salt: string) =>
-  PBKDF2(pin, salt, { keySize: 8, iterations: ROUNDS }).toString();
+/**
+ * The engine stretches the salted hash, since the rounds would hold up the last digit for a dozen
+ * frames. Format 1, which 0.1.0 wrote, stretched the digits themselves.
+ */
+export async function hashOf(
+  math: Stretcher,
+  pin: string,
+  { format, salt }: Pick<StoredPin, 'format' | 'salt'>,
+) {
+  const password = format === 1 ? pin : HmacSHA256(pin, salt).toString();
+  return bytesToHex(await stretch(math, utf8ToBytes(password), utf8ToBytes(salt), COST));
+}
 
 const waitAfter = (failures: number) =>
   failures < FREE_ATTEMPTS ? 0 : FIRST_WAIT_MS * 2 ** (failures - FREE_ATTEMPTS);
@@ -49,10 +61,12 @@ export function createPinGuard({
   keystore,
   random,
   clock,
+  math,
 }: {
   keystore: Keystore;
   random: Random;
   clock: Clock;
+  math: Stretcher;
 }): PinGuard {
   const queue = createQueue();
 
@@ -90,10 +104,11 @@ export function createPinGuard({
     set: (pin) =>
       queue(async () => {
         if (pin.length !== PIN_LENGTH || /\D/.test(pin)) throw new WalletError('unexpected');
-        const salt = await random.hex(16);
+        const recipe = { format: FORMAT, salt: await random.hex(16) };
+        const hash = await hashOf(math, pin, recipe);
         const before = await keystore.get('pin');
         try {
-          await write({ format: FORMAT, salt, hash: hashOf(pin, salt), failures: 0, waitMs: 0 });
+          await write({ ...recipe, hash, failures: 0, waitMs: 0 });
         } catch (error) {
           // A failed write may yet take effect, and the user is told that the PIN has not changed.
           if (before !== null) await keystore.set('pin', before).catch(() => undefined);
@@ -107,11 +122,12 @@ export function createPinGuard({
         const left = await timeLeft(stored);
         if (left > 0) return { right: false, waitMs: left };
 
-        // Counted first: killing the app at the sight of the verdict gains nothing.
+        const hash = await hashOf(math, pin, stored);
+        // Counted before it is compared: killing the app at the sight of the verdict gains nothing.
         const failures = stored.failures + 1;
         const waitMs = waitAfter(failures);
         await write({ ...stored, failures, waitMs });
-        if (hashOf(pin, stored.salt) !== stored.hash) return { right: false, waitMs };
+        if (hash !== stored.hash) return { right: false, waitMs };
         await write({ ...stored, failures: 0, waitMs: 0 });
         return { right: true };
       }),

@@ -1,5 +1,7 @@
-import { createMemoryPorts } from '../../../tests/support/fakes/createMemoryServices';
-import { createStorageServices } from '../createStorageServices';
+import {
+  createMemoryPorts,
+  createMemoryServices,
+} from '../../../tests/support/fakes/createMemoryServices';
 import { NO_WALLET, putRecord, removeRecord } from './Records';
 
 const MEMOS = { name: 'memos', version: 1 };
@@ -7,11 +9,11 @@ const MEMOS = { name: 'memos', version: 1 };
 async function setUp() {
   const ports = createMemoryPorts();
   const restart = async () => {
-    const { records, syncKey } = createStorageServices(ports);
+    const { records, syncKey } = createMemoryServices({}, ports);
     await syncKey.load();
     return records;
   };
-  await createStorageServices(ports).syncKey.renew();
+  await createMemoryServices({}, ports).syncKey.renew();
   const sql = async (text) => (await ports.database.run([{ sql: text, params: [] }]))[0];
   return { records: await restart(), restart, sql, ports };
 }

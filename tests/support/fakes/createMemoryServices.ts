@@ -43,14 +43,15 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
   overrides?: Overrides,
   ports: StoragePorts = createMemoryPorts(),
 ) {
+  const engine = createMemoryEngine();
   const defaults = {
-    ...createStorageServices(ports),
+    ...createStorageServices(ports, overrides?.engine ?? engine),
     config: {
       scheme: 'tacit',
       nodeNetwork: 'fakechain',
       defaultNodeUrl: 'http://127.0.0.1:18081',
     } as Services['config'],
-    engine: createMemoryEngine(),
+    engine,
     biometrics: new MemoryBiometrics(),
     clipboard: new MemoryClipboard(),
     files: new MemoryFiles(),
