@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { ROUTES } from '../constants/routes';
 import { isClaimLink } from '../monero/link/claimLink';
 import { looksLikeAlias, parseAlias } from '../monero/openAlias/alias';
-import { previewPaymentRequest } from '../monero/uri';
+import { parsePaymentRequest } from '../monero/uri';
 import { WalletError } from '../monero/WalletError';
 import { openClaimLink } from '../store/links/claimLink';
 import { selectHasWallets } from '../store/wallets/walletSelectors';
@@ -10,7 +10,7 @@ import { payTo } from './payTo';
 import { useAppDispatch, useAppSelector } from './store';
 
 export function checkRecipient(text: string): unknown {
-  return looksLikeAlias(text) ? parseAlias(text) : previewPaymentRequest(text);
+  return looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text);
 }
 
 /** Returns the function that acts on a scanned code or an opened link. It throws for any that is of no use. */

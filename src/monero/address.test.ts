@@ -10,8 +10,6 @@ const CODES = {
   checksum: 'addressChecksum',
   'unknown-prefix': 'addressUnusable',
   'length-for-prefix': 'addressUnusable',
-  'key-not-on-curve': 'addressUnusable',
-  'key-not-in-subgroup': 'addressUnusable',
   'wrong-network': 'addressNetwork',
 };
 
@@ -24,7 +22,10 @@ test.each(vectors.validAfterCleaning)('cleans $id', ({ input, address }) => {
   expect(parseAddress(input)).toBe(address);
 });
 
-test.each(vectors.invalid)('refuses $id', ({ address, reason }) => {
+// The engine's contract has the vectors with unsound keys.
+const malformed = vectors.invalid.filter(({ reason }) => !reason.startsWith('key-'));
+
+test.each(malformed)('refuses $id', ({ address, reason }) => {
   expect(() => parseAddress(address)).toThrow(CODES[reason]);
   expect(CODES[reason]).toBeDefined();
 });

@@ -1,4 +1,3 @@
-import { ed25519 } from '@noble/curves/ed25519.js';
 import { equalBytes } from '@noble/curves/utils.js';
 import { keccak_256 } from '@noble/hashes/sha3.js';
 import { concatBytes } from '@noble/hashes/utils.js';
@@ -7,7 +6,7 @@ import { base58xmr } from '@scure/base';
 import { INVISIBLE_MARKS } from './invisibleMarks';
 import { WalletError } from './WalletError';
 
-/** A valid mainnet address. Only this file makes one. */
+/** A well-formed mainnet address. Only this file makes one. */
 export type Address = string & { readonly checked: 'address' };
 
 export type AddressKind = 'standard' | 'integrated' | 'subaddress';
@@ -22,28 +21,12 @@ const TEST_PREFIXES = [53, 54, 63, 24, 25, 36];
 const PLAIN_LENGTH = 95;
 const INTEGRATED_LENGTH = 106;
 const CHECKSUM_BYTES = 4;
-const KEY_BYTES = 32;
-
-/** The last address whose keys were found sound, since a payment checks it at several steps. */
-let lastSound = '';
-
-/** Spaces, line breaks and invisible marks anywhere in the text are ignored. */
-export function parseAddress(input: string): Address {
-  const text = tidyAddress(input);
-  if (text !== lastSound) {
-    const body = base58xmr.decode(text);
-    const keys = [1, 1 + KEY_BYTES].map((start) => body.subarray(start, start + KEY_BYTES));
-    if (!keys.every(isSoundKey)) throw new WalletError('addressUnusable');
-    lastSound = text;
-  }
-  return text as Address;
-}
 
 /**
- * For a form, at each keystroke. It finds every slip of the hand, and leaves out the check of the
- * keys, which takes several frames and fails only for an address that was made to.
+ * Spaces, line breaks and invisible marks anywhere in the text are ignored. It finds every slip of
+ * the hand. Keys that were made to be unsound take Hermes several frames to find, so the engine does.
  */
-export function tidyAddress(input: string): string {
+export function parseAddress(input: string): Address {
   const text = input.replace(/\s/g, '').replace(INVISIBLE_MARKS, '');
   if (text === '') throw new WalletError('addressMissing');
   const foreign = /[^1-9A-HJ-NP-Za-km-z]/u.exec(text);
@@ -58,7 +41,7 @@ export function tidyAddress(input: string): string {
   if (!Object.values(MAINNET_PREFIXES).includes(prefix) || text.length !== length) {
     throw new WalletError('addressUnusable');
   }
-  return text;
+  return text as Address;
 }
 
 export function addressKind(address: Address): AddressKind {
@@ -87,14 +70,4 @@ function checkedBody(text: string): Uint8Array {
     throw new WalletError('addressChecksum');
   }
   return body;
-}
-
-/** Money sent to a key outside the prime-order subgroup is lost, or open to anyone. */
-function isSoundKey(key: Uint8Array): boolean {
-  try {
-    const point = ed25519.Point.fromBytes(key);
-    return !point.is0() && point.isTorsionFree();
-  } catch {
-    return false;
-  }
 }

@@ -1,12 +1,12 @@
-import { type Address, parseAddress, tidyAddress } from './address';
+import { type Address, parseAddress } from './address';
 import { type AtomicText, atomicText, formatXmr, MAX_ATOMIC, XMR_DECIMALS } from './amount';
 import { scaleDigits } from './amountInput';
 import { INVISIBLE_MARKS } from './invisibleMarks';
 import { WalletError } from './WalletError';
 
 /** The name and description are the other party's words, and nothing vouches for them. */
-export interface PaymentRequest<Recipient = Address> {
-  address: Recipient;
+export interface PaymentRequest {
+  address: Address;
   amount: AtomicText | null;
   recipientName: string | null;
   description: string | null;
@@ -16,15 +16,7 @@ export interface PaymentRequest<Recipient = Address> {
 export const MAX_REQUEST_LENGTH = 4096;
 
 /** The one parser for an address or a `monero:` URI, whether typed, pasted, scanned or opened. */
-export const parsePaymentRequest = (input: string) => readRequest(input, parseAddress);
-
-/** For a form, which must answer within a frame. Its address is not yet one that can be paid. */
-export const previewPaymentRequest = (input: string) => readRequest(input, tidyAddress);
-
-function readRequest<Recipient>(
-  input: string,
-  readAddress: (text: string) => Recipient,
-): PaymentRequest<Recipient> {
+export function parsePaymentRequest(input: string): PaymentRequest {
   if (input.length > MAX_REQUEST_LENGTH) throw new WalletError('requestTooLong');
   // No URL class: it would lower-case an address that follows "//".
   const [, head = '', query = ''] = /^([^?]*)\??([^]*)$/.exec(input.trim()) ?? [];
@@ -33,7 +25,7 @@ function readRequest<Recipient>(
   if (scheme.toLowerCase() !== 'monero') throw new WalletError('requestScheme');
   if (target.includes(';')) throw new WalletError('requestSeveralRecipients');
 
-  const address = readAddress(target.replace(/\/$/, ''));
+  const address = parseAddress(target.replace(/\/$/, ''));
   const parameters = readQuery(query);
   // Dropping the id could leave a deposit uncredited.
   if (parameters.get('tx_payment_id')) throw new WalletError('requestPaymentId');

@@ -3,6 +3,7 @@ import { primaryAddressOf, reduceToKey } from '../../src/monero/keys';
 import type { EngineEvent, WalletEngine } from '../../src/services/engine/WalletEngine';
 import { MONERO_VERSION } from '../../tools/engine/pin';
 import { nodeKeyMath } from '../../tools/support/nodeKeyMath';
+import addresses from '../vectors/addresses.json';
 import { engineWallet } from './engineWallet';
 import { qrPhoto } from './qrPhoto';
 import { xmr } from './xmr';
@@ -136,6 +137,16 @@ export function describeEngineContract(world: () => EngineWorld) {
     await expect(wallet.build(stranger, amount, { coins: [] })).rejects.toMatchObject(
       failure('notEnoughFunds'),
     );
+  });
+
+  test('takes every sound address, and builds nothing for unsound keys', async () => {
+    for (const { address } of addresses.valid) await engine.checkAddress({ address });
+    const unsound = addresses.invalid.filter(({ reason }) => reason.startsWith('key-'));
+    expect(unsound).toHaveLength(5);
+    for (const { address } of unsound) {
+      await expect(engine.checkAddress({ address })).rejects.toThrow('addressUnusable');
+      await expect(wallet.build(address, amount)).rejects.toThrow('addressUnusable');
+    }
   });
 
   test('takes the fee out of Max, and refuses too much or too dear a payment', async () => {

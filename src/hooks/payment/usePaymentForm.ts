@@ -16,7 +16,7 @@ import { type AmountEntry, NO_AMOUNT, readAmount } from './AmountEntry';
 export interface PaymentValues {
   recipient: string;
   /** The request that filled the form, for as long as its recipient stands. */
-  request: PaymentRequest<string> | null;
+  request: PaymentRequest | null;
   amount: AmountEntry;
   account: number | null;
   memo: string;

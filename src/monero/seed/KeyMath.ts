@@ -14,6 +14,8 @@ export interface KeyMath {
   secp256k1PublicKey(params: { secretKey: string }): Promise<{ publicKey: string }>;
   /** Monero's passphrase, which takes CryptoNight. */
   applySeedOffset(params: { spendKey: string; passphrase: string }): Promise<{ spendKey: string }>;
+  /** Rejects with `addressUnusable` for a key that is not sound, as building a payment does. */
+  checkAddress(params: { address: string }): Promise<void>;
   primaryAddress(params: { spendKey: string }): Promise<{ address: Address }>;
 }
 

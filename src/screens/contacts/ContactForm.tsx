@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector, useServices } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { describeProblem } from '../../i18n/describeProblem';
 import { toProblem } from '../../monero/WalletError';
-import { parseContactName, previewDestination, type Contact } from '../../store/contacts/Contact';
+import { parseContactName, parseDestination, type Contact } from '../../store/contacts/Contact';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import {
   deleteContact,
@@ -18,7 +18,7 @@ import { useUnsaved } from '../../components/FormSheet/FormSheet';
 import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
 import { TextField } from '../../components/TextField/TextField';
 
-const PARSERS = { name: parseContactName, destination: previewDestination };
+const PARSERS = { name: parseContactName, destination: parseDestination };
 
 function errorsOf(fields: ContactFields, others: readonly Contact[]): Partial<ContactFields> {
   const errors: Partial<ContactFields> = {};

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isClaimLink } from '../../monero/link/claimLink';
-import { previewPaymentRequest } from '../../monero/uri';
+import { parsePaymentRequest } from '../../monero/uri';
 import { prepareLink } from '../../store/links/prepareLink';
 import { resolveRecipient } from '../../store/names/resolveRecipient';
 import { preparePayment } from '../../store/payments/preparePayment';
@@ -54,9 +54,7 @@ export function useSendForm(walletId: string) {
   function takeRecipient(text: string, base = form.values) {
     if (isClaimLink(text) && !problemOf(() => openLink(text))) return;
     form.touch('recipient', text !== '');
-    const request = problemOf(() => previewPaymentRequest(text))
-      ? null
-      : previewPaymentRequest(text);
+    const request = problemOf(() => parsePaymentRequest(text)) ? null : parsePaymentRequest(text);
     form.change({
       ...withoutRequest(base),
       recipient: request?.address ?? text,
@@ -76,9 +74,7 @@ export function useSendForm(walletId: string) {
   const { recipient } = form.values;
   /** A request that was typed by hand has not been spread yet. */
   const holdsRequest =
-    tab === 'address' &&
-    /[:?]/.test(recipient) &&
-    !problemOf(() => previewPaymentRequest(recipient));
+    tab === 'address' && /[:?]/.test(recipient) && !problemOf(() => parsePaymentRequest(recipient));
 
   return {
     ...form,

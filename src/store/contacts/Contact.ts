@@ -1,6 +1,6 @@
 import type { Address } from '../../monero/address';
 import { looksLikeAlias, parseAlias, type Alias } from '../../monero/openAlias/alias';
-import { parsePaymentRequest, previewPaymentRequest } from '../../monero/uri';
+import { parsePaymentRequest } from '../../monero/uri';
 import { WalletError } from '../../monero/WalletError';
 import { foldText } from '../history/filterHistory';
 
@@ -27,19 +27,8 @@ export function parseContactName(text: string, others: readonly Contact[]): stri
   return name;
 }
 
-export const parseDestination = (text: string, others: readonly Contact[]) =>
-  readDestination(text, others, parsePaymentRequest);
-
-/** For the form, at each keystroke. */
-export const previewDestination = (text: string, others: readonly Contact[]) =>
-  readDestination(text, others, previewPaymentRequest);
-
-function readDestination<Recipient extends string>(
-  text: string,
-  others: readonly Contact[],
-  readRequest: (text: string) => { address: Recipient },
-): Recipient | Alias {
-  const destination = looksLikeAlias(text) ? parseAlias(text) : readRequest(text).address;
+export function parseDestination(text: string, others: readonly Contact[]): Address | Alias {
+  const destination = looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text).address;
   const twin = others.find((other) => other.destination === destination);
   if (twin) throw new WalletError('contactExists', { name: twin.name });
   return destination;

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { looksLikeAlias } from '../../monero/openAlias/alias';
 import { NO_WALLET, putRecord, removeRecord } from '../../services/records/Records';
 import { appStarted } from '../security/securitySlice';
 import { COLLECTIONS } from '../collections';
@@ -48,6 +49,8 @@ export const saveContact =
         destination: parseDestination(fields.destination, others),
         createdAt: contacts.find((old) => old.id === id)?.createdAt ?? services.clock.now(),
       };
+      const { destination: address } = contact;
+      if (!looksLikeAlias(address)) await services.engine.checkAddress({ address });
       await services.records.write([putRecord(CONTACTS, NO_WALLET, contact.id, contact)]);
       dispatch(contactsListed([...others, contact]));
     });

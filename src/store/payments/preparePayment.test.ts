@@ -1,5 +1,6 @@
 import { approved, MemoryPhone } from '../../../tests/support/keyedApp';
 import { xmr } from '../../../tests/support/xmr';
+import addresses from '../../../tests/vectors/addresses.json';
 import { waitFor } from '../../../tools/support/waitFor';
 import { selectBalance } from '../ledger/ledgerSelectors';
 import { networkAllowed } from '../network/networkSlice';
@@ -39,6 +40,8 @@ test('a refused payment can be cancelled before the next poll, from its largest 
   expect(BigInt(attempt.recipients[0].amount) + BigInt(attempt.fee)).toBe(xmr(2));
 });
 
+const OTHER = addresses.valid[0].address;
+
 const withRecipient = (change) => (order) => ({
   ...order,
   recipients: [{ ...order.recipients[0], ...change }],
@@ -46,11 +49,11 @@ const withRecipient = (change) => (order) => ({
 
 // The engine builds something else, and then reports truly what it has signed.
 test.each([
-  ['pays another address', withRecipient({ address: '4'.repeat(95) })],
+  ['pays another address', withRecipient({ address: OTHER })],
   ['pays another amount', withRecipient({ amount: `${xmr(2.6)}` })],
   [
     'also pays someone else',
-    (order) => ({ ...order, recipients: [...order.recipients, { address: '4', amount: '1' }] }),
+    (order) => ({ ...order, recipients: [...order.recipients, { address: OTHER, amount: '1' }] }),
   ],
 ])('a transaction that %s never reaches Review', async (_what, changed) => {
   const { dispatch, state, services, order } = await setUp();

@@ -10,7 +10,7 @@ import type { Derivation } from '../../../src/monero/seed/Seed';
 import { EMPTY_ENTRY, enterText, wordsOf } from '../../../src/monero/seed/seedEntry';
 import { suggestWords } from '../../../src/monero/seed/suggestWords';
 import { indexWordLists, type WordLists } from '../../../src/monero/seed/wordLists';
-import { parsePaymentRequest, previewPaymentRequest } from '../../../src/monero/uri';
+import { parsePaymentRequest } from '../../../src/monero/uri';
 import { WalletError } from '../../../src/monero/WalletError';
 import { hashOf } from '../../../src/services/pin/PinGuard';
 import addresses from '../../../tests/vectors/addresses.json';
@@ -56,6 +56,8 @@ async function restore(vector: SeedVector, lists: WordLists, engine: Engine) {
   return (await engine.primaryAddress({ spendKey })).address;
 }
 
+const hashPin = (engine: Engine) => hashOf(engine, '739154', { format: 2, salt: '0'.repeat(32) });
+
 /** A refusal is a result too. Any other error is a fault. */
 async function outcomeOf(rule: () => unknown) {
   try {
@@ -82,6 +84,7 @@ export async function runVectors(engine: Engine) {
     await check(`amount ${text}`, () => formatXmr(parseAmount(text, '.')));
   }
   for (const text of DATES) await check(`date ${text}`, () => parseRestorePoint(text, PRESENT));
+  await check('pin', () => hashPin(engine));
   return results;
 }
 
@@ -104,11 +107,11 @@ async function waits(engine: Engine) {
   const each = <Input>(inputs: Input[], rule: (input: Input) => unknown) =>
     inputs.map((input) => () => outcomeOf(() => rule(input)));
   return {
-    'A key in Recipient': each(uris.parse, ({ uri }) => previewPaymentRequest(uri)),
+    'A key in Recipient': each(uris.parse, ({ uri }) => parsePaymentRequest(uri)),
     'A key in Amount': each(AMOUNTS, (text) => parseAmount(text, '.')),
     'A key in a date': each(DATES, (text) => parseRestorePoint(text, PRESENT)),
     'A key in a seed': whole.map(({ phrase }) => typeLastLetter(phrase, lists)),
-    'The verdict on a PIN': [() => hashOf('739154', '0'.repeat(32))],
+    'The verdict on a PIN': [() => hashPin(engine)],
     'Continue on Send': each(addresses.valid, ({ address }) => parseAddress(address)),
     'Continue on Restore': each([...whole, ...seeds.withPassphrase], (seed) =>
       restore(seed, lists, engine),

@@ -155,6 +155,7 @@ export function createMemoryEngine(
     async buildPayment(order) {
       const wallet = opened(order.walletId);
       await unlessStopped(reach().buildGate, cancellers);
+      await Promise.all(order.recipients.map(nodeKeyMath.checkAddress));
       return buildMemoryPayment(node, wallet, order);
     },
     signPayment: async (params) => signMemoryPayment(node, unlocked(params.walletId), params),
