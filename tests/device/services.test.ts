@@ -26,10 +26,22 @@ test.each([
 
 test('P7: the sync service holds a wake lock for as long as it runs', async () => {
   const phone = newPhone();
+  await deviceNotifier.showScan({ percent: 1, asService: true });
   const service = callbacks.service();
   expect(phone.running.size).toBe(1);
   await deviceNotifier.hideScan();
   await service;
+  expect(phone.running.size).toBe(0);
+});
+
+test('P7: a service that starts after its scan has ended holds nothing', async () => {
+  const phone = newPhone();
+  await deviceNotifier.showScan({ percent: 99, asService: true });
+  await deviceNotifier.hideScan();
+  const ended = jest.fn();
+  callbacks.service().then(ended);
+  await settle();
+  expect(ended).toHaveBeenCalled();
   expect(phone.running.size).toBe(0);
 });
 

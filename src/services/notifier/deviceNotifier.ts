@@ -18,10 +18,13 @@ const SERVICE_LIMIT_MS = 6 * 60 * 60_000;
 /** A notification that the system turns down must not stop the work that it tells of. */
 const ignoreRefusal = () => undefined;
 
+let isServiceWanted = false;
 let endService: (() => void) | undefined;
 
 // The service does no work of its own: it keeps the process, and so the engine's scan, alive.
 notifee.registerForegroundService(async () => {
+  // Android starts it some time after it was asked for, and the scan may be over by then.
+  if (!isServiceWanted) return;
   // A service alone lets the processor sleep once the screen is off.
   phoneSupport.keepRunning(SCAN_ID, SERVICE_LIMIT_MS).catch(ignoreRefusal);
   await new Promise<void>((resolve) => (endService = resolve));
@@ -53,6 +56,7 @@ async function showAlert(notification: Parameters<Notifier['notify']>[0]): Promi
 async function showScan({ percent, asService }: Parameters<Notifier['showScan']>[0]) {
   // iOS has no notification that shows progress without announcing each step.
   if (Platform.OS !== 'android') return;
+  isServiceWanted ||= asService;
   const channelId = await notifee.createChannel({
     id: SCAN_ID,
     name: i18n.t('notifications.sync'),
@@ -77,8 +81,9 @@ async function showScan({ percent, asService }: Parameters<Notifier['showScan']>
 }
 
 async function hideScan(): Promise<void> {
-  if (endService) await notifee.stopForegroundService();
+  const wasWanted = isServiceWanted;
+  isServiceWanted = false;
   endService?.();
-  endService = undefined;
+  if (wasWanted) await notifee.stopForegroundService();
   await notifee.cancelNotification(SCAN_ID);
 }

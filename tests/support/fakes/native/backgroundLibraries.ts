@@ -6,9 +6,12 @@ export const defineTask = (_name, run) => void (callbacks.task = run);
 export const BackgroundTaskResult = { Success: 1, Failed: 2 };
 
 // Notifee
+export const [AndroidForegroundServiceType, AndroidImportance, AndroidVisibility] = [{}, {}, {}];
 export default {
   registerForegroundService: (run) => void (callbacks.service = run),
   onBackgroundEvent() {},
+  createChannel: async ({ id }) => id,
+  displayNotification: async () => {},
   stopForegroundService: async () => {},
   cancelNotification: async () => {},
 };
