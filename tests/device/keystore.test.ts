@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import * as SecureStore from 'expo-secure-store';
 
 import { createDeviceKeystore } from '../../src/services/keystore/deviceKeystore';
+import { PROJECT_ROOT } from '../../tools/support/projectRoot';
 import { createMemoryPorts, createMemoryServices } from '../support/fakes/createMemoryServices';
 import { newPhone } from '../support/fakes/native/platform';
 
@@ -37,22 +40,85 @@ test('on the bare library, one error in a write loses every other item', async (
   expect(await SecureStore.getItemAsync('vaultKey')).toBeNull();
 });
 
-describe.each(['missing', 'wrongKey', 'throws'])('P2: a keystore that answers "%s"', (fault) => {
-  test.each([1, 2, 3, Infinity])('for %d calls, from any call on, loses nothing', async (count) => {
+async function writeTwice() {
+  const keystore = createDeviceKeystore();
+  for (const item of ITEMS) await keystore.set(item, item);
+}
+
+const losingCopy = (copy) => async () => {
+  await writeTwice();
+  for (const item of ITEMS) store.loseKey(`${item}.${copy}`);
+};
+
+describe.each([
+  ['two copies', writeTwice],
+  ['only the first copy', losingCopy(2)],
+  ['only the second copy', losingCopy(1)],
+  ["0.1.0's one copy", writeAsFirstRelease],
+])('P2: with %s', (_copies, prepare) => {
+  const outages = ['missing', 'wrongKey', 'throws'].flatMap((fault) =>
+    [1, 2, 3, Infinity].map((count) => [fault, count]),
+  );
+
+  test.each(outages)('"%s" for %d calls, from any call on, loses nothing', async (fault, count) => {
     for (let first = 1, struck = () => true; struck(); first++) {
       store = newPhone().secureStore;
+      await prepare();
       const keystore = createDeviceKeystore();
-      for (const item of ITEMS) await keystore.set(item, item);
-
       struck = failAt(first, count, fault);
-      for (const item of [...ITEMS, ...ITEMS]) {
-        expect([item, 'keystoreBusy']).toContain(await keystore.get(item).catch((e) => e.code));
+      for (const item of ITEMS) {
         await keystore.set('pin', 'pin').catch(() => undefined);
+        expect([item, 'keystoreBusy']).toContain(await keystore.get(item).catch((e) => e.code));
       }
       expect(await readAll(restart())).toEqual(ITEMS);
       for (const item of ITEMS) expect(store.stored(item)).toHaveLength(2);
     }
   });
+
+  test('writes that replace their key lose nothing to a disk that fills at any step', async () => {
+    for (let first = 1, steps = Infinity; steps >= first; first++) {
+      store = newPhone().secureStore;
+      await prepare();
+      const keystore = createDeviceKeystore();
+      const { setValueWithKeyAsync: write } = store.module;
+      store.module.setValueWithKeyAsync = (value, name, options) => {
+        store.loseKey(options.keychainService);
+        return write(value, name, options);
+      };
+      steps = 0;
+      store.killedNow = () => void (store.diskFull = ++steps >= first);
+      for (const value of ['new', 'newer']) await keystore.set('pin', value).catch(() => undefined);
+      expect(['pin', 'new', 'newer']).toContain(await restart().get('pin'));
+    }
+  });
+});
+
+test('keys that are gone for good read as missing, and their entries are left alone', async () => {
+  await writeTwice();
+  for (const copy of [1, 2]) store.loseKey(`vaultKey.${copy}`);
+  expect(await restart().get('vaultKey')).toBeNull();
+  expect(await store.duplicate('vaultKey.1', 'vaultKey', 'other')).toBe(true);
+});
+
+test('no duplicate keeps a value that was replaced or removed', async () => {
+  await writeAsFirstRelease();
+  const keystore = createDeviceKeystore();
+  await readAll(keystore);
+  await keystore.set('syncKey', 'new');
+  for (const item of ['vaultKey', 'pin']) await keystore.remove(item);
+  expect(store.values()).toEqual(['new', 'new']);
+});
+
+test("SecureEntries.kt names entries as the library's source does", () => {
+  const kotlin = (path) => readFileSync(join(PROJECT_ROOT, `${path}.kt`), 'utf8');
+  const library = 'node_modules/expo-secure-store/android/src/main/java/expo/modules/securestore';
+  const ours = kotlin('modules/wallet-engine/android/src/main/java/tacit/engine/SecureEntries');
+  for (const name of ['"SecureStore"', '"key_v1"', '"$keychainService-$key"']) {
+    expect(kotlin(`${library}/SecureStoreModule`)).toContain(name);
+    expect(ours).toContain(name);
+  }
+  // It would bind a value to its name, and then a duplicate could not be opened.
+  expect(kotlin(`${library}/encryptors/AESEncryptor`)).not.toContain('updateAAD');
 });
 
 describe('P3: on a full disk', () => {
@@ -99,13 +165,6 @@ describe('what 0.1.0 stored', () => {
         expect(store.stored(item).map(({ alias }) => alias)).toEqual([`${item}.1`, `${item}.2`]);
       }
     }
-  });
-
-  test('is not touched while the keystore is down', async () => {
-    await writeAsFirstRelease();
-    failAt(1, Infinity, 'missing');
-    await expect(createDeviceKeystore().get('vaultKey')).rejects.toThrow('keystoreBusy');
-    expect(await readAll(restart())).toEqual(ITEMS);
   });
 
   test('does not come back after it was removed', async () => {

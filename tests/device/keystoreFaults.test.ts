@@ -25,22 +25,20 @@ const covers = (range, index) => range && index >= range.from && index < range.f
 /** One life of the app's process. Faults are placed by counting calls. */
 const lives = fc.record({
   acts: fc.array(oneOf('guess', 'guess', 'pay', 'changePin', 'leave'), { maxLength: 4 }),
-  outages: fc.array(fc.tuple(span(70), oneOf('missing', 'wrongKey', 'throws')), { maxLength: 5 }),
-  diskFull: fc.option(span(120), { freq: 2 }),
-  killAt: fc.option(fc.nat({ max: 150 }), { freq: 2 }),
+  outages: fc.array(fc.tuple(span(80), oneOf('missing', 'wrongKey', 'throws')), { maxLength: 5 }),
+  diskFull: fc.option(span(240), { freq: 2 }),
+  killAt: fc.option(fc.nat({ max: 300 }), { freq: 2 }),
 });
 
 /** Resolves when the process is killed. */
 function injectFaults(store, { outages, diskFull, killAt }, tally) {
   const death = Promise.withResolvers();
-  let [calls, steps, isDown] = [0, 0, false];
-  store.fault = (alias) => {
+  let [calls, steps] = [0, 0];
+  store.fault = () => {
     const index = calls++;
     const fault = outages.find(([range]) => covers(range, index))?.[1];
-    // What no number of copies survives: a fault that begins on the very call to the last one left.
-    isDown = !!fault && (isDown || !store.isLastCopy(alias));
-    tally.faults += Number(isDown);
-    return isDown ? fault : undefined;
+    tally.faults += Number(!!fault);
+    return fault;
   };
   store.killedNow = () => {
     store.diskFull = !!covers(diskFull, steps);

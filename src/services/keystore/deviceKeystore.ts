@@ -1,12 +1,17 @@
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
+import { phoneSupport } from '../../../modules/wallet-engine/src/phoneSupport';
 import { WalletError } from '../../monero/WalletError';
 import { createQueue } from '../../utils/createQueue';
 import type { Keystore, KeystoreItem } from './Keystore';
 
 // On Android, expo-secure-store takes a passing error of the keystore for a missing key. A read then
-// deletes its value, and a write replaces the key of its alias. So each item is kept twice, each copy
-// under an alias of its own, and a lost copy is mended from the other.
+// deletes its entry, and a write replaces the key of its alias. So the library reads only duplicates,
+// and each item is kept twice, under two aliases, of which one is written while the other is safe.
+
+/** An entry counts as lost once it has failed to open this often, while the keystore worked. */
+const READS = 8;
 
 interface Place {
   key: string;
@@ -16,7 +21,7 @@ interface Place {
 const placeOf = (key: KeystoreItem | 'probe', alias?: string): Place => ({
   key,
   options: {
-    keychainService: alias,
+    ...(alias && { keychainService: alias }),
     keychainAccessible:
       key === 'syncKey' || key === 'probe'
         ? SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
@@ -31,7 +36,8 @@ const copiesOf = (item: KeystoreItem) => [1, 2].map((copy) => placeOf(item, `${i
 const formerPlaceOf = (item: KeystoreItem) => placeOf(item);
 
 const PROBE = placeOf('probe', 'probe');
-const NOWHERE = placeOf('probe', 'nowhere');
+
+const duplicateOf = (place: Place): Place => ({ ...place, key: `${place.key}.read` });
 
 function failAs(code: 'keystoreBusy' | 'storageFailed') {
   return (): never => {
@@ -45,26 +51,42 @@ const getItem = ({ key, options }: Place) =>
 const setItem = ({ key, options }: Place, value: string) =>
   SecureStore.setItemAsync(key, value, options).catch(failAs('keystoreBusy'));
 
-const erase = ({ key, options }: Place) =>
+/** Also saves the whole file, and unlike a write it tells when the disk is full. */
+const deleteItem = ({ key, options }: Place) =>
   SecureStore.deleteItemAsync(key, options).catch(failAs('storageFailed'));
 
-/** Risks a worthless item first, so that a keystore that is down cannot take one copy after another. */
+async function erase(place: Place) {
+  await deleteItem(duplicateOf(place));
+  await deleteItem(place);
+}
+
+/** Tells a keystore that is down from a key that is gone. */
 async function probe() {
-  if ((await getItem(PROBE).catch(() => null)) !== null) return;
   await setItem(PROBE, 'probe');
   if ((await getItem(PROBE)) === null) throw new WalletError('keystoreBusy');
 }
 
 async function read(place: Place) {
-  await probe();
-  return getItem(place);
+  if (Platform.OS !== 'android') return getItem(place);
+  const duplicate = duplicateOf(place);
+  for (let reads = 0; reads < READS; reads++) {
+    const exists = await phoneSupport
+      .duplicateSecureEntry(place.options.keychainService ?? null, place.key, duplicate.key)
+      .catch(failAs('keystoreBusy'));
+    if (!exists) break;
+    const value = await getItem(duplicate);
+    if (value !== null) return value;
+    await probe();
+  }
+  return null;
 }
 
 async function save(place: Place, value: string) {
-  await probe();
+  // The other copy must be on disk, and not only in memory, before this one is put at risk.
+  await deleteItem(duplicateOf(place));
   await setItem(place, value);
-  // On a full disk Android's write reports success. A delete saves the same file, and tells the truth.
-  await erase(NOWHERE);
+  if ((await read(place)) !== value) throw new WalletError('keystoreBusy');
+  await deleteItem(duplicateOf(place));
 }
 
 async function find(item: KeystoreItem) {
@@ -78,9 +100,9 @@ async function find(item: KeystoreItem) {
   return null;
 }
 
-async function mend(item: KeystoreItem, value: string, goodAlias?: string) {
+async function mend(item: KeystoreItem, { value, alias }: { value: string; alias?: string }) {
   for (const copy of copiesOf(item)) {
-    if (copy.options.keychainService === goodAlias) continue;
+    if (copy.options.keychainService === alias) continue;
     if ((await read(copy).catch(() => null)) !== value) await save(copy, value);
   }
   await erase(formerPlaceOf(item));
@@ -94,13 +116,14 @@ export function createDeviceKeystore(): Keystore {
       queue(async () => {
         const found = await find(item);
         // What cannot be mended now is met again at the next read.
-        if (found) await mend(item, found.value, found.alias).catch(() => undefined);
+        if (found) await mend(item, found).catch(() => undefined);
         return found?.value ?? null;
       }),
     set: (item, value) =>
       queue(async () => {
+        const found = await find(item);
+        if (found) await mend(item, found);
         for (const copy of copiesOf(item)) await save(copy, value);
-        await erase(formerPlaceOf(item));
       }),
     remove: (item) =>
       queue(async () => {

@@ -66,6 +66,7 @@ export class FakePhone {
     ExpoNetwork: { addListener: this.addListener },
     PhoneSupport: {
       addListener: this.addListener,
+      duplicateSecureEntry: this.secureStore.duplicate,
       dataDirectory: () => '/data',
       elapsedMs: () => this.uptime,
       wait: (milliseconds: number) =>

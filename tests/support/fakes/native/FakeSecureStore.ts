@@ -23,7 +23,7 @@ const aliasOf = (options: Options) => options.keychainService ?? 'key_v1';
 export class FakeSecureStore {
   diskFull = false;
   /** Asked at each call that needs the keystore. */
-  fault: (alias: string) => KeystoreFault | undefined = () => undefined;
+  fault: () => KeystoreFault | undefined = () => undefined;
   /** Asked before each step that changes or reads anything. True ends the process there. */
   killedNow = () => false;
   /** The system's biometric prompt. */
@@ -47,13 +47,25 @@ export class FakeSecureStore {
     return this.readable(this.disk).filter((entry) => entry.name === name);
   }
 
-  /** Whether this alias holds the only readable copy of something. */
-  isLastCopy(alias: string) {
-    return [this.disk, this.memory].some((file) => {
-      const entries = this.readable(file);
-      const isAlone = ({ name }: Entry) => entries.filter((e) => e.name === name).length === 1;
-      return entries.some((entry) => entry.alias === alias && isAlone(entry));
-    });
+  /** Loses this alias's key for good. */
+  loseKey(alias: string) {
+    this.keys.delete(alias);
+  }
+
+  /** As SecureEntries.kt. */
+  duplicate = async (service: string | null, name: string, newName: string) => {
+    await this.step();
+    const alias = aliasOf({ keychainService: service ?? undefined });
+    const entry = this.memory.get(`${alias}-${name}`);
+    if (!entry) return false;
+    this.memory.set(`${alias}-${newName}`, { ...entry, name: newName });
+    this.commit();
+    return true;
+  };
+
+  /** Every value that a new process could open, under any name. */
+  values() {
+    return this.readable(this.disk).map(({ value }) => value);
   }
 
   readonly module = {
@@ -62,7 +74,7 @@ export class FakeSecureStore {
       const alias = aliasOf(options);
       const entry = this.memory.get(`${alias}-${name}`);
       if (!entry) return null;
-      const fault = this.fault(alias);
+      const fault = this.fault();
       if (fault === 'throws') throw new Error('DecryptException');
       if (options.requireAuthentication) await this.prompt();
       if (!fault && this.keys.get(alias) === entry.key) return entry.value;
@@ -73,12 +85,13 @@ export class FakeSecureStore {
     setValueWithKeyAsync: async (value: string, name: string, options: Options) => {
       await this.step();
       const alias = aliasOf(options);
-      const fault = this.fault(alias);
+      const fault = this.fault();
       if (fault === 'throws') throw new Error('EncryptException');
       if (fault === 'missing' || !this.keys.has(alias)) this.keys.set(alias, ++this.keysMade);
       if (options.requireAuthentication) await this.prompt();
       await this.step();
-      this.memory.set(`${alias}-${name}`, { name, alias, key: this.keys.get(alias)!, value });
+      const key = fault === 'wrongKey' ? 0 : this.keys.get(alias)!;
+      this.memory.set(`${alias}-${name}`, { name, alias, key, value });
       // The library drops the result.
       this.commit();
     },
