@@ -120,6 +120,42 @@ test('acceptance 2: an altered word gives a checksum error and no Continue (and 
   });
 });
 
+test('G1 to G4: a seed with a word too few or too many is mended in place', async ({
+  phone,
+  page,
+}) => {
+  const words = english.phrase.split(' ');
+  const next = button(page, 'Continue');
+  await phone.open('/restore');
+  await wordBox(page, 1).fill(words.toSpliced(6, 1).join(' '));
+  await expect(page.getByRole('alert')).toContainText('A word is missing');
+  await expect(next).toBeDisabled();
+  await wordBox(page, 7).click();
+  await inspect(page, 'restore-missing-word');
+  await button(page, 'Insert a word before word 7').click();
+  await expect(shown(page, 'Enter word 7 to continue.')).toBeVisible();
+  await page.keyboard.type(words[6]);
+  await expect(next).toBeEnabled();
+
+  await wordBox(page, 1).fill(words.toSpliced(3, 0, 'abbey').join(' '));
+  await expect(page.getByRole('alert')).toContainText('Words found: 26');
+  await wordBox(page, 4).clear();
+  await wordBox(page, 4).blur();
+  await expect(next).toBeEnabled();
+
+  await button(page, 'Clear').click();
+  await page.getByRole('radio', { name: '16 words' }).click();
+  await wordBox(page, 1).click();
+  await page.keyboard.type(`${words.slice(0, 4).join(' ')} `);
+  await expect(button(page, 'Switch to 25 words')).toBeVisible();
+  await inspect(page, 'restore-other-length');
+  await page.keyboard.type(words.slice(4).join(' '));
+  await page.getByRole('textbox', { name: /^Restore height/ }).fill('9 января 2024');
+  await expect(shown(page, /^January 9, 2024 · The scan starts at block 3,05/)).toBeVisible();
+  await next.click();
+  expect(await readPrimaryAddress(page)).toBe(english.primaryAddress);
+});
+
 test.describe(() => {
   test.use({ locale: 'de-DE' });
 

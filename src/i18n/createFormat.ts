@@ -41,6 +41,9 @@ export function createFormat(language: string, decimalMark: '.' | ',') {
     xmr: (value: bigint | AtomicText) => `${amount(value)} XMR`,
     integer: (value: number) => integers.format(value),
     date: (milliseconds: number) => local(milliseconds).format('ll'),
+    /** A day of the calendar, given by its start in UTC, with the month in full. */
+    day: (milliseconds: number) =>
+      local(dayjs(new Date(milliseconds).toISOString().slice(0, 10)).valueOf()).format('LL'),
     time: (milliseconds: number) => local(milliseconds).format('LT'),
     dateTime: (milliseconds: number) => local(milliseconds).format('lll'),
     /** The time for today, and the date for any other day. */

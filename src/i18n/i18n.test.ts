@@ -1,7 +1,8 @@
+import { parseRestorePoint, typedDate } from '../monero/restoreHeight/parseRestorePoint';
 import { createFormat } from './createFormat';
 import { describeProblem } from './describeProblem';
-import { i18n } from './i18n';
-import { matchLanguage } from './languages';
+import { applyLanguage, i18n } from './i18n';
+import { LANGUAGES, matchLanguage } from './languages';
 
 test.each([
   [['de-AT'], 'de'],
@@ -29,6 +30,22 @@ test('figures follow the region, and dates the language', () => {
   expect(format.xmr(1234500000000001n)).toBe('1234,500000000001 XMR');
   expect(format.integer(3200000)).toBe('3.200.000');
   expect(format.date(new Date(2026, 2, 31, 12).getTime())).toBe('31. März 2026');
+});
+
+test.each(LANGUAGES)('G4: every date that is printed in %s reads back', (language) => {
+  applyLanguage(language);
+  const { date, dateTime, day } = createFormat(language, '.');
+  const translate = i18n.getFixedT(language);
+  applyLanguage('en');
+  const present = { clock: Date.UTC(2027, 0) / 1000, chainHeight: null };
+  for (let days = 1; days <= 366; days++) {
+    const [moment, start] = [new Date(2024, 0, days, days % 24).getTime(), Date.UTC(2024, 0, days)];
+    for (const text of [date(moment), dateTime(moment), day(start)]) {
+      expect([text, typedDate(text)]).toEqual([text, start / 1000]);
+    }
+    const both = translate('seed.heightAndDate', { height: 3100000, date: date(moment) });
+    expect(parseRestorePoint(both, present)).toBe(3100000);
+  }
 });
 
 test('durations round up', () => {

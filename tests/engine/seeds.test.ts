@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
 import { deriveSeed } from '../../src/monero/seed/deriveSeed';
-import { isUnchecked, parsePhrase, phraseBirthday } from '../../src/monero/seed/readPhrase';
+import { readEntry } from '../../src/monero/seed/readEntry';
+import {
+  checkWordFor,
+  isUnchecked,
+  parsePhrase,
+  phraseBirthday,
+} from '../../src/monero/seed/readPhrase';
 import { suggestWords } from '../../src/monero/seed/suggestWords';
 import { splitWords, withoutAccents } from '../../src/monero/seed/typedWords';
 import { spellingsOf } from '../../src/monero/seed/WordList';
@@ -95,6 +101,38 @@ test.each(vectors.invalid.cases)('refuses $id', ({ input, reason, position }) =>
     'unsupported-features': 'seedUnsupported',
   }[reason];
   expect(problemOf(input)).toMatchObject({ code, details: position ? { position } : {} });
+});
+
+test('G1: 25 words less an inner one are refused, and less the last they are the same wallet', async () => {
+  const outcomes = { refused: 0, passed: 0 };
+  for (const { phrase, spendKey } of vectors.words25) {
+    const words = splitWords(phrase);
+    for (let position = 0; position < 24; position++) {
+      const problem = problemOf(words.toSpliced(position, 1).join(' '));
+      if (words[position] !== words[24]) expect(problem.code).toBe('seedWordMissing');
+      else outcomes[problem ? 'refused' : 'passed']++;
+    }
+    const first = words.slice(0, 24);
+    const text = problemOf(first.join(' ')) ? [...first, checkWordFor(first, lists)] : first;
+    expect((await restore(text.join(' '))).spendKey).toBe(spendKey);
+  }
+  // Even where the missing word is the one that the checksum repeats.
+  expect(outcomes.refused).toBeGreaterThan(3 * outcomes.passed);
+});
+
+test('G3: a skipped number is a missing word, and words of another length are offered it', () => {
+  const words = splitWords(vectors.words25[1].phrase);
+  const numbered = words.map((word, index) => `${index + 1}. ${word}`).toSpliced(2, 1);
+  expect(problemOf(numbered.join(' '))).toEqual({ code: 'seedWordGap', details: { position: 3 } });
+
+  const offer = (typed, count) =>
+    readEntry(Object.assign(Array(count).fill(''), typed), count, lists).betterCount;
+  const polyseed = splitWords(vectors.polyseed16[0].phrase);
+  const bip39 = splitWords(vectors.words24.vectors[0].phrase);
+  expect([offer(words.slice(0, 3), 16), offer(words.slice(0, 16), 16)]).toEqual([25, 25]);
+  expect([offer(polyseed, 25), offer(polyseed, 24), offer(bip39, 25)]).toEqual([16, 16, 24]);
+  expect(offer(bip39.slice(0, 17), 16)).toBe(24);
+  expect([offer(words.slice(0, 24), 25), offer(polyseed.with(3, 'zzz'), 16)]).toEqual([null, null]);
 });
 
 test('every listed word is found whole, in capitals, and by its prefix', () => {

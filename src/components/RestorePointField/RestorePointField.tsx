@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { RestorePointState } from '../../hooks/useRestorePoint';
+import { typedDate } from '../../monero/restoreHeight/parseRestorePoint';
 import { TextField } from '../TextField/TextField';
 
 interface RestorePointFieldProps {
@@ -14,7 +15,14 @@ export function RestorePointField({ point, label, hint }: RestorePointFieldProps
   const { t } = useTranslation();
   const format = useFormat();
   const { text, setText, height, problem } = point;
-  const isRead = text.trim() !== '' && height !== undefined;
+
+  function echo() {
+    if (text.trim() === '' || height === undefined) return hint;
+    const start = t('restore.startsAt', { height: format.integer(height) });
+    const date = typedDate(text);
+    return date === null ? start : `${format.day(date * 1000)} · ${start}`;
+  }
+
   return (
     <TextField
       label={label}
@@ -23,7 +31,7 @@ export function RestorePointField({ point, label, hint }: RestorePointFieldProps
       value={text}
       onChangeText={setText}
       error={problem && format.problem(problem)}
-      hint={isRead ? t('restore.startsAt', { height: format.integer(height) }) : hint}
+      hint={echo()}
     />
   );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { heightAfter, heightBefore, likelyHeightAt, RELEASE_TIME } from './chainTime';
-import { parseRestorePoint } from './parseRestorePoint';
+import { parseRestorePoint, typedDate } from './parseRestorePoint';
 import { heightWithinChain, newWalletHeight, newWalletTime } from './scanStart';
 
 const DAY = 86400;
@@ -70,6 +70,19 @@ test.each([
 
 test.each(['-5', '2.5', '2.5m', '1e6', 'soon', '2023-02-30', '2023-13-13', '9'.repeat(99)])(
   'refuses %j',
+  (typed) => expect(() => parseRestorePoint(typed, offline)).toThrow('restorePointUnreadable'),
+);
+
+test.each([
+  '9 января 2024',
+  '9 Ocak 2024',
+  '9 STYCZNIA 2024 r.',
+  '9 de enero de 2024',
+  '2024-01-09T10:00Z',
+])('G4: reads %j', (typed) => expect(typedDate(typed)).toBe(at('2024-01-09')));
+
+test.each(['9 tammikuuta 2024', '9 يناير 2024', '9 maybe 2024', 'after 9 Mai 2024', '5 (or so)'])(
+  'G4: drops no word of %j',
   (typed) => expect(() => parseRestorePoint(typed, offline)).toThrow('restorePointUnreadable'),
 );
 

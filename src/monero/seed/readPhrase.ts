@@ -1,11 +1,12 @@
 import { validateMnemonic } from '@scure/bip39';
-import { toProblem, WalletError, type Problem } from '../WalletError';
+import { hasCode, toProblem, WalletError, type Problem } from '../WalletError';
 import { fitLists, type Fit, type WordCount, isWordCount } from './fitLists';
-import { moneroWordsKey } from './moneroWords';
+import { moneroWordsKey, possibleCheckWord } from './moneroWords';
+import { placeWords } from './numberedWords';
 import { birthdayOf, decodePolyseed, isEncrypted, polyseedIndices } from './polyseed';
 import type { Polyseed } from './polyseed';
 import type { SeedType } from './Seed';
-import { MAX_PHRASE_LENGTH, splitWords } from './typedWords';
+import { MAX_PHRASE_LENGTH } from './typedWords';
 import type { WordLists } from './wordLists';
 
 /** Words that passed every check that their kind has. A secret, like the `Seed` that it leads to. */
@@ -59,7 +60,9 @@ export function readWords(typed: readonly string[], lists: WordLists): PhraseRea
     try {
       return { phrase: decode(fit, SEED_TYPES[count]), problem: null, unknown };
     } catch (error) {
-      problem ??= toProblem(error);
+      // Monero's Chinese words are all BIP39's too, and so many of them are no chance.
+      const isLikelier = hasCode(error, 'seedWordMissing') && new Set(typed).size > count / 2;
+      if (!problem || isLikelier) problem = toProblem(error);
     }
   }
   return { phrase: null, problem, unknown };
@@ -68,9 +71,17 @@ export function readWords(typed: readonly string[], lists: WordLists): PhraseRea
 /** A whole phrase as one text, however it is numbered and spaced. */
 export function parsePhrase(text: string, lists: WordLists): Phrase {
   if (text.length > MAX_PHRASE_LENGTH) throw new WalletError('seedTooLong');
-  const { phrase, problem } = readWords(splitWords(text), lists);
+  const { words } = placeWords(text);
+  if (words.includes('')) throw new WalletError('seedWordGap', { position: words.indexOf('') + 1 });
+  const { phrase, problem } = readWords(words, lists);
   if (!phrase) throw new WalletError(problem?.code ?? 'unexpected', problem?.details);
   return phrase;
+}
+
+/** For 24 words that gave `seedWordMissing`: the 25th, if nothing else speaks against them. */
+export function checkWordFor(typed: readonly string[], lists: WordLists): string | null {
+  const fit = fitLists(typed, lists).find(({ family }) => family === 'monero');
+  return fit ? possibleCheckWord(fit.list, fit.words) : null;
 }
 
 export const needsPassphrase = (phrase: Phrase) =>

@@ -20,6 +20,7 @@ import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { Text } from '../../components/Text/Text';
 import { showToast } from '../../components/Toast/Toast';
 import { RequestForm } from './RequestForm';
+import { RestoredNotice } from './RestoredNotice';
 import { ShareButtons } from './ShareButtons';
 
 export function ReceiveScreen() {
@@ -64,6 +65,7 @@ export function ReceiveScreen() {
       <Text variant="caption" color="muted" align="center">
         {t('receive.into', { name: wallet.name })}
       </Text>
+      <RestoredNotice wallet={wallet} />
       <QrCode value={uri} label={t('receive.qrCode')} />
       <Card>
         <Text variant="captionBold" align="center">

@@ -11,6 +11,8 @@ export interface Wallet {
   readonly address: Address;
   readonly restoreHeight: number;
   readonly startCheck: StartCheck;
+  /** It was restored, and Receive has yet to say that it does not know which addresses were handed out. */
+  readonly addressesUnknown?: boolean;
   /** Milliseconds since 1970. */
   readonly createdAt: number;
 }

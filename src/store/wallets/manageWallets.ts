@@ -36,6 +36,7 @@ export const addWallet =
         address,
         restoreHeight,
         startCheck,
+        addressesUnknown: startCheck === 'restored',
         // Wallets are listed by this time, whatever the clock has done since the last one.
         createdAt: Math.max(services.clock.now(), (wallets.at(-1)?.createdAt ?? 0) + 1),
       };
@@ -61,7 +62,7 @@ const buildNewWallet =
 export const updateWallet =
   (
     walletId: string,
-    changes: Partial<Pick<Wallet, 'name' | 'restoreHeight' | 'startCheck'>>,
+    changes: Partial<Pick<Wallet, 'name' | 'restoreHeight' | 'startCheck' | 'addressesUnknown'>>,
   ): AppThunk<Promise<void>> =>
   (dispatch, _getState, services) =>
     inQueue(services, 'wallet records', async () => {

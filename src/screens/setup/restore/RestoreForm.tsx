@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInputInstance } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useBackButton } from '../../../hooks/useBackButton';
 import type { RestoreFormState } from './useRestoreForm';
@@ -13,14 +13,13 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
 import { Inert } from '../../../components/Inert/Inert';
 import { Column } from '../../../components/Layout/Layout';
 import { Notice } from '../../../components/Notice/Notice';
-import { ProblemNotice } from '../../../components/ProblemNotice/ProblemNotice';
 import { Screen } from '../../../components/Screen/Screen';
 import { SecretScreen } from '../../../components/SecretScreen/SecretScreen';
-import { SeedWordBox } from '../SeedWordBox';
-import { SeedGrid } from '../../../components/SeedWords/SeedPill';
 import { SwitchRow } from '../../../components/SwitchRow/SwitchRow';
 import { Text } from '../../../components/Text/Text';
 import { RestoreOptions } from './RestoreOptions';
+import { RestoreStatus } from './RestoreStatus';
+import { WordBoxes } from './WordBoxes';
 import { WordSuggestions } from './WordSuggestions';
 
 const LENGTHS = [16, 24, 25] as const;
@@ -33,25 +32,17 @@ interface RestoreFormProps {
 export function RestoreForm({ form, onDerived }: RestoreFormProps) {
   const { t } = useTranslation();
   const { seed, derive } = form;
-  const { count, boxes } = seed.entry;
-  const inputs = useRef<(TextInputInstance | null)[]>([]);
+  const { count } = seed.entry;
   const [leaving, setLeaving] = useState(false);
   const { run, busy, problem: refusal } = useAction();
   // A refusal is about the words that were submitted, and goes when they change.
   const [submitted, setSubmitted] = useState<unknown[]>([]);
   const current = [seed.entry, form.passphrase, form.derivation];
   const isRefused = submitted.every((value, index) => value === current[index]);
-  const problem = seed.problem ?? (isRefused ? refusal : undefined);
 
-  const leave = () => (seed.isEmpty ? goBack() : setLeaving(true));
+  const leave = () => (form.isEmpty ? goBack() : setLeaving(true));
   useBackButton(leave);
 
-  const moveTo = (position: number | null) => {
-    if (position === null) return;
-    const input = inputs.current[position];
-    if (input) input.focus();
-    else Keyboard.dismiss();
-  };
   const submit = () =>
     run(async () => {
       Keyboard.dismiss();
@@ -65,28 +56,22 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
       title={t('restore.title')}
       onLeave={leave}
       action={
-        !seed.isEmpty && (
+        !form.isEmpty && (
           <Button
             compact
             variant="text"
             label={t('restore.clear')}
             disabled={busy}
-            onPress={seed.clear}
+            onPress={form.clear}
           />
         )
       }
       footer={
         <>
-          {problem && <ProblemNotice problem={problem} />}
-          {form.isEncrypted && form.passphrase === '' && (
-            <Notice tone="warning" message={t('errors.seedPassphraseNeeded')} />
-          )}
+          <RestoreStatus form={form} refusal={isRefused ? refusal : undefined} />
           {editing !== null && (
             <SecretScreen>
-              <WordSuggestions
-                words={seed.phrase ? [] : seed.suggestions}
-                onPick={(word) => moveTo(seed.enter(editing, `${word} `))}
-              />
+              <WordSuggestions seed={seed} position={editing} />
             </SecretScreen>
           )}
           <Button label={t('common.continue')} disabled={!derive} busy={busy} onPress={submit} />
@@ -113,21 +98,7 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
                 onChange={(twelve) => seed.setCount(twelve ? 12 : 24)}
               />
             )}
-            <SeedGrid role="group" aria-label={t('seed.words')}>
-              {boxes.slice(0, count).map((text, index) => (
-                <SeedWordBox
-                  key={index}
-                  ref={(input) => void (inputs.current[index] = input)}
-                  position={index + 1}
-                  value={text}
-                  invalid={seed.unknown.includes(index)}
-                  anyAlphabet={form.anyAlphabet}
-                  onChangeText={(changed) => moveTo(seed.enter(index, changed))}
-                  onFocusChange={(focused) => seed.changeFocus(index, focused)}
-                  onSubmitEditing={() => moveTo(index + 1)}
-                />
-              ))}
-            </SeedGrid>
+            <WordBoxes form={form} />
             {seed.phrase && isUnchecked(seed.phrase) && (
               <Notice tone="warning" message={t('restore.unchecked')} />
             )}

@@ -54,6 +54,31 @@ test('a wallet that cannot be stored is not lost, and a retry stores it once', a
   expect(JSON.stringify(store.getState())).not.toMatch(new RegExp(`lottery|${polyseed.spendKey}`));
 });
 
+test('G5: Clear clears all, and Receive speaks of the restore once', async () => {
+  await open(ROUTES.restoreWallet);
+  await fireEvent.changeText(await box(1), vectors.polyseed16[1].phrase);
+  await press('Advanced');
+  await fireEvent.changeText(screen.getByLabelText('Passphrase'), 'old');
+  await fireEvent.changeText(screen.getByLabelText(/^Restore height/), 'soon');
+  expect(await screen.findByText(/^Correct the restore height/)).toBeOnTheScreen();
+  await press('Clear');
+  expect(screen.getByText('Enter word 1 to continue.')).toBeOnTheScreen();
+  await fireEvent.changeText(await box(1), polyseed.phrase);
+  await press('Continue');
+  expect(await screen.findByTestId('address')).toHaveTextContent(
+    polyseed.primaryAddress.match(/.{5}/g).join(' '),
+  );
+  await press('Restore this wallet');
+  await press('Open wallet');
+
+  await press('Receive');
+  expect(await screen.findByText(/may have been handed out/)).toBeOnTheScreen();
+  await press('Close');
+  await press('Receive');
+  await screen.findByText('New subaddress');
+  expect(screen.queryByText(/may have been handed out/)).toBeNull();
+});
+
 test('View seed drops its words at a lock, and asks for the PIN again', async () => {
   const { store } = await open(ROUTES.viewSeed);
   const words = () => screen.queryAllByLabelText(/^Word \d+: /, { includeHiddenElements: true });

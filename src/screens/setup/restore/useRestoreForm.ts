@@ -30,6 +30,13 @@ export function useRestoreForm() {
     anyAlphabet,
     setAnyAlphabet,
     isEncrypted,
+    isEmpty: seed.isEmpty && passphrase === '' && point.text === '',
+    clear() {
+      seed.clear();
+      point.setText('');
+      setPassphrase('');
+      setDerivation('direct');
+    },
     /** Null until the form is complete. */
     derive: isReady
       ? () =>
