@@ -80,6 +80,12 @@ export interface Payment {
   isPaused?: boolean;
   /** It counted as not paid for good, so the recipient may have been paid anew from other coins. */
   wasGivenUp?: true;
+  /** It came from a backup, so the phone that made it may have signed further attempts. */
+  isImported?: true;
+  /** The wallet has not been at the tip since that import, so what it has not seen proves nothing. */
+  awaitsScan?: true;
+  /** Before that import, this phone paid one of its recipients without knowing of it. */
+  wasPaidAnew?: true;
 }
 
 /** How a new attempt is stored, which is the truth if the app is killed before the node replies. */

@@ -32,6 +32,8 @@ export interface ChangeSet {
   chain?: ChainChanges & { atTip: boolean; staleAt?: number };
   /** Adds it, or replaces the one with its id. */
   payment?: Payment;
+  /** The same for those of a backup, which take their places by date. */
+  imported?: Payment[];
   /** Merged into the stored ones, field by field. The caller then loads those of `notedTxids`. */
   notes?: Notes;
   subaddresses?: Subaddress[];
@@ -60,7 +62,7 @@ const AS_OF_STEP_MS = 60_000;
 export function needsWholeChain({ head, payments, losses }: WalletFacts, changes: ChangeSet) {
   const { chain, payment } = changes;
   if (payment && !payments.some(({ id }) => id === payment.id)) return true;
-  if (changes.choices?.frozen) return true;
+  if (changes.choices?.frozen || changes.imported) return true;
   if (!chain) return false;
   const awaitsSuspects = chain.atTip && losses.payments?.suspects === null;
   return chain.kept < head.count || chain.height < head.height || awaitsSuspects;
@@ -75,6 +77,11 @@ export function applyChanges(
   const { chain, payment, subaddresses } = changes;
   let facts = { ...before, losses: changes.losses ?? before.losses };
   if (payment) facts.payments = withPayment(facts.payments, payment);
+  if (changes.imported?.length) {
+    facts.payments = changes.imported
+      .reduce(withPayment, facts.payments)
+      .sort((first, second) => first.createdAt - second.createdAt);
+  }
   if (subaddresses?.length) facts.subaddresses = withSubaddresses(facts.subaddresses, subaddresses);
   if (changes.choices) facts.choices = withChoices(facts.choices, changes.choices);
 
@@ -151,7 +158,9 @@ function noteLostInputs(facts: WalletFacts, heightBefore: number): WalletFacts {
 }
 
 function observePayments(facts: WalletFacts, now: number): WalletFacts {
-  const doubted = trackPayments(facts).map((tracked) => withLapsedTrust(tracked, now));
+  const doubted = trackPayments(facts)
+    .map((tracked) => withLapsedTrust(tracked, now))
+    .map((payment) => (payment.awaitsScan ? { ...payment, awaitsScan: undefined } : payment));
   const payments = trackPayments({ ...facts, payments: doubted }).flatMap(({ payment, state }) => {
     const isGood = state.status === 'pending' || state.status === 'confirmed';
     let shown = isGood || payment.wasInDoubt ? payment : { ...payment, wasInDoubt: true };

@@ -1,4 +1,5 @@
 // What the user has decided about a wallet's coins and accounts. A rescan or a reorg leaves it alone.
+import { editTime } from '../editTime';
 
 export interface Edited<Value> {
   value: Value;
@@ -16,7 +17,7 @@ export const NO_CHOICES: Choices = { frozen: {}, accountNames: {} };
 
 /** An edit that wins over the stored one, whatever the clock has done since. */
 export function editOf<Value>(stored: Edited<Value> | undefined, value: Value, now: number) {
-  return { value, editedAt: Math.max(now, (stored?.editedAt ?? 0) + 1) };
+  return { value, editedAt: editTime(now, stored?.editedAt) };
 }
 
 export function withChoices(choices: Choices, changes: Partial<Choices>): Choices {

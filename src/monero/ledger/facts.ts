@@ -91,6 +91,8 @@ export interface Digest {
 /** What the chain cannot give back about a transaction. A rescan leaves it alone. */
 export interface Note {
   memo?: string;
+  /** Of the memo, if it was changed after Confirm. See `editTime`. */
+  editedAt?: number;
   kind?: PaymentKind | 'cancel';
   recipients?: Recipient[];
   otherWalletId?: string;
@@ -105,6 +107,8 @@ export type Notes = Record<string, Note>;
 export interface Subaddress extends SubaddressIndex {
   address: string;
   label: string;
+  /** Of the label. See `editTime`. */
+  editedAt?: number;
   /** Seen paid, in the pool or on the chain, or given to a transfer. */
   used: boolean;
   /** Made for a transfer, so Receive does not move on because of it. */

@@ -13,7 +13,8 @@ import {
   type Payment,
 } from './Payment';
 
-export type NotPaidCause = 'cancelled' | 'overtaken' | 'inputLost';
+/** `overtakenElsewhere`: what spent its input may be an attempt of its own, from another phone. */
+export type NotPaidCause = 'cancelled' | 'overtaken' | 'overtakenElsewhere' | 'inputLost';
 
 export type PaymentState =
   /** It is in the pool, or a node has just accepted it. */
@@ -99,7 +100,8 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
     return { status: 'notPaid', attempt: paying, cause: 'inputLost', height: lostAt };
   }
   if (takenAt.length > 0) {
-    return { status: 'notPaid', attempt: paying, cause: 'overtaken', height: Math.min(...takenAt) };
+    const cause = payment.isImported && isOutgoing(payment) ? 'overtakenElsewhere' : 'overtaken';
+    return { status: 'notPaid', attempt: paying, cause, height: Math.min(...takenAt) };
   }
 
   // A node keeps the transactions of replaced blocks in its pool, also those that are now void.
@@ -109,8 +111,7 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
   const attempt = pooled ?? newestAttempt(payment);
   const isInPool = pooled !== undefined;
   const isVoid = missingInputs(payment, attempt, chain).length > 0;
-  const doubt = payment.wasGivenUp && !attempt.cancels ? RETURNED : payment.doubt;
-  const reason = isInPool ? null : isVoid ? INPUT_LOST : doubt;
+  const reason = isInPool ? null : reasonFor(payment, attempt, isVoid);
   if (attempt.cancels) return { status: 'cancelling', attempt, isInPool, reason };
   return reason
     ? { status: 'checking', attempt, reason }
@@ -119,6 +120,16 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
 
 const INPUT_LOST: Problem = { code: 'paymentInputLost' };
 const RETURNED: Problem = { code: 'paymentReturned' };
+const AWAITS_SCAN: Problem = { code: 'paymentAwaitsScan' };
+const PAID_ANEW: Problem = { code: 'paymentPaidAnew' };
+
+/** Why an attempt that the node does not list is in doubt, if it is. */
+function reasonFor(payment: Payment, { cancels }: Attempt, isVoid: boolean): Problem | null {
+  if (payment.awaitsScan) return AWAITS_SCAN;
+  if (isVoid) return INPUT_LOST;
+  if (cancels) return payment.doubt;
+  return payment.wasGivenUp ? RETURNED : payment.wasPaidAnew ? PAID_ANEW : payment.doubt;
+}
 
 /** It is not paid, and the app no longer guards against a reorg that would change that. */
 export function isGivenUp(state: PaymentState, chainHeight: number): boolean {
@@ -153,8 +164,9 @@ export function notInDoubt(state: PaymentState | undefined): WalletError {
 export function waysOut({ payment, state }: TrackedPayment) {
   const reason = doubtOf(state);
   if (!reason) return undefined;
-  const canCancel = isOutgoing(payment) && reason !== INPUT_LOST;
-  const canResend = reason !== INPUT_LOST && reason !== RETURNED;
+  const hasInputs = reason !== INPUT_LOST && reason !== AWAITS_SCAN;
+  const canCancel = isOutgoing(payment) && hasInputs;
+  const canResend = hasInputs && reason !== RETURNED && reason !== PAID_ANEW;
   return {
     reason,
     canResend,

@@ -75,7 +75,7 @@ export function arrivalsOf(
       state.status === 'confirmed'
         ? state.height >= head.height
         : state.status === 'pending' || state.status === 'checking';
-    if (isFound || !isComing) return [];
+    if (isFound || !isComing || payment.awaitsScan) return [];
     const amount = atomicText(amountOf(state.attempt));
     const coins = [{ keyImage: null, amount, account: 0, index: 0 }];
     return { ...transfer, transaction: { ...outlineOf(payment, state.attempt), coins } };

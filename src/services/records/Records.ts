@@ -34,6 +34,12 @@ export interface Records {
   ): Promise<Value | undefined>;
   /** In no order. Without `walletId`, those of every wallet. */
   list<Value>(collection: Collection<Value>, walletId?: string): Promise<Value[]>;
+  /** Those of these ids that exist and can be read, by id. It costs one query, however many they are. */
+  find<Value>(
+    collection: Collection<Value>,
+    walletId: string,
+    ids: Iterable<string>,
+  ): Promise<Map<string, Value>>;
   /** A wallet's records that can be read, and how many others are damaged. */
   salvage<Value>(
     collection: Collection<Value>,

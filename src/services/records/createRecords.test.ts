@@ -34,6 +34,19 @@ test('records come back as they were written, after a restart', async () => {
   expect(await later.list(MEMOS)).toHaveLength(2);
 });
 
+test("many ids are found at once, among the wallet's sound records", async () => {
+  const { records, sql } = await setUp();
+  await records.write([putRecord(MEMOS, 'a', 'damaged', 'lost')]);
+  await sql("UPDATE records SET sealed = '1.AAAA'");
+  await records.write([
+    putRecord(MEMOS, 'a', 'one', 'first'),
+    putRecord(MEMOS, 'a', 'unasked', 'second'),
+    putRecord(MEMOS, 'b', 'two', 'other'),
+  ]);
+  const found = await records.find(MEMOS, 'a', ['damaged', 'two', 'one', 'one']);
+  expect([...found]).toEqual([['one', 'first']]);
+});
+
 test('neither an id nor a value is stored in the clear, and wallets cannot be matched by id', async () => {
   const { records, sql } = await setUp();
   await records.write(['a', 'b'].map((wallet) => putRecord(MEMOS, wallet, 'the txid', 'the rent')));

@@ -55,6 +55,12 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
     return isOld ? (collection.upgrade?.(stored, row.version) as Value) : stored;
   }
 
+  const openIfSound = <Value>(collection: Collection<Value>, row: Row): Promise<Value[]> =>
+    open(collection, row).then(
+      (value) => [value],
+      (error: unknown) => (hasCode(error, 'storageDamaged') ? [] : Promise.reject(error)),
+    );
+
   const rowsWhere = (where: string, params: Statement['params']) =>
     select<Row>(database, `SELECT * FROM records WHERE ${where}`, params);
 
@@ -110,16 +116,26 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
           : read(collection, OF_WALLET, [collection.name, walletId]),
       ),
 
+    find: <Value>(collection: Collection<Value>, walletId: string, ids: Iterable<string>) =>
+      inOrder(async () => {
+        const rows = await rowsWhere(OF_WALLET, [collection.name, walletId]);
+        const unmatched = new Map(rows.map((row) => [row.id, row]));
+        const found = new Map<string, Value>();
+        for (const id of ids) {
+          if (unmatched.size === 0) break;
+          const row = unmatched.get(keyOf(collection, walletId, id)[2]);
+          if (!row) continue;
+          unmatched.delete(row.id);
+          for (const value of await openIfSound(collection, row)) found.set(id, value);
+        }
+        return found;
+      }),
+
     salvage: <Value>(collection: Collection<Value>, walletId: string) =>
       inOrder(async () => {
         const rows = await rowsWhere(OF_WALLET, [collection.name, walletId]);
         const values: Value[] = [];
-        for (const row of rows) {
-          await open(collection, row).then(
-            (value) => values.push(value),
-            (error: unknown) => hasCode(error, 'storageDamaged') || Promise.reject(error),
-          );
-        }
+        for (const row of rows) values.push(...(await openIfSound(collection, row)));
         return { values, damaged: rows.length - values.length };
       }),
 

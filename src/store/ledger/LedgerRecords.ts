@@ -1,5 +1,5 @@
 import { withNotes } from '../../monero/ledger/changes';
-import type { ChainTransaction, Notes, WalletFacts } from '../../monero/ledger/facts';
+import type { ChainTransaction, Note, Notes, WalletFacts } from '../../monero/ledger/facts';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import {
   type Collection,
@@ -78,15 +78,14 @@ export class LedgerRecords {
 
   /** Loads the notes of these transactions, and returns their look-up. */
   async readNotes(txids: readonly string[]) {
-    const missing = [...new Set(txids.map(bucketOf))].filter((bucket) => !this.buckets.has(bucket));
-    await Promise.all(
-      missing.map(async (bucket) => {
-        const notes = await unlessDamaged(this.get(COLLECTIONS.notes, bucket));
-        if (notes === null) this.damagedBuckets.add(bucket);
-        this.buckets.set(bucket, notes ?? {});
-      }),
-    );
+    await this.loadBuckets([...new Set(txids.map(bucketOf))]);
     return (txid: string) => this.buckets.get(bucketOf(txid))?.[txid];
+  }
+
+  /** By transaction id, also those whose transactions the scan has not found. */
+  async readAllNotes(): Promise<[string, Note][]> {
+    await this.loadBuckets(Array.from({ length: BUCKET_COUNT }, (_, bucket) => bucket));
+    return [...this.buckets.values()].flatMap((notes) => Object.entries(notes));
   }
 
   /** Stores what differs, in one transaction. The notes that it changes must have been read. */
@@ -124,6 +123,17 @@ export class LedgerRecords {
     for (const [page, content] of pages) this.pages.set(page, content);
     for (const [bucket, content] of buckets) this.buckets.set(bucket, content);
     this.damagedBuckets.clear();
+  }
+
+  private async loadBuckets(buckets: readonly number[]) {
+    const missing = buckets.filter((bucket) => !this.buckets.has(bucket));
+    await Promise.all(
+      missing.map(async (bucket) => {
+        const notes = await unlessDamaged(this.get(COLLECTIONS.notes, bucket));
+        if (notes === null) this.damagedBuckets.add(bucket);
+        this.buckets.set(bucket, notes ?? {});
+      }),
+    );
   }
 
   private async changedPages(kept: number, count: number, added: readonly ChainTransaction[]) {

@@ -1,3 +1,4 @@
+import { editTime } from '../../monero/editTime';
 import { indexKey, LOOKAHEAD, MAX_LABEL_LENGTH, nextIndex } from '../../monero/ledger/addressBook';
 import type { Subaddress, SubaddressIndex, WalletFacts } from '../../monero/ledger/facts';
 import { checkMemo } from '../../monero/ledger/memo';
@@ -31,9 +32,17 @@ export const newSubaddress =
     return next;
   };
 
-export const labelSubaddress = (walletId: string, subaddress: SubaddressIndex, text: string) =>
-  changeLedger(walletId, ({ facts }) => ({
-    subaddresses: facts.subaddresses
-      .filter((entry) => indexKey(entry) === indexKey(subaddress))
-      .map((entry) => ({ ...entry, label: checkMemo(text, MAX_LABEL_LENGTH) })),
-  }));
+export const labelSubaddress =
+  (walletId: string, subaddress: SubaddressIndex, text: string): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { clock }) =>
+    dispatch(
+      changeLedger(walletId, ({ facts }) => ({
+        subaddresses: facts.subaddresses
+          .filter((entry) => indexKey(entry) === indexKey(subaddress))
+          .map((entry) => ({
+            ...entry,
+            label: checkMemo(text, MAX_LABEL_LENGTH),
+            editedAt: editTime(clock.now(), entry.editedAt),
+          })),
+      })),
+    );
