@@ -27,17 +27,17 @@ target_compile_options(monero PUBLIC -fno-strict-aliasing PRIVATE -w)
 set_source_files_properties("${MONERO_SOURCE}/src/crypto/crypto-ops.c"
   PROPERTIES COMPILE_OPTIONS -fwrapv)
 
-set(sieve_sources Curve.cpp LadderDerivations.cpp OutputChecks.cpp Sieve.cpp TransactionView.cpp)
+set(sieve_sources Curve.cpp LadderDerivations.cpp OutputChecks.cpp Processor.cpp Sieve.cpp
+  TransactionView.cpp)
 list(TRANSFORM sieve_sources PREPEND "${CORE}/monero/")
 add_executable(probe probe.cpp ${sieve_sources})
 target_include_directories(probe PRIVATE "${CORE}")
 target_link_libraries(probe PRIVATE curve monero)
-target_link_options(probe PRIVATE LINKER:--wrap=get_nprocs)
+target_compile_definitions(probe PRIVATE TACIT_CHECK_SECRETS)
+target_link_options(probe PRIVATE
+  LINKER:--wrap=get_nprocs,--wrap=free,--wrap=_ZN5tacit18variantForThisCoreEv)
 
-if(CMAKE_SYSTEM_PROCESSOR STREQUAL "x86_64")
-  target_compile_definitions(probe PRIVATE TACIT_CHECK_SECRETS)
-else()
-  target_sources(probe PRIVATE "${CORE}/monero/Processor.cpp")
+if(CMAKE_SYSTEM_PROCESSOR STREQUAL "aarch64")
   # So that one file holds every instruction of a trace.
   target_link_options(probe PRIVATE -static)
 endif()

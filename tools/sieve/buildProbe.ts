@@ -9,6 +9,7 @@ import { unpackOnce } from '../engine/unpackOnce';
 export const PROBE_PACKAGES = [
   ...['cmake', 'ninja-build', 'xz-utils', 'clang-19', 'lld-19', 'llvm-19'],
   ...['g++-aarch64-linux-gnu', 'qemu-user', 'libboost-dev', 'libsodium-dev', 'libssl-dev'],
+  'valgrind',
 ];
 
 export type Processor = 'x86_64' | 'aarch64';

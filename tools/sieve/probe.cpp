@@ -2,7 +2,10 @@
 //
 // Scans the transactions in FILE, each of which follows its length as a varint, for view keys in
 // hex. The modes `ours` and `wallet2` run one scan, for a tracer or for valgrind. `compare` runs
-// both, and prints how they differ.
+// both, and prints how they differ. `leak-branch` and `leak-address` misuse the results, to show
+// that valgrind notices. The exit status is 1 if it did.
+#include <malloc.h>
+
 #include <fstream>
 #include <iostream>
 #include <set>
@@ -23,15 +26,24 @@ int __wrap_get_nprocs() { return 1; }
 
 // A tracer looks for this name, before and after the scan.
 __attribute__((noinline)) void traceBoundary() { asm volatile("" ::: "memory"); }
+
+// A static program keeps glibc's `free` under valgrind, and that looks into the block for a mark of
+// its own.
+void __real_free(void* block);
+void __wrap_free(void* block) {
+  if (block) VALGRIND_MAKE_MEM_DEFINED(block, malloc_usable_size(block));
+  __real_free(block);
 }
 
-#ifdef __x86_64__
-// valgrind runs ADX, but hides that the processor has it.
-CurveVariant tacit::variantForThisCore() {
-  static const bool alternative = std::getenv("PROBE_ALTERNATIVE");
-  return alternative ? CurveVariant::alternative : CurveVariant::standard;
+// `variantForThisCore`. valgrind hides what the processor is, so PROBE_VARIANT says.
+CurveVariant __real__ZN5tacit18variantForThisCoreEv();
+CurveVariant __wrap__ZN5tacit18variantForThisCoreEv() {
+  static const char* const wanted = std::getenv("PROBE_VARIANT");
+  if (!wanted) return __real__ZN5tacit18variantForThisCoreEv();
+  return wanted == std::string_view("standard") ? CurveVariant::standard
+                                                : CurveVariant::alternative;
 }
-#endif
+}
 
 namespace {
 
@@ -91,6 +103,19 @@ void compare(const Transactions& transactions, const ViewKeys& viewKeys) {
             << expected << R"(,"missed":)" << missed << "}\n";
 }
 
+// A candidate has passed through all of the assembly, so valgrind must have followed the view key
+// all that way.
+__attribute__((noinline)) void leak(const Findings& findings, bool byAddress) {
+  static volatile char table[256];
+  uint8_t secret = 0;
+  for (const auto& candidate : findings.front()) secret ^= candidate.spendKey;
+  if (byAddress) {
+    table[secret] = 1;
+  } else if (secret > 127) {
+    std::puts("high");
+  }
+}
+
 }  // namespace
 
 int main(int count, char** arguments) {
@@ -108,19 +133,22 @@ int main(int count, char** arguments) {
   for (size_t wallet = 0; wallet < viewKeys.size(); ++wallet) {
     auto& key = viewKeys[wallet].data;
     epee::from_hex::to_buffer({reinterpret_cast<uint8_t*>(key), sizeof key}, arguments[wallet + 3]);
-#ifdef TACIT_CHECK_SECRETS
     VALGRIND_MAKE_MEM_UNDEFINED(key, sizeof key);
-#endif
   }
   if (mode == "compare") return compare(transactions, viewKeys), 0;
 
+  // A static glibc causes reports of its own, as it starts and as it ends.
+  const auto reportsBefore = VALGRIND_COUNT_ERRORS;
   // What a process sets up once is no cost of a transaction.
   scanAsWeDo({transactions.front()}, viewKeys);
   traceBoundary();
   if (mode == "ours") {
     scanAsWeDo(transactions, viewKeys);
-  } else {
+  } else if (mode == "wallet2") {
     for (const auto& viewKey : viewKeys) scanAsWallet2Does(transactions, viewKey);
+  } else {
+    leak(scanAsWeDo(transactions, viewKeys), mode == "leak-address");
   }
   traceBoundary();
+  return VALGRIND_COUNT_ERRORS > reportsBefore;
 }

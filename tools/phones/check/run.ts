@@ -25,7 +25,7 @@ const STEPS: Record<string, { packages: string[]; check(): Promise<void> }> = {
   hermes: { packages: [], check: checkHermes },
   keystore: { packages: [], check: checkKeystore },
   arm64: { packages: [...CLANG, ...ARM64, 'qemu-user'], check: checkArm64 },
-  sieve: { packages: [...PROBE_PACKAGES, 'valgrind'], check: checkSieve },
+  sieve: { packages: PROBE_PACKAGES, check: checkSieve },
   kotlin: { packages: CLANG, check: checkKotlin },
   swift: { packages: [...CLANG, ...SWIFT], check: checkSwift },
   memory: { packages: SANITIZERS, check: checkMemory },

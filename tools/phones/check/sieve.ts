@@ -10,8 +10,9 @@ import {
   ordinaryViewKeys,
   writeTransactions,
 } from '../../sieve/samples';
-import { CORE_IDS, emulating, traceProbe } from '../../sieve/trace';
+import { CORE_IDS, emulating } from '../../sieve/trace';
 import { removeDirectory, temporaryDirectory } from '../../support/temporaryDirectory';
+import { unpackArm64Packages } from './arm64Packages';
 
 const PHONE_TARGETS = ['arm64-apple-ios16.4', 'aarch64-linux-android24'];
 
@@ -31,9 +32,9 @@ const VARIANTS = {
 /** Command lines that run the probe with each variant of the assembly. */
 type Runners = Record<keyof typeof VARIANTS, string[]>;
 
-const onX86 = (...program: string[]): Runners => ({
-  standard: ['env', ...program],
-  alternative: ['env', 'PROBE_ALTERNATIVE=1', ...program],
+const withEachVariant = (...program: string[]): Runners => ({
+  standard: ['env', 'PROBE_VARIANT=standard', ...program],
+  alternative: ['env', 'PROBE_VARIANT=alternative', ...program],
 });
 
 const onArm = (probe: string, coreId: string) => ['qemu-aarch64', ...emulating(coreId), probe];
@@ -63,30 +64,32 @@ async function checkChoiceOfVariant(probe: string, folder: string) {
   }
 }
 
-/** The probe marks the view keys as undefined, so valgrind reports whatever they steer. */
-async function checkSecretsWithValgrind(probe: string, folder: string) {
-  const transactions = [true, false].flatMap((viewTags) => ordinaryTransactions(41, viewTags));
-  const input = [writeTransactions(join(folder, 'mixed'), transactions)];
-  input.push(...ordinaryViewKeys(2), ...oddViewKeys().slice(0, 2));
-  const runners = onX86('valgrind', '--quiet', '--error-exitcode=1', probe);
-  for (const runner of Object.values(runners)) await runProbe(runner, 'ours', ...input);
-  // This scan compares view tags without disclosing them first, which must be noticed.
-  await assert.rejects(runProbe(runners.standard, 'wallet2', ...input), /uninitialised value/);
-  console.log('x86-64: no branch or address depends on a view key, but for the view tags');
+/** qemu cannot follow valgrind's launcher into another program, so its tool is started directly. */
+async function valgrindForArm(): Promise<string[]> {
+  const root = await unpackArm64Packages('valgrind', ['valgrind']);
+  const tools = join(root, 'usr/libexec/valgrind');
+  return [
+    ...[`VALGRIND_LIB=${tools}`, `VALGRIND_LAUNCHER=${join(root, 'usr/bin/valgrind.bin')}`],
+    ...onArm(join(tools, 'memcheck-arm64-linux'), CORE_IDS['cortex-a55']),
+  ];
 }
 
-/** With no view tags to compare, every view key must take the same path. */
-async function checkSecretsByTrace(probe: string, folder: string) {
-  const file = writeTransactions(join(folder, 'untagged'), ordinaryTransactions(12, false));
-  for (const coreId of [CORE_IDS['cortex-a55'], CORE_IDS['neoverse-v2']]) {
-    const paths = new Set<string>();
-    for (const viewKey of [...ordinaryViewKeys(2), ...oddViewKeys().slice(4, 6)]) {
-      const trace = await traceProbe(coreId, [probe, 'ours', file, viewKey]);
-      paths.add(trace.map(({ address }) => address).join());
-    }
-    assert.equal(paths.size, 1, 'A branch depends on the view key.');
+/** The probe marks the view keys as undefined, so valgrind reports whatever they steer. */
+async function checkSecrets(processor: string, underValgrind: string[], folder: string) {
+  const transactions = [true, false].flatMap((viewTags) => ordinaryTransactions(20, viewTags));
+  const input = [writeTransactions(join(folder, 'mixed'), transactions), ...ordinaryViewKeys(2)];
+  const runners = withEachVariant(...underValgrind);
+  for (const runner of Object.values(runners)) {
+    await runProbe(runner, 'ours', ...input, ...oddViewKeys().slice(0, 2));
   }
-  console.log('ARM64: four view keys take the same branches');
+  const leaks = {
+    branch: /Conditional jump[^\n]*\n.*leak/,
+    address: /Use of uninit[^\n]*\n.*leak/,
+  };
+  for (const [kind, report] of Object.entries(leaks)) {
+    await assert.rejects(runProbe(runners.standard, `leak-${kind}`, ...input), report);
+  }
+  console.log(`${processor}: no branch or address depends on a view key, but for the view tags`);
 }
 
 /** Assembly needs no SDK, so the probe's own commands do, with another target. */
@@ -124,13 +127,13 @@ export async function checkSieve() {
   const arm = await buildProbe('aarch64');
   const folder = temporaryDirectory('sieve');
   try {
-    await checkResults('x86-64', onX86(x86), folder);
+    await checkResults('x86-64', withEachVariant(x86), folder);
     const standard = onArm(arm, CORE_IDS['cortex-a55']);
     const alternative = onArm(arm, CORE_IDS['neoverse-v2']);
     await checkResults('ARM64', { standard, alternative }, folder);
     await checkChoiceOfVariant(arm, folder);
-    await checkSecretsWithValgrind(x86, folder);
-    await checkSecretsByTrace(arm, folder);
+    await checkSecrets('x86-64', ['valgrind', x86], folder);
+    await checkSecrets('ARM64', [...(await valgrindForArm()), arm], folder);
     await checkPhoneAssembly(arm, folder);
   } finally {
     removeDirectory(folder);
