@@ -136,8 +136,7 @@ export function mineOddPayments(chain: GeneratedChain, payee: Payee): number {
       const key = chain.newKey();
       for (const factor of [5n, 3n, 9n]) mined(pay(key, { index: 150, amount: factor * FEE }));
     },
-    // A coordinate that is not reduced. Monero's x86 assembly reduces it and its portable code
-    // refuses it, so their results agree only for a point of small order, like this one.
+    // The neutral point, with a coordinate that is not reduced.
     () => mined(pay(neutralKey(scalarBytes(2n ** 255n - 18n)))),
     // Made with the negative of the derivation, which the sieve cannot tell from the real one.
     () => {
