@@ -4,6 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { BLOCKS, delay, rewrite, rewriteJson } from '../../tools/chain/faults';
 import { SeededRandom } from '../../tools/generatedChain/bytes';
+import { extraFields } from '../../tools/generatedChain/encodeTransaction';
+import { GeneratedChain } from '../../tools/generatedChain/GeneratedChain';
 import { Payee } from '../../tools/generatedChain/Payee';
 import { encodeAnswer, stored } from '../../tools/generatedChain/portableStorage';
 import { endChild, spawnScript } from '../../tools/support/spawnChild';
@@ -116,6 +118,17 @@ test('malformed answers end in an error, and leave the wallet whole', async () =
   }
   await scan.sync('a');
   expect(await scan.balance('a')).toBe(balance());
+});
+
+test('a made-up coinbase cannot fill the memory with candidates', async () => {
+  const chain = new GeneratedChain({ seed: 'flood', transactionsPerBlock: 0 });
+  const { crowd } = chain;
+  const keys = Array.from({ length: 30_000 }, () => extraFields.key(crowd.point()));
+  const outputs = Array.from({ length: 35_000 }, () => crowd.output(1n));
+  chain.mine([], { inputs: [], outputs, extra: Buffer.concat(keys) });
+  const scan = await scanGenerated(chain);
+  await scan.add('a', payee);
+  await expect(scan.sync('a')).rejects.toMatchObject({ code: 'nodeBadAnswer' });
 });
 
 test('answers with random bytes changed never crash the engine, and a rescan mends the rest', async () => {
