@@ -224,3 +224,24 @@ describe.each([false, true])('the pool (old node: %s)', (old) => {
     });
   });
 });
+
+test('ranges get the connections in the order in which they are needed', async () => {
+  for (let round = 0; round < 5; round += 1) {
+    const scan = await scanGenerated(chain);
+    await scan.add('a', payee);
+    const held = holdRanges(scan.relay, 2, chain.height - 1);
+    const syncing = scan.sync('a');
+    const starts = () => scan.relay.requests.flatMap((request) => startOf(request) ?? []);
+    await waitFor(() => starts().length === 4);
+    const first = new Set(starts());
+    held.release();
+    await syncing;
+    expect(first).toEqual(
+      new Set(
+        starts()
+          .sort((left, right) => left - right)
+          .slice(0, 4),
+      ),
+    );
+  }
+});
