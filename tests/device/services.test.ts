@@ -6,6 +6,7 @@ import {
 import { deviceConnection } from '../../src/services/connection/deviceConnection';
 import { incomingLinks } from '../../src/services/incomingLinks/incomingLinks';
 import { deviceNotifier } from '../../src/services/notifier/deviceNotifier';
+import { phoneResolvers } from '../../src/services/resolver/phoneResolvers';
 import { deviceScreenGuard } from '../../src/services/screenGuard/deviceScreenGuard';
 import { callbacks } from '../support/fakes/native/backgroundLibraries';
 import { newPhone } from '../support/fakes/native/platform';
@@ -88,4 +89,12 @@ test('P14: a link that the router missed at a cold start is opened, once', () =>
     expect(redirectSystemPath({ path, initial: true })).toBe('/');
   }
   expect(opened).toEqual(['monero:shop']);
+});
+
+test("F19: Android's own resolvers are asked, and on iOS none in the clear", () => {
+  newPhone('android').modules.PhoneSupport.dnsServers = () => ['tls://private.test'];
+  expect(phoneResolvers()).toEqual(['tls://private.test']);
+
+  newPhone('ios').modules.PhoneSupport.dnsServers = () => ['192.0.2.1'];
+  expect(phoneResolvers()).toEqual(Array(2).fill(expect.stringMatching(/^tls:\/\/[a-z]/)));
 });
