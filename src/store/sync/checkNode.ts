@@ -62,7 +62,13 @@ export const askNode =
       }),
     );
 
-/** The same, and the node must also give a block, and a recent one. */
+/** What any node says of itself, unjudged. */
+export const readStatus =
+  ({ url }: NodeEntry): AppThunk<Promise<NodeStatus>> =>
+  (_dispatch, getState, { engine }) =>
+    engine.probeNode({ node: { url, fingerprint: getState().network.fingerprints[url] } });
+
+/** As `askNode`, and the node must also give a block, and a recent one. */
 export const vetNode =
   (node: NodeEntry, lag = DEEPEST_UNDO): AppThunk<Promise<NodeStatus>> =>
   (dispatch, _getState, { engine, clock }) =>
@@ -135,7 +141,7 @@ const requireFit =
     });
 
 /** The first sighting counts, so that a node which made the fork up cannot keep it out of reach. */
-const noteNewerFork =
+export const noteNewerFork =
   ({ forkUnknown, network, height, newestKnownFork }: NodeStatus): AppThunk =>
   (dispatch, getState, { config, clock }) => {
     const isKnown = getState().network.newerFork?.newestKnownFork === newestKnownFork;

@@ -12,16 +12,16 @@ const [ONION, UNVERIFIED, SPARE] = [
 ];
 
 /** `quirks` says by URL how a node differs from a good one. */
-async function setUpListed() {
-  const app = await setUp(installApp(undefined, { spareNodeUrls: [ONION, UNVERIFIED, SPARE] }));
+async function setUpListed(spareNodeUrls = [ONION, UNVERIFIED, SPARE]) {
+  const app = await setUp(installApp(undefined, { spareNodeUrls }));
   const quirks = { [UNVERIFIED]: { fault: 'nodeCertificate' } };
   const inUse = () => app.setNetwork.mock.lastCall[0].node.url;
   const asked = new Set();
   app.probeNode.mockImplementation(async ({ node: { url } = { url: inUse() } }) => {
     asked.add(url);
-    const { fault, lag = 0 } = quirks[url] ?? {};
+    const { fault, lag = 0, forkUnknown = false } = quirks[url] ?? {};
     if (fault) throw new WalletError(fault);
-    return { ...app.node.status, height: app.node.height - lag };
+    return { ...app.node.status, forkUnknown, height: app.node.height - lag };
   });
   return { ...app, quirks, inUse, asked };
 }
@@ -86,4 +86,44 @@ test('a fault that every node shows only to the scan comes to rest in a banner',
   await pass(10 * POLL_MS);
   expect(app.setNetwork.mock.calls.map(([{ node }]) => node.url)).toEqual([NODE_URL, SPARE]);
   expect(selectNodeProblem(app.getState())?.code).toBe('nodeOtherChain');
+});
+
+describe('F6: when listed nodes differ about a fork', () => {
+  const SPARES = [1, 2, 3, 4].map((number) => `https://spare${number}.test:443`);
+  const FAR_AHEAD = { forkUnknown: true, lag: -10_000 };
+
+  /** Resolves to the banner's cause after a few minutes in which the others gain these blocks. */
+  async function outcome(quirks, blocks: number, app?) {
+    app ??= await setUpListed(SPARES);
+    Object.assign(app.quirks, quirks);
+    await pass(2 * POLL_MS);
+    app.node.mine(blocks);
+    await pass(4 * POLL_MS);
+    return selectNodeProblem(app.getState())?.code;
+  }
+
+  test('one that invents it is left at the next block', async () => {
+    const app = await setUpListed(SPARES);
+    expect(await outcome({ [NODE_URL]: FAR_AHEAD }, 1, app)).toBeUndefined();
+    expect([app.inUse(), selectIsSynced(app.getState(), app.walletId)]).toEqual([SPARES[0], true]);
+  });
+
+  test.each([
+    ['the others stand still', {}, 0],
+    ['a second node confirms it', { [SPARES[3]]: FAR_AHEAD }, 1],
+    [
+      'too few others answer',
+      { [SPARES[0]]: { fault: 'nodeUnreachable' }, [SPARES[1]]: { fault: 'nodeUnreachable' } },
+      1,
+    ],
+  ])('the warning stays if %s', async (_why, others, blocks) => {
+    expect(await outcome({ [NODE_URL]: FAR_AHEAD, ...others }, blocks)).toBe('nodeNewerFork');
+  });
+
+  test('a node that has missed it is not called stale', async () => {
+    const app = await setUpListed(SPARES);
+    app.node.blockTime = Date.now() / 1000 - 86400;
+    const updated = Object.fromEntries(SPARES.map((url) => [url, FAR_AHEAD]));
+    expect(await outcome(updated, 0, app)).toBe('nodeNewerFork');
+  });
 });

@@ -5,6 +5,7 @@ import { nodeGaveWay } from '../network/networkSlice';
 import { nodeInUse, shippedUrls } from '../network/nodeList';
 import { perStore } from '../perStore';
 import type { AppThunk, RootState } from '../types';
+import { askAboutFork } from './askAboutFork';
 import { vetNode } from './checkNode';
 import { selectChainHeight, selectHeightSeen, selectSyncProblems } from './syncSelectors';
 
@@ -45,11 +46,10 @@ const moveToNext = (): AppThunk<Promise<boolean>> => async (dispatch, getState, 
   const current = nodeInUse(network, config)?.url ?? '';
   const listed = shippedUrls(config);
   const place = listed.indexOf(current);
+  const mayBeAsked = (url: string) =>
+    (network.torEnabled || !isOnionUrl(url)) && network.fingerprints[url] !== ANY_CERTIFICATE;
   const candidates = [...listed.slice(place + 1), ...listed.slice(0, Math.max(place, 0))].filter(
-    (url) =>
-      (network.torEnabled || !isOnionUrl(url)) &&
-      network.fingerprints[url] !== ANY_CERTIFICATE &&
-      clock.elapsed() - (leftAt.get(url) ?? -Infinity) >= REST_MS,
+    (url) => mayBeAsked(url) && clock.elapsed() - (leftAt.get(url) ?? -Infinity) >= REST_MS,
   );
   const isUnchanged = () => {
     const { revision, selectedUrl } = getState().network;
@@ -63,6 +63,10 @@ const moveToNext = (): AppThunk<Promise<boolean>> => async (dispatch, getState, 
     leftAt.set(current, clock.elapsed());
     dispatch(nodeGaveWay(url));
     return true;
+  }
+  // A node that has missed a fork only looks stale.
+  if (network.newerFork || getState().sync.isStale) {
+    await dispatch(askAboutFork(listed.filter(mayBeAsked)));
   }
   return false;
 };
