@@ -1,14 +1,12 @@
-import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ed25519 } from '@noble/curves/ed25519.js';
-import { bytesToNumberLE, numberToBytesLE } from '@noble/curves/utils.js';
-
 import { openNodeEngine } from '../../modules/wallet-engine/node/openNodeEngine';
 import { primaryAddressOf } from '../../src/monero/keys';
 import { formatClaimLink, parseClaimLink } from '../../src/monero/link/claimLink';
+import { openWallets } from '../../src/store/wallets/openWallets';
+import { walletFailed } from '../../src/store/wallets/walletsSlice';
 import { type Chain, startChain } from '../../tools/chain/Chain';
 import { BROADCAST, FEE_ESTIMATE, hangUp, multiplyFees } from '../../tools/chain/faults';
 import { type Relay, startRelay } from '../../tools/chain/relay';
@@ -17,6 +15,7 @@ import { spawnScript } from '../../tools/support/spawnChild';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { waitFor } from '../../tools/support/waitFor';
 import { engineWallet, PASSWORDS, randomSpendKey } from '../support/engineWallet';
+import { linkKeysOf } from '../support/linkKeys';
 import { xmr } from '../support/xmr';
 
 const AMOUNT = xmr(0.05);
@@ -139,21 +138,12 @@ test('a link is ready at exactly 10 confirmations, gives at least its amount, an
   await sender.linkWhen(id, 'claimed');
   await expect(friend.driver.openLink(url)).rejects.toThrow('linkUsed');
 
-  // The derivation that docs/links.md gives.
-  const hmac = (key, ...parts) => createHmac('sha512', key).update(Buffer.concat(parts)).digest();
-  const hex = (text) => Buffer.from(text, 'hex');
-  const secret = hmac(
-    hex(sender.spendKey),
-    Buffer.from('Tacit link secret 1'),
-    hex(funding.keyImages[0]),
-  ).subarray(0, 16);
-  const scalar = ed25519.Point.Fn.create(
-    bytesToNumberLE(hmac(secret, Buffer.from('Tacit link key 1'))),
+  const { secret, spendKey } = linkKeysOf(
+    sender.spendKey,
+    Buffer.from(funding.keyImages[0], 'hex'),
   );
   expect(parseClaimLink(url).secret).toBe(secret.toString('hex'));
-  expect(primaryAddressOf(Buffer.from(numberToBytesLE(scalar, 32)).toString('hex'))).toBe(
-    funding.recipients[0],
-  );
+  expect(primaryAddressOf(spendKey)).toBe(funding.recipients[0]);
   for (const { app } of [sender.driver, friend.driver]) {
     expect(JSON.stringify(app.getState())).not.toContain(secret.toString('hex'));
     expect(await app.services.engine.listWallets()).toHaveLength(1);
@@ -183,6 +173,33 @@ test.each(['claim', 'reclaim'])(
     expect(loser.incoming()).toBe(0n);
   },
 );
+
+test('F2: a claim learns of a rival that is mined while it is built', async () => {
+  const { id, url } = await readyLink();
+  const { txid } = await sender.reviewReclaim(id);
+  const { engine } = friend.driver.app.services;
+  const { watchCoins } = engine;
+  engine.watchCoins = async (params) => {
+    engine.watchCoins = watchCoins;
+    await sender.confirm();
+    await mine(10, txid);
+    await friend.sync();
+    return watchCoins(params);
+  };
+  await expect(friend.reviewClaim(url)).rejects.toThrow('linkUsed');
+});
+
+test('F2: a rebuilt wallet watches the links that it swept from its first block on', async () => {
+  const { walletId, driver } = friend;
+  const builds = jest.spyOn(driver.app.services.engine, 'createWallet');
+  const rows = await friend.rows();
+  driver.app.dispatch(walletFailed({ walletId, problem: { code: 'walletDamaged' } }));
+  await driver.app.dispatch(openWallets());
+  await driver.sync();
+  // The claim of the first test, and those of both races.
+  expect(builds.mock.lastCall[0].watched).toHaveLength(3);
+  expect(await friend.rows()).toEqual(rows);
+});
 
 test('D7: a reorg takes a ready link back to funding, and the shared link works once it is ready again', async () => {
   const { id, url, funding } = await readyLink();

@@ -134,7 +134,7 @@ describe('F4: a node that is slow with old blocks', () => {
     for (const [id, height] of Object.entries(ids)) await scan.add(id, payee, height);
     grow(2301);
     expect(await faultOf(scan.sync(...Object.keys(ids)))).toBe('nodeRefused');
-    const outcomes = scan.events.filter(({ event }) => event !== 'syncProgress');
+    const outcomes = scan.events.filter(({ event }) => /Synced|Failed/.test(event));
     expect(outcomes.map(({ walletId, event }) => `${walletId} ${event}`).sort()).toEqual([
       'current walletSynced',
       'later walletSynced',
@@ -168,7 +168,7 @@ test('F10: a flood of 10,000 hides no payment, and no wallet waits for it', asyn
   );
   const reading = scan.sync('a');
   await waitFor(() => fetches() === 2);
-  expect(scan.events.at(-1)).toMatchObject({ event: 'walletSynced' });
+  await waitFor(() => scan.events.at(-1)?.event === 'walletSynced');
   chain.pool.push(paid(2n), chain.identify(chain.sweep(funding.output)));
   await scan.sync('a');
   expect(await pending('a')).toEqual(['2', 'spend']);

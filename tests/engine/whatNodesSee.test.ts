@@ -1,12 +1,19 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { bytesToNumberLE } from '@noble/curves/utils.js';
+
 import { startChain, type Chain } from '../../tools/chain/Chain';
 import { BROADCAST } from '../../tools/chain/faults';
 import { startRelay, type RelayedRequest } from '../../tools/chain/relay';
 import { buildMoneroProgram } from '../../tools/engine/buildMonero';
+import { BASE, hashToScalar } from '../../tools/generatedChain/curve';
+import { keccak } from '../../tools/generatedChain/bytes';
+import { RpcWallet } from '../../tools/chain/RpcWallet';
 import { openDriver, type Driver } from '../../tools/headless/openDriver';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { changeAndSave } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
+import { spelledRequests } from '../support/generatedNode';
 import { stoppedAfterEach } from '../support/networkEngine';
 import { PASSWORDS, startScanning } from '../support/scanning';
 import { xmr } from '../support/xmr';
@@ -66,10 +73,7 @@ test('F2: restores of very different histories ask the same, locked or not, and 
     await scan.engine.unlockWallet({ walletId: 'a', ...PASSWORDS });
     await scan.sync('a');
     const { added } = await scan.engine.readChanges({ walletId: 'a' });
-    // The node's own clock comes back to it, and requests that leave together may arrive in any order.
-    const spell = ({ path, body }: RelayedRequest) =>
-      `${path} ${body.toString('latin1').replace(/(pool_info_since.).{8}/s, '$1')}`;
-    return { found: added.length, requests: relay.requests.map(spell).sort() };
+    return { found: added.length, requests: spelledRequests(relay) };
   }
 
   const { requests } = await restore(keys.none, false);
@@ -110,18 +114,47 @@ test('F11: through Tor the sync, each ring request and each broadcast have a cir
   expect(relay.mostConnections()).toBeLessThanOrEqual(3);
 });
 
-test('F12: a broadcast has only the fields that wallet2 gives it, and no request holds a clock', async () => {
+/** Monero's `client` is a key, 16 digits of microseconds, and a signature of those digits. */
+function clientOf({ body }: RelayedRequest) {
+  const parts = /client.{1,5}([\da-f]{64})([\da-f]{16})([\da-f]{64})([\da-f]{64})/s;
+  const [, key, time, ...signature] = parts.exec(body.toString('latin1'))!;
+  const [c, r] = signature.map((hex) => bytesToNumberLE(Buffer.from(hex, 'hex')));
+  const commitment = ed25519.Point.fromHex(key).multiply(c).add(BASE.multiply(r)).toBytes();
+  expect(hashToScalar(keccak(Buffer.from(time)), Buffer.from(key, 'hex'), commitment)).toBe(c);
+  return { key, milliseconds: Number(BigInt(`0x${time}`) / 1000n) };
+}
+
+test("F12: a broadcast has the very form of wallet2's, and no request holds the phone's clock", async () => {
   const relay = await keep(startRelay(chain.url));
+  const last = (pattern: RegExp) => relay.requests.findLast(({ name }) => pattern.test(name))!;
+  const formOf = ({ path, headers, body }: RelayedRequest) => [
+    path,
+    Object.entries({ ...headers, 'content-length': '' }),
+    `${body}`.replace(/[\da-f]{209,}/, 'transaction').replace(/[\da-f]{208}/, 'client'),
+  ];
+  const to = [{ address: chain.faucetAddress, amount: xmr('0.1') }];
+  const peer = await keep(RpcWallet.start(temporaryDirectory('peer'), relay.url));
+  await chain.fund((await peer.create()).address, xmr('1'));
+  await peer.transfer(to);
+  const theirs = last(BROADCAST);
+  clientOf(theirs);
+
   const driver = await start(relay.url);
   const id = await addFunded(driver, spendKeyOf(6), xmr('1'));
-  const to = [{ address: chain.faucetAddress, amount: xmr('0.1') }];
+  const arrivals = new Map<RelayedRequest, number>();
+  relay.on(/get_outs|sendraw/, (request, forward) => {
+    arrivals.set(request, Date.now());
+    return forward(request);
+  });
   await settle(driver, driver.review(id, { to }));
+  expect(formOf(last(BROADCAST))).toEqual(formOf(theirs));
 
-  const { body } = relay.requests.find(({ name }) => BROADCAST.test(name))!;
-  expect(JSON.parse(`${body}`)).toEqual({ client: '', tx_as_hex: expect.any(String) });
-  // Monero's `client` is a key, 16 digits of microseconds, and a signature.
-  const signsClock = ({ body }: RelayedRequest) =>
-    /client.{1,5}[\da-f]{208}/s.test(body.toString('latin1'));
-  expect(relay.requests.map(({ name }) => name)).toContain('/get_outs.bin');
-  expect(relay.requests.filter(signsClock)).toEqual([]);
+  const transaction = { blob: JSON.parse(`${last(BROADCAST).body}`).tx_as_hex };
+  for (let again = 0; again < 20; again++) await driver.app.services.engine.broadcast(transaction);
+  const clients = [...arrivals].map(([request, time]) => ({ ...clientOf(request), time }));
+  expect(new Set(clients.map(({ key }) => key)).size).toBeGreaterThanOrEqual(22);
+  const secondsOff = clients.map(({ milliseconds, time }) => (milliseconds - time) / 1000);
+  expect(Math.max(...secondsOff) - Math.min(...secondsOff)).toBeGreaterThan(20);
+  // What `monerod` allows.
+  expect(Math.max(...secondsOff.map(Math.abs))).toBeLessThan(60);
 });

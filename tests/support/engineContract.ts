@@ -231,7 +231,6 @@ export function describeEngineContract(world: () => EngineWorld) {
     await engine.watchCoins({
       walletId: 'watcher',
       keyImages: sweep.keyImages,
-      fromHeight: height,
     });
     await engine.broadcast(sweep);
     await world().mine(1);

@@ -38,6 +38,13 @@ export function startOf({ name, body }: RelayedRequest): number | undefined {
   return request.block_ids ? undefined : Number(request.start_height);
 }
 
+/** The node's own clock comes back to it, and requests that leave together may arrive in any order. */
+export const spelledRequests = ({ requests }: Relay) =>
+  requests
+    .map(({ path, body }) => `${path} ${body.toString('latin1')}`)
+    .map((request) => request.replace(/(pool_info_since.).{8}/s, '$1'))
+    .sort();
+
 /** Holds back the requests for ranges that start in [from, to). */
 export function holdRanges(relay: Relay, from: number, to: number) {
   const gate = Promise.withResolvers<void>();

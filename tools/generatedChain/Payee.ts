@@ -35,17 +35,21 @@ export interface OwnedOutput extends Output {
   keyImage(): Buffer;
 }
 
+const spendScalarOf = (name: string | bigint) =>
+  typeof name === 'bigint' ? name : hashToScalar(Buffer.from(name));
+
 /** A wallet that a generated chain pays. Knowing its keys, the chain can spend for it too. */
 export class Payee {
   readonly spendKey: string;
   readonly address: string;
   private readonly spendScalar: bigint;
 
+  /** `name` may also be the spend key itself. */
   constructor(
-    name: string,
-    readonly viewScalar = hashToScalar(scalarBytes(hashToScalar(Buffer.from(name)))),
+    name: string | bigint,
+    readonly viewScalar = hashToScalar(scalarBytes(spendScalarOf(name))),
   ) {
-    this.spendScalar = hashToScalar(Buffer.from(name));
+    this.spendScalar = spendScalarOf(name);
     this.spendKey = scalarBytes(this.spendScalar).toString('hex');
     this.address = primaryAddressOf(this.spendKey);
   }

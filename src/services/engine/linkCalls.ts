@@ -18,6 +18,9 @@ export interface LinkCalls {
     madeBy?: { walletId: string; linkId: string };
   }): Promise<void>;
 
-  /** Has the wallet report spends of a link's coins, from `fromHeight` on, until it is rebuilt. */
-  watchCoins(params: { walletId: string; keyImages: string[]; fromHeight: number }): Promise<void>;
+  /**
+   * Has the wallet report spends of a link's coins until it is rebuilt. It does so from the `height`
+   * that its scan has reached, since going back would show the node that it has such a coin.
+   */
+  watchCoins(params: { walletId: string; keyImages: string[] }): Promise<{ height: number }>;
 }

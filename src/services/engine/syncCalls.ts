@@ -12,6 +12,11 @@ export type SyncEvent =
       secondsLeft: number | null;
     }
   | {
+      /** The node has been asked for all. `walletSynced` follows once the findings are judged. */
+      event: 'tipFetched';
+      walletId: string;
+    }
+  | {
       /**
        * The wallet has reached the tip and read the pool, or the newest part of a flooded one, in which
        * case the event comes again. It rests until the next `sync`.

@@ -21,6 +21,8 @@ export interface WalletCalls {
     password: string;
     syncPassword: string;
     restoreHeight: number;
+    /** As for `watchCoins`, from its first block on. */
+    watched?: string[];
   }): Promise<{ address: string }>;
 
   /**

@@ -1,7 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { UNLOCK_CONFIRMATIONS } from '../../monero/chain';
-import { isOutgoing, keyImagesOf } from '../../monero/ledger/Payment';
+import { sweptCoinsOf } from '../../monero/ledger/sweptCoins';
 import { readLedger } from '../ledger/changeLedger';
 import { paymentStored } from '../payments/paymentsSlice';
 import { appErased } from '../security/securitySlice';
@@ -18,20 +17,14 @@ export function listenForLinks(startListening: StartListening): void {
     },
   });
 
-  // A rebuilt wallet has forgotten the links that it has swept.
+  // A wallet's files may have been built while its payments were not at hand.
   startListening({
     actionCreator: walletOpened,
     async effect({ payload: { walletId, access } }, { dispatch, extra: { engine } }) {
       if (access !== 'full') return;
       const watchSweeps = readLedger(walletId, async ({ facts }) => {
-        for (const payment of facts.payments.filter((it) => !isOutgoing(it))) {
-          const fromHeight = Math.max(payment.height - UNLOCK_CONFIRMATIONS, 0);
-          await engine.watchCoins({
-            walletId,
-            keyImages: keyImagesOf(payment.attempts[0]),
-            fromHeight,
-          });
-        }
+        const keyImages = sweptCoinsOf(facts.payments);
+        if (keyImages.length > 0) await engine.watchCoins({ walletId, keyImages });
       });
       await dispatch(reportingFaults(walletId, () => dispatch(watchSweeps)));
     },

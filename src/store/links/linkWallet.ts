@@ -137,11 +137,12 @@ export const signSweep =
     const recipients = [{ address, amount: 'max' as const }];
     const prepared = await sign({ ...intent, recipients, account: 0, sourceWalletId }, coins);
     // The receiving wallet follows the link's coin from here on, and so sees who wins a race.
-    await engine.watchCoins({
+    const watching = await engine.watchCoins({
       walletId,
       keyImages: keyImagesOf(prepared.attempt),
-      fromHeight: height,
     });
+    // A rival's claim may be in a block that came while this one was built.
+    if (watching.height > height) await dispatch(scanLink(link, madeBy));
     return prepared;
   };
 

@@ -48,7 +48,7 @@ export function followEngine(startListening: StartListening): void {
 const follow =
   (event: EngineEvent, settledAt: Map<string, number>): AppThunk<Promise<void>> =>
   async (dispatch, getState, { clock }) => {
-    if (event.event === 'syncFailed') return;
+    if (event.event === 'syncFailed' || event.event === 'tipFetched') return;
     const { walletId, height } = event;
     if (!getState().wallets.access[walletId] && !getState().sync.guests[walletId]) return;
     const isUnlocked = () => hasSpendKey(getState(), walletId);

@@ -68,6 +68,17 @@ test('a long restore holds up no other wallet, and is not started twice', async 
   expect(app.sync.mock.calls).toEqual(Array(3).fill([{ walletIds: [app.walletId] }]));
 });
 
+test('a wallet whose findings are still being judged misses no poll', async () => {
+  const app = await setUp();
+  const subscribe = jest.spyOn(app.services.engine, 'subscribe');
+  app.sync.mockClear().mockImplementation(() => {
+    subscribe.mock.lastCall[0]({ event: 'tipFetched', walletId: app.walletId });
+    return new Promise(() => {});
+  });
+  await pass(3 * POLL_MS);
+  expect(app.sync).toHaveBeenCalledTimes(3);
+});
+
 test("F4: a restore's fault is its own, and the other wallet can pay", async () => {
   const app = await setUp();
   app.sync.mockRejectedValue(new WalletError('nodeStalled'));

@@ -11,8 +11,13 @@ import type { AppThunk, RootState } from '../types';
 import { selectAccess, selectWallets } from '../wallets/walletSelectors';
 import { scansEnded, scansFailed } from './syncSlice';
 
+interface Call {
+  /** These only await their judge. They miss no poll, or the node could tell that they found much. */
+  fetched: Set<string>;
+}
+
 /** The wallets that are on the feed, each with the call that put it there. */
-const scansOf = perStore(() => new Map<string, object>());
+const scansOf = perStore(() => new Map<string, Call>());
 
 /** Checks the node in use, or the one that takes its place. Rejects with the fault if none does. */
 export const reachNode = (): AppThunk<Promise<NodeStatus>> => async (dispatch) => {
@@ -57,11 +62,11 @@ export const scanWallets =
   (candidates: string[]): AppThunk<Promise<'done' | 'interrupted' | 'failed'>> =>
   async (dispatch, getState, services) => {
     const scans = scansOf(services);
-    const walletIds = candidates.filter((id) => !scans.has(id));
+    const walletIds = candidates.filter((id) => scans.get(id)?.fetched.has(id) ?? true);
     if (walletIds.length === 0) return 'done';
 
     const { revision, followsAnyChain } = getState().network;
-    const call = {};
+    const call: Call = { fetched: new Set() };
     const release = (ids: string[]) =>
       ids.filter((id) => scans.get(id) === call && scans.delete(id));
     const isInterruption = ({ code }: Problem) =>
@@ -76,9 +81,11 @@ export const scanWallets =
 
     for (const id of walletIds) scans.set(id, call);
     const unsubscribe = services.engine.subscribe((event) => {
-      if (event.event === 'syncFailed') fail([event.walletId], event.problem);
-      if (event.event === 'walletSynced' && release([event.walletId]).length > 0)
-        dispatch(scansEnded([event.walletId]));
+      const { walletId } = event;
+      if (event.event === 'tipFetched') call.fetched.add(walletId);
+      if (event.event === 'syncFailed') fail([walletId], event.problem);
+      const hasArrived = event.event === 'walletSynced' && call.fetched.has(walletId);
+      if (hasArrived && release([walletId]).length > 0) dispatch(scansEnded([walletId]));
     });
 
     try {

@@ -1,3 +1,4 @@
+import { sweptCoinsOf } from '../../monero/ledger/sweptCoins';
 import { type ErrorCode, hasCode, toProblem, WalletError } from '../../monero/WalletError';
 import type { Services } from '../../services/Services';
 import { keysOpened } from '../security/securitySlice';
@@ -79,7 +80,8 @@ export const takeStep =
         checkKeysKept();
         await engine.unlockWallet({ walletId, password });
       } else {
-        await buildFiles(services, record, checkKeysKept);
+        const watched = sweptCoinsOf(getState().ledger.facts[walletId]?.payments ?? []);
+        await buildFiles(services, record, watched, checkKeysKept);
       }
       // The lock may have reached the engine before this step's key did.
       if (kind !== 'open' && !keysKept()) await engine.lockWallets();
@@ -94,7 +96,12 @@ export const takeStep =
     }
   };
 
-async function buildFiles(services: Services, record: WalletRecord, checkKeysKept: () => void) {
+async function buildFiles(
+  services: Services,
+  record: WalletRecord,
+  watched: string[],
+  checkKeysKept: () => void,
+) {
   const { id: walletId, address, restoreHeight } = record.wallet;
   const password = await openPassword(services, record);
   const { spendKey } = await openSeed(services, record);
@@ -105,6 +112,7 @@ async function buildFiles(services: Services, record: WalletRecord, checkKeysKep
     password,
     syncPassword: record.syncPassword,
     restoreHeight,
+    watched,
   });
   if (built.address !== address) {
     await services.engine.deleteWallet({ walletId });

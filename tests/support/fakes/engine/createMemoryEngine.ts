@@ -94,6 +94,7 @@ export function createMemoryEngine(
     wallet.seen = node.transactions
       .filter(({ height }) => (height ?? Infinity) >= wallet.restoreHeight)
       .map((transaction) => ({ ...transaction }));
+    emit({ event: 'tipFetched', walletId });
     emit({ event: 'walletSynced', walletId, height: wallet.height, blockTime: node.blockTime });
   }
 

@@ -28,6 +28,7 @@ export function createMemoryLinkCalls({ unlocked, openWithoutFiles }: Host): Lin
     async watchCoins({ walletId, keyImages }) {
       const wallet = unlocked(walletId);
       wallet.watched = [...(wallet.watched ?? []), ...keyImages];
+      return { height: wallet.height };
     },
   };
 }
