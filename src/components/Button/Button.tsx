@@ -4,6 +4,7 @@ import { tint, type Theme } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 
 function looks({ colors }: Theme) {
   return {
@@ -30,7 +31,7 @@ export interface ButtonProps {
   'aria-label'?: string;
 }
 
-export function Button({
+export const Button = memoWithHandlers(function Button({
   label,
   variant = 'primary',
   icon,
@@ -60,7 +61,7 @@ export function Button({
       </Text>
     </Frame>
   );
-}
+});
 
 const Frame = styled(Touchable)<{ $ground: string; $height: number; $padding: number }>`
   flex-direction: row;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { ICONS, type IconName } from '../../assets/icons';
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Always decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 24, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'primary' }: IconProps) {
   const Picture = ICONS[name];
   const { colors } = useTheme();
   return (
@@ -20,7 +21,7 @@ export function Icon({ name, size = 24, color = 'primary' }: IconProps) {
       <Picture width={size} height={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted disc. */
 export function IconBadge({ name, size = 40, color = 'primary' }: IconProps) {

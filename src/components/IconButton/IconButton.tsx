@@ -1,6 +1,7 @@
 import type { ColorName } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 
 interface IconButtonProps {
   icon: IconName;
@@ -10,10 +11,15 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, color, ...rest }: IconButtonProps) {
+export const IconButton = memoWithHandlers(function IconButton({
+  icon,
+  label,
+  color,
+  ...rest
+}: IconButtonProps) {
   return (
     <Touchable aria-label={label} style={{ alignItems: 'center' }} {...rest}>
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});

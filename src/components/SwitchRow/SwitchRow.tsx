@@ -2,13 +2,18 @@ import { Switch } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Inert } from '../Inert/Inert';
 import { Row, type RowProps } from '../Row/Row';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'caption' | 'icon' | 'disabled'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, ...rest }: SwitchRowProps) {
+export const SwitchRow = memoWithHandlers(function SwitchRow({
+  value,
+  onChange,
+  ...rest
+}: SwitchRowProps) {
   const { colors } = useTheme();
   const webProps = { activeThumbColor: colors.onFill };
   return (
@@ -30,4 +35,4 @@ export function SwitchRow({ value, onChange, ...rest }: SwitchRowProps) {
       {...rest}
     />
   );
-}
+});

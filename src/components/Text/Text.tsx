@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../styles/theme';
@@ -21,7 +22,13 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...rest }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...rest
+}: TextProps) {
   const theme = useTheme();
   const { size, font } = VARIANTS[variant];
   const fontSize = theme.fontSizes[size];
@@ -45,4 +52,4 @@ export function Text({ variant = 'body', color = 'text', align, style, ...rest }
       {...rest}
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import type { ColorName } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
 import { Text } from '../Text/Text';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -20,7 +21,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({
+export const TextField = memoWithHandlers(function TextField({
   label,
   hideLabel,
   error,
@@ -94,7 +95,7 @@ export function TextField({
       )}
     </Column>
   );
-}
+});
 
 /** The unit of an amount, as a field's `action`. */
 export const FieldUnit = styled(Text).attrs({ variant: 'captionBold', color: 'muted' })`

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { selectWalletSync } from '../../store/sync/syncSelectors';
@@ -7,7 +8,7 @@ import { NodeBanner } from '../NodeBanner/NodeBanner';
 import { Notice } from '../Notice/Notice';
 
 /** What keeps a wallet from being up to date: the node, or its own files. */
-export function WalletNotices({ walletId }: { walletId: string }) {
+export const WalletNotices = memo(function WalletNotices({ walletId }: { walletId: string }) {
   const format = useFormat();
   const problem = useAppSelector(
     (state) => selectWalletProblem(state, walletId) ?? selectWalletSync(state, walletId)?.problem,
@@ -19,4 +20,4 @@ export function WalletNotices({ walletId }: { walletId: string }) {
       {problem && <Notice tone="danger" message={format.problem(problem)} />}
     </>
   );
-}
+});

@@ -23,8 +23,10 @@ export function spellingsOf(words: readonly string[]): Spelling[] {
   return exact.split('\n').map((word, index) => ({ exact: word, plain: plain[index] ?? word }));
 }
 
+const FILED_LETTERS = 3;
+
 export class WordList {
-  /** By their first letter and by their first two, since each keystroke looks 25 words up in every list. */
+  /** By their first one, two and three letters, since each keystroke looks 25 words up in every list. */
   private readonly byStart = new Map<string, ListedWord[]>();
 
   /** `prefixLength` is the fewest letters that may stand for a word. */
@@ -35,8 +37,9 @@ export class WordList {
   ) {
     spellingsOf(words).forEach(({ exact, plain }, index) => {
       const listed = { exact, plain, word: words[index] ?? exact, index };
-      this.file(plain.slice(0, 1), listed);
-      if (plain.length > 1) this.file(plain.slice(0, 2), listed);
+      for (let length = Math.min(plain.length, FILED_LETTERS); length > 0; length--) {
+        this.file(plain.slice(0, length), listed);
+      }
     });
   }
 
@@ -47,7 +50,11 @@ export class WordList {
   }
 
   startingWith(plain: string): ListedWord[] {
-    return this.byStart.get(plain.slice(0, 2))?.filter((one) => one.plain.startsWith(plain)) ?? [];
+    return (
+      this.byStart
+        .get(plain.slice(0, FILED_LETTERS))
+        ?.filter((one) => one.plain.startsWith(plain)) ?? []
+    );
   }
 
   /** The whole word, or else the only word that starts so. Accents count only to break a tie. */

@@ -4,6 +4,7 @@ import { Platform, TextInput, type TextInputInstance, type TextInputProps } from
 import { useTheme } from 'styled-components/native';
 import { useSecretScreen } from '../../components/SecretScreen/SecretScreen';
 import { SeedPill, SEPARATE_LETTERS } from '../../components/SeedWords/SeedPill';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 
 interface SeedWordBoxProps extends Pick<
   TextInputProps,
@@ -19,7 +20,7 @@ interface SeedWordBoxProps extends Pick<
   ref?: Ref<TextInputInstance>;
 }
 
-export function SeedWordBox({
+export const SeedWordBox = memoWithHandlers(function SeedWordBox({
   position,
   invalid,
   wide,
@@ -73,4 +74,4 @@ export function SeedWordBox({
       />
     </SeedPill>
   );
-}
+});
