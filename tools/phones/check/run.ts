@@ -8,6 +8,7 @@ import { checkHermes } from './hermes';
 import { checkKeystore } from './keystore';
 import { checkKotlin } from './kotlin';
 import { checkLint } from './lint';
+import { checkRenders } from './renders';
 import { checkMemory, checkThreads } from './sanitizers';
 import { checkSieve } from './sieve';
 import { checkSwift } from './swift';
@@ -23,6 +24,7 @@ const STEPS: Record<string, { packages: string[]; check(): Promise<void> }> = {
   lint: { packages: [...SWIFT, 'ruby', 'libxml2-utils'], check: checkLint },
   bundles: { packages: ['xz-utils'], check: checkBundles },
   hermes: { packages: [], check: checkHermes },
+  renders: { packages: [], check: checkRenders },
   keystore: { packages: [], check: checkKeystore },
   arm64: { packages: [...CLANG, ...ARM64, 'qemu-user'], check: checkArm64 },
   sieve: { packages: PROBE_PACKAGES, check: checkSieve },

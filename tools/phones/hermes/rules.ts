@@ -5,10 +5,8 @@ import { parseAmount } from '../../../src/monero/amountInput';
 import { parseRestorePoint } from '../../../src/monero/restoreHeight/parseRestorePoint';
 import { deriveSeed } from '../../../src/monero/seed/deriveSeed';
 import type { KeyMath } from '../../../src/monero/seed/KeyMath';
-import { parsePhrase, readWords } from '../../../src/monero/seed/readPhrase';
+import { parsePhrase } from '../../../src/monero/seed/readPhrase';
 import type { Derivation } from '../../../src/monero/seed/Seed';
-import { EMPTY_ENTRY, enterText, wordsOf } from '../../../src/monero/seed/seedEntry';
-import { suggestWords } from '../../../src/monero/seed/suggestWords';
 import { indexWordLists, type WordLists } from '../../../src/monero/seed/wordLists';
 import { parsePaymentRequest } from '../../../src/monero/uri';
 import { WalletError } from '../../../src/monero/WalletError';
@@ -88,18 +86,6 @@ export async function runVectors(engine: Engine) {
   return results;
 }
 
-/** What Restore computes for a letter in the last box, as useSeedEntry does at its most. */
-function typeLastLetter(phrase: string, lists: WordLists) {
-  const { entry } = enterText(EMPTY_ENTRY, 0, phrase);
-  const last = entry.count - 1;
-  return () => {
-    const words = wordsOf(enterText(entry, last, entry.boxes[last]!).entry);
-    suggestWords(words, last, lists);
-    readWords(words, lists);
-    readWords([...words.slice(0, last), ''], lists);
-  };
-}
-
 /** For each thing that a user waits for, its cases. */
 async function waits(engine: Engine) {
   const lists = await indexWordLists(await engine.seedWordLists());
@@ -107,12 +93,8 @@ async function waits(engine: Engine) {
   const each = <Input>(inputs: Input[], rule: (input: Input) => unknown) =>
     inputs.map((input) => () => outcomeOf(() => rule(input)));
   return {
-    'A key in Recipient': each(uris.parse, ({ uri }) => parsePaymentRequest(uri)),
-    'A key in Amount': each(AMOUNTS, (text) => parseAmount(text, '.')),
     'A key in a date': each(DATES, (text) => parseRestorePoint(text, PRESENT)),
-    'A key in a seed': whole.map(({ phrase }) => typeLastLetter(phrase, lists)),
     'The verdict on a PIN': [() => hashPin(engine)],
-    'Continue on Send': each(addresses.valid, ({ address }) => parseAddress(address)),
     'Continue on Restore': each([...whole, ...seeds.withPassphrase], (seed) =>
       restore(seed, lists, engine),
     ),

@@ -3,27 +3,13 @@ import { inspect } from 'node:util';
 import { runInContext } from 'node:vm';
 import english from '../../../src/locales/en.json';
 import { createMemoryEngine } from '../../../tests/support/fakes/engine/createMemoryEngine';
+import { engineModule } from '../../../tests/support/fakes/native/engineModule';
 import { FakeFabric } from '../../../tests/support/fakes/native/FakeFabric';
 import { FakePhone } from '../../../tests/support/fakes/native/FakePhone';
 import { nativeGlobals } from '../../../tests/support/fakes/native/nativeRuntime';
+import { nativeStorage } from '../../../tests/support/fakes/native/nativeStorage';
 import { waitFor } from '../../support/waitFor';
 import { createBareContext } from './bareContext';
-
-/** The in-memory engine, behind the binding's messages. */
-function engineModule(phone: FakePhone) {
-  const engine = createMemoryEngine() as unknown as Record<string, (p: object) => Promise<unknown>>;
-  return {
-    addListener: phone.addListener,
-    async send(json: string) {
-      const { id, method, params } = JSON.parse(json);
-      const reply = await engine[method]!(params).then(
-        (result) => ({ id, result }),
-        ({ code }) => ({ id, error: { code } }),
-      );
-      phone.emit('message', { json: JSON.stringify(reply) });
-    },
-  };
-}
 
 /** Runs a phone's bundle with only Hermes's built-ins, until it has made its key and drawn Welcome. */
 export async function startBundle(platform: 'android' | 'ios', file: string): Promise<void> {
@@ -33,10 +19,8 @@ export async function startBundle(platform: 'android' | 'ios', file: string): Pr
   const report = (error: unknown) => void errors.push(error);
   const timers = new Set<NodeJS.Timeout>();
   const context = await createBareContext();
-  Object.assign(
-    context,
-    nativeGlobals(phone, fabric, timers, { WalletEngine: engineModule(phone) }, report),
-  );
+  const modules = { ...nativeStorage, WalletEngine: engineModule(phone, createMemoryEngine()) };
+  Object.assign(context, nativeGlobals(phone, fabric, timers, modules, report));
 
   process.on('unhandledRejection', report).on('uncaughtException', report);
   try {

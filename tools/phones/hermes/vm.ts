@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildSync } from 'esbuild';
+import { buildSync, transformSync } from 'esbuild';
 import { buildOnce, folderFor } from '../../engine/buildOnce';
 import { run } from '../../engine/run';
 
@@ -28,18 +28,28 @@ export async function runOnHermes(name: string, script: string): Promise<string>
   return run(join(folder, 'node_modules/hermes-engine-cli/linux64-bin/hermes'), ['-w', '-O', file]);
 }
 
-/** One script that holds this module with its imports, and leaves its exports in `entry`. */
-export function bundleForHermes(module: string): string {
+/** Rewrites the syntax that this Hermes lacks. */
+export function lowerForHermes(script: string): string {
+  const { code } = transformSync(script, { target: 'es2020' });
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no types
+  const babel = require('@babel/core');
+  const options = { plugins: LOWERING, configFile: false, sourceType: 'script', compact: false };
+  return babel.transformSync(code, options).code;
+}
+
+/**
+ * One script that holds this module with its imports, and leaves its exports in `entry`. The exports
+ * of `standIns` replace the globals of their names. Node's own modules are empty.
+ */
+export function bundleForHermes(module: string, standIns: string[] = []): string {
   const { outputFiles } = buildSync({
     entryPoints: [module],
-    inject: [join(__dirname, 'laterBuiltIns.js')],
+    inject: [join(__dirname, 'laterBuiltIns.js'), ...standIns],
+    external: ['node:*'],
+    banner: { js: 'function require() { return {}; }' },
     bundle: true,
     write: false,
     globalName: 'entry',
-    target: 'es2020',
   });
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no types
-  const { transformSync } = require('@babel/core');
-  const options = { plugins: LOWERING, configFile: false, sourceType: 'script', compact: false };
-  return transformSync(outputFiles[0]!.text, options).code;
+  return lowerForHermes(outputFiles[0]!.text);
 }

@@ -1,4 +1,6 @@
 interface ShadowNode {
+  tag: number;
+  handle: unknown;
   name: string;
   props: Record<string, unknown>;
   children: ShadowNode[];
@@ -15,9 +17,12 @@ const WINDOW = {
 const textsOf = ({ name, props, children }: ShadowNode): string[] =>
   name === 'RCTRawText' ? [`${props.text}`] : children.flatMap(textsOf);
 
+const nodesOf = (node: ShadowNode): ShadowNode[] => [node, ...node.children.flatMap(nodesOf)];
+
 /** The native half of React Native's renderer. It keeps the tree, and lays nothing out. */
 export class FakeFabric {
   private root: ShadowNode[] = [];
+  private edits = 0;
   private dispatch: EventHandler = () => {};
 
   /** Every text of the last committed tree. */
@@ -25,14 +30,34 @@ export class FakeFabric {
     return this.root.flatMap(textsOf);
   }
 
+  /** The topmost field or button of this name, as the functions that act on it. */
+  find(name: string) {
+    const node = this.root
+      .flatMap(nodesOf)
+      .filter(({ props }) => props.accessible || props.accessibilityLabel)
+      .filter((found) => (found.props.accessibilityLabel ?? textsOf(found).join('')) === name)
+      .pop();
+    if (!node) throw new Error(`“${name}” is not among ${this.texts().join(' | ')}`);
+    const send = (type: string, event = {}) =>
+      this.dispatch(node.handle, type, { target: node.tag, ...event });
+    const finger = { identifier: 0, target: node.tag, pageX: 0, pageY: 0, timestamp: 1 };
+    return {
+      send,
+      type: (text: string) => send('topChange', { text, eventCount: ++this.edits }),
+      press: () =>
+        send('topTouchStart', { ...finger, touches: [finger], changedTouches: [finger] }),
+      release: () => send('topTouchEnd', { ...finger, touches: [], changedTouches: [finger] }),
+    };
+  }
+
   readonly manager = {
     registerEventHandler: (handler: EventHandler) => void (this.dispatch = handler),
-    createNode: (_tag: number, name: string, _root: number, props: Props, handle: unknown) => {
+    createNode: (tag: number, name: string, _root: number, props: Props, handle: unknown) => {
       // It draws nothing until the phone has measured it.
       if (name === 'RNCSafeAreaProvider') {
         setImmediate(() => this.dispatch(handle, 'topInsetsChange', WINDOW));
       }
-      return { name, props: props ?? {}, children: [] };
+      return { tag, handle, name, props: props ?? {}, children: [] };
     },
     cloneNodeWithNewProps: (node: ShadowNode, props: Props) => ({
       ...node,

@@ -1,7 +1,6 @@
 // What React Native and Expo put into a JavaScript context before the bundle runs.
 import type { FakeFabric } from './FakeFabric';
 import type { FakePhone } from './FakePhone';
-import { nativeStorage } from './nativeStorage';
 
 type Members = Record<string, unknown>;
 
@@ -47,6 +46,7 @@ function reactNativeModules(phone: FakePhone) {
     StatusBarManager: withConstants({ HEIGHT: 47 }),
     RNCSafeAreaContext: withConstants({}),
     EXDevLauncher: null,
+    NativeDOMCxx: { getBoundingClientRect: () => [0, 0, SCREEN.width, SCREEN.height] },
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now(), timeOrigin: () => 0 },
     IntentAndroid: { getInitialURL: async () => phone.link },
@@ -112,14 +112,16 @@ export function nativeGlobals(
         ...phone.modules,
         ExpoGo: null,
         ExpoUpdates: null,
-        ...nativeStorage,
         ExpoFetchModule: { NativeResponse: SharedObject },
         FileSystem: { FileSystemFile: SharedObject, FileSystemDirectory: SharedObject },
         ExponentConstants: {
           manifest: { scheme: 'tacit', extra: { buildSettings: {} } },
           executionEnvironment: 'bare',
         },
-        ExpoLocalization: { getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }] },
+        ExpoLocalization: {
+          addListener: phone.addListener,
+          getLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }],
+        },
         ExpoFontLoader: { getLoadedFonts: () => [] },
         ExpoAsset: { downloadAsync: async (url: string) => url },
         ...expoModules,

@@ -2,25 +2,14 @@
 import { randomFillSync } from 'node:crypto';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 import { nodeCipher } from '../../../../tools/support/nodeCipher';
+import { fakeSqlite } from './fakeSqlite';
 
-class NativeStatement {
-  sql = '';
-  private rows: Record<string, unknown>[] = [];
-
-  async runAsync({ file }: NativeDatabase, values: Record<string, SQLInputValue>) {
-    this.rows = file.prepare(this.sql).all(...Object.values(values));
-    return { changes: 0, lastInsertRowId: 0, firstRowValues: Object.values(this.rows[0] ?? {}) };
-  }
-  getAllAsync = async () => this.rows.slice(1).map(Object.values);
-  getColumnNamesAsync = async () => Object.keys(this.rows[0] ?? {});
-  finalizeAsync = async () => undefined;
-}
-
-class NativeDatabase {
-  readonly file = new DatabaseSync(':memory:');
-  initAsync = async () => undefined;
-  execAsync = async (sql: string) => this.file.exec(sql);
-  prepareAsync = async (statement: NativeStatement, sql: string) => void (statement.sql = sql);
+function openFile() {
+  const file = new DatabaseSync(':memory:');
+  return {
+    exec: (sql: string) => file.exec(sql),
+    all: (sql: string, values: SQLInputValue[]) => file.prepare(sql).all(...values),
+  };
 }
 
 class EncryptionKey {
@@ -41,7 +30,7 @@ type Sealing = { additionalData: Uint8Array };
 const text = (bytes: Uint8Array) => Buffer.from(bytes).toString();
 
 export const nativeStorage = {
-  ExpoSQLite: { NativeDatabase, NativeStatement },
+  ExpoSQLite: fakeSqlite(openFile),
   ExpoCrypto: { getRandomValues: randomFillSync },
   ExpoCryptoAES: {
     EncryptionKey,
