@@ -36,3 +36,12 @@ test('G7: Back asks before the words go, and a link waits until they have', asyn
   await press('Discard the words');
   expect(await screen.findByDisplayValue('0.25')).toBeVisible();
 });
+
+test('G7: on iOS no stack around the words can be swiped away', async () => {
+  await open('/create');
+  const gestures = [];
+  for (let view = await findWords(); view; view = view.parent) {
+    if (view.type === 'RNSScreen') gestures.push(view.props.gestureEnabled);
+  }
+  expect(gestures).toEqual([false, false]);
+});
