@@ -5,9 +5,15 @@ import { buildCore } from '../buildCore';
 import { CLANG, testHost } from './testHost';
 
 /** Those that press hardest on the engine's own threads and parsers. */
-const SUITES = ['contract', 'hostileAnswers', 'qr', 'scanFeed', 'transport'].map(
-  (name) => `tests/engine/${name}.test.ts`,
-);
+const SUITES = [
+  'contract',
+  'hitsUnseen',
+  'hostileAnswers',
+  'qr',
+  'scanFaults',
+  'scanFeed',
+  'transport',
+].map((name) => `tests/engine/${name}.test.ts`);
 
 async function checkSanitized(host: string) {
   const program = join(await buildCore(CLANG, [host]), host);
