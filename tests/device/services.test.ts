@@ -11,6 +11,16 @@ import { deviceScreenGuard } from '../../src/services/screenGuard/deviceScreenGu
 import { callbacks } from '../support/fakes/native/backgroundLibraries';
 import { newPhone } from '../support/fakes/native/platform';
 
+const mockPhotos = new Set();
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(readonly uri) {}
+    base64Sync = () => 'jpeg';
+    delete = () => mockPhotos.delete(this.uri);
+  },
+}));
+const { takePhoto } = jest.requireActual('../../src/services/scanner/takePhoto');
+
 const settle = () => new Promise(setImmediate);
 
 test.each([
@@ -97,4 +107,11 @@ test("F19: Android's own resolvers are asked, and on iOS none in the clear", () 
 
   newPhone('ios').modules.PhoneSupport.dnsServers = () => ['192.0.2.1'];
   expect(phoneResolvers()).toEqual(Array(2).fill(expect.stringMatching(/^tls:\/\/[a-z]/)));
+});
+
+test('P15: the scanner takes its pictures in silence, and leaves no file', async () => {
+  const takePictureAsync = jest.fn(async () => (mockPhotos.add('photo'), { uri: 'photo' }));
+  expect(await takePhoto({ takePictureAsync })).toBe('jpeg');
+  expect(takePictureAsync.mock.lastCall[0].shutterSound).toBe(false);
+  expect(mockPhotos.size).toBe(0);
 });

@@ -3,6 +3,8 @@ export const callbacks = { task: undefined, service: undefined };
 
 // expo-task-manager and expo-background-task
 export const defineTask = (_name, run) => void (callbacks.task = run);
+export const registerTaskAsync = async () => {};
+export const unregisterTaskAsync = async () => {};
 export const BackgroundTaskResult = { Success: 1, Failed: 2 };
 
 // Notifee
