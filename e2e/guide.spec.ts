@@ -11,6 +11,7 @@ const STRIPS = {
   receive: ['receive', 'request', 'subaddresses'],
   send: ['send', 'review', 'checking'],
   transfer: ['transfer', 'review-transfer'],
+  coins: ['coins', 'split', 'options', 'fees'],
   links: ['send-link', 'links', 'share-link', 'claim'],
   wallets: ['wallets', 'wallet-options', 'delete-wallet'],
   network: ['nodes', 'node-form', 'tor'],

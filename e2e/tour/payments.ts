@@ -110,10 +110,49 @@ export async function links(user: Visitor, chain: Chain) {
   await user.press('common.back');
 }
 
+export async function coins(user: Visitor, chain: Chain) {
+  const { page, look, say } = user;
+  const firstCoin = () =>
+    page.getByRole('button', { name: /XMR/ }).filter({ visible: true }).first();
+  await user.press('settings.title', 'coins.title');
+  await firstCoin().click();
+  await look('coin');
+  await user.openRow('coins.split');
+  await look('split');
+  await user.press('common.close');
+  await firstCoin().click();
+  await user.openRow('coins.freeze');
+  await expect(firstCoin()).toContainText(say('coins.frozen'));
+  await look('coins');
+  await user.press('common.back', 'common.back');
+  await look('home-frozen');
+
+  await user.press('send.title', 'options.title');
+  await look('options');
+  await user.openRow('fees.title');
+  await expect(page.getByRole('radio', { name: /XMR/ })).toHaveCount(4);
+  await look('fees');
+  await user.press('common.close', 'options.title');
+  await user.openRow('options.chooseCoins');
+  await page.getByRole('checkbox', { disabled: false }).first().click();
+  await look('choose-coins');
+  await user.press('common.done');
+  await user.fill('send.recipient', `${chain.faucetAddress} 0.1\npay.signed.example`);
+  await look('send-several');
+  await user.press('common.close', 'payment.discard', 'settings.title', 'coins.title');
+  await firstCoin().click();
+  await user.openRow('coins.thaw');
+  await expect(firstCoin()).not.toContainText(say('coins.frozen'));
+  await user.press('common.back', 'common.back');
+}
+
 export async function transfer(user: Visitor, chain: Chain) {
   await user.press('transfer.title');
   await user.fill('payment.amount', '3');
   await user.look('transfer');
+  await user.press('options.title');
+  await user.look('transfer-options');
+  await user.press('common.close');
   await user.press('common.continue');
   await user.sees('review.title.transfer');
   await user.look('review-transfer');

@@ -4,7 +4,7 @@ import type { Relay } from '../../tools/chain/relay';
 import { startSamplePrices } from '../../tools/demo/samplePrices';
 import { test as base } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { contacts, links, receive, send, transfer } from './payments';
+import { coins, contacts, links, receive, send, transfer } from './payments';
 import { price, settings } from './settings';
 import { firstWallet, secondWallet } from './setUp';
 import { Visitor } from './Visitor';
@@ -26,6 +26,7 @@ export const test = base.extend<{ tour: Tour }>({
       await send(user, chain, relay);
       await links(user, chain);
       await transfer(user, chain);
+      await coins(user, chain);
       await price(user);
       await settings(user);
       await lockedAndOffline(user, phone, relay);

@@ -10,7 +10,7 @@ export interface BuildSettings {
   /** The only network that a node may report. */
   readonly nodeNetwork: 'mainnet' | 'fakechain';
   /** For private chains, whose fees and block times are not mainnet's. */
-  readonly maxFeeRate?: number;
+  readonly usualFeeRate?: number;
   readonly pollMs?: number;
   /** Listed after the default, as the public nodes are on mainnet. */
   readonly spareNodeUrls?: string[];

@@ -5,16 +5,17 @@ import type { HistoryRow } from '../monero/ledger/rows';
 import { selectWallets } from '../store/wallets/walletSelectors';
 import { useAppSelector } from './store';
 
-/** Returns a function that gives the other party's current name, where it has one. */
+/** Returns a function that gives the other party's current name, or of several those that have one. */
 export function useCounterparty() {
   const { t } = useTranslation();
   const wallets = useAppSelector(selectWallets);
   const contactNameOf = useAppSelector(selectContactNameOf);
   return useCallback(
     (party: Pick<HistoryRow, 'otherWalletId' | 'recipients'>) => {
-      const [only, second] = party.recipients;
-      if (!party.otherWalletId)
-        return only && !second ? (contactNameOf(only) ?? only.alias) : undefined;
+      if (!party.otherWalletId) {
+        const names = party.recipients.flatMap((it) => contactNameOf(it) ?? it.alias ?? []);
+        return names.join(', ') || undefined;
+      }
       return (
         wallets.find(({ id }) => id === party.otherWalletId)?.name ?? t('history.deletedWallet')
       );

@@ -1,17 +1,12 @@
 import { router } from 'expo-router';
 import { ROUTES } from '../constants/routes';
 import { isClaimLink } from '../monero/link/claimLink';
-import { looksLikeAlias, parseAlias } from '../monero/openAlias/alias';
-import { parsePaymentRequest } from '../monero/uri';
+import { readPayees } from '../monero/payees';
 import { WalletError } from '../monero/WalletError';
 import { openClaimLink } from '../store/links/claimLink';
 import { selectHasWallets } from '../store/wallets/walletSelectors';
 import { payTo } from './payTo';
 import { useAppDispatch, useAppSelector } from './store';
-
-export function checkRecipient(text: string): unknown {
-  return looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text);
-}
 
 /** Returns the function that acts on a scanned code or an opened link. It throws for any that is of no use. */
 export function useOpenLink(source: 'user' | 'otherApp' = 'user') {
@@ -23,7 +18,7 @@ export function useOpenLink(source: 'user' | 'otherApp' = 'user') {
       beforeOpening?.();
       router.navigate(ROUTES.claim);
     } else {
-      checkRecipient(text);
+      readPayees(text);
       if (!hasWallets) throw new WalletError('walletNeeded');
       beforeOpening?.();
       // Another app must not swap the recipient under an amount that the user has typed.

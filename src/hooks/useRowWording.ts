@@ -55,6 +55,7 @@ export function useRowWording(walletId: string, row: HistoryRow) {
     if (kind === 'transfer') return t(`history.transfer.${direction}`, { name });
     if (kind !== 'normal') return t(`history.kind.${kind}`);
     if (isIncoming) return t('history.received');
+    if (row.recipients.length > 1) return t('history.toSeveral', { count: row.recipients.length });
     if (name) return t('history.to', { name });
     return t(isInDoubt ? 'history.payment' : 'history.sent');
   }

@@ -2,6 +2,7 @@ import { type Address, parseAddress } from './address';
 import { type AtomicText, atomicText, formatXmr, MAX_ATOMIC, XMR_DECIMALS } from './amount';
 import { scaleDigits } from './amountInput';
 import { INVISIBLE_MARKS } from './invisibleMarks';
+import { MAX_RECIPIENTS } from './chain';
 import { WalletError } from './WalletError';
 
 /** The name and description are the other party's words, and nothing vouches for them. */
@@ -15,26 +16,52 @@ export interface PaymentRequest {
 /** More than the largest QR code holds. */
 export const MAX_REQUEST_LENGTH = 4096;
 
+/** Other wallets' ways of naming a further recipient, which no standard defines. */
+const FURTHER_RECIPIENT =
+  /(?:^|&)(?:(?:recipient_)?address|(?:tx_)?amount(?=[\d._[%]))[^=&]*=([^&]+)/gi;
+
 /** The one parser for an address or a `monero:` URI, whether typed, pasted, scanned or opened. */
-export function parsePaymentRequest(input: string): PaymentRequest {
+export function parsePaymentRequests(input: string): [PaymentRequest, ...PaymentRequest[]] {
   if (input.length > MAX_REQUEST_LENGTH) throw new WalletError('requestTooLong');
   // No URL class: it would lower-case an address that follows "//".
   const [, head = '', query = ''] = /^([^?]*)\??([^]*)$/.exec(input.trim()) ?? [];
   const [, scheme = 'monero', target = ''] =
     /^(?:([a-z][\w+.-]*):(?:\/\/)?)?([^]*)$/i.exec(head.replace(INVISIBLE_MARKS, '').trim()) ?? [];
   if (scheme.toLowerCase() !== 'monero') throw new WalletError('requestScheme');
-  if (target.includes(';')) throw new WalletError('requestSeveralRecipients');
 
-  const address = parseAddress(target.replace(/\/$/, ''));
+  const addresses = target.replace(/[/;]$/, '').split(/;|%3b/i).map(parseAddress);
+  if (addresses.length > MAX_RECIPIENTS) {
+    throw new WalletError('recipientsTooMany', { limit: MAX_RECIPIENTS });
+  }
+  if ([...query.matchAll(FURTHER_RECIPIENT)].some(([, value]) => value !== target)) {
+    throw new WalletError('requestFurtherRecipient');
+  }
   const parameters = readQuery(query);
   // Dropping the id could leave a deposit uncredited.
   if (parameters.get('tx_payment_id')) throw new WalletError('requestPaymentId');
-  return {
-    address,
-    amount: parseRequestedAmount(parameters.get('tx_amount') ?? ''),
-    recipientName: parameters.get('recipient_name') || null,
-    description: parameters.get('tx_description') || null,
+
+  const listOf = (key: string) => {
+    const text = parameters.get(key) ?? '';
+    const list = addresses.length > 1 ? text.split(';') : [text];
+    const isWhole = list.length >= addresses.length && !list.slice(addresses.length).some(Boolean);
+    return isWhole ? list : undefined;
   };
+  const [amounts, names] = [listOf('tx_amount'), listOf('recipient_name')];
+  if (!amounts && parameters.get('tx_amount')) throw new WalletError('requestAmount');
+  const requests = addresses.map((address, position) => ({
+    address,
+    amount: parseRequestedAmount(amounts?.[position] ?? ''),
+    recipientName: names?.[position] || null,
+    description: parameters.get('tx_description') || null,
+  }));
+  return requests as [PaymentRequest];
+}
+
+/** Where only one recipient can go. */
+export function parsePaymentRequest(input: string): PaymentRequest {
+  const [request, second] = parsePaymentRequests(input);
+  if (second) throw new WalletError('requestSeveralRecipients');
+  return request;
 }
 
 export function makeUri(request: {

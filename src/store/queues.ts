@@ -10,6 +10,7 @@ type QueueName =
   | 'wallet files'
   /** Changes to where scans start. */
   | 'scan starts'
+  | 'finding transfers'
   | 'contacts'
   | 'app start';
 

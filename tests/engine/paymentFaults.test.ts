@@ -19,7 +19,7 @@ const REPLAYS_IN_A_DEEP_REORG = 20;
 const MOST_BLOCKS_TO_SETTLE = 80;
 
 const SECOND_TRY_REFUSED = /^payment(Unsettled|Replaced|WentThrough)$/;
-const NO_FUNDS_YET = /^funds(Locked|Reserved)$/;
+const NO_FUNDS_YET = /^funds(AllLocked|Locked|Reserved)$/;
 
 const counts = {};
 const count = (name, times = 1) => (counts[name] = (counts[name] ?? 0) + times);
@@ -61,10 +61,12 @@ async function pay(plan, command, { taps = 1, killAt = null } = {}) {
   return 'killed';
 }
 
-function orderOf({ from, to, amount, memo, address }) {
+function orderOf({ from, to, amount, memo, addresses, level, extras }) {
+  const recipients = addresses.map((address) => ({ address, amount }));
+  const target = walletIds[(from + to) % 3];
   return to === 0
-    ? ['review', walletIds[from], { to: [{ address, amount }], memo }]
-    : ['reviewTransfer', walletIds[from], walletIds[(from + to) % 3], amount, memo];
+    ? ['review', walletIds[from], { to: recipients, memo, level }]
+    : ['reviewTransfer', walletIds[from], target, amount, memo, { level, parts: extras + 1 }];
 }
 
 async function openRows() {
@@ -137,7 +139,7 @@ async function mixRings({ from }) {
   const { unlocked } = await payer.ask('figures', walletIds[from]);
   for (const amount of [unlocked / 100n, (unlocked * 95n) / 100n]) {
     if (amount === 0n) continue;
-    const order = orderOf({ from, to: 0, amount, address: chain.faucetAddress });
+    const order = orderOf({ from, to: 0, amount, addresses: [chain.faucetAddress] });
     expect((await review(order)).error).toBeUndefined();
   }
   await payer.ask('closeReview');
@@ -148,7 +150,9 @@ async function loseInput(plan) {
   const amount = MORE_THAN_A_WALLET_HOLDS;
   await chain.pay(judges[plan.from].address, amount + xmr(1));
   await mine(10);
-  expect(await pay(plan, orderOf({ ...plan, amount }))).toBe('sent');
+  expect(await pay(plan, orderOf({ ...plan, amount, addresses: plan.addresses.slice(0, 1) }))).toBe(
+    'sent',
+  );
   await mine(plan.blocks + 1);
   await node.popBlocks(plan.blocks + 11, { keepsPool: false });
   await mine(plan.blocks + 12);
@@ -156,6 +160,68 @@ async function loseInput(plan) {
   await mine(10);
   expect(await rowsOf(plan)).toMatchObject([{ status: 'notPaid', effect: 0n }]);
   plan.timesRepaid += 1;
+}
+
+/** Under the plan's fault at the node, and a kill at one of the steps. */
+async function confirmBesides(plan, command) {
+  const { nodeFault, taps, killAt } = plan;
+  const fault = faults[nodeFault]?.();
+  const endFault = fault ? node.relay.on(faults.BROADCAST, fault) : () => {};
+  const outcome = await pay({ txids: [] }, command, { taps, killAt });
+  endFault();
+  expect(outcome).toMatch(/^(sent|checking|partly|killed)$/);
+  await settleEverything();
+}
+
+async function moveWithin(plan) {
+  const id = walletIds[plan.from];
+  await chain.payMany(
+    COINS.slice(0, 2).map((amount) => ({ address: judges[plan.from].address, amount })),
+  );
+  await settleEverything();
+  const [before, coins] = [await payer.ask('figures', id), await payer.ask('coins', id)];
+  const { keyImage } = coins.findLast(({ amount }) => amount === COINS[0]);
+  const known = new Set((await rowsIn(plan.from)).map(({ txid }) => txid));
+  await confirmBesides(
+    plan,
+    plan.event === 'split' ? ['reviewSplit', id, keyImage, 6] : ['reviewMerge', id],
+  );
+
+  const rows = (await rowsIn(plan.from)).filter(({ txid }) => !known.has(txid));
+  expect(rows).toMatchObject(
+    plan.killAt === 'before it is stored' ? [] : [{ kind: 'move', status: 'confirmed' }],
+  );
+  expect((await payer.ask('figures', id)).balance).toBe(before.balance - (rows[0]?.fee ?? 0n));
+}
+
+/** A source at a time. Then the wallet is filled again. */
+async function transferEverything(plan) {
+  const [id, target] = [walletIds[plan.from], walletIds[(plan.from + 1) % 3]];
+  for (const amount of COINS.slice(0, 2))
+    await chain.pay(await payer.ask('newAddress', id), amount);
+  await settleEverything();
+  const [{ balance }, targetBefore] = [
+    await payer.ask('figures', id),
+    await payer.ask('figures', target),
+  ];
+  const memo = `Everything before ${plan.memo}`;
+  const command = ['reviewTransfer', id, target, 'max', memo, { apart: true }];
+  await confirmBesides(plan, command);
+
+  const { unfinishedTransfer } = await payer.ask('figures', id);
+  const gone = await rowsOf({ from: plan.from, memo });
+  if (unfinishedTransfer) count('transfers of everything that stopped midway');
+  if (unfinishedTransfer) expect(unfinishedTransfer.gone).toBe(gone.length);
+  if (unfinishedTransfer || gone.length === 0) {
+    await confirmBesides({}, unfinishedTransfer ? ['reviewRest', id] : command);
+  }
+  const fees = (await rowsOf({ from: plan.from, memo })).reduce((sum, { fee }) => sum + fee, 0n);
+  const [left, arrived] = [await payer.ask('figures', id), await payer.ask('figures', target)];
+  expect(left).toMatchObject({ balance: 0n, unfinishedTransfer: undefined });
+  expect(arrived.balance - targetBefore.balance).toBe(balance - fees);
+  await chain.payMany(COINS.map((amount) => ({ address: judges[plan.from].address, amount })));
+  await mine(10);
+  fundedHeight = await chain.height();
 }
 
 async function reorganizeDeeply(plan) {
@@ -204,24 +270,29 @@ async function repayWhatWasNotPaid() {
 }
 
 async function expectPaidOnce(plan, received) {
-  const { from, to, amount, memo, address } = plan;
+  const { from, to, amount, memo, addresses } = plan;
   const target = (from + to) % 3;
   const paid =
     to === 0
-      ? received[0].filter((row) => row.address === address)
+      ? received[0].filter((row) => addresses.includes(row.address))
       : received[target + 1].filter((row) => row.amount === amount);
   const isCancelled = plan.mayBeCancelled && paid.length === 0;
   count(isCancelled ? 'cancelled' : 'paid once');
   const amounts = paid.map((row) => row.amount);
-  expect({ memo, amounts }).toEqual({ memo, amounts: isCancelled ? [] : [amount] });
+  expect({ memo, amounts }).toEqual({
+    memo,
+    amounts: isCancelled ? [] : addresses.map(() => amount),
+  });
+  expect(new Set(paid.map((row) => row.address)).size).toBe(paid.length);
 
-  const recipient = to === 0 ? { recipients: [address] } : { otherWalletId: walletIds[target] };
+  const total = amount * BigInt(addresses.length);
+  const recipient = to === 0 ? { recipients: addresses } : { otherWalletId: walletIds[target] };
   const fate = isCancelled ? { status: 'notPaid' } : { status: 'confirmed', txid: paid[0].txid };
   const rows = await rowsOf(plan);
-  const isLastTry = (row) => row.amount === amount && row.status === fate.status;
+  const isLastTry = (row) => row.amount === total && row.status === fate.status;
   expect([...rows.filter(isLastTry), ...rows.filter((row) => !isLastTry(row))]).toMatchObject([
-    { amount, ...recipient, ...fate },
-    ...Array(plan.timesRepaid).fill({ ...recipient, status: 'notPaid' }),
+    { amount: total, ...recipient, ...fate },
+    ...Array(plan.timesRepaid).fill({ status: 'notPaid' }),
   ]);
   if (to === 0) return;
   const inTarget = { kind: 'transfer', otherWalletId: walletIds[from], ...fate };
@@ -254,7 +325,11 @@ test(
     for (const [index, plan] of plans.entries()) {
       count('payments');
       if (plan.event) count(plan.event);
-      ({ address: plan.address } = await payee.call('create_address', { account_index: 0 }));
+      const asked = { account_index: 0, count: plan.to === 0 ? plan.extras + 1 : 1 };
+      ({ addresses: plan.addresses } = await payee.call('create_address', asked));
+      if (plan.extras > 0) count(plan.to === 0 ? 'several recipients' : 'transfers in parts');
+      if (plan.event === 'split' || plan.event === 'merge') await moveWithin(plan);
+      if (plan.event === 'everything') await transferEverything(plan);
       if (plan.event === 'mixedRings') await mixRings(plan);
       if (plan.event === 'vanishedInput') await loseInput(plan);
       const outcome = await carryOut(plan, plan);

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { sumAtomic } from '../../src/monero/amount';
 import { reduceToKey } from '../../src/monero/keys';
 import { unspentCoins } from '../../src/monero/ledger/coins';
+import { feeCeilings } from '../../src/monero/ledger/fees';
 import type { PaymentOrder } from '../../src/services/engine/paymentCalls';
 import type { WalletEngine } from '../../src/services/engine/WalletEngine';
 import { REGTEST_SETTINGS } from '../../tools/chain/regtestSettings';
@@ -32,7 +33,7 @@ export function engineWallet(engine: () => WalletEngine, walletId: string) {
         .filter(({ account, unlockHeight }) => account === 0 && unlockHeight <= height)
         .flatMap(({ keyImage }) => keyImage ?? []),
       recipients: [{ address, amount: `${amount}` as const }],
-      maxFeeRate: REGTEST_SETTINGS.maxFeeRate,
+      maxFeeRates: feeCeilings(REGTEST_SETTINGS.usualFeeRate),
       ...order,
     });
   }

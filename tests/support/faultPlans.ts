@@ -18,9 +18,12 @@ const EVENTS = {
     keepsPool: false,
     replaysFirst: false,
   },
+  3: { event: 'split' },
   5: { event: 'vanishedInput', to: 0 },
   8: { event: 'mixedRings' },
+  9: { event: 'merge' },
   11: { event: 'deepReorg', keepsPool: true },
+  13: { event: 'everything' },
   19: { event: 'deepReorg' },
 };
 
@@ -40,6 +43,9 @@ const PLAN = fc.record({
   keepsPool: fc.boolean(),
   replaysFirst: fc.boolean(),
   replaysNewestFirst: fc.boolean(),
+  /** Further recipients of a payment, or further coins of a transfer. */
+  extras: fc.constantFrom(0, 0, 1, 3),
+  level: fc.constantFrom(undefined, undefined, 1, 2),
 });
 
 /** What each payment of the fault test goes through. `events` names those to keep. */

@@ -90,6 +90,14 @@ export function sharedChain() {
     chain: () => chain,
     mine,
     fund,
+    /** One coin for each amount, in as few transactions as can hold them. They are left in the pool. */
+    async payCoins(address: string, amounts: bigint[]) {
+      for (let first = 0; first < amounts.length; first += 15) {
+        await chain.payMany(
+          amounts.slice(first, first + 15).map((amount) => ({ address, amount })),
+        );
+      }
+    },
     async phoneWith(...amounts: number[]) {
       const phone = await openPhone(chain.url);
       await fund(phone, phone.address, ...amounts);

@@ -101,6 +101,16 @@ export const multiplyFees = (factor: number): Fault =>
     fees: fees?.map((rate) => rate * factor),
   }));
 
+/** For `get_txpool_backlog`: so many full blocks wait at this rate. */
+export function backlog(blocks: number, feeRate: number): Fault {
+  const weight = BigInt(blocks * 300_000);
+  const entry = Buffer.from(BigUint64Array.of(weight, weight * BigInt(feeRate), 0n).buffer);
+  // Monero puts raw bytes into this JSON string.
+  const bytes = entry.toString('latin1').replace(/["\\]/g, '\\$&');
+  const reply = `{"id":"0","jsonrpc":"2.0","result":{"status":"OK","backlog":"${bytes}"}}`;
+  return rewrite(() => Buffer.from(reply, 'latin1'));
+}
+
 export const truncate = (share = 0.5): Fault =>
   changeReply(({ body }) => ({ cutAt: Math.floor(body.length * share) }));
 

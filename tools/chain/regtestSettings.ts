@@ -4,6 +4,6 @@ import type { BuildSettings } from '../../src/config/BuildSettings.types';
 export const REGTEST_SETTINGS = {
   scheme: 'tacit',
   nodeNetwork: 'fakechain',
-  maxFeeRate: 20_000_000,
+  usualFeeRate: 1_200_000,
   pollMs: 1000,
 } satisfies BuildSettings;

@@ -1,5 +1,5 @@
 import { parseAddress } from '../../src/monero/address';
-import { atomicText } from '../../src/monero/amount';
+import { atomicText, sumAtomic } from '../../src/monero/amount';
 import { amountOf, isToItself, keyImagesOf } from '../../src/monero/ledger/Payment';
 import { isOpen } from '../../src/monero/ledger/paymentState';
 import { WalletError } from '../../src/monero/WalletError';
@@ -11,8 +11,16 @@ import { reclaimLink } from '../../src/store/links/reclaimLink';
 import { readLinkUrl } from '../../src/store/links/shareLink';
 import { broadcastPayment } from '../../src/store/payments/broadcastPayment';
 import { confirmPayment } from '../../src/store/payments/confirmPayment';
-import { reviewClosed, selectReview } from '../../src/store/payments/paymentsSlice';
-import { preparePayment, prepareTransfer } from '../../src/store/payments/preparePayment';
+import { reviewClosed, selectReview, transactionsOf } from '../../src/store/payments/paymentsSlice';
+import { prepareMerge, prepareSplit } from '../../src/store/payments/prepareMoves';
+import { preparePayment } from '../../src/store/payments/preparePayment';
+import {
+  dropRest,
+  prepareRest,
+  prepareTransfer,
+  type TransferFields,
+} from '../../src/store/payments/prepareTransfer';
+import { priceLevels } from '../../src/store/payments/quoteFees';
 import { readTransactionKey } from '../../src/store/payments/readTransactionKey';
 import {
   pauseResending,
@@ -39,7 +47,6 @@ const asText = (amount: Amount) => (amount === 'max' ? amount : atomicText(amoun
 
 const fieldsOf = (walletId: string, amount: Amount, memo: string) => ({
   walletId,
-  account: 0,
   amount: asText(amount),
   memo,
 });
@@ -56,13 +63,21 @@ export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
     const review = selectReview(getState());
     if (!review) return null;
     if (review.step === 'preparing') throw new Error('Review is still being prepared');
-    const { attempt, intent } = review.prepared;
+    const { attempt, intent, stays = [] } = review.prepared;
+    const all = transactionsOf(review.prepared);
     return {
       txid: attempt.txid,
       blob: attempt.blob,
-      amount: amountOf(attempt),
-      fee: BigInt(attempt.fee),
-      keyImages: keyImagesOf(attempt),
+      /** This and the next two are of all its transactions. */
+      amount: sumAtomic(all.map((it) => amountOf(it.attempt))) as bigint,
+      fee: sumAtomic(all.map((it) => it.attempt.fee)) as bigint,
+      keyImages: all.flatMap((it) => keyImagesOf(it.attempt)),
+      txids: all.map((it) => it.attempt.txid),
+      account: intent.account,
+      level: attempt.level,
+      /** The sources that it joins, as `account/index`. */
+      joins: [...new Set(all.flatMap(({ joins }) => joins))].sort(),
+      stays: Object.fromEntries(stays.map(({ cause, amount }) => [cause, BigInt(amount)])),
       recipients: attempt.recipients.map(({ address }) => address as string),
       isOwn: isToItself(attempt),
       linkId: intent.linkId,
@@ -86,18 +101,32 @@ export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
   }
 
   return {
-    async review(walletId: string, { to, memo = '', account = 0, level, coins }: Order) {
+    async review(walletId: string, { to, memo = '', account, level, coins }: Order) {
       const recipients = to.map(({ address, amount, alias }) => ({
         address: parseAddress(address),
         amount: asText(amount),
         alias,
       }));
-      return open(preparePayment({ walletId, account, recipients, memo, level }, coins));
+      return open(preparePayment({ walletId, account, recipients, memo, level, coins }));
     },
-    reviewTransfer: async (id: string, targetWalletId: string, amount: Amount, memo = '') =>
-      open(prepareTransfer({ ...fieldsOf(id, amount, memo), targetWalletId })),
-    reviewLink: async (id: string, amount: Amount, memo = '') =>
-      open(prepareLink(fieldsOf(id, amount, memo))),
+    reviewTransfer: async (
+      id: string,
+      targetWalletId: string,
+      amount: Amount,
+      memo = '',
+      options: Partial<TransferFields> = {},
+    ) => open(prepareTransfer({ ...fieldsOf(id, amount, memo), targetWalletId, ...options })),
+    reviewRest: async (id: string) => open(prepareRest(id)),
+    dropRest: (id: string) => dispatch(dropRest(id)),
+    reviewSplit: async (id: string, keyImage: string, parts: number) =>
+      open(prepareSplit(id, keyImage, parts)),
+    /** Without coins, the first account's source that has the most. */
+    reviewMerge: async (id: string, coins?: string[]) =>
+      open(prepareMerge(id, coins ? { coins } : { account: 0 })),
+    feeLevels: (walletId: string, amount: Amount, outputs = 2) =>
+      dispatch(priceLevels({ walletId, amount: asText(amount), outputs })),
+    reviewLink: async (id: string, amount: Amount, memo = '', level?: Order['level']) =>
+      open(prepareLink({ ...fieldsOf(id, amount, memo), level })),
     reviewCancel: async (txid: string) => open(prepareCancel(paymentIdOf(txid))),
     reviewPayAgain: async (txid: string) => open(preparePayAgain(paymentIdOf(txid))),
     reviewSafetyMove: async (id: string) => open(prepareSafetyMove(id)),

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { hasCode } from '../../src/monero/WalletError';
 import { loadLedgers } from '../../src/store/ledger/settleWallet';
+import { inQueue } from '../../src/store/queues';
 import { selectKeysOpen } from '../../src/store/security/securitySelectors';
 import { selectChainHeight } from '../../src/store/sync/syncSelectors';
 import { syncRequested } from '../../src/store/sync/syncSlice';
@@ -12,10 +13,11 @@ import { statusOf } from './ledgerVerbs';
 import type { HeadlessApp } from './openHeadlessApp';
 
 /** Waits behind the reading and settling that the app has begun. A failure shows as a wallet's problem. */
-export async function whenSettled({ dispatch }: HeadlessApp): Promise<void> {
+export async function whenSettled({ dispatch, services }: HeadlessApp): Promise<void> {
   await nextTurn();
   await dispatch(loadLedgers());
   await nextTurn();
+  await inQueue(services, 'finding transfers', async () => undefined);
 }
 
 export function syncVerbs(app: HeadlessApp) {

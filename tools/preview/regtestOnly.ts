@@ -34,6 +34,7 @@ export function regtestOnly(engine: WalletEngine): WalletEngine {
     },
     probeNode,
     sync: guard(engine.sync),
+    quoteFees: guard(engine.quoteFees),
     buildPayment: guard(engine.buildPayment),
     broadcast: guard(engine.broadcast),
   };

@@ -4,8 +4,8 @@ import { hasRow } from '../../src/monero/ledger/digest';
 import { parsePhrase } from '../../src/monero/seed/readPhrase';
 import { toProblem, WalletError } from '../../src/monero/WalletError';
 import type { AppStore } from '../../src/store/createStore';
-import { readWholeLedger } from '../../src/store/ledger/changeLedger';
 import { selectBalance, selectHead } from '../../src/store/ledger/ledgerSelectors';
+import { readCoins } from '../../src/store/ledger/readCoins';
 import { askNode } from '../../src/store/sync/checkNode';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
@@ -79,7 +79,7 @@ export async function scanPhrases(
     if (problem) return { error: describeProblem(problem) };
     const { total, unlocked } = selectBalance(getState(), walletId);
     const { height } = selectHead(getState(), walletId);
-    const { chain } = await dispatch(readWholeLedger(walletId));
+    const { chain } = await dispatch(readCoins(walletId));
     return {
       address: draft.address,
       balance: atomicText(total),

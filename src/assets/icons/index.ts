@@ -11,6 +11,7 @@ import chevronDown from './chevronDown.svg';
 import chevronRight from './chevronRight.svg';
 import clock from './clock.svg';
 import close from './close.svg';
+import coins from './coins.svg';
 import contacts from './contacts.svg';
 import copy from './copy.svg';
 import currency from './currency.svg';
@@ -25,6 +26,7 @@ import key from './key.svg';
 import link from './link.svg';
 import list from './list.svg';
 import lock from './lock.svg';
+import merge from './merge.svg';
 import more from './more.svg';
 import node from './node.svg';
 import offline from './offline.svg';
@@ -37,6 +39,8 @@ import sent from './sent.svg';
 import settings from './settings.svg';
 import share from './share.svg';
 import shield from './shield.svg';
+import snow from './snow.svg';
+import split from './split.svg';
 import swap from './swap.svg';
 import theme from './theme.svg';
 import tor from './tor.svg';
@@ -59,6 +63,7 @@ export const ICONS = {
   chevronRight,
   clock,
   close,
+  coins,
   contacts,
   copy,
   currency,
@@ -73,6 +78,7 @@ export const ICONS = {
   link,
   list,
   lock,
+  merge,
   more,
   node,
   offline,
@@ -85,6 +91,8 @@ export const ICONS = {
   settings,
   share,
   shield,
+  snow,
+  split,
   swap,
   theme,
   tor,

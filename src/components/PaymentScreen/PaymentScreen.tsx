@@ -1,15 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PaymentForm } from '../../hooks/payment/usePaymentForm';
-import { useAmountMask } from '../../hooks/useAmountMask';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useFormat } from '../../hooks/useFormat';
 import { goBack } from '../../utils/goBack';
+import { AccountPicker } from '../AccountPicker/AccountPicker';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
-import { OptionPicker } from '../OptionPicker/OptionPicker';
+import { Column } from '../Layout/Layout';
+import { PreparingNote } from '../PreparingNote/PreparingNote';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
 import { Screen } from '../Screen/Screen';
 import { SyncBar } from '../SyncBar/SyncBar';
@@ -17,23 +16,39 @@ import { Text } from '../Text/Text';
 import { TextField } from '../TextField/TextField';
 import { WalletNotices } from '../WalletNotices/WalletNotices';
 import { AmountField } from './AmountField';
+import { CoinChooser } from './CoinChooser';
+import { FundsHelp } from './FundsHelp';
+import { PaymentOptions, type PaymentOptionsProps } from './PaymentOptions';
+import { Spendable } from './Spendable';
 
-interface PaymentScreenProps {
+interface PaymentScreenProps extends PaymentOptionsProps {
   title: string;
-  form: PaymentForm;
   action?: ReactNode;
-  /** Says where the money goes. */
+  /** Says where the money goes, and with several recipients how much to each. */
   children: ReactNode;
 }
 
-/** The frame of Send and Transfer: the wait for sync, the amount, the memo and Continue. */
-export function PaymentScreen({ title, form, action, children }: PaymentScreenProps) {
+/** The frame of Send and Transfer: the wait for sync, the amount, the memo, Options and Continue. */
+export function PaymentScreen({ title, form, action, moreOptions, children }: PaymentScreenProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const mask = useAmountMask();
   const [isLeaving, setIsLeaving] = useState(false);
   const leave = () => (form.isDirty ? setIsLeaving(true) : goBack());
-  useBackButton(leave, useIsFocused());
+  const [isChoosing, setIsChoosing] = useState(false);
+  useBackButton(leave, useIsFocused() && !isChoosing);
+
+  if (isChoosing) {
+    return (
+      <CoinChooser
+        walletId={form.walletId}
+        account={form.account}
+        chosen={form.values.coins}
+        onDone={(coins) => {
+          setIsChoosing(false);
+          form.change({ coins });
+        }}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -44,6 +59,7 @@ export function PaymentScreen({ title, form, action, children }: PaymentScreenPr
       footer={
         <>
           {form.problem && <ProblemNotice problem={form.problem} />}
+          <PreparingNote />
           <Button
             label={t('common.continue')}
             disabled={!form.isSynced}
@@ -61,20 +77,21 @@ export function PaymentScreen({ title, form, action, children }: PaymentScreenPr
         </Card>
       )}
       {children}
-      {form.accounts.length > 1 && (
-        <OptionPicker
-          icon="list"
+      {form.mayChooseAccount && (
+        <AccountPicker
+          optional
+          walletId={form.walletId}
           label={t('payment.fromAccount')}
-          options={form.accounts.map(({ account, total }) => ({
-            value: account,
-            label: t('payment.account', { account }),
-            caption: mask(format.xmr(total)),
-          }))}
-          value={form.account?.account}
-          onChange={(account) => form.change({ account })}
+          accounts={form.accounts.map(({ account }) => account)}
+          value={form.account}
+          onChange={(account) => form.change({ account, coins: undefined })}
         />
       )}
-      <AmountField form={form} />
+      <Column $gap="xs">
+        {form.payees.length === 1 && <AmountField form={form} />}
+        <Spendable form={form} />
+        <FundsHelp form={form} />
+      </Column>
       <TextField
         label={t('payment.memo')}
         hint={t('payment.memoHint')}
@@ -83,6 +100,11 @@ export function PaymentScreen({ title, form, action, children }: PaymentScreenPr
         value={form.values.memo}
         error={form.errorOf('memo')}
         onChangeText={(memo) => form.change({ memo })}
+      />
+      <PaymentOptions
+        form={form}
+        moreOptions={moreOptions}
+        onChooseCoins={() => setIsChoosing(true)}
       />
       <ConfirmDialog
         danger

@@ -1,11 +1,9 @@
 import type { Address } from '../address';
 import { type AtomicText, sumAtomic } from '../amount';
 import type { Problem } from '../WalletError';
+import type { FeeLevel } from './fees';
 
 export type PaymentKind = 'normal' | 'transfer' | 'link' | 'claim' | 'reclaim';
-
-/** Monero's own, from the slowest to the fastest. */
-export type FeeLevel = 1 | 2 | 3 | 4;
 
 export interface Recipient<Amount = AtomicText> {
   address: Address;
@@ -24,6 +22,8 @@ export interface PaymentIntent {
   account: number;
   /** `'max'` stands alone. */
   recipients: Recipient<AtomicText | 'max'>[];
+  /** The only recipient gets this many equal coins. */
+  parts?: number;
   memo: string;
   /** Unset, it follows how full the blocks are. */
   level?: FeeLevel;
@@ -36,6 +36,16 @@ export interface PaymentIntent {
   claimFee?: AtomicText;
   /** Every attempt spends a coin of each of these sets. See `tiesFor`. */
   ties?: string[][];
+  series?: SeriesPlace;
+}
+
+/** Where a payment stands among the transactions of one transfer of everything. */
+export interface SeriesPlace {
+  /** The id of the first payment. */
+  id: string;
+  count: number;
+  /** On the first alone: what the user asked for, so that the rest can be offered. */
+  asked?: { account?: number; coins?: string[]; apart?: boolean };
 }
 
 export interface Input {
@@ -50,6 +60,8 @@ export interface Attempt {
   /** The bytes to broadcast, in hex. Empty once they are too old to matter. */
   blob: string;
   fee: AtomicText;
+  /** Unknown for one that release 0.1.0 signed. */
+  level?: FeeLevel;
   inputs: Input[];
   recipients: Recipient[];
   /** What it pays to the wallet that keeps the payment, change included. */
@@ -86,6 +98,8 @@ export interface Payment {
   awaitsScan?: true;
   /** Before that import, this phone paid one of its recipients without knowing of it. */
   wasPaidAnew?: true;
+  /** Of a series' first payment: the user does not want what is missing of it. */
+  isRestDropped?: true;
 }
 
 /** How a new attempt is stored, which is the truth if the app is killed before the node replies. */
@@ -106,7 +120,7 @@ export function payingAttempt({ attempts }: Payment): Attempt {
 }
 
 /** Whether the money leaves the wallet that keeps the payment. */
-export function isOutgoing({ intent }: Pick<Payment, 'intent'>): boolean {
+export function isOutgoing({ intent }: { intent: Pick<PaymentIntent, 'sourceWalletId'> }): boolean {
   return intent.sourceWalletId === undefined;
 }
 
@@ -117,6 +131,12 @@ export function amountOf({ recipients }: Pick<Attempt, 'recipients'>): bigint {
 /** Every recipient is the paying wallet itself. */
 export function isToItself({ recipients }: { recipients: Pick<Recipient, 'isOwn'>[] }): boolean {
   return recipients.every(({ isOwn }) => isOwn);
+}
+
+/** What a row and Review lead with. The wallet's own addresses count only where it pays nobody else. */
+export function paidBy({ recipients }: Pick<Attempt, 'recipients'>): bigint {
+  const others = recipients.filter(({ isOwn }) => !isOwn);
+  return amountOf({ recipients: others.length > 0 ? others : recipients });
 }
 
 export function keyImagesOf({ inputs }: Attempt): string[] {

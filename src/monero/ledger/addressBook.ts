@@ -1,4 +1,4 @@
-import type { ChainTransaction, Subaddress, SubaddressIndex } from './facts';
+import type { ChainTransaction, Subaddress, SubaddressIndex, WalletFacts } from './facts';
 
 /**
  * How far past the last paid account and index a wallet watches, as Monero's own do. A wallet
@@ -8,9 +8,9 @@ export const LOOKAHEAD = { accounts: 50, indices: 200 };
 
 export const MAX_LABEL_LENGTH = 100;
 
-/** Receive hands out subaddresses of the first account, and never the primary address. */
-export function isReceiving({ account, index }: SubaddressIndex): boolean {
-  return account === 0 && index > 0;
+/** Receive hands out subaddresses, and never an account's own address, which takes its change. */
+export function isReceiving({ account, index }: SubaddressIndex, intoAccount = 0): boolean {
+  return account === intoAccount && index > 0;
 }
 
 export function indexKey({ account, index }: SubaddressIndex): string {
@@ -34,10 +34,43 @@ export function subaddressesPaid({ coins, spends }: ChainTransaction): Subaddres
   return coins.filter(({ account, index }) => index > 0 || account !== changeAccount);
 }
 
-/** The first index that was never handed out, or null past the look-ahead. */
-export function nextIndex(book: readonly SubaddressIndex[], highestPaid: number): number | null {
-  const index = Math.max(book.filter(isReceiving).at(-1)?.index ?? 0, highestPaid) + 1;
-  return index < highestPaid + LOOKAHEAD.indices ? index : null;
+type HighestPaid = WalletFacts['digest']['highestPaid'];
+
+export function highestPaidAfter(
+  before: HighestPaid,
+  transactions: readonly ChainTransaction[],
+): HighestPaid {
+  const highest = { ...before };
+  for (const { coins, height } of transactions) {
+    if (height === null) continue;
+    for (const { account, index } of coins)
+      highest[account] = Math.max(highest[account] ?? 0, index);
+  }
+  return highest;
+}
+
+/** Up to `count` of an account's indices that were never handed out, and lie within the look-ahead. */
+export function nextIndices(
+  book: readonly SubaddressIndex[],
+  highestPaid: HighestPaid,
+  account: number,
+  count = 1,
+): number[] {
+  const paid = highestPaid[account] ?? 0;
+  const handedOut = book.filter((entry) => isReceiving(entry, account)).at(-1)?.index ?? 0;
+  const first = Math.max(handedOut, paid) + 1;
+  const length = Math.min(count, paid + LOOKAHEAD.indices - first);
+  return Array.from({ length }, (_, offset) => first + offset);
+}
+
+/** Those that were paid or named. One past the look-ahead is left out, since a restore would miss it. */
+export function accountsIn(highestPaid: HighestPaid, names: object): number[] {
+  const paid = Object.keys(highestPaid).map(Number);
+  const end = Math.max(0, ...paid) + LOOKAHEAD.accounts;
+  const named = Object.keys(names)
+    .map(Number)
+    .filter((account) => account < end);
+  return [...new Set([0, ...paid, ...named])].sort((a, b) => a - b);
 }
 
 /** An entry whose address may have yet to be derived. */
@@ -45,26 +78,25 @@ export type SubaddressEntry = Omit<Subaddress, 'address'> & { address?: string }
 
 /** The entries that mark what these transactions pay, and that keep an unused one ready for Receive. */
 export function entriesAfter(
-  book: readonly Subaddress[],
+  { subaddresses: book, digest, choices }: WalletFacts,
   transactions: readonly ChainTransaction[],
-  highestPaidBefore: number,
 ): SubaddressEntry[] {
   const known = new Map(book.map((entry) => [indexKey(entry), entry]));
   const paid = new Map<string, SubaddressEntry>();
-  let highestPaid = highestPaidBefore;
-  for (const transaction of transactions) {
-    for (const { account, index } of subaddressesPaid(transaction)) {
-      if (account === 0 && transaction.height !== null) highestPaid = Math.max(highestPaid, index);
-      const key = indexKey({ account, index });
-      const entry = known.get(key);
-      if (!entry?.used) paid.set(key, { account, index, label: '', ...entry, used: true });
-    }
+  for (const { account, index } of transactions.flatMap(subaddressesPaid)) {
+    const key = indexKey({ account, index });
+    const entry = known.get(key);
+    if (!entry?.used) paid.set(key, { account, index, label: '', ...entry, used: true });
   }
 
   const entries = [...paid.values()];
   const updated = withSubaddresses<SubaddressEntry>(book, entries);
-  // An older unused one may have been given to someone who has not paid yet.
-  const newest = updated.filter((entry) => isReceiving(entry) && !entry.forTransfer).at(-1);
-  const index = newest?.used === false ? null : nextIndex(updated, highestPaid);
-  return index === null ? entries : [...entries, { account: 0, index, label: '', used: false }];
+  const highestPaid = highestPaidAfter(digest.highestPaid, transactions);
+  const ready = accountsIn(highestPaid, choices.accountNames).flatMap((account) => {
+    // An older unused one may have been given to someone who has not paid yet.
+    const newest = updated.filter((it) => isReceiving(it, account) && !it.forTransfer).at(-1);
+    const indices = newest?.used === false ? [] : nextIndices(updated, highestPaid, account);
+    return indices.map((index) => ({ account, index, label: '', used: false }));
+  });
+  return entries.concat(ready);
 }

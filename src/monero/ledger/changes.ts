@@ -40,6 +40,7 @@ export interface ChangeSet {
   /** Each edit is taken if it is newer than the stored one. */
   choices?: Partial<Choices>;
   losses?: Losses;
+  matched?: number;
 }
 
 export interface Surroundings {
@@ -90,6 +91,7 @@ export function applyChanges(
     (first, second) => (first.height ?? 0) - (second.height ?? 0) || order(first, second),
   );
   if (chain) facts.head = movedHead(before.head, chain, now);
+  if (changes.matched !== undefined) facts.head = { ...facts.head, matched: changes.matched };
 
   if (wholeChain) {
     const all = wholeChain.concat(added);
@@ -139,6 +141,7 @@ function movedHead(
     asOf: atTip && !isFresh ? asOf : head.asOf,
     pool: sameJson(pool, head.pool) ? head.pool : pool,
     lostInputs: head.lostInputs,
+    matched: Math.min(head.matched ?? 0, kept),
   };
 }
 

@@ -15,6 +15,8 @@ type Present = Pick<ChainHead, 'height' | 'asOf'>;
 export interface OwnedCoin extends Coin {
   txid: string;
   height: number | null;
+  /** Seconds since 1970. */
+  timestamp: number;
   unlockHeight: number;
 }
 
@@ -74,11 +76,17 @@ export function unspentCoins(
 ): OwnedCoin[] {
   const coins = new Map<string, OwnedCoin>();
   for (const transaction of transactions) {
-    const { txid, height, spends = [] } = transaction;
+    const { txid, height, timestamp, spends = [] } = transaction;
     for (const { keyImage } of spends) coins.delete(keyImage);
     const unlockHeight = unlockHeightOf(transaction, present);
     transaction.coins.forEach((coin, position) =>
-      coins.set(coin.keyImage ?? `${txid}/${position}`, { ...coin, txid, height, unlockHeight }),
+      coins.set(coin.keyImage ?? `${txid}/${position}`, {
+        ...coin,
+        txid,
+        height,
+        timestamp,
+        unlockHeight,
+      }),
     );
   }
   return [...coins.values()];

@@ -4,6 +4,7 @@
 // It can take in new transactions and a greater height. After any other change, or for a new payment
 // or frozen coin, it must be made again from the whole chain.
 import { atomicText } from '../amount';
+import { highestPaidAfter } from './addressBook';
 import { extendSeries } from './balanceSeries';
 import { isFrozen } from './choices';
 import { accountsOf, effectOf, isLockedByTime, unlockHeightOf } from './coins';
@@ -68,15 +69,11 @@ export function extendDigest(
     }
   }
 
-  let { highestPaidIndex } = digest;
-  for (const { account, index } of added.flatMap(({ coins }) => coins)) {
-    if (account === 0 && index > highestPaidIndex) highestPaidIndex = index;
-  }
   return {
     transactions,
     rest: Object.fromEntries([...rest].map(([account, sum]) => [account, atomicText(sum)])),
     series: extendSeries(digest.series, added.filter(hasRow)),
-    highestPaidIndex,
+    highestPaid: highestPaidAfter(digest.highestPaid, added),
     missesInputs: digest.missesInputs || added.some(({ missesInputs }) => missesInputs),
   };
 }

@@ -66,6 +66,8 @@ export interface ChainHead {
   pool: ChainTransaction[];
   /** The height at which each input of a payment was first missed, by `inputKey`. */
   lostInputs: Record<string, number>;
+  /** The first so many transactions have been held against other wallets', to find transfers. */
+  matched?: number;
   /** The wallet has a past that is still to be read from the engine, so its figures mean nothing. */
   awaitsEngine?: true;
 }
@@ -83,8 +85,8 @@ export interface Digest {
   rest: Record<number, AtomicText>;
   /** For the chart. */
   series: BalanceStep[];
-  /** Of the first account. */
-  highestPaidIndex: number;
+  /** The highest index of each account that was paid. */
+  highestPaid: Record<number, number>;
   missesInputs: boolean;
 }
 
@@ -139,7 +141,7 @@ export interface WalletFacts {
 
 export const NO_FACTS: WalletFacts = {
   head: { cursor: null, height: 0, count: 0, asOf: null, pool: [], lostInputs: {} },
-  digest: { transactions: [], rest: {}, series: [], highestPaidIndex: 0, missesInputs: false },
+  digest: { transactions: [], rest: {}, series: [], highestPaid: {}, missesInputs: false },
   payments: [],
   notes: {},
   subaddresses: [],

@@ -5,10 +5,10 @@ import { effectOf } from './coins';
 import { hasRow } from './digest';
 import type { ChainTransaction, Note, Notes, SubaddressIndex } from './facts';
 import {
-  amountOf,
   type Attempt,
   isOutgoing,
   isToItself,
+  paidBy,
   payingAttempt,
   type PaymentKind,
   type Recipient,
@@ -56,7 +56,7 @@ export function chainRow(transaction: ChainTransaction, note: Note = {}): Histor
   const fee = spends ? BigInt(transaction.fee) : 0n;
   const { memo = '', recipients = [], otherWalletId } = note;
   // A scan that began late knows only some of a transaction's inputs, and may see a gain.
-  const paid = recipients.length > 0 ? amountOf({ recipients }) : -effect - fee;
+  const paid = recipients.length > 0 ? paidBy({ recipients }) : -effect - fee;
   const isOut = spends !== undefined && effect < 0n;
   return {
     txid,
@@ -102,7 +102,7 @@ function paymentRows(tracked: TrackedPayment, counted: Map<string, ChainTransact
       direction: isOutgoing(payment) ? 'out' : 'in',
       kind: isMove ? 'move' : row.kind,
       status: state.status,
-      amount: attempt.cancels ? '0' : atomicText(amountOf(attempt)),
+      amount: attempt.cancels ? '0' : atomicText(paidBy(attempt)),
       fee: isOutgoing(payment) ? attempt.fee : '0',
       time: payment.createdAt,
       payment: { id: payment.id, walletId: payment.intent.walletId },

@@ -24,10 +24,14 @@ function isAboutTheSame({ amount: earlier }: Asked, { amount: later }: Asked): b
   return BigInt(later) >= BigInt(earlier) - margin && BigInt(later) <= BigInt(earlier) + margin;
 }
 
-function earlierPayments(views: readonly WalletView[], intent: PaymentIntent): Earlier[] {
+type Intent = Omit<PaymentIntent, 'account'>;
+
+function earlierPayments(views: readonly WalletView[], intent: Intent): Earlier[] {
   const { kind, walletId, targetWalletId } = intent;
   // Nobody has a link before it is ready, and a sweep spends the same coin each time.
   if (kind !== 'normal' && kind !== 'transfer') return [];
+  // A sweep back to the wallet pays nobody.
+  if (isToItself(intent) && intent.recipients[0]?.amount === 'max') return [];
   return views.flatMap(({ payments, facts }) =>
     payments.flatMap((tracked) => {
       const { payment, state } = tracked;
@@ -43,7 +47,7 @@ function earlierPayments(views: readonly WalletView[], intent: PaymentIntent): E
             ({ address, alias }) =>
               isSameTransfer || address === then.address || (!!alias && alias === then.alias),
           )
-          .map((now) => isAboutTheSame(then, now)),
+          .map((now) => !payment.intent.series && isAboutTheSame(then, now)),
       );
       if (pairs.length === 0) return [];
       const confirmations = confirmationsOf(
@@ -65,7 +69,7 @@ export function safetyMoveUnderWay(): WalletError {
 }
 
 /** `views` are those of all wallets. Throws while the payment could be a second one. */
-export function refuseSecondPayment(views: readonly WalletView[], intent: PaymentIntent): void {
+export function refuseSecondPayment(views: readonly WalletView[], intent: Intent): void {
   const lostPayment = views.find(({ walletId }) => walletId === intent.walletId)?.lostPayment;
   const leavesWallet = isOutgoing({ intent }) && !isToItself(intent);
   if (lostPayment && leavesWallet) {
@@ -96,7 +100,7 @@ export function refuseSecondPayment(views: readonly WalletView[], intent: Paymen
 export function tiesFor(
   view: WalletView,
   chain: readonly ChainTransaction[],
-  intent: PaymentIntent,
+  intent: Intent,
 ): string[][] {
   return earlierPayments([view], intent)
     .filter(({ couldReturn }) => couldReturn)

@@ -1,64 +1,91 @@
 import { atomicText } from '../amount';
 import { minutesUntil } from '../chain';
 import { WalletError } from '../WalletError';
+import { isFrozen } from './choices';
 import { isFarOff, type OwnedCoin, unspentCoins } from './coins';
-import { amountOf, payingAttempt, type PaymentIntent } from './Payment';
-import type { WalletView } from './view';
+import { amountOf, payingAttempt } from './Payment';
+import { askedBy, byAccount, type Order, type Purse } from './purse';
+import { isDust, reachOf, type Terms, yieldOf } from './selection';
+import { isSpendable, type WalletView } from './view';
 
-export interface FeeQuote {
-  /** With one input. */
-  fee: bigint;
-  feePerInput: bigint;
-}
+/** Why no offer can pay the order: "not enough", "not yet", or "not from these coins". */
+export function explainShortfall(purse: Purse, order: Order, terms: Terms): WalletError {
+  const { view, coins, allowed, spendable } = purse;
+  const { head, choices } = view.facts;
+  const asked = askedBy(order);
+  const least = BigInt(terms.outputs);
+  const amount = asked === 'max' ? least : asked;
+  const worthOf = (some: readonly OwnedCoin[]) =>
+    yieldOf(
+      some.filter((coin) => !isDust(coin, terms.quote)),
+      terms.quote,
+    );
+  const canPay = (some: readonly OwnedCoin[]) =>
+    byAccount(some).some((it) => worthOf(it) >= amount);
 
-/** Tells "not enough" from "not yet". `coins` are all that the payment could use in time. */
-export function explainShortfall(
-  view: WalletView,
-  coins: readonly OwnedCoin[],
-  { recipients, account }: PaymentIntent,
-  quote: FeeQuote,
-): WalletError {
-  const { head, digest } = view.facts;
-  const asked = recipients.reduce(
-    (sum, { amount }) => sum + (amount === 'max' ? 1n : BigInt(amount)),
-    0n,
-  );
-  const canPay = (usable: readonly OwnedCoin[]) =>
-    usable.reduce((sum, { amount }) => {
-      const worth = BigInt(amount) - quote.feePerInput;
-      return worth > 0n ? sum + worth : sum;
-    }, quote.feePerInput) >=
-    asked + quote.fee;
+  const crowded = byAccount(spendable).find((it) => worthOf(it) >= amount);
+  const most = crowded ? reachOf(crowded, terms) : 0n;
+  if (most > 0n && most < amount) {
+    const account = crowded?.[0]?.account ?? 0;
+    return new WalletError('paymentTooLarge', { amount: atomicText(most), account });
+  }
+  const allSpendable = coins.filter((coin) => isSpendable(view, coin));
+  const [able] = byAccount(allSpendable).find((it) => reachOf(it, terms) >= amount) ?? [];
+  if (able && !order.coins && able.account !== (order.account ?? able.account)) {
+    return new WalletError('fundsInOtherAccount', { account: able.account });
+  }
 
-  const free = coins.filter((coin) => !view.holderOf(coin));
-  const soon = free.filter(({ unlockHeight }) => !isFarOff(unlockHeight, head));
-  const steps = [...new Set(soon.map(({ unlockHeight }) => unlockHeight))].sort((a, b) => a - b);
-  const enoughAt = steps.find(
-    (step) => step > head.height && canPay(soon.filter(({ unlockHeight }) => unlockHeight <= step)),
-  );
+  const free = allowed.filter((coin) => !view.holderOf(coin));
+  const thawed = free.filter((coin) => !isFrozen(choices, coin));
+  const soon = thawed.filter(({ unlockHeight }) => !isFarOff(unlockHeight, head));
+  const enoughAt = [...new Set(soon.map(({ unlockHeight }) => unlockHeight))]
+    .filter((step) => step > head.height)
+    .sort((a, b) => a - b)
+    .find((step) => canPay(soon.filter(({ unlockHeight }) => unlockHeight <= step)));
   if (enoughAt !== undefined) {
-    const isAll = view.balance.unlocked === 0n;
     const minutes = minutesUntil(enoughAt, head.height);
+    const isAll = view.balance.unlocked === 0n;
     return new WalletError(isAll ? 'fundsAllLocked' : 'fundsLocked', { minutes });
   }
-
-  // A payment in doubt gives its coins back if it is cancelled.
-  const holding = view.payments.filter(
-    ({ state }) => state.status === 'checking' || state.status === 'cancelling',
-  );
-  const holds = (txid: string) =>
-    unspentCoins(digest.transactions, head).filter(
-      (coin) => coin.account === account && view.holderOf(coin) === txid,
-    );
-  const holders = holding
-    .map(({ payment }) => payingAttempt(payment))
-    .filter(({ txid }) => holds(txid).length > 0);
-  const [holder] = holders;
-  if (holder && canPay([...soon, ...holders.flatMap(({ txid }) => holds(txid))])) {
-    const amount = atomicText(amountOf(holder));
-    return new WalletError('fundsReserved', { txid: holder.txid, amount });
+  if (order.coins) {
+    return new WalletError(worthOf(spendable) >= amount ? 'fundsAcrossAccounts' : 'coinsShort');
   }
-  return new WalletError(
-    soon.length < free.length && canPay(free) ? 'fundsTimeLocked' : 'notEnoughFunds',
+
+  const holders = holdersOf(view, order.account);
+  const [holder] = holders;
+  if (holder && canPay([...soon, ...holders.flatMap((it) => it.coins)])) {
+    const { attempt } = holder;
+    return new WalletError('fundsReserved', {
+      txid: attempt.txid,
+      amount: atomicText(amountOf(attempt)),
+    });
+  }
+  if (soon.length < thawed.length && canPay(thawed)) return new WalletError('fundsTimeLocked');
+  if (thawed.length < free.length && canPay(free)) return new WalletError('fundsFrozen');
+  if (
+    byAccount(coins).length > 1 &&
+    asked !== 'max' &&
+    !canPay(coins) &&
+    worthOf(coins) >= amount
+  ) {
+    return new WalletError('fundsAcrossAccounts');
+  }
+  if (allowed.length === 0) return new WalletError('nothingToSend');
+  return new WalletError(worthOf(allowed) < least ? 'onlyDust' : 'notEnoughFunds');
+}
+
+/** A payment in doubt gives its coins back if it is cancelled. */
+function holdersOf(view: WalletView, account: number | undefined) {
+  const { digest, head } = view.facts;
+  const unspent = unspentCoins(digest.transactions, head).filter(
+    (coin) => coin.account === (account ?? coin.account),
   );
+  return view.payments
+    .filter(({ state }) => state.status === 'checking' || state.status === 'cancelling')
+    .map(({ payment }) => payingAttempt(payment))
+    .map((attempt) => ({
+      attempt,
+      coins: unspent.filter((it) => view.holderOf(it) === attempt.txid),
+    }))
+    .filter(({ coins }) => coins.length > 0);
 }

@@ -7,6 +7,7 @@ import fc from 'fast-check';
 import { unlockHeightOf, unspentOf } from '../../../tests/support/ledgerModel/ModelChain';
 import { WALLETS } from '../../../tests/support/ledgerModel/ModelPhone';
 import { createWorld, MOVES } from '../../../tests/support/ledgerModel/moves';
+import { coinsIn } from '../../../tests/support/ledgerModel/userMoves';
 import { WalletError } from '../WalletError';
 import { chartOf } from './chart';
 import { hasRow, RECENT_COUNT } from './digest';
@@ -34,7 +35,7 @@ const amountOf = (coins) => sum(coins.map(({ amount }) => amount));
 function expectFiguresToAgree(phone, id) {
   const view = phone.view(id);
   const { chain, facts } = phone.wallets[id];
-  const { total, incoming, unlocked, unlocking, held, timeLocked } = view.balance;
+  const { total, incoming, unlocked, unlocking, held, frozen, timeLocked } = view.balance;
   const confirmed = chain.filter(hasRow).map((it) => chainRow(it, facts.notes[it.txid]));
   const rows = mergeRows(view.unminedRows, confirmed.reverse(), Infinity);
 
@@ -42,7 +43,7 @@ function expectFiguresToAgree(phone, id) {
   assert.equal(new Set(rows.map(({ txid }) => txid)).size, rows.length);
   assert.deepEqual(view.recentRows, rows.slice(0, RECENT_COUNT));
   const waiting = [...unlocking, ...timeLocked.filter(({ isMined }) => isMined)];
-  assert.equal(unlocked + held + amountOf(waiting), total);
+  assert.equal(unlocked + held + frozen + amountOf(waiting), total);
   assert.equal(amountOf(coinsOf(view, chain).filter((coin) => isSpendable(view, coin))), unlocked);
 
   assert.equal(chartOf(view, 0).at(-1)?.balance ?? 0n, total);
@@ -53,7 +54,7 @@ function expectFiguresToAgree(phone, id) {
 }
 
 /** What the chain would allow if the wallet's spends under way were in its next block. */
-function expectTheChainsFigures({ node, phone }, id) {
+function expectTheChainsFigures({ node, phone, frozen }, id) {
   const { balance, leaving, payments } = phone.view(id);
   const known = [...node.pool, ...node.shown];
   const next = leaving.map(({ txid }) => ({
@@ -68,14 +69,30 @@ function expectTheChainsFigures({ node, phone }, id) {
         (doubtOf(state) && state.attempt.txid === source.txid),
     );
   const coins = [...unspentOf([...node.mined, ...next]).values()].filter((it) => it.owner === id);
+  // A coin has no key image until the pool or a block shows it.
+  const listed = new Map(coinsIn({ phone }, id).coins.map((coin) => [coin.keyImage, coin]));
+  const isFrozen = ({ keyImage }) => frozen.has(keyImage) && listed.has(keyImage);
+  const free = coins.filter((coin) => !isHeld(coin));
   const freeAt = (height) =>
-    amountOf(coins.filter((coin) => !isHeld(coin) && unlockHeightOf(coin.source) <= height));
+    amountOf(free.filter((coin) => !isFrozen(coin) && unlockHeightOf(coin.source) <= height));
   const unlocking = Array.from({ length: FAR_OFF }, (_, ahead) => node.height + ahead + 1)
     .map((height) => ({ height, amount: freeAt(height) - freeAt(height - 1) }))
     .filter(({ amount }) => amount > 0n);
   assert.equal(balance.total, amountOf(coins));
   assert.equal(balance.unlocked, freeAt(node.height));
   assert.deepEqual(balance.unlocking, unlocking);
+  assert.equal(balance.frozen, amountOf(free.filter(isFrozen)));
+
+  const sources = new Map();
+  for (const { inputs, outputs } of [...node.mined, ...next]) {
+    const inherited = new Set(inputs.flatMap(({ keyImage }) => sources.get(keyImage) ?? []));
+    for (const { keyImage, account, index } of outputs.filter(({ owner }) => owner === id)) {
+      sources.set(keyImage, inherited.size > 0 ? [...inherited].sort() : [`${account}/${index}`]);
+    }
+  }
+  for (const [keyImage, coin] of listed) {
+    if (keyImage) assert.deepEqual([...coin.sources].sort(), sources.get(keyImage));
+  }
 
   for (const { payment, state } of payments) {
     const paying = payment.attempts.filter(({ cancels }) => !cancels).map(({ txid }) => txid);
@@ -128,6 +145,8 @@ test(
         ...['payment', 'transfer', 'selfPayment', 'cancellation', 'payAgain'].map(
           (it) => `${it} sent`,
         ),
+        ...['severalRecipients', 'split', 'merge', 'everything'].map((it) => `${it} sent`),
+        ...['everything stopped', 'freezing frozen', 'freezing thawed'],
         ...['sent', 'tied', 'not tied', 'paymentUnsettled', 'paymentReplaced'].map(
           (it) => `secondTry ${it}`,
         ),

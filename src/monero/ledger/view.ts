@@ -10,6 +10,7 @@ import { lostPaymentOf } from './lostPayment';
 import { isOutgoing, keyImagesOf, payingAttempt } from './Payment';
 import { doubtOf, indexChain, isOpen, type TrackedPayment, trackPayments } from './paymentState';
 import { chainRow, type HistoryRow, mergeRows, unminedRows } from './rows';
+import { unfinishedTransferOf } from './series';
 import { arrivalsOf, byFirstSight, unminedTransactions } from './unmined';
 
 export interface WalletView extends Unmined {
@@ -23,6 +24,7 @@ export interface WalletView extends Unmined {
   /** The newest rows of all. */
   recentRows: HistoryRow[];
   lostPayment: ReturnType<typeof lostPaymentOf>;
+  unfinishedTransfer: ReturnType<typeof unfinishedTransferOf>;
 }
 
 /** `transfersIn` are other wallets' payments to this one. */
@@ -65,6 +67,7 @@ export function viewOf(
     unminedRows: rows,
     recentRows: mergeRows(rows, recent, RECENT_COUNT),
     lostPayment: lostPaymentOf(facts, chain),
+    unfinishedTransfer: unfinishedTransferOf(payments),
   };
 }
 

@@ -46,6 +46,7 @@ export function BalanceParts({ walletId }: { walletId: string }) {
     return ['lock', t('home.lockedFor', { amount: xmr(amount), duration })];
   });
   if (balance.held > 0n) lines.push(['clock', t('home.held', { amount: xmr(balance.held) })]);
+  if (balance.frozen > 0n) lines.push(['snow', t('home.frozen', { amount: xmr(balance.frozen) })]);
 
   const lockedOnItsWay = balance.timeLocked.filter(({ isMined }) => !isMined);
   const incoming = balance.incoming - sumAtomic(lockedOnItsWay.map(({ amount }) => amount));

@@ -12,6 +12,7 @@ import { PriceRow } from './PriceRow';
 import { ScanStartNotice } from './ScanStartNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { SyncBar } from '../../components/SyncBar/SyncBar';
+import { UnfinishedTransfer } from '../../components/UnfinishedTransfer/UnfinishedTransfer';
 import { UnreadableWallets } from './UnreadableWallets';
 import { WalletNotices } from '../../components/WalletNotices/WalletNotices';
 import { ActionTiles } from './ActionTiles';
@@ -40,6 +41,7 @@ export function HomeScreen() {
       <WalletNotices walletId={id} />
       <UnreadableWallets />
       <LossNotices key={id} walletId={id} />
+      <UnfinishedTransfer key={`rest ${id}`} walletId={id} />
       <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <RecentActivity walletId={id} />

@@ -22,6 +22,7 @@ export function LossNotices({ walletId }: { walletId: string }) {
   const lost = [
     facts.losses.labels && t('home.lostLabels'),
     facts.losses.notes && t('home.lostNotes'),
+    facts.losses.choices && t('home.lostChoices'),
   ].filter(Boolean);
 
   return (

@@ -7,6 +7,7 @@ import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { useFormat } from '../../hooks/useFormat';
 import { useReceiving } from './useReceiving';
 import { makeUri } from '../../monero/uri';
+import { AccountPicker } from '../../components/AccountPicker/AccountPicker';
 import { AddressText } from '../../components/AddressText/AddressText';
 import { Card, CardGroup } from '../../components/Card/Card';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -29,8 +30,9 @@ export function ReceiveScreen() {
   const wallet = useActiveWallet();
   const { run, problem } = useAction();
   const [isRequesting, setIsRequesting] = useState(false);
-  const { subaddress, request, setRequest, addSubaddress } = useReceiving(wallet.id, (index) =>
-    showToast(t('receive.paid', { index })),
+  const { account, accounts, subaddress, request, setRequest, addSubaddress } = useReceiving(
+    wallet.id,
+    (index) => showToast(t('receive.paid', { index })),
   );
 
   if (!subaddress) {
@@ -51,7 +53,7 @@ export function ReceiveScreen() {
         <IconButton
           icon="list"
           label={t('receive.subaddresses')}
-          onPress={() => router.navigate(ROUTES.subaddresses)}
+          onPress={() => router.navigate({ pathname: ROUTES.subaddresses, params: { account } })}
         />
       }
       footer={
@@ -66,6 +68,16 @@ export function ReceiveScreen() {
         {t('receive.into', { name: wallet.name })}
       </Text>
       <RestoredNotice wallet={wallet} />
+      {accounts.length > 1 && (
+        <AccountPicker
+          withoutBalances
+          walletId={wallet.id}
+          label={t('accounts.into')}
+          accounts={accounts}
+          value={account}
+          onChange={(chosen) => router.setParams({ account: chosen, index: '' })}
+        />
+      )}
       <QrCode value={uri} label={t('receive.qrCode')} />
       <Card>
         <Text variant="captionBold" align="center">

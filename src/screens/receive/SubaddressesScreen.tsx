@@ -15,13 +15,17 @@ import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { TextSheet } from '../../components/TextSheet/TextSheet';
+import { useReceivingAccount } from './useReceiving';
 
 export function SubaddressesScreen() {
   const { t } = useTranslation();
   const { space } = useTheme();
   const dispatch = useAppDispatch();
   const walletId = useActiveWallet().id;
-  const subaddresses = useAppSelector((state) => selectReceivingSubaddresses(state, walletId));
+  const { account } = useReceivingAccount(walletId);
+  const subaddresses = useAppSelector((state) =>
+    selectReceivingSubaddresses(state, walletId, account),
+  );
   const [edited, setEdited] = useState<Subaddress>();
 
   return (
@@ -51,7 +55,7 @@ export function SubaddressesScreen() {
               />
             }
             onPress={() =>
-              router.dismissTo({ pathname: ROUTES.receive, params: { index: item.index } })
+              router.dismissTo({ pathname: ROUTES.receive, params: { account, index: item.index } })
             }
           />
         )}

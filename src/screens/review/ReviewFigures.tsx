@@ -1,47 +1,51 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
-import { useAmountMask } from '../../hooks/useAmountMask';
-import { useCounterparty } from '../../hooks/useCounterparty';
+import { useAccountName } from '../../hooks/useAccountName';
 import { useFiat } from '../../hooks/useFiat';
 import { useFormat } from '../../hooks/useFormat';
-import { sumAtomic } from '../../monero/amount';
-import { BLOCK_SECONDS, UNLOCK_CONFIRMATIONS } from '../../monero/chain';
-import { amountOf, isOutgoing, isToItself } from '../../monero/ledger/Payment';
-import type { PreparedPayment } from '../../store/payments/paymentsSlice';
+import { useSourceNames } from '../../hooks/useSourceNames';
+import { selectAccounts } from '../../store/ledger/ledgerSelectors';
+import { type PreparedPayment, transactionsOf } from '../../store/payments/paymentsSlice';
 import { selectWallet } from '../../store/wallets/walletSelectors';
-import { AddressText } from '../../components/AddressText/AddressText';
 import { Detail, DetailList } from '../../components/DetailList/DetailList';
 import { Column } from '../../components/Layout/Layout';
 import { Text } from '../../components/Text/Text';
-import { VerifiedName } from './VerifiedName';
 import { BalanceChange } from './BalanceChange';
+import type { Figures } from './figuresOf';
+import { RecipientDetail } from './RecipientDetail';
+import { StaysDetail } from './StaysDetail';
+import { VerifiedName } from './VerifiedName';
 
-/** Every figure is that of the signed transaction. */
+/** Every figure is that of the signed transactions. */
 export function ReviewFigures({
-  prepared: { intent, attempt, replaces },
+  prepared,
+  figures,
 }: {
   prepared: PreparedPayment;
+  figures: Figures;
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const mask = useAmountMask();
-  const walletName = useAppSelector((state) => selectWallet(state, intent.walletId)?.name);
-  const nameOf = useCounterparty();
+  const inFiat = useFiat();
+  const { intent, attempt, replaces, targetSubaddress, stays = [] } = prepared;
+  const { walletId, targetWalletId } = intent;
+  const walletName = useAppSelector((state) => selectWallet(state, walletId)?.name);
+  const hasAccounts = useAppSelector((state) => selectAccounts(state, walletId).length > 1);
+  const targetId = targetWalletId ?? walletId;
+  const hasTargetAccounts = useAppSelector((state) => selectAccounts(state, targetId).length > 1);
+  const [accountName, targetAccountName] = [useAccountName(walletId), useAccountName(targetId)];
+  const { namesOf } = useSourceNames(walletId);
 
-  const fee = BigInt(attempt.fee);
-  const staysHere = amountOf({ recipients: attempt.recipients.filter(({ isOwn }) => isOwn) });
-  const total = amountOf(attempt) - staysHere + fee;
-  const change = isOutgoing({ intent })
-    ? sumAtomic(attempt.coins.map((coin) => coin.amount)) - staysHere
-    : 0n;
-  const claimFee = BigInt(intent.claimFee ?? 0);
-  const amount = amountOf(attempt) - claimFee;
-  const worth = useFiat()(amount);
-  const comesIn = attempt.cancels || !isOutgoing({ intent });
-  const isMove = !comesIn && isToItself(attempt);
+  const { amount, fee, claimFee, total, comesIn, isMove, transactions, inputs, parts, joins } =
+    figures;
+  const worth = inFiat(amount);
+  const accounts = [...new Set(transactionsOf(prepared).map((it) => it.intent.account))];
   // The balances already count a payment that this one replaces.
-  const showsBalances = intent.targetWalletId !== undefined && replaces === undefined;
-  const duration = format.duration(UNLOCK_CONFIRMATIONS * BLOCK_SECONDS);
+  const showsBalances = targetWalletId !== undefined && replaces === undefined;
+  // The app chose the address of a split, a merge or a move between accounts.
+  const isInternal = isMove && intent.recipients.every(({ isOwn }) => isOwn);
+  const showsRecipients = !comesIn && !showsBalances && !isInternal && intent.kind !== 'link';
+  const level = attempt.level ?? 1;
 
   return (
     <>
@@ -58,57 +62,44 @@ export function ReviewFigures({
       <DetailList>
         {comesIn && <Detail label={t('review.to')} value={walletName} />}
         {showsBalances && (
-          <BalanceChange label={t('review.from')} walletId={intent.walletId} by={-total} />
-        )}
-        {showsBalances && intent.targetWalletId && (
-          <BalanceChange label={t('review.to')} walletId={intent.targetWalletId} by={amount} />
+          <BalanceChange label={t('review.from')} walletId={walletId} by={-total} />
         )}
         {!comesIn && !showsBalances && <Detail label={t('review.from')} value={walletName} />}
-        {!comesIn &&
-          !showsBalances &&
-          intent.kind !== 'link' &&
-          attempt.recipients.flatMap((recipient, position) => {
-            const { address, alias, isOwn } = recipient;
-            const name = isOwn
-              ? walletName
-              : nameOf({ recipients: [recipient], otherWalletId: intent.targetWalletId });
-            return [
-              <Detail
-                key={position}
-                label={t('review.to')}
-                value={name === alias ? undefined : name}
-              >
-                <AddressText value={address} />
-                {attempt.recipients.length > 1 && (
-                  <Text variant="captionBold">{format.xmr(recipient.amount)}</Text>
-                )}
-              </Detail>,
-              ...(alias ? [<VerifiedName key={`name ${position}`} alias={alias} />] : []),
-            ];
-          })}
+        {!comesIn && hasAccounts && (
+          <Detail label={t('payment.fromAccount')} value={accounts.map(accountName).join(', ')} />
+        )}
+        {showsBalances && <BalanceChange label={t('review.to')} walletId={targetId} by={amount} />}
+        {targetSubaddress && hasTargetAccounts && (
+          <Detail label={t('accounts.into')} value={targetAccountName(targetSubaddress.account)} />
+        )}
+        {showsRecipients &&
+          attempt.recipients.flatMap((recipient, position) => [
+            <RecipientDetail key={position} prepared={prepared} recipient={recipient} />,
+            ...(recipient.alias
+              ? [<VerifiedName key={`name ${position}`} alias={recipient.alias} />]
+              : []),
+          ])}
+        {joins.length > 0 && (
+          <Detail label={t('review.joins')} value={namesOf(joins)} color="warning" />
+        )}
+        {transactions > 1 && (
+          <Detail label={t('review.transactions')} value={format.integer(transactions)} />
+        )}
+        {(isInternal || transactions > 1) && (
+          <Detail label={t('review.spends')} value={t('coins.count', { count: inputs })} />
+        )}
+        {(isInternal || parts > 1) && (
+          <Detail label={t('options.arrivesAs')} value={t('coins.count', { count: parts })} />
+        )}
         {intent.memo !== '' && <Detail label={t('payment.memo')} value={intent.memo} />}
         {claimFee > 0n && <Detail label={t('review.claimFee')} value={format.xmr(claimFee)} />}
+        {(level > 1 || intent.level) && (
+          <Detail label={t('fees.title')} value={t(`fees.level.${level}`)} />
+        )}
         <Detail label={t('review.fee')} value={format.xmr(fee)} />
         {!comesIn && <Detail strong label={t('review.total')} value={format.xmr(total)} />}
+        {stays.length > 0 && <StaysDetail stays={stays} />}
       </DetailList>
-      {isMove && <Remark text={t('review.ownAddress')} />}
-      {(comesIn || showsBalances || isMove) && (
-        <Remark text={t('review.arrivalLocked', { duration })} />
-      )}
-      {change > 0n && (
-        <Remark text={t('review.changeLocked', { amount: mask(format.xmr(change)), duration })} />
-      )}
-      {replaces !== undefined && (
-        <Remark text={t(attempt.cancels ? 'review.cancelRace' : 'review.onlyOnce')} />
-      )}
     </>
-  );
-}
-
-function Remark({ text }: { text: string }) {
-  return (
-    <Text variant="caption" color="muted">
-      {text}
-    </Text>
   );
 }

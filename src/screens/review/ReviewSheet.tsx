@@ -1,14 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useConfirmPayment } from './useConfirmPayment';
 import { describeProblem } from '../../i18n/describeProblem';
 import { toProblem } from '../../monero/WalletError';
+import { needsSecondLook } from '../../monero/ledger/fees';
 import { isOutgoing, isToItself } from '../../monero/ledger/Payment';
 import { reviewClosed, selectReview } from '../../store/payments/paymentsSlice';
 import { Button } from '../../components/Button/Button';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { showToast } from '../../components/Toast/Toast';
+import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { figuresOf } from './figuresOf';
 import { ReviewFigures } from './ReviewFigures';
+import { ReviewRemarks } from './ReviewRemarks';
 
 /** Mounted once, above every screen. It rises whenever the store holds a signed payment of any kind. */
 export function ReviewSheet() {
@@ -16,9 +21,13 @@ export function ReviewSheet() {
   const dispatch = useAppDispatch();
   const confirmPayment = useConfirmPayment();
   const review = useAppSelector(selectReview);
+  const [acceptedFeeOf, setAcceptedFeeOf] = useState<number>();
   if (!review || review.step === 'preparing') return null;
 
-  const { step, prepared, request } = review;
+  const { step, prepared, request, progress } = review;
+  const figures = figuresOf(prepared);
+  // A cancellation has no amount but its own coin.
+  const isDear = !prepared.attempt.cancels && needsSecondLook(figures.fee, figures.amount);
   const kind = prepared.attempt.cancels
     ? 'cancel'
     : isToItself(prepared.attempt)
@@ -26,6 +35,9 @@ export function ReviewSheet() {
       : prepared.intent.kind;
   const sent =
     kind === 'move' ? 'review.moving' : isOutgoing(prepared) ? 'review.sent' : 'review.onItsWay';
+  const sending = progress
+    ? t('review.sendingPart', { number: progress.done + 1, total: progress.count })
+    : t('review.sending');
 
   async function confirm() {
     try {
@@ -33,6 +45,7 @@ export function ReviewSheet() {
       if (outcome === 'declined') return;
       if (kind === 'cancel') showToast(t('review.cancelling'), 'info');
       else if (outcome === 'sent') showToast(t(sent));
+      else if (outcome === 'partly') showToast(t('review.partly'), 'warning');
       else showToast(t('review.checking'), 'warning');
     } catch (error) {
       showToast(describeProblem(toProblem(error)), 'danger');
@@ -46,9 +59,21 @@ export function ReviewSheet() {
       dismissible={step === 'ready'}
       onClose={() => dispatch(reviewClosed())}
     >
-      <ReviewFigures key={request} prepared={prepared} />
+      <ReviewFigures key={request} prepared={prepared} figures={figures} />
+      <ReviewRemarks prepared={prepared} figures={figures} />
+      {isDear && (
+        <SwitchRow
+          icon="alert"
+          title={t('review.acceptFee')}
+          caption={t('review.feeShare', { percent: `${(figures.fee * 100n) / figures.amount}` })}
+          disabled={step !== 'ready'}
+          value={acceptedFeeOf === request}
+          onChange={(isAccepted) => setAcceptedFeeOf(isAccepted ? request : undefined)}
+        />
+      )}
       <Button
-        label={t(step === 'sending' ? 'review.sending' : 'common.confirm')}
+        label={step === 'sending' ? sending : t('common.confirm')}
+        disabled={isDear && acceptedFeeOf !== request}
         busy={step !== 'ready'}
         onPress={confirm}
       />

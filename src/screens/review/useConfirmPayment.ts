@@ -15,7 +15,8 @@ export function useConfirmPayment() {
     if (kind === 'claim') dispatch(walletSelected({ walletId }));
     const endsInLinks = outcome === 'sent' && (kind === 'link' || kind === 'reclaim');
     router.dismissTo(ROUTES.home);
-    router.push(endsInLinks ? ROUTES.links : ROUTES.history);
+    // Home says what has gone, and offers the rest.
+    if (outcome !== 'partly') router.push(endsInLinks ? ROUTES.links : ROUTES.history);
     return outcome;
   };
 }

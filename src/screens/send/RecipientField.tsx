@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { SendForm } from './useSendForm';
+import { NO_PAYEE } from '../../hooks/payment/PaymentValues';
 import { useAppSelector, useServices } from '../../hooks/store';
 import { selectContactNameOf } from '../../store/contacts/contactsSlice';
 import { ContactPicker } from './ContactPicker';
@@ -8,10 +9,11 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/TextField/TextField';
 
-export function RecipientField({ form }: { form: SendForm }) {
+export function RecipientField({ form, position }: { form: SendForm; position: number }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const { recipient, request } = form.values;
+  const { recipient, request } = form.payees[position] ?? NO_PAYEE;
+  const take = (text: string) => form.takeRecipient(position, text);
   const claimedName = request?.recipientName;
   const contactName = useAppSelector(selectContactNameOf)({ address: recipient });
   const claim = claimedName ? t('send.claimedName', { name: claimedName.slice(0, 80) }) : undefined;
@@ -25,12 +27,16 @@ export function RecipientField({ form }: { form: SendForm }) {
       multiline
       numberOfLines={isLong ? Math.ceil(4 * fontScale) : 1}
       submitBehavior="blurAndSubmit"
-      label={t('send.recipient')}
+      label={
+        form.payees.length === 1
+          ? t('send.recipient')
+          : t('send.nthRecipient', { number: position + 1 })
+      }
       value={recipient}
-      error={form.errorOf('recipient')}
+      error={form.errorOf('recipient', position)}
       hint={recipient === '' ? t('send.recipientHint') : whose}
-      onChangeText={form.editRecipient}
-      onBlur={form.leaveRecipient}
+      onChangeText={(text) => form.editRecipient(position, text)}
+      onBlur={() => form.leaveRecipient(position)}
       action={
         recipient === '' ? (
           <>
@@ -38,18 +44,16 @@ export function RecipientField({ form }: { form: SendForm }) {
               compact
               variant="text"
               label={t('common.paste')}
-              onPress={() =>
-                clipboard.paste().then(form.takeRecipient, () => form.touch('recipient'))
-              }
+              onPress={() => clipboard.paste().then(take, () => form.touch('recipient', position))}
             />
-            <ContactPicker onPick={form.takeRecipient} />
+            <ContactPicker onPick={take} />
           </>
         ) : (
           <IconButton
             icon="close"
             color="muted"
             label={t('common.clear')}
-            onPress={() => form.takeRecipient('')}
+            onPress={() => take('')}
           />
         )
       }

@@ -7,7 +7,8 @@ import { Chips } from '../../components/Chips/Chips';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Notice } from '../../components/Notice/Notice';
 import { PaymentScreen } from '../../components/PaymentScreen/PaymentScreen';
-import { RecipientField } from './RecipientField';
+import { Row } from '../../components/Row/Row';
+import { Recipients } from './Recipients';
 
 const TABS = ['address', 'link'] as const;
 
@@ -24,6 +25,21 @@ function Send({ walletId }: { walletId: string }) {
     <PaymentScreen
       title={t('send.title')}
       form={form}
+      moreOptions={(close) =>
+        form.tab === 'address' &&
+        form.payees.length === 1 && (
+          <Row
+            compact
+            icon="add"
+            title={t('send.addRecipient')}
+            caption={t('send.addRecipientHint')}
+            onPress={() => {
+              close();
+              form.addPayee();
+            }}
+          />
+        )
+      }
       action={
         <IconButton icon="scan" label={t('scan.title')} onPress={() => router.push(ROUTES.scan)} />
       }
@@ -36,7 +52,7 @@ function Send({ walletId }: { walletId: string }) {
         onChange={form.chooseTab}
       />
       {form.tab === 'address' ? (
-        <RecipientField form={form} />
+        <Recipients form={form} />
       ) : (
         <Notice icon="link" message={t('send.linkHint')} />
       )}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isClaimLink } from '../../monero/link/claimLink';
-import { parsePaymentRequest } from '../../monero/uri';
+import { readPayees } from '../../monero/payees';
+import { WalletError } from '../../monero/WalletError';
 import { prepareLink } from '../../store/links/prepareLink';
 import { resolveRecipient } from '../../store/names/resolveRecipient';
 import { preparePayment } from '../../store/payments/preparePayment';
@@ -8,13 +9,10 @@ import { problemOf } from '../../utils/problemOf';
 import { sendOpenings, type SendOpening } from '../../hooks/payTo';
 import { useAppDispatch } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import { checkRecipient, useOpenLink } from '../../hooks/useOpenLink';
-import { entryOf, knownAmount, NO_AMOUNT } from '../../hooks/payment/AmountEntry';
-import {
-  EMPTY_PAYMENT,
-  type PaymentValues,
-  usePaymentForm,
-} from '../../hooks/payment/usePaymentForm';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { EMPTY_PAYMENT, NO_PAYEE, withPayees } from '../../hooks/payment/PaymentValues';
+import { usePaymentForm } from '../../hooks/payment/usePaymentForm';
+import { needsSpreading, spread, withRecipient } from './spread';
 
 const PASTED_LENGTH = 12;
 
@@ -28,74 +26,83 @@ export function useSendForm(walletId: string) {
 
   const form = usePaymentForm({
     walletId,
-    checkRecipient: tab === 'address' ? checkRecipient : undefined,
-    async prepare(fields, recipient, isWanted) {
+    checkRecipient: tab === 'address' ? readPayees : undefined,
+    async prepare({ fields, payees, isWanted }) {
       if (tab === 'link') return dispatch(prepareLink(fields));
-      const { address, alias } = await dispatch(resolveRecipient(recipient));
-      const { amount, ...order } = fields;
-      if (isWanted())
-        await dispatch(preparePayment({ ...order, recipients: [{ address, amount, alias }] }));
+      const recipients = [];
+      for (const { recipient, amount } of payees) {
+        const number = recipients.length + 1;
+        const { address, alias } = await dispatch(resolveRecipient(recipient)).catch((error) => {
+          throw error instanceof WalletError
+            ? new WalletError(error.code, { ...error.details, number })
+            : error;
+        });
+        if (!isWanted()) return;
+        recipients.push({ address, amount, alias });
+      }
+      const { account, coins, level, memo } = fields;
+      await dispatch(preparePayment({ walletId, account, coins, level, memo, recipients }));
     },
   });
+  const { payees } = form.values;
 
-  /** What an earlier request asked for goes when its recipient does, unless the user has changed it. */
-  function withoutRequest(values: PaymentValues): PaymentValues {
-    const { request, amount, memo } = values;
-    const isRequested = !!request?.amount && request.amount === knownAmount(amount, decimalMark);
-    return {
-      ...values,
-      request: null,
-      amount: isRequested ? NO_AMOUNT : amount,
-      memo: memo === request?.description ? '' : memo,
-    };
-  }
-
-  /** For a whole text: pasted, scanned, picked or opened. A request spreads over the fields. */
-  function takeRecipient(text: string, base = form.values) {
+  /** For a whole text: pasted, scanned, picked or opened. It spreads over the fields. */
+  function takeRecipient(position: number, text: string, base = form.values) {
     if (isClaimLink(text) && !problemOf(() => openLink(text))) return;
-    form.touch('recipient', text !== '');
-    const request = problemOf(() => parsePaymentRequest(text)) ? null : parsePaymentRequest(text);
-    form.change({
-      ...withoutRequest(base),
-      recipient: request?.address ?? text,
-      request,
-      ...(request?.amount && { amount: entryOf(request.amount, decimalMark) }),
-      ...(request?.description && { memo: request.description }),
-    });
+    const values = spread(base, position, text, decimalMark);
+    form.change(values);
+    // A slip on any line of a list shows at once.
+    form.touchPayees(
+      values.payees.map(({ recipient, amount }) => ({
+        recipient: recipient !== '',
+        amount: amount.text !== '',
+      })),
+    );
   }
 
   const receive = useEffectEvent((opening: SendOpening) => {
     setTab(opening.tab);
     if (opening.tab === 'link') return form.change();
-    takeRecipient(opening.text, opening.startsAfresh ? EMPTY_PAYMENT : form.values);
+    if (opening.startsAfresh) return takeRecipient(0, opening.text, EMPTY_PAYMENT);
+    // Among several recipients, a scan adds one and replaces none.
+    const blank = payees.findIndex(({ recipient }) => recipient === '');
+    takeRecipient(blank >= 0 ? blank : payees.length > 1 ? payees.length : 0, opening.text);
   });
   useEffect(() => sendOpenings.deliverTo(receive), []);
-
-  const { recipient } = form.values;
-  /** A request that was typed by hand has not been spread yet. */
-  const holdsRequest =
-    tab === 'address' && /[:?]/.test(recipient) && !problemOf(() => parsePaymentRequest(recipient));
 
   return {
     ...form,
     tab,
-    takeRecipient: (text: string) => takeRecipient(text),
+    takeRecipient: (position: number, text: string) => takeRecipient(position, text),
     chooseTab(chosen: typeof tab) {
       form.change();
       setTab(chosen);
     },
-    editRecipient(text: string) {
-      // A request is read only when whole: `tx_amount=1` may be on its way to 1.5.
-      if (isPasted(recipient, text)) return takeRecipient(text);
-      form.touch('recipient', false);
-      form.change({ ...withoutRequest(form.values), recipient: text });
+    addPayee() {
+      form.change({ payees: [...payees, NO_PAYEE] });
     },
-    leaveRecipient() {
-      if (holdsRequest) takeRecipient(recipient);
-      else form.touch('recipient', recipient !== '');
+    removePayee(position: number) {
+      form.touchPayees([]);
+      form.change({ payees: withPayees(payees, position, []) });
+    },
+    editRecipient(position: number, text: string) {
+      // A request is read only when whole: `tx_amount=1` may be on its way to 1.5.
+      if (isPasted(payees[position]?.recipient ?? '', text)) return takeRecipient(position, text);
+      form.touch('recipient', position, false);
+      form.change(withRecipient(form.values, position, text, decimalMark));
+    },
+    leaveRecipient(position: number) {
+      const recipient = payees[position]?.recipient ?? '';
+      if (needsSpreading(recipient)) takeRecipient(position, recipient);
+      else form.touch('recipient', position, recipient !== '');
     },
     /** Shows what a typed request asks for before anything is prepared from it. */
-    submit: () => (holdsRequest ? takeRecipient(recipient) : form.submit()),
+    submit() {
+      const position = payees.findIndex(({ recipient }) => needsSpreading(recipient));
+      const typed = payees[position];
+      if (tab === 'address' && typed) takeRecipient(position, typed.recipient);
+      else form.submit();
+    },
   };
 }
 

@@ -4,6 +4,7 @@ import { ROUTES } from '../../constants/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
+import { selectAccounts } from '../../store/ledger/ledgerSelectors';
 import { selectIsTorEnabled } from '../../store/network/networkSelectors';
 import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import { CardGroup } from '../../components/Card/Card';
@@ -25,6 +26,7 @@ export function SettingsScreen() {
   const dispatch = useAppDispatch();
   const wallet = useActiveWallet();
   const preferences = useAppSelector(selectPreferences);
+  const hasAccounts = useAppSelector((state) => selectAccounts(state, wallet.id).length > 1);
   const isTorEnabled = useAppSelector(selectIsTorEnabled);
 
   return (
@@ -32,6 +34,8 @@ export function SettingsScreen() {
       <Section title={wallet.name}>
         <CardGroup>
           <LinkRow to="viewSeed" title={t('viewSeed.title')} icon="key" />
+          <LinkRow to="coins" title={t('coins.title')} icon="coins" />
+          {hasAccounts && <LinkRow to="accounts" title={t('accounts.title')} icon="list" />}
           <LinkRow to="rescan" title={t('rescan.title')} icon="search" />
         </CardGroup>
       </Section>

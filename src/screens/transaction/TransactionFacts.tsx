@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
+import { useSourceNames } from '../../hooks/useSourceNames';
 import { confirmationsOf } from '../../monero/chain';
+import { selectContactNameOf } from '../../store/contacts/contactsSlice';
 import { setMemo } from '../../store/history/setMemo';
 import type { HistoryRow } from '../../monero/ledger/rows';
 import { indexKey } from '../../monero/ledger/addressBook';
@@ -27,6 +29,8 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
       paidKeys.includes(indexKey(entry)) &&
       !row.recipients.some((it) => it.address === entry.address),
   );
+  const { placeOf } = useSourceNames(walletId);
+  const contactNameOf = useAppSelector(selectContactNameOf);
   const isNotPaid = row.status === 'notPaid';
 
   return (
@@ -62,6 +66,9 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
       <DetailList>
         {row.recipients.map(({ address, alias, amount }, position) => (
           <Detail key={position} label={t('review.to')} action={<CopyButton text={address} />}>
+            {row.recipients.length > 1 && !!contactNameOf({ address, alias }) && (
+              <Text variant="captionBold">{contactNameOf({ address, alias })}</Text>
+            )}
             {!!alias && <Text variant="captionBold">{alias}</Text>}
             <AddressText value={address} />
             {(row.kind === 'move' || row.recipients.length > 1) && (
@@ -72,13 +79,7 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
         {paid.map(({ account, index, address, label }) => (
           <Detail
             key={address}
-            label={
-              account > 0
-                ? t('transaction.accountSubaddress', { account, index })
-                : index > 0
-                  ? t('receive.subaddress', { index })
-                  : t('transaction.primaryAddress')
-            }
+            label={placeOf({ account, index })}
             action={<CopyButton text={address} />}
           >
             {label !== '' && <Text variant="captionBold">{label}</Text>}

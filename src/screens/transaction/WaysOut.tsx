@@ -74,7 +74,11 @@ export function WaysOut({
           {canPayAgain && (
             <Row
               icon="send"
-              title={t('transaction.payAgain')}
+              title={t(
+                reason.code === 'paymentFeeTooLow'
+                  ? 'transaction.payAgainHigher'
+                  : 'transaction.payAgain',
+              )}
               caption={t('transaction.payAgainHint')}
               disabled={busy}
               onPress={() => run(() => dispatch(preparePayAgain(paymentId)))}

@@ -9,6 +9,8 @@ import { useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import type { Wallet } from '../../store/wallets/Wallet';
 import { selectWallets } from '../../store/wallets/walletSelectors';
+import { selectAccounts } from '../../store/ledger/ledgerSelectors';
+import { AccountPicker } from '../../components/AccountPicker/AccountPicker';
 import { CardGroup } from '../../components/Card/Card';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Icon } from '../../components/Icon/Icon';
@@ -18,6 +20,8 @@ import { PaymentScreen } from '../../components/PaymentScreen/PaymentScreen';
 import { Screen } from '../../components/Screen/Screen';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Text } from '../../components/Text/Text';
+import { UnfinishedTransfer } from '../../components/UnfinishedTransfer/UnfinishedTransfer';
+import { TransferOptions } from './TransferOptions';
 import { TransferWalletRow } from './TransferWalletRow';
 
 export function TransferScreen() {
@@ -41,6 +45,7 @@ function Transfer({ active, others }: { active: Wallet; others: [Wallet, ...Wall
   const { t } = useTranslation();
   const { form, source, target, other, swap, chooseOther } = useTransferForm(active, others);
   const [isChoosing, setIsChoosing] = useState(false);
+  const targetAccounts = useAppSelector((state) => selectAccounts(state, target.id));
 
   function renderSide(label: string, wallet: Wallet) {
     const hasChoice = wallet === other && others.length > 1;
@@ -59,7 +64,12 @@ function Transfer({ active, others }: { active: Wallet; others: [Wallet, ...Wall
   }
 
   return (
-    <PaymentScreen title={t('transfer.title')} form={form}>
+    <PaymentScreen
+      title={t('transfer.title')}
+      form={form}
+      moreOptions={() => <TransferOptions form={form} />}
+    >
+      <UnfinishedTransfer walletId={source.id} />
       <View>
         {renderSide(t('review.from'), source)}
         <Swap>
@@ -67,6 +77,15 @@ function Transfer({ active, others }: { active: Wallet; others: [Wallet, ...Wall
         </Swap>
         {renderSide(t('review.to'), target)}
       </View>
+      {targetAccounts.length > 1 && (
+        <AccountPicker
+          walletId={target.id}
+          label={t('accounts.into')}
+          accounts={targetAccounts}
+          value={form.values.targetAccount ?? 0}
+          onChange={(targetAccount) => form.change({ targetAccount })}
+        />
+      )}
       <Sheet
         open={isChoosing}
         title={t('transfer.otherWallet')}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { prepareTransfer } from '../../store/payments/preparePayment';
+import { prepareTransfer } from '../../store/payments/prepareTransfer';
 import type { Wallet } from '../../store/wallets/Wallet';
 import { useAppDispatch } from '../../hooks/store';
-import { NO_AMOUNT } from '../../hooks/payment/AmountEntry';
+import { NO_PAYEE, type PaymentValues } from '../../hooks/payment/PaymentValues';
 import { usePaymentForm } from '../../hooks/payment/usePaymentForm';
 
 /** Between the active wallet and one of `others`, in either direction. */
@@ -15,12 +15,20 @@ export function useTransferForm(active: Wallet, others: [Wallet, ...Wallet[]]) {
 
   const form = usePaymentForm({
     walletId: source.id,
-    prepare: (fields) => dispatch(prepareTransfer({ ...fields, targetWalletId: target.id })),
+    sweeps: true,
+    prepare: ({ fields, values: { parts, apart, targetAccount } }) =>
+      dispatch(
+        prepareTransfer({ ...fields, parts, apart, targetAccount, targetWalletId: target.id }),
+      ),
   });
 
-  /** Max and the account were chosen for one wallet, and must not pass to another. */
-  const changeSource = () =>
-    form.change({ account: null, ...(form.values.amount.isMax && { amount: NO_AMOUNT }) });
+  /** Max, the account and the coins were chosen for one wallet, and must not pass to another. */
+  const forNewSource: Partial<PaymentValues> = {
+    account: undefined,
+    coins: undefined,
+    ...(form.values.payees[0].amount.isMax && { payees: [NO_PAYEE] }),
+  };
+  const forNewTarget = { targetAccount: undefined };
 
   return {
     form,
@@ -28,12 +36,11 @@ export function useTransferForm(active: Wallet, others: [Wallet, ...Wallet[]]) {
     target,
     other,
     swap() {
-      changeSource();
+      form.change({ ...forNewSource, ...forNewTarget });
       setIsInward(!isInward);
     },
     chooseOther(walletId: string) {
-      if (isInward) changeSource();
-      else form.change();
+      form.change(isInward ? forNewSource : forNewTarget);
       setOtherId(walletId);
     },
   };

@@ -1,6 +1,6 @@
 import type { AtomicText } from '../../monero/amount';
 import type { SignedTransaction } from '../../monero/ledger/checkSigned';
-import type { FeeLevel } from '../../monero/ledger/Payment';
+import type { FeeLevel, FeeQuotes } from '../../monero/ledger/fees';
 
 export interface PaymentOrder {
   walletId: string;
@@ -8,10 +8,12 @@ export interface PaymentOrder {
   coins: string[];
   /** Up to 15. `'max'` sends all of the coins, less the fee. It and a payment id stand alone. */
   recipients: { address: string; amount: AtomicText | 'max' }[];
+  /** Pays the only recipient in this many equal outputs. */
+  parts?: number;
   /** Unset, `wallet2` chooses by how full the blocks are. */
   level?: FeeLevel;
-  /** Atomic units a byte. A dearer node is refused with `feeTooHigh`. */
-  maxFeeRate: number;
+  /** For each level, in atomic units a byte. A dearer node is refused with `feeTooHigh`. */
+  maxFeeRates: number[];
 }
 
 export interface UnsignedTransaction {
@@ -22,17 +24,24 @@ export interface UnsignedTransaction {
   fee: AtomicText;
   change: AtomicText;
   weight: number;
+  level: FeeLevel;
 }
 
 export type BroadcastAnswer =
   { accepted: true } | { accepted: false; reason: 'doubleSpend' | 'feeTooLow' | 'invalid' };
 
 export interface PaymentCalls {
+  /** Asks the node what a transaction with this many outputs costs. `cancelPayments` ends it. */
+  quoteFees(params: {
+    walletId: string;
+    outputs: number;
+    maxFeeRates: number[];
+  }): Promise<FeeQuotes>;
+
   /**
    * Has `wallet2` choose the inputs, decoys and fee of exactly one transaction. It needs the node and
-   * the view key, holds up no other call, and stores only the rings. Rejects with `notEnoughFunds`
-   * (details: `fee` with one input, and `feePerInput`), `paymentTooLarge`, `feeTooHigh`, or the
-   * node's fault.
+   * the view key, holds up no other call, and stores only the rings. Rejects with `notEnoughFunds`,
+   * `paymentTooLarge`, `feeTooHigh`, or the node's fault.
    */
   buildPayment(order: PaymentOrder): Promise<UnsignedTransaction>;
 

@@ -66,13 +66,6 @@ export const changeLedger =
       }),
     );
 
-/** With all of the wallet's confirmed transactions. */
-export const readWholeLedger = (walletId: string) =>
-  readLedger(walletId, async (view, records) => ({
-    view,
-    chain: await records.readChain(0, view.facts.head.count),
-  }));
-
 const open =
   (walletId: string): AppThunk<Promise<LedgerRecords>> =>
   async (dispatch, getState, services) => {

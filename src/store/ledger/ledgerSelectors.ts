@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { accountsIn } from '../../monero/ledger/addressBook';
 import { NO_FACTS, type WalletFacts } from '../../monero/ledger/facts';
 import { type TrackedPayment, trackPayments } from '../../monero/ledger/paymentState';
 import { viewOf } from '../../monero/ledger/view';
@@ -41,6 +42,15 @@ export const selectHasFigures = (state: RootState, walletId: string) =>
 
 export const selectBalance = (state: RootState, walletId: string) =>
   selectView(state, walletId).balance;
+
+/** A wallet with one account shows no sign of accounts. */
+export const selectAccounts = createSelector(
+  [
+    (state: RootState, walletId: string) => selectFacts(state, walletId).digest.highestPaid,
+    (state: RootState, walletId: string) => selectFacts(state, walletId).choices.accountNames,
+  ],
+  accountsIn,
+);
 
 /** Send and Transfer offer a choice only when there are several. */
 export const selectFundedAccounts = createSelector([selectBalance], ({ accounts }) =>

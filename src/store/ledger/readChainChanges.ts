@@ -15,7 +15,7 @@ interface Reading {
 /** What the engine has found, as a change set. Null while the stored facts are the better ones. */
 export async function readChainChanges(
   services: Services,
-  { head, digest, subaddresses: book }: WalletFacts,
+  facts: WalletFacts,
   { walletId, after, tipHeight, staleAt }: Reading,
 ): Promise<ChangeSet | null> {
   const changes = await services.engine.readChanges({ walletId, after });
@@ -23,8 +23,8 @@ export async function readChainChanges(
   if (!changes.hasKeyImages) throw new WalletError('walletLocked');
   const atTip = tipHeight !== null && changes.height >= tipHeight;
   // A rescan or a rebuild shows nothing until it has caught up with what the user has seen.
-  if (!atTip && changes.height < head.height) return null;
-  const entries = entriesAfter(book, [...changes.added, ...changes.pool], digest.highestPaidIndex);
+  if (!atTip && changes.height < facts.head.height) return null;
+  const entries = entriesAfter(facts, [...changes.added, ...changes.pool]);
   return {
     chain: { ...changes, atTip, staleAt },
     subaddresses: await withAddresses(services, walletId, entries),

@@ -3,7 +3,7 @@ import { addNamed } from '../../../tests/support/keyedApp';
 import { pass } from '../../../tests/support/syncingApp';
 import { xmr } from '../../../tests/support/xmr';
 import { readHistory } from '../history/readHistory';
-import { prepareTransfer } from '../payments/preparePayment';
+import { prepareTransfer } from '../payments/prepareTransfer';
 import { selectIsSynced } from '../sync/syncSelectors';
 import { selectBalance } from './ledgerSelectors';
 

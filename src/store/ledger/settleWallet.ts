@@ -35,8 +35,8 @@ export const readyAddress =
   (walletId: string): AppThunk<Promise<void>> =>
   (dispatch, _getState, services) =>
     dispatch(
-      changeLedger(walletId, async ({ facts: { subaddresses: book, digest } }) => {
-        const entries = entriesAfter(book, [], digest.highestPaidIndex);
+      changeLedger(walletId, async ({ facts }) => {
+        const entries = entriesAfter(facts, []);
         return { subaddresses: await withAddresses(services, walletId, entries) };
       }),
     );

@@ -1,10 +1,12 @@
 import { parseAddress } from '../../monero/address';
 import { atomicText, sumAtomic } from '../../monero/amount';
+import { atMostNormal } from '../../monero/ledger/fees';
 import type { PaymentIntent } from '../../monero/ledger/Payment';
 import { claimFeeFor } from '../../monero/link/claimFee';
 import { WalletError } from '../../monero/WalletError';
 import { type PaymentFields, reviewPayment } from '../payments/preparePayment';
-import { buildFrom, buildPayment, type BuiltPayment, signPayment } from '../payments/signPayment';
+import { buildPayment } from '../payments/buildPayment';
+import { buildFrom, type BuiltPayment, signPayment } from '../payments/signPayment';
 import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 
@@ -15,7 +17,8 @@ export const prepareLink =
     dispatch(
       reviewPayment(async () => {
         const trial = await dispatch(buildTrial(fields));
-        return dispatch(signPayment(await dispatch(buildFunding(trial))));
+        const funding = await dispatch(buildFunding(trial));
+        return dispatch(signPayment({ ...funding, stays: trial.stays }));
       }),
     );
 
@@ -33,7 +36,10 @@ const buildTrial =
     );
 
     const [fee, change] = [BigInt(trial.transaction.fee), BigInt(trial.transaction.change)];
-    const claimFee = claimFeeFor(fee, trial.transaction.weight);
+    const claimFee = claimFeeFor(
+      atMostNormal(fee, trial.transaction.level),
+      trial.transaction.weight,
+    );
     const intent: PaymentIntent = {
       ...trial.intent,
       recipients: [
@@ -45,7 +51,9 @@ const buildTrial =
       throw new WalletError('notEnoughFunds');
     }
     const inputsSuffice = amount === 'max' || change >= claimFee + fee;
-    return inputsSuffice ? { ...trial, intent } : dispatch(buildPayment(intent));
+    return inputsSuffice
+      ? { ...trial, intent }
+      : dispatch(buildPayment({ ...intent, account: fields.account, coins: fields.coins }));
   };
 
 const buildFunding =

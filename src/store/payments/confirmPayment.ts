@@ -12,20 +12,25 @@ import { broadcastPayment } from './broadcastPayment';
 import {
   paymentStored,
   type PreparedPayment,
+  reviewAdvanced,
   reviewEnded,
   reviewMoved,
   selectReview,
+  transactionsOf,
 } from './paymentsSlice';
 
-/** `declined`: the PIN was not given, or this was a second tap, and nothing happened. */
-export type ConfirmOutcome = 'sent' | 'checking' | 'declined';
+/**
+ * `declined`: the PIN was not given, or this was a second tap, and nothing happened.
+ * `partly`: of several transactions, the later ones were neither stored nor sent.
+ */
+export type ConfirmOutcome = 'sent' | 'checking' | 'partly' | 'declined';
 
 /**
- * Sends the transaction on Review, after PIN or biometrics. It rejects only if nothing has left the
+ * Sends the transactions on Review, after PIN or biometrics. It rejects only if nothing has left the
  * phone, or a block has already decided against it. Any other fault ends as "checking".
  */
 export const confirmPayment =
-  (): AppThunk<Promise<ConfirmOutcome>> => async (dispatch, getState, services) => {
+  (): AppThunk<Promise<ConfirmOutcome>> => async (dispatch, getState) => {
     const review = selectReview(getState());
     if (review?.step !== 'ready') return 'declined';
     const { request, prepared } = review;
@@ -38,20 +43,33 @@ export const confirmPayment =
     }
 
     dispatch(reviewMoved({ ...review, step: 'sending' }));
+    const all = transactionsOf(prepared);
     try {
-      await services.background.finish(dispatch(storePayment(prepared)));
-      dispatch(paymentStored(prepared.intent.kind));
-      const { replaces, attempt } = prepared;
-      await dispatch(
-        broadcastPayment(replaces ?? attempt.txid, { isFirst: replaces === undefined }),
-      );
-      const stored = selectPayment(getState(), attempt.txid);
-      if (stored?.state.status === 'notPaid') throw notInDoubt(stored.state);
-      return stored && doubtOf(stored.state) ? 'checking' : 'sent';
+      // One at a time, so that after a kill each is either on record or has never left.
+      for (const [done, next] of all.entries()) {
+        dispatch(reviewAdvanced({ request, done, count: all.length }));
+        const outcome = await dispatch(send(next)).catch((error: unknown) =>
+          done === 0 ? Promise.reject(error) : ('partly' as const),
+        );
+        if (outcome !== 'sent') return done < all.length - 1 ? 'partly' : outcome;
+      }
+      return 'sent';
     } finally {
       dispatch(reviewEnded({ request }));
       dispatch(syncRequested());
     }
+  };
+
+const send =
+  (prepared: PreparedPayment): AppThunk<Promise<'sent' | 'checking'>> =>
+  async (dispatch, getState, { background }) => {
+    await background.finish(dispatch(storePayment(prepared)));
+    dispatch(paymentStored(prepared.intent.kind));
+    const { replaces, attempt } = prepared;
+    await dispatch(broadcastPayment(replaces ?? attempt.txid, { isFirst: replaces === undefined }));
+    const stored = selectPayment(getState(), attempt.txid);
+    if (stored?.state.status === 'notPaid') throw notInDoubt(stored.state);
+    return stored && doubtOf(stored.state) ? 'checking' : 'sent';
   };
 
 const storePayment =
@@ -59,11 +77,11 @@ const storePayment =
   async (dispatch, getState, { clock }) => {
     const { intent, attempt, sealedTransactionKey, targetSubaddress } = prepared;
     const { walletId, targetWalletId, kind, memo } = intent;
+    const subaddresses = targetSubaddress && [targetSubaddress];
     try {
       // The target first: without the payment, its note and its used address do no harm.
       if (targetWalletId) {
         const notes = { [attempt.txid]: { kind, memo, otherWalletId: walletId } };
-        const subaddresses = targetSubaddress && [targetSubaddress];
         await dispatch(changeLedger(targetWalletId, () => ({ notes, subaddresses })));
       }
       await dispatch(
@@ -75,6 +93,7 @@ const storePayment =
             prepared,
             clock.now(),
           ),
+          subaddresses: targetWalletId ? undefined : subaddresses,
           also: [
             putRecord(COLLECTIONS.transactionKeys, walletId, attempt.txid, sealedTransactionKey),
           ],

@@ -3,6 +3,7 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Confirmation } from '../../monero/ledger/confirm';
 import type { Subaddress } from '../../monero/ledger/facts';
 import type { PaymentKind } from '../../monero/ledger/Payment';
+import type { Stays } from '../../monero/ledger/purse';
 import { keysDropped } from '../security/securitySlice';
 import type { RootState } from '../types';
 import { walletDeleted } from '../wallets/walletsSlice';
@@ -12,11 +13,27 @@ export interface PreparedPayment extends Confirmation {
   sealedTransactionKey: string;
   /** The fresh subaddress that a transfer pays, which its target keeps once it is confirmed. */
   targetSubaddress?: Subaddress;
+  /** The sources of its inputs, if it joins any that were apart. */
+  joins: string[];
+  /** What Max leaves in the wallet. */
+  stays?: Stays;
+  /** The further transactions that the same Review shows, and the same PIN approves. */
+  following?: PreparedPayment[];
 }
 
-export type Review =
-  | { step: 'preparing'; request: number }
-  | { step: 'ready' | 'approving' | 'sending'; request: number; prepared: PreparedPayment };
+export function transactionsOf(prepared: PreparedPayment): PreparedPayment[] {
+  return [prepared, ...(prepared.following ?? [])];
+}
+
+/** Of the signing or sending of several transactions. */
+interface Progress {
+  done: number;
+  count: number;
+}
+
+export type Review = { request: number; progress?: Progress } & (
+  { step: 'preparing' } | { step: 'ready' | 'approving' | 'sending'; prepared: PreparedPayment }
+);
 
 interface PaymentsState {
   review: Review | null;
@@ -45,6 +62,10 @@ export const paymentsSlice = createSlice({
     reviewMoved(state, { payload }: PayloadAction<Review>) {
       if (state.review?.request === payload.request) state.review = payload;
     },
+    reviewAdvanced(state, { payload }: PayloadAction<Progress & { request: number }>) {
+      const { request, done, count } = payload;
+      if (state.review?.request === request && count > 1) state.review.progress = { done, count };
+    },
     reviewEnded(state, { payload }: PayloadAction<{ request: number }>) {
       if (state.review?.request === payload.request) state.review = null;
     },
@@ -63,7 +84,13 @@ export const paymentsSlice = createSlice({
       }),
 });
 
-export const { paymentPosted, reviewRequested, reviewMoved, reviewEnded, reviewClosed } =
-  paymentsSlice.actions;
+export const {
+  paymentPosted,
+  reviewRequested,
+  reviewMoved,
+  reviewAdvanced,
+  reviewEnded,
+  reviewClosed,
+} = paymentsSlice.actions;
 
 export const selectReview = (state: RootState) => state.payments.review;

@@ -1,11 +1,7 @@
-import { parseAddress } from '../../monero/address';
-import type { Subaddress } from '../../monero/ledger/facts';
-import type { PaymentIntent } from '../../monero/ledger/Payment';
-import { WalletError } from '../../monero/WalletError';
-import { readLedger } from '../ledger/changeLedger';
-import { selectCurrentSubaddress } from '../receive/receiveSelectors';
-import { nextSubaddress } from '../receive/subaddresses';
+import type { AtomicText } from '../../monero/amount';
+import type { Order } from '../../monero/ledger/purse';
 import type { AppThunk } from '../types';
+import { buildPayment } from './buildPayment';
 import {
   type PreparedPayment,
   reviewEnded,
@@ -13,14 +9,14 @@ import {
   reviewRequested,
   selectReview,
 } from './paymentsSlice';
-import { buildPayment, signPayment } from './signPayment';
+import { signPayment } from './signPayment';
 
 /** What a payment form gives, but for whom it pays. */
 export interface PaymentFields extends Pick<
-  PaymentIntent,
-  'walletId' | 'account' | 'memo' | 'level'
+  Order,
+  'walletId' | 'account' | 'coins' | 'memo' | 'level'
 > {
-  amount: PaymentIntent['recipients'][number]['amount'];
+  amount: AtomicText | 'max';
 }
 
 /** Opens Review on what `build` signs. Rejects with the reason if there is nothing to review. */
@@ -40,40 +36,11 @@ export const reviewPayment =
     }
   };
 
-/** `coins` are key images. Left out, it may use all that the account can spend. */
 export const preparePayment =
-  (
-    order: Omit<PaymentFields, 'amount'> & Pick<PaymentIntent, 'recipients'>,
-    coins?: string[],
-  ): AppThunk<Promise<void>> =>
+  (order: Omit<PaymentFields, 'amount'> & Pick<Order, 'recipients'>): AppThunk<Promise<void>> =>
   (dispatch) =>
     dispatch(
       reviewPayment(async () =>
-        dispatch(signPayment(await dispatch(buildPayment({ ...order, kind: 'normal' }, coins)))),
+        dispatch(signPayment(await dispatch(buildPayment({ ...order, kind: 'normal' })))),
       ),
     );
-
-export const prepareTransfer =
-  ({ amount, ...order }: PaymentFields & { targetWalletId: string }): AppThunk<Promise<void>> =>
-  (dispatch) =>
-    dispatch(
-      reviewPayment(async () => {
-        const targetSubaddress = await dispatch(freshSubaddress(order.targetWalletId));
-        const recipients = [{ address: parseAddress(targetSubaddress.address), amount }];
-        const built = await dispatch(buildPayment({ ...order, kind: 'transfer', recipients }));
-        return { ...(await dispatch(signPayment(built))), targetSubaddress };
-      }),
-    );
-
-/** Where the look-ahead allows no new subaddress, one that was never paid will do. */
-const freshSubaddress =
-  (walletId: string): AppThunk<Promise<Subaddress>> =>
-  async (dispatch, getState, services) => {
-    const next = await dispatch(
-      readLedger(walletId, ({ facts }) => nextSubaddress(services, walletId, facts)),
-    );
-    if (next) return { ...next, used: true, forTransfer: true };
-    const unused = selectCurrentSubaddress(getState(), walletId);
-    if (!unused) throw new WalletError('walletNotOpen');
-    return { ...unused, used: true };
-  };

@@ -1,57 +1,47 @@
 // What the user can do about a payment in doubt. Each new transaction spends inputs of the old one,
 // so that a chain can hold only one of them.
-import { parseAddress } from '../../monero/address';
 import { minutesUntil } from '../../monero/chain';
+import { isFrozen } from '../../monero/ledger/choices';
 import { type OwnedCoin, unspentCoins } from '../../monero/ledger/coins';
-import { keyImagesOf, newestAttempt, type PaymentIntent } from '../../monero/ledger/Payment';
-import { notInDoubt, waysOut } from '../../monero/ledger/paymentState';
+import { levelAbove } from '../../monero/ledger/fees';
+import { keyImagesOf, newestAttempt } from '../../monero/ledger/Payment';
+import { doubtOf, notInDoubt, waysOut } from '../../monero/ledger/paymentState';
 import { safetyMoveUnderWay } from '../../monero/ledger/secondPayment';
+import { batchesOf, largestFirst } from '../../monero/ledger/selection';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import { changeLedger } from '../ledger/changeLedger';
-import { selectFacts, selectPayment, selectView } from '../ledger/ledgerSelectors';
+import { selectFacts, selectPayment } from '../ledger/ledgerSelectors';
+import { readCoins } from '../ledger/readCoins';
 import type { AppThunk, RootState } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
-import type { PreparedPayment } from './paymentsSlice';
 import { reviewPayment } from './preparePayment';
+import { termsFor } from './quoteFees';
+import { asOneReview, batchHome, MOST_AT_ONCE, signBatches } from './signBatches';
 import { buildFrom, requireSynced, signPayment } from './signPayment';
 
-/** Well within what one transaction can spend. */
-const COINS_PER_MOVE = 100;
-
-/** Largest first. A reorg can have locked them again. */
-function unlockedCoins(state: RootState, walletId: string, keyImages: readonly string[]) {
+/** A reorg can have locked them again. */
+function requireUnlocked(state: RootState, walletId: string, coins: readonly OwnedCoin[]): void {
   requireSynced(state, walletId);
-  const { digest, head } = selectFacts(state, walletId);
-  const wanted = new Set<string | null>(keyImages);
-  const coins = unspentCoins(digest.transactions, head).filter((it) => wanted.has(it.keyImage));
-  const minutes = minutesUntil(Math.max(0, ...coins.map((it) => it.unlockHeight)), head.height);
+  const lastUnlock = coins.reduce((last, { unlockHeight }) => Math.max(last, unlockHeight), 0);
+  const minutes = minutesUntil(lastUnlock, selectFacts(state, walletId).head.height);
   if (minutes > 0) throw new WalletError('fundsLocked', { minutes });
-  return coins.sort((first, second) => Number(BigInt(second.amount) - BigInt(first.amount)));
 }
 
 function inDoubt(state: RootState, paymentId: string, way: 'canPayAgain' | 'canCancel') {
   const tracked = selectPayment(state, paymentId);
   if (!tracked || !waysOut(tracked)?.[way]) throw notInDoubt(tracked?.state);
   const { payment, memo } = tracked;
-  const coins = unlockedCoins(state, payment.intent.walletId, keyImagesOf(newestAttempt(payment)));
-  return { intent: { ...payment.intent, memo }, coins, replaces: payment.id };
+  const { digest, head } = selectFacts(state, payment.intent.walletId);
+  const attempt = newestAttempt(payment);
+  const inputs = new Set<string | null>(keyImagesOf(attempt));
+  const coins = unspentCoins(digest.transactions, head).filter((it) => inputs.has(it.keyImage));
+  requireUnlocked(state, payment.intent.walletId, coins);
+  const wasTooCheap = doubtOf(tracked.state)?.code === 'paymentFeeTooLow';
+  const level = wasTooCheap ? levelAbove(attempt.level ?? 1) : payment.intent.level;
+  return { intent: { ...payment.intent, memo, level }, coins, replaces: payment.id };
 }
 
-/** Sweeps coins of one account back to it. */
-const signSweepHome =
-  (
-    walletId: string,
-    coins: readonly OwnedCoin[],
-    memo: string,
-  ): AppThunk<Promise<PreparedPayment>> =>
-  async (dispatch, _getState, { engine }) => {
-    const account = coins[0]?.account ?? 0;
-    const [own = ''] = await engine.subaddresses({ walletId, account, from: 0, count: 1 });
-    const recipients = [{ address: parseAddress(own), amount: 'max', isOwn: true } as const];
-    const intent: PaymentIntent = { kind: 'normal', walletId, account, recipients, memo };
-    return dispatch(signPayment(await dispatch(buildFrom(intent, coins))));
-  };
-
+/** After a refusal for its fee, it pays that of the next level. */
 export const preparePayAgain =
   (paymentId: string): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
@@ -75,9 +65,10 @@ export const prepareCancel =
     dispatch(
       reviewPayment(async () => {
         const { intent, coins, replaces } = inDoubt(getState(), paymentId, 'canCancel');
-        const sweep = await dispatch(
-          signSweepHome(intent.walletId, coins.slice(0, 1), intent.memo),
-        );
+        const { walletId, memo, level } = intent;
+        const largest = coins.sort(largestFirst).slice(0, 1);
+        const batch = await dispatch(batchHome(walletId, largest, { memo, level }));
+        const sweep = asOneReview(await dispatch(signBatches([batch])));
         return { ...sweep, attempt: { ...sweep.attempt, cancels: true }, replaces };
       }),
     );
@@ -102,24 +93,30 @@ export const prepareSafetyMove =
   (dispatch, getState) =>
     dispatch(
       reviewPayment(async () => {
-        const { lostPayment, leaving } = selectView(getState(), walletId);
-        const moving = new Set(
-          leaving.flatMap(({ spends = [] }) => spends.map((it) => it.keyImage)),
+        const { view, coins: all } = await dispatch(readCoins(walletId));
+        const toMove = new Set<string | null>(view.lostPayment?.toMove);
+        const coins = all.filter(({ keyImage }) => toMove.has(keyImage));
+        requireUnlocked(getState(), walletId, coins);
+        if (coins.length === 0) throw safetyMoveUnderWay();
+
+        const terms = await dispatch(termsFor({ walletId }, 2));
+        const apart = [false, true].flatMap((frozen) =>
+          batchesOf(
+            coins.filter((it) => isFrozen(view.facts.choices, it) === frozen),
+            terms,
+            true,
+          ),
         );
-        const all = unlockedCoins(
-          getState(),
-          walletId,
-          lostPayment?.toMove.filter((it) => !moving.has(it)) ?? [],
-        );
-        if (all.length === 0) throw safetyMoveUnderWay();
-        const coins = all
-          .filter(({ account }) => account === all[0]?.account)
-          .slice(0, COINS_PER_MOVE);
-        return dispatch(signSweepHome(walletId, coins, '')).catch(async (error: unknown) => {
-          if (!hasCode(error, 'notEnoughFunds')) throw error;
+        // Sources that are each too small for a fee can have paid together.
+        const groups = apart.length > 0 ? apart : batchesOf(coins, terms, false);
+        if (groups.length === 0) {
           await dispatch(clearSuspects(walletId, coins));
           throw new WalletError('safetyMoveNeedless');
-        });
+        }
+        const batches = await Promise.all(
+          groups.slice(0, MOST_AT_ONCE).map((group) => dispatch(batchHome(walletId, group))),
+        );
+        return asOneReview(await dispatch(signBatches(batches, terms.level)));
       }),
     );
 

@@ -9,8 +9,9 @@ export const selectSubaddresses = (state: RootState, walletId: string) =>
   selectFacts(state, walletId).subaddresses;
 
 /** Receive's list, newest first. */
-export const selectReceivingSubaddresses = createSelector([selectSubaddresses], (subaddresses) =>
-  subaddresses.filter(isReceiving).reverse(),
+export const selectReceivingSubaddresses = createSelector(
+  [selectSubaddresses, (_state: RootState, _walletId: string, account = 0) => account],
+  (subaddresses, account) => subaddresses.filter((it) => isReceiving(it, account)).reverse(),
 );
 
 /** The one that Receive opens on. Undefined only for the moment in which a new wallet opens. */

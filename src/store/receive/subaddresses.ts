@@ -1,5 +1,10 @@
 import { editTime } from '../../monero/editTime';
-import { indexKey, LOOKAHEAD, MAX_LABEL_LENGTH, nextIndex } from '../../monero/ledger/addressBook';
+import {
+  indexKey,
+  LOOKAHEAD,
+  MAX_LABEL_LENGTH,
+  nextIndices,
+} from '../../monero/ledger/addressBook';
 import type { Subaddress, SubaddressIndex, WalletFacts } from '../../monero/ledger/facts';
 import { checkMemo } from '../../monero/ledger/memo';
 import { WalletError } from '../../monero/WalletError';
@@ -8,23 +13,31 @@ import { changeLedger } from '../ledger/changeLedger';
 import { withAddresses } from '../ledger/readChainChanges';
 import type { AppThunk } from '../types';
 
-/** The first one that was never handed out, or undefined past the look-ahead. It is not stored. */
-export async function nextSubaddress(services: Services, walletId: string, facts: WalletFacts) {
-  const index = nextIndex(facts.subaddresses, facts.digest.highestPaidIndex);
-  if (index === null) return undefined;
-  return (
-    await withAddresses(services, walletId, [{ account: 0, index, label: '', used: false }])
-  )[0];
+/** The first ones that were never handed out: fewer or none past the look-ahead. They are not stored. */
+export function nextSubaddresses(
+  services: Services,
+  walletId: string,
+  { subaddresses, digest }: WalletFacts,
+  account: number,
+  count = 1,
+): Promise<Subaddress[]> {
+  const entries = nextIndices(subaddresses, digest.highestPaid, account, count).map((index) => ({
+    account,
+    index,
+    label: '',
+    used: false,
+  }));
+  return withAddresses(services, walletId, entries);
 }
 
 /** Receive's "New subaddress". Rejects with `subaddressGap` where a restore would miss its payments. */
 export const newSubaddress =
-  (walletId: string): AppThunk<Promise<Subaddress>> =>
+  (walletId: string, account = 0): AppThunk<Promise<Subaddress>> =>
   async (dispatch, _getState, services) => {
     let next: Subaddress | undefined;
     await dispatch(
       changeLedger(walletId, async ({ facts }) => {
-        next = await nextSubaddress(services, walletId, facts);
+        [next] = await nextSubaddresses(services, walletId, facts, account);
         return next ? { subaddresses: [next] } : null;
       }),
     );

@@ -1,6 +1,7 @@
 import { hasCode, toProblem } from '../../monero/WalletError';
 import type { EngineEvent } from '../../services/engine/WalletEngine';
 import { openLedgersOf } from '../ledger/changeLedger';
+import { findTransfers } from '../ledger/findTransfers';
 import { selectHead } from '../ledger/ledgerSelectors';
 import { loadLedgers, readyAddress, settleWallet } from '../ledger/settleWallet';
 import { isStale } from '../network/nodeFitness';
@@ -70,6 +71,8 @@ const follow =
         reportingFaults(walletId, async () => {
           const wasUnlocked = isUnlocked();
           if (wasUnlocked && !(await dispatch(settleWallet(walletId, height, staleAt)))) return;
+          // It only names rows, so it holds up no payment, and the next round tries again.
+          if (wasUnlocked) dispatch(findTransfers(walletId)).catch(() => undefined);
           dispatch(tipReached({ walletId, height, settled: wasUnlocked && isUnlocked() }));
         }),
       );

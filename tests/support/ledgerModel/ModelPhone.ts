@@ -71,16 +71,24 @@ export class ModelPhone {
 
   /** Signs, and stores what Confirm stores. Throws the app's refusal. */
   confirm(intent, coins, { order = undefined, replaces = undefined, cancels = false }) {
-    const { walletId, targetWalletId, recipients } = intent;
+    const { walletId, targetWalletId } = intent;
+    const all = `${coins.reduce((sum, coin) => sum + BigInt(coin.amount), -FEE)}`;
+    const recipients = intent.recipients.map((it) =>
+      it.amount === 'max' ? { ...it, amount: all } : it,
+    );
     const inputs = coins.map(({ keyImage, outputIndex }) => ({ keyImage, outputIndex }));
-    const [{ address, amount }] = recipients;
     const output = (owner, value, index) => {
       return { owner, amount: value, account: 0, index, keyImage: this.node.newId() };
     };
-    const change = coins.reduce((sum, coin) => sum + BigInt(coin.amount), -FEE - BigInt(amount));
-    const outputs = [output(address, BigInt(amount), 1), output(walletId, change, 0)].filter(
-      (it) => it.amount > 0n,
-    );
+    const sumOf = (items) => items.reduce((sum, { amount }) => sum + BigInt(amount), 0n);
+    const parts = BigInt(intent.parts ?? 1);
+    const shares = ({ address, amount }) =>
+      Array.from({ length: Number(parts) }, (_, part) => {
+        const share = BigInt(amount) / parts + (part < BigInt(amount) % parts ? 1n : 0n);
+        return output(address, share, 1);
+      });
+    const change = output(walletId, sumOf(coins) - FEE - sumOf(recipients), 0);
+    const outputs = [...recipients.flatMap(shares), change].filter((it) => it.amount > 0n);
     const signed: ModelTransaction = { txid: this.node.newId(), inputs, outputs, fee: FEE, order };
     const attempt = {
       ...{ txid: signed.txid, blob: signed.txid, fee: `${FEE}`, inputs, recipients, cancels },

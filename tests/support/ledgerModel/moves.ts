@@ -1,108 +1,25 @@
 // What the user, the node and the miners can do. Each move takes its choices from `roll`.
-import { unspentCoins } from '../../../src/monero/ledger/coins';
-import { keyImagesOf, newestAttempt } from '../../../src/monero/ledger/Payment';
-import { waysOut } from '../../../src/monero/ledger/paymentState';
-import { keepsTies, refuseSecondPayment, tiesFor } from '../../../src/monero/ledger/secondPayment';
-import { coinsOf, isSpendable } from '../../../src/monero/ledger/view';
 import { DEEPEST, ModelChain, unspentOf } from './ModelChain';
 import { FEE, ModelPhone, WALLETS } from './ModelPhone';
+import {
+  freezeOrThaw,
+  moveHome,
+  newOrder,
+  pay,
+  pick,
+  transferEverything,
+  wayOut,
+} from './userMoves';
 
 export function createWorld() {
   const node = new ModelChain();
-  return { node, phone: new ModelPhone(node), orders: [] };
+  return { node, phone: new ModelPhone(node), orders: [], frozen: new Set() };
 }
-
-const pick = (items, roll) => items[roll(Math.max(items.length, 1))];
-const sumOf = (coins) => coins.reduce((sum, { amount }) => sum + BigInt(amount), 0n);
-
-/** The node may relay it or keep it for later, and may say either. */
-function post({ node, phone }, roll, { signed, payment }) {
-  node.shown.push(signed);
-  const isRelayed = roll(2) === 0 && node.relay(signed);
-  if (roll(3) < (isRelayed ? 2 : 1)) {
-    const wasInDoubt = payment.attempts.length > 1;
-    const accepted = { ...payment, acceptedAt: phone.now, doubt: null, wasInDoubt };
-    phone.commit(payment.intent.walletId, { payment: accepted });
-  }
-}
-
-function pay(world, roll, order) {
-  const { phone, orders } = world;
-  const { address, amount } = order;
-  const isWallet = WALLETS.includes(address);
-  const walletId = isWallet || roll(4) > 0 ? order.walletId : pick(WALLETS, roll);
-  const isTransfer = isWallet && address !== walletId;
-  const intent = {
-    ...{ walletId, account: 0, memo: '', kind: isTransfer ? 'transfer' : 'normal' },
-    recipients: [{ address, amount: `${amount}`, isOwn: address === walletId || undefined }],
-    targetWalletId: isTransfer ? address : undefined,
-  };
-  const view = phone.view(walletId);
-  const { chain } = phone.wallets[walletId];
-  refuseSecondPayment(phone.views(), intent);
-  const ties = tiesFor(view, chain, intent);
-  const free = coinsOf(view, chain).filter((it) => it.account === 0 && isSpendable(view, it));
-  const coins = [];
-  while (free.length > 0 && (sumOf(coins) < amount + FEE || roll(4) === 0)) {
-    coins.push(...free.splice(roll(free.length), 1));
-  }
-  if (sumOf(coins) < amount + FEE) return 'too poor';
-  if (
-    !keepsTies(
-      coins.map(({ keyImage }) => keyImage),
-      ties,
-    )
-  )
-    return 'not tied';
-  const sent = phone.confirm(intent, coins, { order: orders.indexOf(order) });
-  order.paymentIds.push(sent.payment.id);
-  post(world, roll, sent);
-  return ties.length > 0 ? 'tied' : 'sent';
-}
-
-const newOrder = (payeeOf) => (world, roll) => {
-  const walletId = pick(WALLETS, roll);
-  const address = payeeOf(walletId, world.orders.length);
-  const order = { walletId, address, amount: BigInt(1 + roll(900)), paymentIds: [] };
-  world.orders.push(order);
-  return pay(world, roll, order);
-};
-
-const wayOut = (way) => (world, roll) => {
-  const { phone, node } = world;
-  const view = phone.view(pick(WALLETS, roll));
-  const { payment } =
-    pick(
-      view.payments.filter((it) => waysOut(it)?.[way]),
-      roll,
-    ) ?? {};
-  if (!payment) return 'nothing in doubt';
-  const { intent } = payment;
-  const { head, digest } = view.facts;
-  const inputs = keyImagesOf(newestAttempt(payment));
-  const coins = unspentCoins(digest.transactions, head).filter((it) =>
-    inputs.includes(it.keyImage),
-  );
-  if (coins.some(({ unlockHeight }) => unlockHeight > head.height)) return 'locked again';
-  const replaces = payment.id;
-  if (way === 'canPayAgain') {
-    if (sumOf(coins) < BigInt(intent.recipients[0].amount) + FEE) return 'too poor';
-    const { order } = node.shown.find(({ txid }) => txid === replaces);
-    post(world, roll, phone.confirm(intent, coins, { order, replaces }));
-    return 'sent';
-  }
-  const swept = pick(coins, roll);
-  if (BigInt(swept.amount) <= FEE) return 'too poor';
-  const amount = `${BigInt(swept.amount) - FEE}`;
-  const recipients = [{ address: intent.walletId, amount, isOwn: true }];
-  post(world, roll, phone.confirm({ ...intent, recipients }, [swept], { replaces, cancels: true }));
-  return 'sent';
-};
 
 /** By name, with how often each is drawn. */
 export const MOVES = {
   receipt: [
-    5,
+    7,
     ({ node }, roll) => {
       const coin = {
         amount: BigInt(1 + roll(2000)),
@@ -116,7 +33,12 @@ export const MOVES = {
       node.relay(receipt);
     },
   ],
-  payment: [4, newOrder((_from, number) => `shop ${number}`)],
+  payment: [3, newOrder((_from, number) => `shop ${number}`)],
+  severalRecipients: [2, newOrder((_from, number) => `shop ${number}`, 3)],
+  split: [1, moveHome(true)],
+  merge: [1, moveHome(false)],
+  everything: [1, transferEverything],
+  freezing: [1, freezeOrThaw],
   transfer: [1, newOrder((from) => WALLETS.find((id) => id !== from))],
   selfPayment: [1, newOrder((from) => from)],
   cancellation: [3, wayOut('canCancel')],
@@ -131,7 +53,9 @@ export const MOVES = {
       const failed = world.orders.filter(
         ({ paymentIds: ids }) => ids.length > 0 && !ids.some(looksGood),
       );
-      return failed.length > 0 ? pay(world, roll, pick(failed.slice(-4), roll)) : 'nothing failed';
+      return failed.length > 0
+        ? pay(world, roll, [pick(failed.slice(-4), roll)])
+        : 'nothing failed';
     },
   ],
   spendByAnotherCopy: [

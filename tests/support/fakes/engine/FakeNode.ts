@@ -27,6 +27,8 @@ export class FakeNode {
   blockTime: number | null = null;
   /** Atomic units a byte. */
   feeRate = 20_000;
+  /** Full blocks that wait at the lowest fee level. */
+  backlogBlocks = 0;
   /** Set, every call to the node rejects with it. */
   fault: ErrorCode | null = null;
   /** Set, every broadcast is refused for this reason. */

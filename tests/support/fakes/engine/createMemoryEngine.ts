@@ -8,7 +8,7 @@ import { MONERO_VERSION } from '../../../../tools/engine/pin';
 import { nodeKeyMath } from '../../../../tools/support/nodeKeyMath';
 import { FakeNode } from './FakeNode';
 import { addressOf, type MemoryWallet } from './MemoryWallet';
-import { buildMemoryPayment, signMemoryPayment } from './memoryPayments';
+import { buildMemoryPayment, quoteMemoryFees, signMemoryPayment } from './memoryPayments';
 import { readMemoryChanges } from './readMemoryChanges';
 import type { NetworkCalls } from '../../../../src/services/engine/networkCalls';
 import type { EngineEvent, WalletEngine } from '../../../../src/services/engine/WalletEngine';
@@ -153,6 +153,10 @@ export function createMemoryEngine(
       Object.assign(unlocked(walletId), { restoreHeight: height, height, seen: [] });
     },
 
+    async quoteFees({ maxFeeRates }) {
+      await unlessStopped(reach().buildGate, cancellers);
+      return quoteMemoryFees(node, maxFeeRates);
+    },
     async buildPayment(order) {
       const wallet = opened(order.walletId);
       await unlessStopped(reach().buildGate, cancellers);

@@ -1,6 +1,7 @@
 import { atomicText, sumAtomic } from '../../../../src/monero/amount';
 import type { SignedTransaction } from '../../../../src/monero/ledger/checkSigned';
 import { unspentCoins } from '../../../../src/monero/ledger/coins';
+import type { FeeQuotes } from '../../../../src/monero/ledger/fees';
 import { WalletError } from '../../../../src/monero/WalletError';
 import type {
   PaymentOrder,
@@ -11,29 +12,46 @@ import { addressOf, type MemoryWallet } from './MemoryWallet';
 import { transactionsOf } from './readMemoryChanges';
 
 const WEIGHT = 1500;
-const LEVEL_FACTORS = [1, 1, 4, 16, 200];
+const LEVEL_FACTORS = [1, 4, 16, 200];
+
+export function quoteMemoryFees(node: FakeNode, maxFeeRates: number[]): FeeQuotes {
+  const levels = LEVEL_FACTORS.map((factor, position) => {
+    const rate = node.feeRate * factor;
+    const blocksAhead = position === 0 ? node.backlogBlocks : 0;
+    const quote = {
+      fee: atomicText(BigInt(rate * WEIGHT)),
+      feePerInput: '0',
+      blocksAhead,
+    } as const;
+    return rate > (maxFeeRates[position] ?? 0) ? null : quote;
+  });
+  return { automaticLevel: node.backlogBlocks > 0 ? 2 : 1, levels };
+}
 
 export function buildMemoryPayment(
   node: FakeNode,
   wallet: MemoryWallet,
   order: PaymentOrder,
 ): UnsignedTransaction {
-  const feeRate = node.feeRate * (LEVEL_FACTORS[order.level ?? 0] ?? 1);
-  if (feeRate > order.maxFeeRate) throw new WalletError('feeTooHigh');
-  const fee = BigInt(feeRate * WEIGHT);
+  const { automaticLevel, levels } = quoteMemoryFees(node, order.maxFeeRates);
+  const { level = automaticLevel, parts = 1 } = order;
+  const quote = levels[level - 1];
+  if (!quote) throw new WalletError('feeTooHigh');
+  const fee = BigInt(quote.fee);
   const confirmed = transactionsOf(node, wallet).filter(({ height }) => height !== null);
   const usable = unspentCoins(confirmed, { height: wallet.height, asOf: null }).filter(
     ({ keyImage }) => order.coins.includes(keyImage ?? ''),
   );
   const available = sumAtomic(usable.map((coin) => coin.amount));
-  const paid = order.recipients.map(({ address, amount }) => ({
-    address,
-    amount: amount === 'max' ? available - fee : BigInt(amount),
-  }));
+  const paid = order.recipients.flatMap(({ address, amount }) => {
+    const whole = amount === 'max' ? available - fee : BigInt(amount);
+    return Array.from({ length: parts }, (_, part) => ({
+      address,
+      amount: whole / BigInt(parts) + (part < whole % BigInt(parts) ? 1n : 0n),
+    }));
+  });
   const total = sumAtomic(paid.map(({ amount }) => amount));
-  if (total <= 0n || total + fee > available) {
-    throw new WalletError('notEnoughFunds', { fee: atomicText(fee), feePerInput: '0' });
-  }
+  if (total <= 0n || total + fee > available) throw new WalletError('notEnoughFunds');
 
   const keyImages: string[] = [];
   let change = -total - fee;
@@ -57,7 +75,14 @@ export function buildMemoryPayment(
     keyImages,
     outputs,
   });
-  return { unsigned, keyImages, fee: atomicText(fee), change: atomicText(change), weight: WEIGHT };
+  return {
+    unsigned,
+    keyImages,
+    fee: atomicText(fee),
+    change: atomicText(change),
+    weight: WEIGHT,
+    level,
+  };
 }
 
 /** A blob here is only an id, so the unsigned one serves as the signed one too. */

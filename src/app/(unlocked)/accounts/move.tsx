@@ -1,0 +1,1 @@
+export { AccountMoveScreen as default } from '../../../screens/transfer/AccountMoveScreen';

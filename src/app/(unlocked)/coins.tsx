@@ -1,0 +1,1 @@
+export { CoinsScreen as default } from '../../screens/coins/CoinsScreen';
