@@ -323,6 +323,16 @@ export function describeEngineContract(world: () => EngineWorld) {
     await connect();
   });
 
+  test('takes in rings, and lets a coin that has one keep it', async () => {
+    const ring = (digit: string, ...members: number[]) => ({ keyImage: digit.repeat(64), members });
+    const before = await engine.readRings({ walletId });
+    await engine.addRings({ walletId, rings: [ring('a', 9, 2 ** 40, 3)] });
+    await engine.addRings({ walletId, rings: [ring('a', 9, 4, 5), ring('b', 1, 2)] });
+    expect(new Set(await engine.readRings({ walletId }))).toEqual(
+      new Set([...before, ring('a', 9, 2 ** 40, 3), ring('b', 1, 2)]),
+    );
+  });
+
   test('comes back from a restart as it was, and only with its passwords', async () => {
     const before = await read();
     engine = await world().restart();

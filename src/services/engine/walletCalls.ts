@@ -7,6 +7,12 @@ export interface SeedWordList {
   words: string[];
 }
 
+/** The outputs, by index, among which a node has been asked about a coin. */
+export interface CoinRing {
+  keyImage: string;
+  members: number[];
+}
+
 export interface WalletCalls {
   /** The lists of Monero's 25-word seeds. */
   seedWordLists(): Promise<SeedWordList[]>;
@@ -59,4 +65,10 @@ export interface WalletCalls {
    * rebuild, that is everything. It answers promptly in mid-scan, and with the view key alone.
    */
   readChanges(params: { walletId: string; after?: string | null }): Promise<ChainChanges>;
+
+  /** In no order. The first member of each is the coin itself. */
+  readRings(params: { walletId: string }): Promise<CoinRing[]>;
+
+  /** Later payments repeat these. A coin that has a ring keeps it. */
+  addRings(params: { walletId: string; rings: CoinRing[] }): Promise<void>;
 }

@@ -5,6 +5,7 @@ import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base58xmr } from '@scure/base';
 
 import { primaryAddressOf, reduceToKey } from '../../../../src/monero/keys';
+import type { CoinRing } from '../../../../src/services/engine/walletCalls';
 import type { FakeNode, FakeTransaction } from './FakeNode';
 
 /** What the real engine keeps in a wallet's files. */
@@ -21,6 +22,7 @@ export interface MemoryWallet {
   watched?: string[];
   /** The transactions that it has seen with its spend key. */
   keyed?: Set<string>;
+  rings?: CoinRing[];
 }
 
 const SUBADDRESS_PREFIX = 42;

@@ -146,6 +146,11 @@ export function createMemoryEngine(
       ),
     readChanges: async ({ walletId, after }) =>
       readMemoryChanges(node, opened(walletId), after, access.get(walletId) === 'full'),
+    readRings: async ({ walletId }) => opened(walletId).rings ?? [],
+    async addRings({ walletId, rings }) {
+      const all = [...rings, ...(opened(walletId).rings ?? [])];
+      opened(walletId).rings = [...new Map(all.map((ring) => [ring.keyImage, ring])).values()];
+    },
 
     sync: async ({ walletIds }) => void (await Promise.all(walletIds.map(scan))),
     stopSync: async () => stoppers.forEach((stop) => stop()),
