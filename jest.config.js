@@ -2,6 +2,7 @@ const publishedAsModules = [
   '@noble',
   '@scure',
   'crypto-es',
+  'csv-parse/dist/esm',
   'immer',
   '@reduxjs',
   'react-redux',
@@ -21,7 +22,7 @@ const transformOnly = (packages) => [`/node_modules/(?!(${packages.join('|')}))`
 const inNode = {
   testEnvironment: 'node',
   transform: { '\\.m?[jt]sx?$': '<rootDir>/tests/support/nodeTransform.js' },
-  transformIgnorePatterns: transformOnly(['@noble', '@scure', 'crypto-es']),
+  transformIgnorePatterns: transformOnly(['@noble', '@scure', 'crypto-es', 'csv-parse/dist/esm']),
 };
 
 module.exports = {

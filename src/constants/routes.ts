@@ -24,6 +24,7 @@ export const ROUTES = {
   settings: '/settings',
   viewSeed: '/settings/seed',
   rescan: '/settings/rescan',
+  backup: '/settings/backup',
   security: '/settings/security',
   backgroundSync: '/settings/sync',
   priceSettings: '/settings/prices',

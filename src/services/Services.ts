@@ -1,6 +1,7 @@
 import type { BuildSettings } from '../config/BuildSettings.types';
 import type { Background } from './background/Background';
 import type { Biometrics } from './biometrics/Biometrics';
+import type { Cipher } from './cipher/Cipher';
 import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
 import type { Connection } from './connection/Connection';
@@ -24,6 +25,8 @@ export interface Services {
   engine: WalletEngine;
   clock: Clock;
   random: Random;
+  /** For what is sealed by a key of its own, as a backup is. */
+  cipher: Cipher;
   /** Seals what could spend or prove a payment. Loaded only while unlocked and in front. */
   vault: StoredKey;
   /** Seals records and settings. Loaded from the start, in the background too. */

@@ -27,6 +27,7 @@ export function createStorageServices(ports: StoragePorts, math: Stretcher) {
   return {
     clock,
     random,
+    cipher,
     syncKey,
     vault: createStoredKey('vaultKey', { keystore, cipher, random }),
     pin: createPinGuard({ keystore, random, clock, math }),

@@ -3,6 +3,7 @@ import { FLUSH, PERSIST } from 'redux-persist';
 
 import type { Services } from '../services/Services';
 import { listenForBackground } from './background/backgroundListeners';
+import { listenForBackup } from './backup/noticeChanges';
 import { listenForContacts } from './contacts/manageContacts';
 import { factsStored } from './ledger/ledgerSlice';
 import { listenForLinks } from './links/linkListeners';
@@ -31,6 +32,7 @@ const LISTENERS: ((startListening: StartListening) => void)[] = [
   listenForWidgets,
   listenForPrices,
   listenForLinks,
+  listenForBackup,
 ];
 
 /** Does nothing until `startApp()` is dispatched. */

@@ -12,6 +12,8 @@ type QueueName =
   | 'scan starts'
   | 'finding transfers'
   | 'contacts'
+  /** Making and importing one. */
+  | 'backup'
   | 'app start';
 
 const queuesOf = perStore(() => new Map<QueueName, Queue>());

@@ -1,6 +1,7 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { backgroundReducer, PERSISTED_BACKGROUND } from './sync/backgroundSlice';
+import { backupSlice } from './backup/backupSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { ledgerSlice } from './ledger/ledgerSlice';
 import { linksSlice } from './links/linksSlice';
@@ -28,6 +29,7 @@ const slices = combineReducers({
   background: backgroundReducer,
   widgets: widgetsSlice.reducer,
   links: linksSlice.reducer,
+  backup: backupSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -47,6 +49,7 @@ export const PERSISTED: { [Name in keyof RootState]: (keyof RootState[Name])[] |
   background: PERSISTED_BACKGROUND,
   widgets: 'all',
   links: [],
+  backup: 'all',
 };
 
 /** Erasing the app resets every other slice. The node, Tor and its resolvers stay for the restore. */

@@ -33,7 +33,7 @@ export const damage = ({ phone }, collection: string) =>
     { sql: "UPDATE records SET sealed = 'AAAA' WHERE collection = ?", params: [collection] },
   ]);
 
-function withVerbs(app) {
+export function withVerbs(app) {
   const { dispatch, getState, node, walletId } = app;
   const address = primaryAddressOf('01'.padEnd(64, '0'));
   const order = { walletId, account: 0, address, amount: `${xmr(0.5)}`, memo: '' };

@@ -4,6 +4,7 @@ import { reduceToKey } from '../../src/monero/keys';
 import type { Seed } from '../../src/monero/seed/Seed';
 import { createMemoryPorts, createMemoryServices } from './fakes/createMemoryServices';
 import { createMemoryEngine } from './fakes/engine/createMemoryEngine';
+import { FakeNode } from './fakes/engine/FakeNode';
 import { type AppStore, createStore } from '../../src/store/createStore';
 import { loadLedgers } from '../../src/store/ledger/settleWallet';
 import { choosePin } from '../../src/store/security/securitySettings';
@@ -49,9 +50,12 @@ export class MemoryPhone {
   readonly biometrics = this.lasting.biometrics;
   readonly files = this.lasting.engine.files;
 
+  /** Hand it another phone's node to put both on one chain. */
+  constructor(private readonly node = new FakeNode()) {}
+
   /** The app, not yet started. */
   install(ports = this.ports) {
-    const engine = createMemoryEngine(this.lasting.engine.node, this.files);
+    const engine = createMemoryEngine(this.node, this.files);
     const services = createMemoryServices({ engine, biometrics: this.biometrics }, ports);
     const store = createStore(services);
     return { services, store, dispatch: store.dispatch, state: store.getState };

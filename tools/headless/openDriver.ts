@@ -12,6 +12,7 @@ import { rescanWallet } from '../../src/store/sync/rescanWallet';
 import { deleteWallet } from '../../src/store/wallets/deleteWallet';
 import { addWallet } from '../../src/store/wallets/manageWallets';
 import { selectWallets } from '../../src/store/wallets/walletSelectors';
+import { backupVerbs } from './backupVerbs';
 import { ledgerVerbs } from './ledgerVerbs';
 import { type HeadlessApp, type HeadlessOptions, openHeadlessApp } from './openHeadlessApp';
 import { paymentVerbs } from './paymentVerbs';
@@ -40,6 +41,7 @@ export async function openDriver({ pollMs, config, ...options }: DriverOptions) 
     ...phoneVerbs(app),
     ...syncVerbs(app),
     ...ledgerVerbs(app),
+    ...backupVerbs(app),
     ...paymentVerbs(app, { taps: 1 }),
     /** The same verbs, with a double tap on Continue and on Confirm. */
     twice: paymentVerbs(app, { taps: 2 }),

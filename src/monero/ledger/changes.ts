@@ -107,6 +107,15 @@ export function applyChanges(
   return { facts, added };
 }
 
+/** Whether it holds something of the user's own, which no scan would bring back. */
+export function isEdit(before: WalletFacts, changes: ChangeSet): boolean {
+  const { chain, payment, choices, notes = {}, subaddresses = [] } = changes;
+  // A wallet's first address is the app's own doing.
+  const editsAddresses = subaddresses.length > 0 && before.subaddresses.length > 0;
+  const editsMemos = Object.values(notes).some(({ memo }) => memo !== undefined);
+  return !chain && (!!payment || !!choices || editsAddresses || editsMemos);
+}
+
 export function withNotes(notes: Notes, changes: Notes): Notes {
   const merged = { ...notes };
   for (const [txid, note] of Object.entries(changes)) merged[txid] = { ...merged[txid], ...note };

@@ -5,13 +5,14 @@ import { useAppDispatch, useAppSelector, useServices } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { describeProblem } from '../../i18n/describeProblem';
 import { toProblem } from '../../monero/WalletError';
-import { parseContactName, parseDestination, type Contact } from '../../store/contacts/Contact';
-import { selectContacts } from '../../store/contacts/contactsSlice';
 import {
-  deleteContact,
-  saveContact,
+  parseContactName,
+  parseDestination,
+  type Contact,
   type ContactFields,
-} from '../../store/contacts/manageContacts';
+} from '../../store/contacts/Contact';
+import { selectContacts } from '../../store/contacts/contactsSlice';
+import { deleteContact, saveContact } from '../../store/contacts/manageContacts';
 import { Button } from '../../components/Button/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog/ConfirmDialog';
 import { useUnsaved } from '../../components/FormSheet/FormSheet';

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button/Button';
 import { FormSheet } from '../../components/FormSheet/FormSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
+import { ContactFiles } from './ContactFiles';
 import { ContactForm } from './ContactForm';
 import { ContactList } from '../../components/ContactList/ContactList';
 
@@ -13,11 +14,16 @@ export function Contacts() {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<{ contact?: Contact } | null>(null);
   const close = () => setEditing(null);
+  const [showsFiles, setShowsFiles] = useState(false);
   return (
     <Screen
       title={t('contacts.title')}
+      action={
+        <IconButton icon="more" label={t('contacts.files')} onPress={() => setShowsFiles(true)} />
+      }
       footer={<Button icon="add" label={t('contacts.add')} onPress={() => setEditing({})} />}
     >
+      <ContactFiles open={showsFiles} onClose={() => setShowsFiles(false)} />
       <ContactList
         onPress={({ destination }) => payTo(destination)}
         actionFor={(contact) => (

@@ -2,6 +2,7 @@ import { RefreshControl } from 'react-native';
 import { useAppDispatch } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { syncRequested } from '../../store/sync/syncSlice';
+import { BackupReminder } from './BackupReminder';
 import { Balance } from './Balance';
 import { BalanceChart } from './BalanceChart';
 import { Column } from '../../components/Layout/Layout';
@@ -44,6 +45,7 @@ export function HomeScreen() {
       <UnfinishedTransfer key={`rest ${id}`} walletId={id} />
       <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
+      <BackupReminder />
       <RecentActivity walletId={id} />
       <BalanceChart walletId={id} />
       <PriceRow />

@@ -42,6 +42,7 @@ export function SettingsScreen() {
       <Section title={t('settings.privacy')}>
         <CardGroup>
           <LinkRow to="security" title={t('settings.security')} icon="lock" />
+          <LinkRow to="backup" title={t('backup.title')} icon="document" />
           <SwitchRow
             icon="eyeOff"
             title={t('home.hideBalance')}

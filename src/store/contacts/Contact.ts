@@ -2,6 +2,7 @@ import type { Address } from '../../monero/address';
 import { looksLikeAlias, parseAlias, type Alias } from '../../monero/openAlias/alias';
 import { parsePaymentRequest } from '../../monero/uri';
 import { WalletError } from '../../monero/WalletError';
+import { createNamer } from '../../utils/createNamer';
 import { foldText } from '../history/filterHistory';
 
 export const CONTACT_NAME_LIMIT = 60;
@@ -12,6 +13,14 @@ export interface Contact {
   /** A name is kept as a name, and resolved afresh for each payment. */
   readonly destination: Address | Alias;
   readonly createdAt: number;
+  /** See `editTime`. */
+  readonly editedAt?: number;
+}
+
+/** As they were typed. */
+export interface ContactFields {
+  name: string;
+  destination: string;
 }
 
 /** Two contacts of one name would let the user pay the wrong one. */
@@ -26,6 +35,14 @@ export function parseContactName(text: string, others: readonly Contact[]): stri
   }
   return name;
 }
+
+/** For names that come from a file, where there is nobody to ask for another. */
+export const contactNamer = (others: readonly Contact[]) =>
+  createNamer(
+    others.map(({ name }) => name),
+    CONTACT_NAME_LIMIT,
+    foldText,
+  );
 
 export function parseDestination(text: string, others: readonly Contact[]): Address | Alias {
   const destination = looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text).address;

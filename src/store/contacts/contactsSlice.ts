@@ -7,17 +7,22 @@ const collator = new Intl.Collator();
 /** A copy of the records. */
 const initialState: { list: Contact[] } = { list: [] };
 
+const listed = (_state: unknown, { payload }: PayloadAction<Contact[]>) => ({
+  list: [...payload].sort((first, second) => collator.compare(first.name, second.name)),
+});
+
 export const contactsSlice = createSlice({
   name: 'contacts',
   initialState,
   reducers: {
-    contactsListed: (_state, { payload }: PayloadAction<Contact[]>) => ({
-      list: [...payload].sort((first, second) => collator.compare(first.name, second.name)),
-    }),
+    /** As they were read. */
+    contactsListed: listed,
+    /** As they were just written. */
+    contactsChanged: listed,
   },
 });
 
-export const { contactsListed } = contactsSlice.actions;
+export const { contactsChanged, contactsListed } = contactsSlice.actions;
 
 export const selectContacts = (state: RootState) => state.contacts.list;
 

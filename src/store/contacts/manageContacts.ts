@@ -1,20 +1,17 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { editTime } from '../../monero/editTime';
 import { looksLikeAlias } from '../../monero/openAlias/alias';
 import { NO_WALLET, putRecord, removeRecord } from '../../services/records/Records';
+import type { Services } from '../../services/Services';
 import { appStarted } from '../security/securitySlice';
 import { COLLECTIONS } from '../collections';
 import { inQueue } from '../queues';
 import type { AppThunk, StartListening } from '../types';
 import { walletDeleted } from '../wallets/walletsSlice';
-import { parseContactName, parseDestination } from './Contact';
-import { contactsListed, selectContacts } from './contactsSlice';
+import { type Contact, type ContactFields, parseContactName, parseDestination } from './Contact';
+import { contactsChanged, contactsListed, selectContacts } from './contactsSlice';
 
 const CONTACTS = COLLECTIONS.contacts;
-
-export interface ContactFields {
-  name: string;
-  destination: string;
-}
 
 export function listenForContacts(startListening: StartListening): void {
   startListening({
@@ -36,29 +33,57 @@ const loadContacts = (): AppThunk<Promise<void>> => (dispatch, getState, service
   });
 };
 
-/** Adds a contact, or changes the one with this id. On disk when it resolves. */
-export const saveContact =
-  (fields: ContactFields, id?: string): AppThunk<Promise<void>> =>
+/** Stores the list that `plan` makes of the present one, in one write. On disk when it resolves. */
+export const changeContacts =
+  (plan: (contacts: Contact[]) => Contact[] | Promise<Contact[]>): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
     inQueue(services, 'contacts', async () => {
-      const contacts = selectContacts(getState());
-      const others = contacts.filter((other) => other.id !== id);
-      const contact = {
-        id: id ?? (await services.random.id()),
-        name: parseContactName(fields.name, others),
-        destination: parseDestination(fields.destination, others),
-        createdAt: contacts.find((old) => old.id === id)?.createdAt ?? services.clock.now(),
-      };
-      const { destination: address } = contact;
-      if (!looksLikeAlias(address)) await services.engine.checkAddress({ address });
-      await services.records.write([putRecord(CONTACTS, NO_WALLET, contact.id, contact)]);
-      dispatch(contactsListed([...others, contact]));
+      const before = selectContacts(getState());
+      const after = await plan(before);
+      const [stored, staying] = [new Set(before), new Set(after.map(({ id }) => id))];
+      const changes = [
+        ...after
+          .filter((contact) => !stored.has(contact))
+          .map((contact) => putRecord(CONTACTS, NO_WALLET, contact.id, contact)),
+        ...before
+          .filter(({ id }) => !staying.has(id))
+          .map(({ id }) => removeRecord(CONTACTS, NO_WALLET, id)),
+      ];
+      if (changes.length === 0) return;
+      await services.records.write(changes);
+      dispatch(contactsChanged(after));
     });
 
-export const deleteContact =
-  (id: string): AppThunk<Promise<void>> =>
-  (dispatch, getState, services) =>
-    inQueue(services, 'contacts', async () => {
-      await services.records.write([removeRecord(CONTACTS, NO_WALLET, id)]);
-      dispatch(contactsListed(selectContacts(getState()).filter((other) => other.id !== id)));
-    });
+/** Checks the fields, and stores nothing. `replaces` is the contact that is being edited. */
+export async function newContact(
+  { clock, engine, random }: Services,
+  fields: ContactFields,
+  others: readonly Contact[],
+  replaces?: Contact,
+): Promise<Contact> {
+  const destination = parseDestination(fields.destination, others);
+  const name = parseContactName(fields.name, others);
+  if (!looksLikeAlias(destination)) await engine.checkAddress({ address: destination });
+  return {
+    id: replaces?.id ?? (await random.id()),
+    name,
+    destination,
+    createdAt: replaces?.createdAt ?? clock.now(),
+    editedAt: editTime(clock.now(), replaces?.editedAt),
+  };
+}
+
+/** Adds a contact, or changes the one with this id. */
+export const saveContact =
+  (fields: ContactFields, id?: string): AppThunk<Promise<void>> =>
+  (dispatch, _getState, services) =>
+    dispatch(
+      changeContacts(async (contacts) => {
+        const others = contacts.filter((other) => other.id !== id);
+        const old = contacts.find((contact) => contact.id === id);
+        return [...others, await newContact(services, fields, others, old)];
+      }),
+    );
+
+export const deleteContact = (id: string) =>
+  changeContacts((contacts) => contacts.filter((other) => other.id !== id));

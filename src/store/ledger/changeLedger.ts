@@ -1,7 +1,7 @@
 // The only way to a wallet's facts. Each wallet has a queue of its own, so a fault or a wait in one
 // never touches another.
 import { shallowEqual } from '../../utils/shallowEqual';
-import { applyChanges, type ChangeSet, needsWholeChain } from '../../monero/ledger/changes';
+import { applyChanges, type ChangeSet, isEdit, needsWholeChain } from '../../monero/ledger/changes';
 import type { Notes, WalletFacts } from '../../monero/ledger/facts';
 import { trackPayments } from '../../monero/ledger/paymentState';
 import { notedTxids, type WalletView } from '../../monero/ledger/view';
@@ -101,7 +101,9 @@ const commit =
       statusesOf(after) !== statusesOf(before) ||
       !shallowEqual({ ...after, head: null }, { ...before, head: null });
     if (selectWallet(getState(), walletId))
-      dispatch(factsStored({ walletId, facts: after, changesRows }));
+      dispatch(
+        factsStored({ walletId, facts: after, changesRows, isEdit: isEdit(before, changes) }),
+      );
   };
 
 const statusesOf = (facts: WalletFacts) =>

@@ -12,7 +12,7 @@ interface LedgerState {
 
 const initialState: LedgerState = { facts: {}, revision: 0 };
 
-type Stored = { walletId: string; facts: WalletFacts; changesRows: boolean };
+type Stored = { walletId: string; facts: WalletFacts; changesRows: boolean; isEdit?: boolean };
 
 export const ledgerSlice = createSlice({
   name: 'ledger',

@@ -5,7 +5,7 @@ import { readLedger } from '../ledger/changeLedger';
 import { paymentStored } from '../payments/paymentsSlice';
 import { appErased } from '../security/securitySlice';
 import { reportingFaults } from '../sync/followEngine';
-import type { StartListening } from '../types';
+import type { AppThunk, StartListening } from '../types';
 import { walletOpened } from '../wallets/walletsSlice';
 import { closeClaim } from './claimLink';
 
@@ -20,13 +20,20 @@ export function listenForLinks(startListening: StartListening): void {
   // A wallet's files may have been built while its payments were not at hand.
   startListening({
     actionCreator: walletOpened,
-    async effect({ payload: { walletId, access } }, { dispatch, extra: { engine } }) {
+    async effect({ payload: { walletId, access } }, { dispatch }) {
       if (access !== 'full') return;
-      const watchSweeps = readLedger(walletId, async ({ facts }) => {
-        const keyImages = sweptCoinsOf(facts.payments);
-        if (keyImages.length > 0) await engine.watchCoins({ walletId, keyImages });
-      });
-      await dispatch(reportingFaults(walletId, () => dispatch(watchSweeps)));
+      await dispatch(reportingFaults(walletId, () => dispatch(watchSweeps(walletId))));
     },
   });
 }
+
+/** Has the engine follow the coins of the links that the wallet's payments sweep. */
+export const watchSweeps =
+  (walletId: string): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { engine }) =>
+    dispatch(
+      readLedger(walletId, async ({ facts }) => {
+        const keyImages = sweptCoinsOf(facts.payments);
+        if (keyImages.length > 0) await engine.watchCoins({ walletId, keyImages });
+      }),
+    );

@@ -3,6 +3,7 @@ import type { Services } from '../../services/Services';
 import { perStore } from '../perStore';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { networkApplied, type SavedNode } from './networkSlice';
+import type { NodeEntry } from './NodeEntry';
 import { nodeInUse } from './nodeList';
 
 const OFFLINE = 'offline';
@@ -11,8 +12,11 @@ const appliedOf = perStore(() => ({ setting: OFFLINE, done: Promise.resolve() })
 
 const passwordId = (url: string) => `node ${url}`;
 
-export const sealPassword = ({ syncKey }: Services, url: string, password: string) =>
-  syncKey.seal(passwordId(url), password);
+export async function sealLogin({ syncKey }: Services, url: string, login: NodeEntry['login']) {
+  if (!login) return undefined;
+  const sealedPassword = await syncKey.seal(passwordId(url), login.password);
+  return { username: login.username, sealedPassword };
+}
 
 export async function openLogin({ syncKey }: Services, { url, login }: SavedNode) {
   if (!login) return undefined;

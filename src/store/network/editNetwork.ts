@@ -3,7 +3,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { WalletError } from '../../monero/WalletError';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
-import { sealPassword } from './applyNetwork';
+import { sealLogin } from './applyNetwork';
 import { nodeSaved } from './networkSlice';
 import type { NodeEntry } from './NodeEntry';
 
@@ -21,9 +21,6 @@ export const saveNode =
   async (dispatch, getState, services) => {
     const isListed = getState().network.customNodes.some((node) => node.url === url);
     if (isListed && url !== replaces) throw new WalletError('nodeDuplicate');
-    const sealedLogin = login && {
-      username: login.username,
-      sealedPassword: await sealPassword(services, url, login.password),
-    };
-    await dispatch(changeAndSave(nodeSaved({ node: { url, login: sealedLogin }, replaces })));
+    const node = { url, login: await sealLogin(services, url, login) };
+    await dispatch(changeAndSave(nodeSaved({ node, replaces })));
   };

@@ -109,6 +109,17 @@ const slice = createSlice({
       forgetNode(state, payload);
       if (state.selectedUrl === payload) state.selectedUrl = null;
     },
+    /** Replaces the list. The caller keeps the node in use in it. */
+    nodesImported(
+      state,
+      { payload }: PayloadAction<{ nodes: SavedNode[]; fingerprints: Record<string, string> }>,
+    ) {
+      for (const { url } of state.customNodes) {
+        if (!payload.nodes.some((node) => node.url === url)) forgetNode(state, url);
+      }
+      state.customNodes = payload.nodes;
+      state.fingerprints = { ...payload.fingerprints, ...state.fingerprints };
+    },
     fingerprintAccepted(state, { payload }: PayloadAction<{ url: string; fingerprint: string }>) {
       state.fingerprints[payload.url] = payload.fingerprint;
     },
@@ -166,6 +177,7 @@ export const {
   nodeRead,
   nodeSaved,
   nodeSelected,
+  nodesImported,
   proxyChosen,
   testsChanged,
   torSwitched,

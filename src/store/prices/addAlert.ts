@@ -7,12 +7,19 @@ import type { AppThunk } from '../types';
 import { selectAlerts, selectCurrency } from './priceSelectors';
 import { alertAdded, permissionAnswered, type PriceAlert } from './pricesSlice';
 
-const MAX_ALERTS = 50;
+export const MAX_ALERTS = 50;
+
+type Condition = Pick<PriceAlert, 'currency' | 'direction' | 'target'>;
+
+export const isSameAlert = (first: Condition, second: Condition) =>
+  first.currency === second.currency &&
+  first.direction === second.direction &&
+  first.target === second.target;
 
 /** Adds an alert in the chosen currency, from its target as the user typed it. */
 export const addAlert =
   (direction: PriceAlert['direction'], text: string, mark: DecimalMark): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { random, notifier }) => {
+  async (dispatch, getState, { random }) => {
     const id = await random.id();
     const currency = selectCurrency(getState());
     const cents = parseDecimal(text.replace(new RegExp(currency, 'i'), ''), FIAT_DECIMALS, mark);
@@ -21,14 +28,18 @@ export const addAlert =
 
     const alerts = selectAlerts(getState());
     if (alerts.length >= MAX_ALERTS) throw new WalletError('alertLimit', { limit: MAX_ALERTS });
-    const isTwin = (alert: PriceAlert) =>
-      alert.currency === currency && alert.direction === direction && alert.target === target;
-    if (alerts.some(isTwin)) throw new WalletError('alertExists');
+    const added = { id, currency, direction, target };
+    if (alerts.some((alert) => isSameAlert(alert, added))) throw new WalletError('alertExists');
 
-    dispatch(alertAdded({ id, currency, direction, target }));
+    dispatch(alertAdded(added));
     await dispatch(saveSettings());
-    // The form does not wait for the system's question.
+    dispatch(askToNotify());
+  };
+
+/** Nothing waits for the system's question. */
+export const askToNotify =
+  (): AppThunk =>
+  (dispatch, _getState, { notifier }) =>
     void dispatch(withoutLeaving(notifier.askPermission())).then((granted) =>
       dispatch(permissionAnswered(granted)),
     );
-  };

@@ -42,6 +42,11 @@ export function hasReached(
   return direction === 'above' ? price >= target : price <= target;
 }
 
+function withArming({ quotes }: PricesState, alert: Omit<PriceAlert, 'armed'>): PriceAlert {
+  const quote = quotes[alert.currency];
+  return { ...alert, armed: !!quote && !hasReached(alert, quote.price) };
+}
+
 export const pricesSlice = createSlice({
   name: 'prices',
   initialState,
@@ -71,9 +76,13 @@ export const pricesSlice = createSlice({
       state.problem = payload;
     },
     alertAdded(state, { payload }: PayloadAction<Omit<PriceAlert, 'armed' | 'lastFiredAt'>>) {
-      const quote = state.quotes[payload.currency];
-      const armed = !!quote && !hasReached(payload, quote.price);
-      state.alerts.push({ ...payload, armed, lastFiredAt: null });
+      state.alerts.push(withArming(state, { ...payload, lastFiredAt: null }));
+    },
+    alertsImported(
+      state,
+      { payload }: PayloadAction<{ kept: PriceAlert[]; added: Omit<PriceAlert, 'armed'>[] }>,
+    ) {
+      state.alerts = [...payload.kept, ...payload.added.map((alert) => withArming(state, alert))];
     },
     permissionAnswered(state, { payload }: PayloadAction<boolean>) {
       state.notificationsDenied = !payload;
@@ -94,6 +103,7 @@ export const {
   quoteReceived,
   fetchEnded,
   alertAdded,
+  alertsImported,
   permissionAnswered,
   alertDeleted,
 } = pricesSlice.actions;

@@ -6,6 +6,8 @@ export const WALLET_NAME_LIMIT = 40;
 export interface Wallet {
   readonly id: string;
   readonly name: string;
+  /** Unset while it has its first name. See `editTime`. */
+  readonly renamedAt?: number;
   readonly seedType: SeedType;
   /** The primary address. */
   readonly address: Address;

@@ -1,10 +1,12 @@
+import { editTime } from '../../monero/editTime';
 import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
+import { createNamer } from '../../utils/createNamer';
 import { requestApproval } from '../security/approval';
 import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
 import { openWallets, takeStep } from './openWallets';
-import { selectAccess, selectWallets } from './walletSelectors';
+import { selectAccess, selectWallet, selectWallets } from './walletSelectors';
 import { type Wallet, WALLET_NAME_LIMIT } from './Wallet';
 import { openSeed, readWalletRecord, sealWalletRecord, writeWalletRecord } from './walletRecord';
 import { walletAdded, walletUpdated } from './walletsSlice';
@@ -31,7 +33,7 @@ export const addWallet =
 
       const added: Wallet = {
         id: await services.random.id(),
-        name: distinctName(parseWalletName(name), wallets),
+        name: walletNamer(wallets)(parseWalletName(name)),
         seedType: seed.type,
         address,
         restoreHeight,
@@ -62,7 +64,7 @@ const buildNewWallet =
 export const updateWallet =
   (
     walletId: string,
-    changes: Partial<Pick<Wallet, 'name' | 'restoreHeight' | 'startCheck' | 'addressesUnknown'>>,
+    changes: Partial<Omit<Wallet, 'id' | 'seedType' | 'address'>>,
   ): AppThunk<Promise<void>> =>
   (dispatch, _getState, services) =>
     inQueue(services, 'wallet records', async () => {
@@ -74,11 +76,12 @@ export const updateWallet =
 
 export const renameWallet =
   (walletId: string, name: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { clock }) => {
     const parsed = parseWalletName(name);
     const others = selectWallets(getState()).filter(({ id }) => id !== walletId);
     if (isNameTaken(parsed, others)) throw new WalletError('walletNameTaken');
-    await dispatch(updateWallet(walletId, { name: parsed }));
+    const renamedAt = editTime(clock.now(), selectWallet(getState(), walletId)?.renamedAt);
+    await dispatch(updateWallet(walletId, { name: parsed, renamedAt }));
   };
 
 /** Asks for the PIN. Null when it was not given. */
@@ -97,20 +100,16 @@ export function parseWalletName(text: string): string {
   return name;
 }
 
+const foldName = (name: string) => name.toLowerCase().normalize();
+
 /** With two wallets of one name, the user could pay from the wrong one, or delete it. */
 const isNameTaken = (name: string, others: readonly Wallet[]) =>
-  others.some((other) => other.name.toLowerCase().normalize() === name.toLowerCase().normalize());
+  others.some((other) => foldName(other.name) === foldName(name));
 
 /** A new wallet is numbered and not refused, since its seed is already on paper. */
-function distinctName(name: string, others: readonly Wallet[]): string {
-  let distinct = name;
-  for (let number = 2; isNameTaken(distinct, others); number++) {
-    const suffix = ` ${number}`;
-    distinct =
-      [...name]
-        .slice(0, WALLET_NAME_LIMIT - suffix.length)
-        .join('')
-        .trimEnd() + suffix;
-  }
-  return distinct;
-}
+export const walletNamer = (others: readonly Wallet[]) =>
+  createNamer(
+    others.map(({ name }) => name),
+    WALLET_NAME_LIMIT,
+    foldName,
+  );

@@ -32,6 +32,8 @@ const initialState: WalletsState = {
   unreadableIds: [],
 };
 
+const byAge = (first: Wallet, second: Wallet) => first.createdAt - second.createdAt;
+
 function keepActiveListed(state: WalletsState) {
   if (!state.list.some(({ id }) => id === state.activeId)) {
     state.activeId = state.list[0]?.id ?? null;
@@ -43,7 +45,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     walletsListed(state, { payload }: PayloadAction<Pick<WalletsState, 'list' | 'unreadableIds'>>) {
-      state.list = [...payload.list].sort((first, second) => first.createdAt - second.createdAt);
+      state.list = [...payload.list].sort(byAge);
       state.unreadableIds = payload.unreadableIds;
       for (const { id } of state.list) state.access[id] ??= 'closed';
       keepActiveListed(state);
@@ -54,7 +56,9 @@ const slice = createSlice({
       state.activeId = wallet.id;
     },
     walletUpdated(state, { payload: wallet }: PayloadAction<Wallet>) {
-      state.list = state.list.map((listed) => (listed.id === wallet.id ? wallet : listed));
+      state.list = state.list
+        .map((listed) => (listed.id === wallet.id ? wallet : listed))
+        .sort(byAge);
     },
     walletSelected(state, { payload }: PayloadAction<{ walletId: string }>) {
       if (payload.walletId in state.access) state.activeId = payload.walletId;

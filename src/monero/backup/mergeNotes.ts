@@ -1,0 +1,63 @@
+// How a backup's memos and labels join a wallet's own. Each function gives only what changes, so a
+// second import gives nothing.
+import { isNewer } from '../editTime';
+import { indexKey, type SubaddressEntry } from '../ledger/addressBook';
+import type { Note, Notes, Subaddress } from '../ledger/facts';
+import { sameJson } from '../sameJson';
+
+/** Between two texts of the same time, as those of 0.1.0 are, ours stays unless it is empty. */
+function replaces(theirs: { editedAt?: number }, ours: { editedAt?: number }, ourText?: string) {
+  return isNewer(theirs, ours) || (!ourText && !isNewer(ours, theirs));
+}
+
+/** `isHere` tells whether a wallet of that id is on this phone. */
+export function mergeNotes(
+  noteOf: (txid: string) => Note | undefined,
+  theirs: readonly [string, Note][],
+  isHere: (walletId?: string) => boolean,
+): Notes {
+  const changes: Notes = {};
+  for (const [txid, note] of theirs) {
+    const ours = noteOf(txid);
+    const change = ours ? changeOfNote(ours, note, isHere) : note;
+    if (Object.keys(change).length > 0) changes[txid] = change;
+  }
+  return changes;
+}
+
+/** Only the memo is ever edited. The other fields are facts, which fill what is missing. */
+function changeOfNote(ours: Note, theirs: Note, isHere: (walletId?: string) => boolean): Note {
+  const { memo, editedAt, ...facts } = theirs;
+  const change: Note = Object.fromEntries(
+    Object.entries(facts).filter(
+      ([field, value]) => value !== undefined && ours[field as keyof Note] === undefined,
+    ),
+  );
+  const isOtherMemo = memo !== undefined && (memo !== ours.memo || editedAt !== ours.editedAt);
+  if (isOtherMemo && replaces(theirs, ours, ours.memo)) Object.assign(change, { memo, editedAt });
+  // An earlier import may have come before the other wallet of a transfer was restored.
+  if (isHere(facts.otherWalletId) && !isHere(ours.otherWalletId)) {
+    change.otherWalletId = facts.otherWalletId;
+  }
+  return change;
+}
+
+/** An address that either phone has handed out, or seen paid, counts as that. */
+export function mergeSubaddresses(
+  book: readonly Subaddress[],
+  theirs: readonly SubaddressEntry[],
+): SubaddressEntry[] {
+  const known = new Map(book.map((entry) => [indexKey(entry), entry]));
+  return theirs.flatMap((entry) => {
+    const ours = known.get(indexKey(entry));
+    if (!ours) return { ...entry, address: undefined };
+    const merged = {
+      ...ours,
+      ...(replaces(entry, ours, ours.label) && entry),
+      address: ours.address,
+      used: ours.used || entry.used,
+      forTransfer: ours.forTransfer ?? entry.forTransfer,
+    };
+    return sameJson(merged, ours) ? [] : merged;
+  });
+}

@@ -1,0 +1,75 @@
+import { type Problem, toProblem } from '../../monero/WalletError';
+import { MEGABYTE } from '../../services/files/Files';
+import { shorten } from '../../utils/shorten';
+import { withoutLeaving } from '../security/leaving';
+import type { AppThunk } from '../types';
+import { type Contact, CONTACT_NAME_LIMIT, type ContactFields, contactNamer } from './Contact';
+import { readContactsCsv, writeContactsCsv } from './contactsCsv';
+import { selectContacts } from './contactsSlice';
+import { changeContacts, newContact } from './manageContacts';
+
+/** Some 8,000 contacts. */
+const MAX_CSV_BYTES = MEGABYTE;
+
+export interface AddedContacts<Entry> {
+  added: number;
+  /** Their addresses were saved already, and keep their names. */
+  known: number;
+  refused: { entry: Entry; problem: Problem }[];
+}
+
+/**
+ * Adds another wallet's contacts, in one write. Those allow what ours do not, so a name that is taken
+ * gets a number, and a missing one is made from the address.
+ */
+export const addContacts =
+  <Entry extends ContactFields>(
+    entries: readonly Entry[],
+  ): AppThunk<Promise<AddedContacts<Entry>>> =>
+  async (dispatch, _getState, services) => {
+    const sound: Contact[] = [];
+    const refused: AddedContacts<Entry>['refused'] = [];
+    for (const entry of entries) {
+      const { destination } = entry;
+      const isShort = destination.length <= CONTACT_NAME_LIMIT;
+      const name = entry.name.trim() || (isShort ? destination : shorten(destination));
+      await newContact(services, { name, destination }, []).then(
+        (contact) => sound.push(contact),
+        (error: unknown) => refused.push({ entry, problem: toProblem(error) }),
+      );
+    }
+
+    const added: Contact[] = [];
+    await dispatch(
+      changeContacts((contacts) => {
+        const saved = new Set(contacts.map(({ destination }) => destination));
+        const distinctName = contactNamer(contacts);
+        for (const contact of sound) {
+          if (saved.has(contact.destination)) continue;
+          saved.add(contact.destination);
+          added.push({ ...contact, name: distinctName(contact.name) });
+        }
+        return [...contacts, ...added];
+      }),
+    );
+    return { added: added.length, known: sound.length - added.length, refused };
+  };
+
+export type CsvOutcome = AddedContacts<{ line: number }>;
+
+/** Null when the user picks no file. */
+export const importContacts =
+  (): AppThunk<Promise<CsvOutcome | null>> =>
+  async (dispatch, _getState, { files }) => {
+    const [bytes] = await dispatch(withoutLeaving(files.pick({ maxBytes: MAX_CSV_BYTES })));
+    return bytes ? dispatch(addContacts(readContactsCsv(bytes))) : null;
+  };
+
+export const exportContacts =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { files }) => {
+    const bytes = writeContactsCsv(selectContacts(getState()));
+    return dispatch(
+      withoutLeaving(files.share({ name: 'contacts.csv', mimeType: 'text/csv', bytes })),
+    );
+  };

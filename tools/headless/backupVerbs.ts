@@ -1,0 +1,15 @@
+import { importBackup } from '../../src/store/backup/importBackup';
+import { makeBackup } from '../../src/store/backup/makeBackup';
+import type { HeadlessApp } from './openHeadlessApp';
+
+export function backupVerbs({ dispatch, services, approve }: HeadlessApp) {
+  return {
+    /** Gives the PIN, and resolves to the bytes that reach the share sheet. */
+    async backUp(): Promise<Uint8Array> {
+      const isMade = await approve(dispatch(makeBackup()));
+      if (!isMade || !services.files.shared) throw new Error('No backup was made');
+      return services.files.shared.bytes;
+    },
+    importBackup: (bytes: Uint8Array) => dispatch(importBackup(bytes)),
+  };
+}
