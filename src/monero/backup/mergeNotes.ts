@@ -5,9 +5,11 @@ import { indexKey, type SubaddressEntry } from '../ledger/addressBook';
 import type { Note, Notes, Subaddress } from '../ledger/facts';
 import { sameJson } from '../sameJson';
 
+type Written = { text?: string; editedAt?: number };
+
 /** Between two texts of the same time, as those of 0.1.0 are, ours stays unless it is empty. */
-function replaces(theirs: { editedAt?: number }, ours: { editedAt?: number }, ourText?: string) {
-  return isNewer(theirs, ours) || (!ourText && !isNewer(ours, theirs));
+function replaces(theirs: Written, ours: Written): boolean {
+  return isNewer(theirs, ours) || (!ours.text && !!theirs.text && !isNewer(ours, theirs));
 }
 
 /** `isHere` tells whether a wallet of that id is on this phone. */
@@ -33,8 +35,9 @@ function changeOfNote(ours: Note, theirs: Note, isHere: (walletId?: string) => b
       ([field, value]) => value !== undefined && ours[field as keyof Note] === undefined,
     ),
   );
-  const isOtherMemo = memo !== undefined && (memo !== ours.memo || editedAt !== ours.editedAt);
-  if (isOtherMemo && replaces(theirs, ours, ours.memo)) Object.assign(change, { memo, editedAt });
+  if (replaces({ text: memo, editedAt }, { text: ours.memo, editedAt: ours.editedAt })) {
+    Object.assign(change, { memo, editedAt });
+  }
   // An earlier import may have come before the other wallet of a transfer was restored.
   if (isHere(facts.otherWalletId) && !isHere(ours.otherWalletId)) {
     change.otherWalletId = facts.otherWalletId;
@@ -51,9 +54,9 @@ export function mergeSubaddresses(
   return theirs.flatMap((entry) => {
     const ours = known.get(indexKey(entry));
     if (!ours) return { ...entry, address: undefined };
+    const takesTheirs = replaces({ ...entry, text: entry.label }, { ...ours, text: ours.label });
     const merged = {
-      ...ours,
-      ...(replaces(entry, ours, ours.label) && entry),
+      ...(takesTheirs ? entry : ours),
       address: ours.address,
       used: ours.used || entry.used,
       forTransfer: ours.forTransfer ?? entry.forTransfer,
