@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { xmr } from '../tests/support/xmr';
-import { backlog, BROADCAST, swallowReply } from '../tools/chain/faults';
+import { backlog, BROADCAST, refuse, swallowReply } from '../tools/chain/faults';
 import { REGTEST_SETTINGS } from '../tools/chain/regtestSettings';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
@@ -261,6 +261,7 @@ test('sources, fee levels, several recipients and accounts stay out of the way u
   );
   await expect(review(page)).toContainText('because blocks are full');
   await inspect(page, 'review-several');
+  const stopRefusing = relay.on(BROADCAST, refuse({ fee_too_low: true }));
   await confirmPayment(page);
 
   await historyRows(page)
@@ -268,6 +269,13 @@ test('sources, fee levels, several recipients and accounts stay out of the way u
     .click();
   await expect(detail(page, 'To')).toHaveText([/1\.5 XMR/, /1 XMR/]);
   await inspect(page, 'transaction-several');
+  await button(page, /^Pay again with a higher fee/).click();
+  await expect(page.getByRole('radio', { name: /XMR/ })).toHaveCount(2);
+  await inspect(page, 'pay-again-higher');
+  stopRefusing();
+  await page.getByRole('radio', { name: /^High\s*≈/ }).click();
+  await expect(detail(review(page), 'Fee level')).toContainText('High');
+  await confirmPayment(page);
   await expect.poll(() => paidTo(payee, shops[0])).toEqual([xmr(1.5)]);
   expect(await paidTo(payee, shops[1])).toEqual([xmr(1)]);
   await chain.mine(1);

@@ -52,6 +52,25 @@ test.each([
   ]);
 });
 
+test.each([
+  [`${A},2,17`, 'lineAmbiguous'],
+  [`${A},,5`, 'lineAmbiguous'],
+  [`${A}, 1\n${B} 1 250`, 'lineAmbiguous'],
+  [`${A};1;Ann`, 'lineAmbiguous'],
+  [`address,amount USD\n${A},100`, 'linesNotInXmr'],
+  [`To;Sum (€)\n${A};100`, 'linesNotInXmr'],
+])('a list that could mean another sum is refused: case %#', (text, code) => {
+  expect(() => readPayees(text)).toThrow(code);
+});
+
+test('a decimal comma stays with its amount', () => {
+  expect(read(`${A};,5\n${B}\t,5\n${C}, 1,5`).map(([, amount]) => amount)).toEqual([
+    ',5',
+    ',5',
+    '1,5',
+  ]);
+});
+
 test('a line with a slip stays in the list, and an address over two lines is one address', () => {
   expect(read(`${A.slice(1)}, 1\npay@example.org, 2\n${B}`)).toEqual([
     [A.slice(1), '1'],

@@ -2,6 +2,7 @@
 import { MAX_RECIPIENTS } from './chain';
 import { INVISIBLE_MARKS } from './invisibleMarks';
 import { looksLikeAlias, parseAlias } from './openAlias/alias';
+import { CURRENCIES } from './price';
 import { MAX_REQUEST_LENGTH, parsePaymentRequests, type PaymentRequest } from './uri';
 import { WalletError } from './WalletError';
 
@@ -14,8 +15,10 @@ export interface Payee {
   amountText?: string;
 }
 
-/** A recipient, and after a comma, semicolon, tab or space the amount. Either may be in quotes. */
-const LINE = /^["']?([^\s,;"']+)["']?[\s,;]*["']?(.*?)["']?[\s,;]*$/;
+/** A recipient, the one separator with its spaces, and the rest. */
+const LINE = /^["']?([^\s,;"']+)["']?( *[,;\t] *|\s*)(.*)$/;
+
+const OTHER_UNIT = new RegExp(`\\b(${CURRENCIES.join('|')}|BTC)\\b|[$€£¥₽₹₩₺₴]`, 'i');
 
 /** One address or name, a `monero:` URI, or lines of `address, amount`. */
 export function readPayees(text: string): [Payee, ...Payee[]] {
@@ -47,10 +50,7 @@ function readLines(text: string): Payee[] {
     .map((line) => line.trim())
     .filter((line) => /[^\s,;"']/.test(line));
   const hasTitle = lines.length > 1 && !/[\d.@]/.test(lines[0] ?? '');
-  const payees = lines.slice(hasTitle ? 1 : 0).map((line) => {
-    const [, recipient = line, amountText = ''] = LINE.exec(line) ?? [];
-    return { recipient, amountText };
-  });
+  const payees = lines.slice(hasTitle ? 1 : 0).map(readLine);
   const isValid = ({ recipient }: Payee) => {
     try {
       return readWhole(recipient).length === 1;
@@ -59,5 +59,19 @@ function readLines(text: string): Payee[] {
     }
   };
   const isList = payees.length > 1 || /\d/.test(payees[0]?.amountText ?? '');
-  return isList && payees.some(isValid) ? payees : [];
+  if (!isList || !payees.some(isValid)) return [];
+  if (hasTitle && OTHER_UNIT.test(lines[0] ?? '')) throw new WalletError('linesNotInXmr');
+  const line = payees.findIndex(({ hasMore }) => hasMore) + 1;
+  if (line > 0) throw new WalletError('lineAmbiguous', { line });
+  return payees.map(({ recipient, amountText }) => ({ recipient, amountText }));
+}
+
+/** `hasMore`: its separator comes again, so `2,17` could be an amount and an invoice's number. */
+function readLine(line: string) {
+  const [, recipient = line, separator = '', rest = ''] = LINE.exec(line) ?? [];
+  const cell = rest.replace(/[\s,;]+$/, '');
+  const quoted = /^(["'])([^"']*)\1$/.exec(cell)?.[2];
+  const hasMore =
+    quoted === undefined && cell !== '' && cell.replace(/\s*xmr$/i, '').includes(separator);
+  return { recipient, amountText: quoted ?? cell, hasMore };
 }

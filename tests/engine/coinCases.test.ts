@@ -1,4 +1,11 @@
-import { FEE_ESTIMATE, backlog, BROADCAST, multiplyFees, refuse } from '../../tools/chain/faults';
+import {
+  FEE_ESTIMATE,
+  backlog,
+  BROADCAST,
+  multiplyFees,
+  refuse,
+  rewrite,
+} from '../../tools/chain/faults';
 import { REGTEST_SETTINGS } from '../../tools/chain/regtestSettings';
 import { openPhone, order, sharedChain } from '../support/phones';
 import { xmr } from '../support/xmr';
@@ -159,16 +166,30 @@ test('H7: each level has its price and wait, and a node can inflate none', async
   }
 });
 
+test('a node that does not give its backlog still takes Max', async () => {
+  const phone = await phoneWith(1);
+  const refusal = '{"id":"0","jsonrpc":"2.0","error":{"code":-32601,"message":"Method not found"}}';
+  phone.relay.on(
+    'get_txpool_backlog',
+    rewrite(() => Buffer.from(refusal)),
+  );
+  expect((await phone.feeLevels(phone.id, 'max')).levels[0].waitSeconds).toBeNull();
+  await phone.send(phone.review(phone.id, toFaucet('max')));
+});
+
 test('Pay again raises a fee that was refused, from the same coin', async () => {
   const [phone, shop] = [await phoneWith(1, 1), await newShop()];
   const first = await phone.review(phone.id, order(shop.address, 0.5));
   const stopRefusing = phone.relay.on(BROADCAST, refuse({ fee_too_low: true }));
   expect(await phone.confirm()).toBe('checking');
   const second = await phone.reviewPayAgain(first.txid);
+  expect(await phone.confirm()).toBe('checking');
+  const third = await phone.reviewPayAgain(first.txid);
+  const chosen = await phone.reviewPayAgain(first.txid, 3);
   stopRefusing();
-  expect([first.level, second.level]).toEqual([1, 2]);
-  expect(first.keyImages).toEqual(expect.arrayContaining(second.keyImages));
-  await phone.send(second);
+  expect([first, second, third, chosen].map(({ level }) => level)).toEqual([1, 2, 2, 3]);
+  expect(first.keyImages).toEqual(expect.arrayContaining(chosen.keyImages));
+  await phone.send(chosen);
   await mine(phone, 1);
   expect(await shop.paid()).toEqual([xmr(0.5)]);
 });

@@ -3,7 +3,7 @@ import { openPhone, order, sharedChain } from '../support/phones';
 import { randomSpendKey } from '../support/engineWallet';
 import { xmr } from '../support/xmr';
 
-const { chain, fund, mine, phoneWith } = sharedChain();
+const { chain, fund, mine, payCoins, phoneWith } = sharedChain();
 
 /** With coins of 1 and 2 from an exchange, 3 from a friend and 4 from a shop, and an empty second wallet. */
 async function phoneWithSources() {
@@ -62,7 +62,7 @@ test('a transfer that stops midway says what has gone, and the rest is only what
   const { phone, target, everything } = await phoneWithSources();
   const all = await phone.coins(phone.id);
   const coins = all.filter(({ amount }) => amount !== xmr(1)).map(({ keyImage }) => keyImage);
-  const { txids } = await everything({ apart: true, coins });
+  const { txids } = await everything({ apart: true, coins, parts: 6, targetAccount: 1 });
   let posts = 0;
   const mend = phone.relay.on(BROADCAST, (request, forward) =>
     ++posts > 1 ? hangUp()(request, forward) : forward(request),
@@ -71,7 +71,12 @@ test('a transfer that stops midway says what has gone, and the rest is only what
   await phone.restart();
   await phone.sync();
   const { amount } = await phone.row(txids[0]);
-  expect(phone.figures(phone.id).unfinishedTransfer).toEqual({ gone: 1, count: 3, amount });
+  expect(phone.figures(phone.id).unfinishedTransfer).toEqual({
+    gone: 1,
+    inDoubt: 1,
+    count: 3,
+    amount,
+  });
   expect(await phone.row(txids[2])).toBeUndefined();
   await expect(phone.reviewRest(phone.id)).rejects.toThrow('paymentUnsettled');
 
@@ -86,7 +91,20 @@ test('a transfer that stops midway says what has gone, and the rest is only what
     balance: xmr(1),
     unfinishedTransfer: undefined,
   });
+  expect((await phone.coins(target)).map(({ account }) => account)).toEqual(Array(6).fill(1));
   expect((await phone.read(target)).rows.map(({ memo }) => memo)).toEqual(['All', 'All', 'All']);
+});
+
+test('sources in separate transactions that reach one subaddress are joined too', async () => {
+  const phone = await phoneWith();
+  const target = await phone.create();
+  for (const label of ['Exchange', 'Friend']) {
+    await payCoins(await phone.newAddress(phone.id, label), Array(71).fill(xmr(0.01)));
+    await chain().mine(1);
+  }
+  await mine(phone, 10);
+  const { txids, joins } = await phone.reviewTransfer(phone.id, target, 'max');
+  expect([txids.length, joins.length]).toEqual([2, 2]);
 });
 
 test('everything takes every account', async () => {

@@ -74,6 +74,7 @@ export function figuresOf(state: RootState, id: string) {
     ),
     unfinishedTransfer: unfinished && {
       gone: unfinished.gone,
+      inDoubt: unfinished.inDoubt,
       count: unfinished.count,
       amount: unfinished.amount as bigint,
     },

@@ -128,7 +128,8 @@ export function paymentVerbs(app: HeadlessApp, { taps }: { taps: number }) {
     reviewLink: async (id: string, amount: Amount, memo = '', level?: Order['level']) =>
       open(prepareLink({ ...fieldsOf(id, amount, memo), level })),
     reviewCancel: async (txid: string) => open(prepareCancel(paymentIdOf(txid))),
-    reviewPayAgain: async (txid: string) => open(preparePayAgain(paymentIdOf(txid))),
+    reviewPayAgain: async (txid: string, level?: Order['level']) =>
+      open(preparePayAgain(paymentIdOf(txid), level)),
     reviewSafetyMove: async (id: string) => open(prepareSafetyMove(id)),
     async reviewClaim(id: string, url: string) {
       dispatch(openClaimLink(url));

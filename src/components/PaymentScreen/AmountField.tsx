@@ -8,19 +8,44 @@ import {
 import type { PaymentForm } from '../../hooks/payment/usePaymentForm';
 import { useEntryPrice, useFiat } from '../../hooks/useFiat';
 import { useFormat } from '../../hooks/useFormat';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 import { Button } from '../Button/Button';
 import { FieldUnit, TextField } from '../TextField/TextField';
 
 export function AmountField({ form, position = 0 }: { form: PaymentForm; position?: number }) {
+  return (
+    <Field
+      stored={form.payees[position]?.amount ?? NO_AMOUNT}
+      number={form.payees.length > 1 ? position + 1 : undefined}
+      error={form.errorOf('amount', position)}
+      onChange={(amount) => form.changePayee(position, { amount })}
+      onTouch={(isTouched) => form.touch('amount', position, isTouched)}
+    />
+  );
+}
+
+interface FieldProps {
+  stored: AmountEntry;
+  /** Among several recipients. */
+  number?: number;
+  error?: string;
+  onChange: (entry: AmountEntry) => void;
+  onTouch: (isTouched: boolean) => void;
+}
+
+const Field = memoWithHandlers(function Field({
+  stored,
+  number,
+  error,
+  onChange,
+  onTouch,
+}: FieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const inFiat = useFiat();
   const { currency, price } = useEntryPrice();
   const rate = price ? { currency, price } : undefined;
 
-  const stored = form.payees[position]?.amount ?? NO_AMOUNT;
-  const setEntry = (amount: AmountEntry) => form.changePayee(position, { amount });
-  const isAlone = form.payees.length === 1;
   const isStale = stored.rate !== undefined && stored.rate.currency !== rate?.currency;
   const entry = isStale ? convertEntry(stored, undefined, format.decimalMark) : stored;
   const amount = knownAmount(entry, format.decimalMark);
@@ -28,17 +53,17 @@ export function AmountField({ form, position = 0 }: { form: PaymentForm; positio
 
   return (
     <TextField
-      label={isAlone ? t('payment.amount') : t('send.nthAmount', { number: position + 1 })}
+      label={number ? t('send.nthAmount', { number }) : t('payment.amount')}
       inputMode="decimal"
       placeholder={entry.isMax ? t('payment.everything') : '0'}
       value={entry.text}
-      error={form.errorOf('amount', position)}
+      error={error}
       hint={inOtherUnit ? `≈ ${inOtherUnit}` : undefined}
       onChangeText={(text) => {
-        form.touch('amount', position, false);
-        setEntry({ text, rate: entry.rate && rate });
+        onTouch(false);
+        onChange({ text, rate: entry.rate && rate });
       }}
-      onBlur={() => entry.text !== '' && form.touch('amount', position)}
+      onBlur={() => entry.text !== '' && onTouch(true)}
       action={
         <>
           {rate ? (
@@ -52,22 +77,22 @@ export function AmountField({ form, position = 0 }: { form: PaymentForm; positio
                 entry.rate ? { unit: currency, other: 'XMR' } : { unit: 'XMR', other: currency },
               )}
               onPress={() =>
-                setEntry(convertEntry(entry, entry.rate ? undefined : rate, format.decimalMark))
+                onChange(convertEntry(entry, entry.rate ? undefined : rate, format.decimalMark))
               }
             />
           ) : (
             <FieldUnit>XMR</FieldUnit>
           )}
-          {(isAlone || entry.isMax) && (
+          {(!number || entry.isMax) && (
             <Button
               compact
               variant={entry.isMax ? 'primary' : 'text'}
               label={t('payment.max')}
-              onPress={() => setEntry({ text: '', isMax: !entry.isMax, rate: entry.rate })}
+              onPress={() => onChange({ text: '', isMax: !entry.isMax, rate: entry.rate })}
             />
           )}
         </>
       }
     />
   );
-}
+});

@@ -6,10 +6,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { atomicText, sumAtomic } from '../../monero/amount';
 import { outputsOf } from '../../monero/ledger/purse';
 import type { PaymentOutline } from '../../store/payments/quoteFees';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 import { CardGroup } from '../Card/Card';
+import { FeeLevels } from '../FeeLevels/FeeLevels';
 import { Row } from '../Row/Row';
 import { Sheet } from '../Sheet/Sheet';
-import { FeeLevels } from './FeeLevels';
+
+const OptionsRow = memoWithHandlers(Row);
 
 export interface PaymentOptionsProps {
   form: PaymentForm;
@@ -52,7 +55,7 @@ export function PaymentOptions({
 
   return (
     <>
-      <Row
+      <OptionsRow
         compact
         chevron
         title={t('options.title')}

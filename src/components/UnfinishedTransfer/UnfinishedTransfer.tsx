@@ -11,6 +11,7 @@ import { Button } from '../Button/Button';
 import { Notice } from '../Notice/Notice';
 import { PreparingNote } from '../PreparingNote/PreparingNote';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { Text } from '../Text/Text';
 
 /** Says what has gone of a transfer of everything that stopped midway, and offers the rest. */
 export function UnfinishedTransfer({ walletId }: { walletId: string }) {
@@ -25,7 +26,7 @@ export function UnfinishedTransfer({ walletId }: { walletId: string }) {
   const isSending = useAppSelector((state) => selectReview(state)?.step === 'sending');
   if (!transfer || name === undefined || isSending) return null;
 
-  const { gone: number, count: total, amount } = transfer;
+  const { gone: number, count: total, amount, inDoubt } = transfer;
   return (
     <>
       <Notice
@@ -34,6 +35,7 @@ export function UnfinishedTransfer({ walletId }: { walletId: string }) {
         title={t('transfer.unfinishedTitle', { name })}
         message={t('transfer.unfinished', { number, total, amount: mask(format.xmr(amount)) })}
       >
+        {inDoubt > 0 && <Text variant="caption">{t('transfer.oneInDoubt')}</Text>}
         <Button
           compact
           label={t('transfer.rest')}

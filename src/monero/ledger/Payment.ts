@@ -45,7 +45,13 @@ export interface SeriesPlace {
   id: string;
   count: number;
   /** On the first alone: what the user asked for, so that the rest can be offered. */
-  asked?: { account?: number; coins?: string[]; apart?: boolean };
+  asked?: {
+    account?: number;
+    coins?: string[];
+    apart?: boolean;
+    targetAccount?: number;
+    parts?: number;
+  };
 }
 
 export interface Input {

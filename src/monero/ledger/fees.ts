@@ -15,7 +15,7 @@ export interface FeeQuotes {
   /** What `wallet2` would choose now, by the node's backlog and how full the blocks are. */
   automaticLevel: FeeLevel;
   /** Null where the node asks more than the ceiling. `blocksAhead` in its pool pay as much or more. */
-  levels: ((FeeQuote & { blocksAhead: number }) | null)[];
+  levels: ((FeeQuote & { blocksAhead: number | null }) | null)[];
 }
 
 /** Atomic units a byte at the lowest level, and each level's multiple of that. */
@@ -38,10 +38,6 @@ export function feeFor({ fee, feePerInput }: FeeQuote, inputs: number): bigint {
 export function atMostNormal(fee: bigint, level: FeeLevel): bigint {
   const [normal = 1, factor = 1] = [LEVEL_FACTORS[1], LEVEL_FACTORS[level - 1]];
   return factor > normal ? (fee * BigInt(normal)) / BigInt(factor) : fee;
-}
-
-export function levelAbove(level: FeeLevel): FeeLevel {
-  return FEE_LEVELS.find((other) => other > level) ?? level;
 }
 
 export function needsSecondLook(fee: bigint, amount: bigint): boolean {

@@ -24,6 +24,9 @@ export function unfinishedTransferOf(payments: readonly TrackedPayment[]) {
     first,
     count: series.count,
     gone: gone.length,
+    inDoubt: sweeps.filter(({ state }) => state.status === 'checking').length,
+    /** How many coins the stored ones bring. */
+    parts: sweeps.reduce((sum, { payment }) => sum + (payment.intent.parts ?? 1), 0),
     amount: sumAtomic(gone.map(({ state }) => amountOf(state.attempt))),
   };
 }

@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../hooks/store';
 /** Confirms the payment on Review. Once it has left, the form is gone, so it cannot be sent again by mistake. */
 export function useConfirmPayment() {
   const dispatch = useAppDispatch();
-  return async ({ kind, walletId }: PaymentIntent): Promise<ConfirmOutcome> => {
+  return async ({ kind, walletId, series }: PaymentIntent): Promise<ConfirmOutcome> => {
     const outcome = await dispatch(confirmPayment());
     if (outcome === 'declined') return outcome;
     // A claim can go to any wallet, and History shows the active one.
@@ -16,7 +16,7 @@ export function useConfirmPayment() {
     const endsInLinks = outcome === 'sent' && (kind === 'link' || kind === 'reclaim');
     router.dismissTo(ROUTES.home);
     // Home says what has gone, and offers the rest.
-    if (outcome !== 'partly') router.push(endsInLinks ? ROUTES.links : ROUTES.history);
+    if (outcome !== 'partly' || !series) router.push(endsInLinks ? ROUTES.links : ROUTES.history);
     return outcome;
   };
 }

@@ -1,19 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import type { SendForm } from './useSendForm';
-import { NO_PAYEE } from '../../hooks/payment/PaymentValues';
+import type { PayeeValues } from '../../hooks/payment/PaymentValues';
 import { useAppSelector, useServices } from '../../hooks/store';
 import { selectContactNameOf } from '../../store/contacts/contactsSlice';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
 import { ContactPicker } from './ContactPicker';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/TextField/TextField';
 
-export function RecipientField({ form, position }: { form: SendForm; position: number }) {
+interface RecipientFieldProps extends Pick<PayeeValues, 'recipient' | 'request'> {
+  /** Among several. */
+  number?: number;
+  error?: string;
+  onEdit: (text: string) => void;
+  /** With a whole text, which was pasted or picked. */
+  onTake: (text: string) => void;
+  onLeave: () => void;
+}
+
+export const RecipientField = memoWithHandlers(function RecipientField(props: RecipientFieldProps) {
+  const { recipient, request, number, error, onEdit, onTake, onLeave } = props;
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const { recipient, request } = form.payees[position] ?? NO_PAYEE;
-  const take = (text: string) => form.takeRecipient(position, text);
   const claimedName = request?.recipientName;
   const contactName = useAppSelector(selectContactNameOf)({ address: recipient });
   const claim = claimedName ? t('send.claimedName', { name: claimedName.slice(0, 80) }) : undefined;
@@ -27,16 +36,12 @@ export function RecipientField({ form, position }: { form: SendForm; position: n
       multiline
       numberOfLines={isLong ? Math.ceil(4 * fontScale) : 1}
       submitBehavior="blurAndSubmit"
-      label={
-        form.payees.length === 1
-          ? t('send.recipient')
-          : t('send.nthRecipient', { number: position + 1 })
-      }
+      label={number ? t('send.nthRecipient', { number }) : t('send.recipient')}
       value={recipient}
-      error={form.errorOf('recipient', position)}
+      error={error}
       hint={recipient === '' ? t('send.recipientHint') : whose}
-      onChangeText={(text) => form.editRecipient(position, text)}
-      onBlur={() => form.leaveRecipient(position)}
+      onChangeText={onEdit}
+      onBlur={onLeave}
       action={
         recipient === '' ? (
           <>
@@ -44,19 +49,19 @@ export function RecipientField({ form, position }: { form: SendForm; position: n
               compact
               variant="text"
               label={t('common.paste')}
-              onPress={() => clipboard.paste().then(take, () => form.touch('recipient', position))}
+              onPress={() => clipboard.paste().then(onTake, onLeave)}
             />
-            <ContactPicker onPick={take} />
+            <ContactPicker onPick={onTake} />
           </>
         ) : (
           <IconButton
             icon="close"
             color="muted"
             label={t('common.clear')}
-            onPress={() => take('')}
+            onPress={() => onTake('')}
           />
         )
       }
     />
   );
-}
+});

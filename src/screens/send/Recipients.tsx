@@ -12,9 +12,17 @@ export function Recipients({ form }: { form: SendForm }) {
   const isAlone = form.payees.length === 1;
   return (
     <>
-      {form.payees.map((_payee, position) => (
+      {form.payees.map(({ recipient, request }, position) => (
         <Column key={position} $gap="sm">
-          <RecipientField form={form} position={position} />
+          <RecipientField
+            recipient={recipient}
+            request={request}
+            number={isAlone ? undefined : position + 1}
+            error={form.errorOf('recipient', position)}
+            onEdit={(text) => form.editRecipient(position, text)}
+            onTake={(text) => form.takeRecipient(position, text)}
+            onLeave={() => form.leaveRecipient(position)}
+          />
           {!isAlone && <AmountField form={form} position={position} />}
           {!isAlone && (
             <Button

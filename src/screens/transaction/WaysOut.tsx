@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice/Notice';
 import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
 import { Row } from '../../components/Row/Row';
 import { showToast } from '../../components/Toast/Toast';
+import { PayAgainRow } from './PayAgainRow';
 
 /** What the user can do about a payment that is "checking". None of it can pay twice. */
 export function WaysOut({
@@ -72,16 +73,10 @@ export function WaysOut({
             />
           )}
           {canPayAgain && (
-            <Row
-              icon="send"
-              title={t(
-                reason.code === 'paymentFeeTooLow'
-                  ? 'transaction.payAgainHigher'
-                  : 'transaction.payAgain',
-              )}
-              caption={t('transaction.payAgainHint')}
+            <PayAgainRow
+              paymentId={paymentId}
               disabled={busy}
-              onPress={() => run(() => dispatch(preparePayAgain(paymentId)))}
+              onPayAgain={(level) => run(() => dispatch(preparePayAgain(paymentId, level)))}
             />
           )}
           {canCancel && (

@@ -21,8 +21,10 @@ export const deviceBackground: Background = {
       ? registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES })
       : unregisterTaskAsync(TASK)
     ).catch(() => undefined),
-  keepAwake: (awake) =>
-    (awake ? activateKeepAwakeAsync(TASK) : deactivateKeepAwake(TASK)).catch(() => undefined),
+  keepAwake: (awake, reason) =>
+    (awake ? activateKeepAwakeAsync(reason ?? TASK) : deactivateKeepAwake(reason ?? TASK)).catch(
+      () => undefined,
+    ),
   finish(work) {
     const name = `finish-${(finishing += 1)}`;
     phoneSupport.keepRunning(name, FINISH_LIMIT_MS).catch(() => undefined);

@@ -5,7 +5,7 @@ import type { BroadcastAnswer } from '../../services/engine/paymentCalls';
 import { changeLedger } from '../ledger/changeLedger';
 import { selectPayment, selectView } from '../ledger/ledgerSelectors';
 import { tipReached } from '../sync/syncSlice';
-import type { AppThunk, StartListening } from '../types';
+import type { AppThunk, RootState, StartListening } from '../types';
 import { paymentPosted, selectReview } from './paymentsSlice';
 
 const RESEND_MS = 30_000;
@@ -31,7 +31,16 @@ export function listenForPayments(startListening: StartListening): void {
       selectReview(before)?.step === 'preparing' && selectReview(now) === null,
     effect: (_action, { extra: { engine } }) => engine.cancelPayments(),
   });
+
+  // Several transactions can take minutes, and the phone's own lock would drop them.
+  startListening({
+    predicate: (_action, now, before) => isWorkingThrough(now) !== isWorkingThrough(before),
+    effect: (_action, { getState, extra: { background } }) =>
+      background.keepAwake(isWorkingThrough(getState()), 'payment'),
+  });
 }
+
+const isWorkingThrough = (state: RootState) => selectReview(state)?.progress !== undefined;
 
 /** Posts a stored payment's newest bytes, unchanged, through the node in use, and notes the answer. */
 export const broadcastPayment =

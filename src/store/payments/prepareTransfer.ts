@@ -7,7 +7,7 @@ import { canKeepTies, type Order, outputsOf, staysOf } from '../../monero/ledger
 import { paymentReplaced } from '../../monero/ledger/secondPayment';
 import { batchesOf } from '../../monero/ledger/selection';
 import { explainShortfall } from '../../monero/ledger/shortfall';
-import type { SourcedCoin } from '../../monero/ledger/sources';
+import { joinedBy, type SourcedCoin } from '../../monero/ledger/sources';
 import { WalletError } from '../../monero/WalletError';
 import { changeLedger, readLedger } from '../ledger/changeLedger';
 import { selectView } from '../ledger/ledgerSelectors';
@@ -53,7 +53,7 @@ function orderOf(fields: TransferFields, { address }: Subaddress): Order {
 const signEverything =
   (fields: TransferFields): AppThunk<Promise<PreparedPayment>> =>
   async (dispatch) => {
-    const { account, coins: chosen, apart = false } = fields;
+    const { account, targetAccount, coins: chosen, apart = false } = fields;
     const [firstTarget] = await dispatch(freshSubaddresses(fields, 1));
     const order = orderOf(fields, firstTarget);
     const { ties, ...purse } = await dispatch(openPurse(order));
@@ -86,14 +86,19 @@ const signEverything =
     const id = signed[0]?.attempt.txid ?? '';
     const review = asOneReview(
       signed.map((prepared, position) => {
-        const asked = position === 0 ? { account, apart, coins: chosen && [...chosen] } : undefined;
+        const asked =
+          position === 0
+            ? { account, targetAccount, apart, parts: fields.parts, coins: chosen && [...chosen] }
+            : undefined;
         const isSeries = all.length > 1 && order.kind === 'transfer';
         const series = isSeries ? { id, count: all.length, asked } : undefined;
         const intent = { ...prepared.intent, series };
         return { ...prepared, intent, targetSubaddress: targets[position] };
       }),
     );
-    return { ...review, stays: staysOf(purse, now.flat(), all.flat(), account) };
+    // Coins that arrive at one subaddress have one source from then on.
+    const joins = isSpread ? review.joins : joinedBy(now.flat());
+    return { ...review, joins, stays: staysOf(purse, now.flat(), all.flat(), account) };
   };
 
 /** The target knows each source by the same words. */
@@ -125,10 +130,11 @@ const freshSubaddresses =
 export const prepareRest =
   (walletId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const intent = selectView(getState(), walletId).unfinishedTransfer?.first.intent;
-    if (!intent?.targetWalletId) throw new WalletError('paymentSettled');
-    const { targetWalletId, memo, level, parts, series } = intent;
-    const fields = { walletId, targetWalletId, memo, level, parts, ...series?.asked };
+    const unfinished = selectView(getState(), walletId).unfinishedTransfer;
+    const { targetWalletId, memo = '', level, series } = unfinished?.first.intent ?? {};
+    if (!unfinished || !targetWalletId) throw new WalletError('paymentSettled');
+    const parts = Math.max((series?.asked?.parts ?? 1) - unfinished.parts, 1);
+    const fields = { walletId, targetWalletId, memo, level, ...series?.asked, parts };
     await dispatch(prepareTransfer({ ...fields, amount: 'max' }));
   };
 

@@ -36,12 +36,14 @@ export interface PaymentOutline extends Pick<Order, 'walletId' | 'account' | 'co
   outputs: number;
   /** Max may take several transactions, and then perhaps one for each source. */
   sweep?: 'together' | 'apart';
+  /** Known for a payment that is made again. */
+  inputs?: number;
 }
 
 export interface LevelPrices {
   automaticLevel: FeeLevel;
   /** Without those for which the node asks too much. */
-  levels: { level: FeeLevel; fee: AtomicText; waitSeconds: number }[];
+  levels: { level: FeeLevel; fee: AtomicText; waitSeconds: number | null }[];
 }
 
 /** Estimates for the choice of a level. Only Review has the exact fee. */
@@ -56,8 +58,11 @@ export const priceLevels =
       const quote = quotes[level - 1];
       if (!quote) return [];
       const counts = inputCounts(spendable, outline, { quote, outputs });
-      const fees = (counts.length > 0 ? counts : [1]).map((inputs) => feeFor(quote, inputs));
-      const waitSeconds = (quote.blocksAhead + 1) * BLOCK_SECONDS;
+      const fees = (counts.length > 0 ? counts : [outline.inputs ?? 1]).map((inputs) =>
+        feeFor(quote, inputs),
+      );
+      const waitSeconds =
+        quote.blocksAhead === null ? null : (quote.blocksAhead + 1) * BLOCK_SECONDS;
       return { level, fee: atomicText(sumAtomic(fees)), waitSeconds };
     });
     if (levels.length === 0) throw new WalletError('feeTooHigh');

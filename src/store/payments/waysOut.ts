@@ -3,7 +3,7 @@
 import { minutesUntil } from '../../monero/chain';
 import { isFrozen } from '../../monero/ledger/choices';
 import { type OwnedCoin, unspentCoins } from '../../monero/ledger/coins';
-import { levelAbove } from '../../monero/ledger/fees';
+import type { FeeLevel } from '../../monero/ledger/fees';
 import { keyImagesOf, newestAttempt } from '../../monero/ledger/Payment';
 import { doubtOf, notInDoubt, waysOut } from '../../monero/ledger/paymentState';
 import { safetyMoveUnderWay } from '../../monero/ledger/secondPayment';
@@ -36,14 +36,14 @@ function inDoubt(state: RootState, paymentId: string, way: 'canPayAgain' | 'canC
   const inputs = new Set<string | null>(keyImagesOf(attempt));
   const coins = unspentCoins(digest.transactions, head).filter((it) => inputs.has(it.keyImage));
   requireUnlocked(state, payment.intent.walletId, coins);
+  // On a node's word alone it goes no higher than wallets do by themselves.
   const wasTooCheap = doubtOf(tracked.state)?.code === 'paymentFeeTooLow';
-  const level = wasTooCheap ? levelAbove(attempt.level ?? 1) : payment.intent.level;
+  const level = wasTooCheap && (attempt.level ?? 1) <= 2 ? 2 : payment.intent.level;
   return { intent: { ...payment.intent, memo, level }, coins, replaces: payment.id };
 }
 
-/** After a refusal for its fee, it pays that of the next level. */
 export const preparePayAgain =
-  (paymentId: string): AppThunk<Promise<void>> =>
+  (paymentId: string, level?: FeeLevel): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
     dispatch(
       reviewPayment(async () => {
@@ -51,7 +51,8 @@ export const preparePayAgain =
         if (!selectWallet(getState(), intent.targetWalletId ?? intent.walletId)) {
           throw new WalletError('walletGone');
         }
-        const built = await dispatch(buildFrom(intent, coins)).catch((error: unknown) => {
+        const again = { ...intent, level: level ?? intent.level };
+        const built = await dispatch(buildFrom(again, coins)).catch((error: unknown) => {
           throw hasCode(error, 'notEnoughFunds') ? new WalletError('paymentFeeRose') : error;
         });
         return { ...(await dispatch(signPayment(built))), replaces };

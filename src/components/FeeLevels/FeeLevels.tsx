@@ -12,12 +12,14 @@ import { Text } from '../Text/Text';
 
 interface FeeLevelsProps {
   outline: PaymentOutline;
-  level: FeeLevel | undefined;
+  level?: FeeLevel;
+  /** Offers only the levels above this one. */
+  above?: FeeLevel;
   onChoose: (level: FeeLevel | undefined) => void;
 }
 
 /** The node is asked only once this is on screen. */
-export function FeeLevels({ outline, level, onChoose }: FeeLevelsProps) {
+export function FeeLevels({ outline, level, above, onChoose }: FeeLevelsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const inFiat = useFiat();
@@ -33,8 +35,9 @@ export function FeeLevels({ outline, level, onChoose }: FeeLevelsProps) {
     if (!prices) return problem ? undefined : t('common.loading');
     if (!price) return t('fees.tooHigh');
     const worth = inFiat(price.fee);
-    const wait = t('fees.wait', { duration: format.duration(price.waitSeconds) });
-    return `≈ ${format.xmr(price.fee)}${worth ? ` (${worth})` : ''}\n${wait}`;
+    const fee = `≈ ${format.xmr(price.fee)}${worth ? ` (${worth})` : ''}`;
+    if (price.waitSeconds === null) return fee;
+    return `${fee}\n${t('fees.wait', { duration: format.duration(price.waitSeconds) })}`;
   }
 
   const automatic =
@@ -51,13 +54,13 @@ export function FeeLevels({ outline, level, onChoose }: FeeLevelsProps) {
       <OptionList<FeeLevel | 0>
         label={t('fees.title')}
         options={[
-          { value: 0, label: t('options.automatic'), caption: automatic },
+          { value: 0 as const, label: t('options.automatic'), caption: automatic },
           ...FEE_LEVELS.map((value) => ({
             value,
             label: t(`fees.level.${value}`),
             caption: captionOf(value),
           })),
-        ]}
+        ].filter(({ value }) => !above || value > above)}
         value={level ?? 0}
         onChange={(chosen) => onChoose(chosen || undefined)}
       />
