@@ -38,7 +38,7 @@ export const startApp = (): AppThunk<Promise<void>> => (dispatch, getState, serv
     void dispatch(openWallets());
     // Files that stay are met again at the next start, and hold nothing that can be opened.
     dispatch(removeOrphanFiles()).catch(() => undefined);
-    services.files.forgetShared().catch(() => undefined);
+    services.files.forgetCopies().catch(() => undefined);
   });
 
 /** Erases every wallet and record without a PIN, for those who have lost it or the keystore. */
@@ -54,7 +54,7 @@ export const eraseApp = (): AppThunk<Promise<void>> => async (dispatch, getState
     await dispatch(removePin());
   });
   await dispatch(removeOrphanFiles());
-  await services.files.forgetShared();
+  await services.files.forgetCopies().catch(() => undefined);
   await dispatch(saveSettings());
   await dispatch(startApp());
 };

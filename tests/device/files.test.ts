@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
@@ -57,6 +57,17 @@ describe.each([
   });
 });
 
+test('on iOS, a copy that a kill has left goes at the next start', async () => {
+  newPhone('ios');
+  Paths.cache = pathToFileURL(join(folder, 'Library/Caches')).href;
+  for (const name of ['app.tacit-Inbox', 'other']) {
+    mkdirSync(join(folder, 'tmp', name), { recursive: true });
+    writeFileSync(join(folder, 'tmp', name, 'wallet.keys'), '');
+  }
+  await deviceFiles.forgetCopies();
+  expect(readdirSync(join(folder, 'tmp'))).toEqual(['other']);
+});
+
 test('a cancelled picker gives nothing', async () => {
   userPicks();
   expect(await deviceFiles.pick({ maxBytes: 5 })).toEqual([]);
@@ -70,6 +81,6 @@ test('a shared file outlives the sheet, until the next one or until it is forgot
     expect([readFileSync(new URL(uri), 'utf8'), options]).toEqual([name, { mimeType: 'text/csv' }]);
     expect(readdirSync(join(folder, 'shared'))).toEqual([name]);
   }
-  await deviceFiles.forgetShared();
+  await deviceFiles.forgetCopies();
   expect(readdirSync(folder)).toEqual([]);
 });

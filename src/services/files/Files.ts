@@ -22,10 +22,11 @@ export interface Files {
   pick(options: PickOptions): Promise<Uint8Array[]>;
   /**
    * Opens the share sheet. The system does not tell whether anything took the file, and a copy waits
-   * in the app's cache until `forgetShared`, so never share a secret. Rejects with `fileNotShared`.
+   * in the app's cache until `forgetCopies`, so never share a secret. Rejects with `fileNotShared`.
    */
   share(file: OutgoingFile): Promise<void>;
-  forgetShared(): Promise<void>;
+  /** Deletes that copy, and any that a kill has left of a picked file. */
+  forgetCopies(): Promise<void>;
 }
 
 export const MEGABYTE = 1_000_000;

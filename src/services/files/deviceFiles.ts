@@ -7,8 +7,16 @@ import { type Files, readWithin } from './Files';
 
 const outbox = () => new Directory(Paths.cache, 'shared');
 
-async function forgetShared() {
+function emptyOutbox() {
   if (outbox().exists) outbox().delete();
+}
+
+async function forgetCopies() {
+  emptyOutbox();
+  if (Platform.OS !== 'ios') return;
+  // The picker's copies stand in `tmp/<bundle id>-Inbox`, and a kill can have left one there.
+  const temporary = new Directory(Paths.cache, '..', '..', 'tmp');
+  for (const entry of temporary.list()) if (entry.name.endsWith('-Inbox')) entry.delete();
 }
 
 export const deviceFiles: Files = {
@@ -28,7 +36,7 @@ export const deviceFiles: Files = {
   // Android reports the sheet as done before the chosen app has read the file, so it stays for now.
   async share({ name, mimeType, bytes }) {
     try {
-      await forgetShared();
+      emptyOutbox();
       const file = new File(outbox(), name);
       file.create({ intermediates: true });
       await file.write(bytes);
@@ -39,5 +47,5 @@ export const deviceFiles: Files = {
     }
   },
 
-  forgetShared,
+  forgetCopies,
 };

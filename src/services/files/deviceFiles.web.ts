@@ -2,7 +2,7 @@ import { type Files, readWithin } from './Files';
 
 let sharedUrl = '';
 
-const forgetShared = async () => URL.revokeObjectURL(sharedUrl);
+const forgetCopies = async () => URL.revokeObjectURL(sharedUrl);
 
 /** The browser's file dialog, and a download in place of the share sheet. */
 export const deviceFiles: Files = {
@@ -15,10 +15,10 @@ export const deviceFiles: Files = {
   },
 
   async share({ name, mimeType, bytes }) {
-    await forgetShared();
+    await forgetCopies();
     sharedUrl = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
     Object.assign(document.createElement('a'), { href: sharedUrl, download: name }).click();
   },
 
-  forgetShared,
+  forgetCopies,
 };

@@ -22,7 +22,7 @@ export class MemoryFiles implements Files {
     this.shared = file;
   }
 
-  async forgetShared() {
+  async forgetCopies() {
     this.shared = null;
   }
 }

@@ -1,6 +1,14 @@
-import { existsSync, mkdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 /** A test sets these. */
@@ -16,6 +24,14 @@ export class Directory {
 
   get uri() {
     return pathToFileURL(this.path).href;
+  }
+
+  get name() {
+    return basename(this.path);
+  }
+
+  list() {
+    return readdirSync(this.path).map((name) => new Directory(this, name));
   }
 
   get exists() {
