@@ -30,7 +30,7 @@ set_source_files_properties("${MONERO_SOURCE}/src/crypto/crypto-ops.c"
 set(sieve_sources Curve.cpp LadderDerivations.cpp OutputChecks.cpp Processor.cpp Sieve.cpp
   TransactionView.cpp)
 list(TRANSFORM sieve_sources PREPEND "${CORE}/monero/")
-add_executable(probe probe.cpp ${sieve_sources})
+add_executable(probe probe.cpp "${CORE}/core/Parallel.cpp" ${sieve_sources})
 target_include_directories(probe PRIVATE "${CORE}")
 target_link_libraries(probe PRIVATE curve monero)
 target_compile_definitions(probe PRIVATE TACIT_CHECK_SECRETS)
