@@ -12,21 +12,24 @@ export function folderFor(name: string, inputs: unknown): string {
   return join(CACHE_DIRECTORY, `${name}-${hash.slice(0, 16)}`);
 }
 
-/** Runs `build` unless it has finished before. One process at a time builds in a folder. */
-export async function buildOnce(folder: string, step: string, build: () => Promise<void>) {
-  const stamp = join(folder, `${step}.done`);
-  if (existsSync(stamp)) return;
+/** One process at a time works in a folder. */
+export async function withFolder<Result>(folder: string, work: () => Promise<Result>) {
   mkdirSync(folder, { recursive: true });
   const release = await lock(folder, {
     stale: 60_000,
     update: 5_000,
     retries: { forever: true, retries: 1, minTimeout: 500, maxTimeout: 500 },
   });
-  try {
+  return work().finally(release);
+}
+
+/** Runs `build` unless it has finished before. */
+export async function buildOnce(folder: string, step: string, build: () => Promise<void>) {
+  const stamp = join(folder, `${step}.done`);
+  if (existsSync(stamp)) return;
+  await withFolder(folder, async () => {
     if (existsSync(stamp)) return;
     await build();
     writeFileSync(stamp, '');
-  } finally {
-    await release();
-  }
+  });
 }

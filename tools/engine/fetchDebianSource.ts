@@ -3,6 +3,7 @@ import { copyFileSync, existsSync, mkdirSync, readFileSync, rmSync } from 'node:
 import { join } from 'node:path';
 
 import { CACHE_DIRECTORY, cachedDirectory } from '../support/cacheDirectory';
+import { withFolder } from './buildOnce';
 import { findMirror, runPrivateApt } from './privateApt';
 import { run } from './run';
 
@@ -22,16 +23,22 @@ const SNAPSHOT = 'https://snapshot.debian.org/archive/debian/20270106T000000Z';
  * that `TACIT_ARCHIVES` names, or else from Debian.
  */
 export async function fetchDebianSource(source: DebianSource): Promise<string> {
-  const folder = await cachedDirectory(`archive-${source.sha256.slice(0, 16)}`, async (draft) => {
-    const found = join(process.env.TACIT_ARCHIVES ?? (await download(source)), source.file);
+  const downloads = join(CACHE_DIRECTORY, `downloads-${source.suite}`);
+  async function fill(draft: string) {
+    const found = join(
+      process.env.TACIT_ARCHIVES ?? (await download(source, downloads)),
+      source.file,
+    );
     if (!existsSync(found)) throw new Error(explainMissing(source));
     const sha256 = createHash('sha256').update(readFileSync(found)).digest('hex');
     if (sha256 !== source.sha256) {
       throw new Error(`${found} has the SHA-256 ${sha256}, and the pin says ${source.sha256}.`);
     }
     copyFileSync(found, join(draft, source.file));
-  });
-  return join(folder, source.file);
+  }
+  // Two builds at once would clash in apt's lists, and remove each other's download.
+  const name = `archive-${source.sha256.slice(0, 16)}`;
+  return join(await withFolder(downloads, () => cachedDirectory(name, fill)), source.file);
 }
 
 export async function unpack(archive: string, folder: string): Promise<void> {
@@ -39,8 +46,7 @@ export async function unpack(archive: string, folder: string): Promise<void> {
   await run('tar', ['-xf', archive, '--no-same-owner', '--strip-components=1', '-C', folder]);
 }
 
-async function download(source: DebianSource): Promise<string> {
-  const folder = join(CACHE_DIRECTORY, `downloads-${source.suite}`);
+async function download(source: DebianSource, folder: string): Promise<string> {
   await downloadArchive(source, folder, { mirror: await findMirror(), snapshot: SNAPSHOT });
   return folder;
 }
