@@ -150,5 +150,5 @@ int main(int count, char** arguments) {
     leak(scanAsWeDo(transactions, viewKeys), mode == "leak-address");
   }
   traceBoundary();
-  return VALGRIND_COUNT_ERRORS > reportsBefore;
+  std::_Exit(VALGRIND_COUNT_ERRORS > reportsBefore);
 }
