@@ -13,6 +13,7 @@ import { startSocksProxy } from '../../tools/network/socksProxy';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { changeAndSave } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
+import { formOf } from '../support/broadcastForm';
 import { spelledRequests } from '../support/generatedNode';
 import { stoppedAfterEach } from '../support/networkEngine';
 import { PASSWORDS, startScanning } from '../support/scanning';
@@ -127,11 +128,6 @@ function clientOf({ body }: RelayedRequest) {
 test("F12: a broadcast has the very form of wallet2's, and no request holds the phone's clock", async () => {
   const relay = await keep(startRelay(chain.url));
   const last = (pattern: RegExp) => relay.requests.findLast(({ name }) => pattern.test(name))!;
-  const formOf = ({ path, headers, body }: RelayedRequest) => [
-    path,
-    Object.entries({ ...headers, 'content-length': '' }),
-    `${body}`.replace(/[\da-f]{209,}/, 'transaction').replace(/[\da-f]{208}/, 'client'),
-  ];
   const to = [{ address: chain.faucetAddress, amount: xmr('0.1') }];
   const peer = await keep(RpcWallet.start(temporaryDirectory('peer'), relay.url));
   await chain.fund((await peer.create()).address, xmr('1'));

@@ -1,12 +1,13 @@
 import { startChain } from '../../tools/chain/Chain';
 import { BLOCKS, BROADCAST, delay } from '../../tools/chain/faults';
-import { startRelay, type RelayedRequest } from '../../tools/chain/relay';
+import { startRelay } from '../../tools/chain/relay';
 import { RpcWallet } from '../../tools/chain/RpcWallet';
 import { buildMoneroProgram } from '../../tools/engine/buildMonero';
 import { startPublicNode } from '../../tools/field/publicNode';
 import { openDriver } from '../../tools/headless/openDriver';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { waitFor } from '../../tools/support/waitFor';
+import { formOf } from '../support/broadcastForm';
 import { followLaggingBalancer } from '../support/fieldTrials';
 import { startOf } from '../support/generatedNode';
 import { stoppedAfterEach } from '../support/networkEngine';
@@ -77,11 +78,6 @@ test("a broadcast has the form of the pinned wallet2's, byte for byte but for it
   await driver.review(id, { to });
   expect(await driver.confirm()).toBe('sent');
 
-  const formOf = ({ path, headers, body }: RelayedRequest) => [
-    path,
-    Object.entries({ ...headers, 'content-length': 0 }),
-    `${body}`.replace(/: "[\da-f]*"/g, ': ""'),
-  ];
   const [theirs, ours] = relay.requests.filter(({ name }) => BROADCAST.test(name)).map(formOf);
   expect(ours).toEqual(theirs);
 });
