@@ -10,6 +10,7 @@ export interface PriceRow {
   price: Price;
 }
 
+type Question = PriceRange | 'latest';
 type Point = Pick<PriceRow, 'time' | 'price'>;
 
 const DAY = 86_400_000;
@@ -35,8 +36,9 @@ const SCHEMA = `
     (currency TEXT, question TEXT, json TEXT NOT NULL, PRIMARY KEY (currency, question));`;
 
 const isoTime = (time: number) => new Date(time).toISOString().replace('.000', '');
+const describe = ({ time, price }: Point) => ({ time: isoTime(time), price: priceText(price) });
 
-/** Every answer is worked out when prices are added, so that serving one is a single look-up. */
+/** The newest price and the ranges are worked out when prices are added, so serving them is a look-up. */
 export class PriceDatabase {
   private readonly database: DatabaseSync;
   private readonly statements = new Map<string, StatementSync>();
@@ -51,9 +53,28 @@ export class PriceDatabase {
   }
 
   /** The JSON of the newest price or of a range, or nothing if the currency has no price. */
-  answer(currency: Currency, question: PriceRange | 'latest'): string | undefined {
+  answer(currency: Currency, question: Question, now = Date.now()): string | undefined {
+    // A feed's clock may run ahead. Its rows wait for their time, and the stored answers with them.
+    if (this.pointAfter(currency, now)) return this.workOut(currency, question, now);
     const query = this.sql('SELECT json FROM answers WHERE currency = ? AND question = ?');
     return query.get(currency, question)?.json as string | undefined;
+  }
+
+  /** The JSON of the last price of each day in UTC that has one, or nothing as for `answer`. */
+  dailyPrices(currency: Currency, year: number, now = Date.now()): string | undefined {
+    if (!this.pointUpTo(currency, now)) return undefined;
+    const points: Point[] = [];
+    for (let day = Date.UTC(year, 0); day < Date.UTC(year + 1, 0) && day <= now; day += DAY) {
+      const last = this.pointUpTo(currency, Math.min(day + DAY - 1, now));
+      if (last && last.time >= day) points.push(last);
+    }
+    return JSON.stringify(points.map(describe));
+  }
+
+  /** The prices of a span, with the one before it and the one after. */
+  pointsAround(currency: Currency, from: number, to: number): Point[] {
+    const first = this.pointUpTo(currency, from - 1)?.time ?? from;
+    return this.read('prices', currency, first, this.pointAfter(currency, to)?.time ?? to);
   }
 
   /** All or nothing. A row replaces the price at its time. Returns how many rows changed anything. */
@@ -99,49 +120,51 @@ export class PriceDatabase {
   }
 
   private writeAnswers(currency: Currency): void {
-    const write = (question: string, answer: object) =>
-      this.sql('REPLACE INTO answers VALUES (?, ?, ?)').run(
-        currency,
-        question,
-        JSON.stringify(answer),
-      );
-    const end = (extreme: string) =>
-      this.sql(`SELECT ${extreme}(time) AS time, price FROM prices WHERE currency = ?`).get(
-        currency,
-      ) as Point;
-    const [oldest, newest] = [end('min'), end('max')];
-
-    write('latest', {
-      currency,
-      price: priceText(newest.price),
-      asOf: isoTime(newest.time),
-      ...this.labels,
-    });
-    for (const range of PRICE_RANGES) {
-      const from = Math.max(oldest.time, newest.time - RANGE_DAYS[range] * DAY);
-      const points = this.pointsBetween(currency, from, newest.time);
-      write(
-        range,
-        thinSeries(points, MAX_HISTORY_POINTS, ({ price }) => price).map(({ time, price }) => ({
-          time: isoTime(time),
-          price: priceText(price),
-        })),
-      );
+    for (const question of ['latest', ...PRICE_RANGES] as const) {
+      const json = this.workOut(currency, question, Number.MAX_SAFE_INTEGER) ?? null;
+      this.sql('REPLACE INTO answers VALUES (?, ?, ?)').run(currency, question, json);
     }
   }
 
+  private workOut(currency: Currency, question: Question, until: number): string | undefined {
+    const [oldest, newest] = [this.pointAfter(currency, 0), this.pointUpTo(currency, until)];
+    if (!oldest || !newest) return undefined;
+    if (question === 'latest') {
+      const { price, time: asOf } = describe(newest);
+      return JSON.stringify({ currency, price, asOf, ...this.labels });
+    }
+    const from = Math.max(oldest.time, newest.time - RANGE_DAYS[question] * DAY);
+    const points = this.pointsBetween(currency, from, newest.time);
+    return JSON.stringify(
+      thinSeries(points, MAX_HISTORY_POINTS, ({ price }) => price).map(describe),
+    );
+  }
+
   private pointsBetween(currency: Currency, from: number, to: number): Point[] {
-    const read = (table: string, first: number, last: number) =>
-      this.sql(
-        `SELECT time, price FROM ${table} WHERE currency = ? AND time BETWEEN ? AND ? ORDER BY time`,
-      ).all(currency, first, last) as Point[];
-    if (to - from <= LONGEST_RAW_SPAN) return read('prices', from, to);
+    if (to - from <= LONGEST_RAW_SPAN) return this.read('prices', currency, from, to);
     const [secondDay, lastDay] = [from - (from % DAY) + DAY, to - (to % DAY)];
     return [
-      ...read('prices', from, secondDay - 1),
-      ...read('daily_extremes', secondDay, lastDay - 1),
-      ...read('prices', lastDay, to),
+      ...this.read('prices', currency, from, secondDay - 1),
+      ...this.read('daily_extremes', currency, secondDay, lastDay - 1),
+      ...this.read('prices', currency, lastDay, to),
     ];
+  }
+
+  private read(table: string, currency: Currency, first: number, last: number): Point[] {
+    const query = `SELECT time, price FROM ${table} WHERE currency = ? AND time BETWEEN ? AND ? ORDER BY time`;
+    return this.sql(query).all(currency, first, last) as Point[];
+  }
+
+  private pointUpTo(currency: Currency, time: number): Point | undefined {
+    const query =
+      'SELECT time, price FROM prices WHERE currency = ? AND time <= ? ORDER BY time DESC LIMIT 1';
+    return this.sql(query).get(currency, time) as Point | undefined;
+  }
+
+  private pointAfter(currency: Currency, time: number): Point | undefined {
+    const query =
+      'SELECT time, price FROM prices WHERE currency = ? AND time > ? ORDER BY time LIMIT 1';
+    return this.sql(query).get(currency, time) as Point | undefined;
   }
 
   private sql(text: string): StatementSync {

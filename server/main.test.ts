@@ -9,8 +9,8 @@ const COMMAND = [join(__dirname, '../bin/tacit-wallet.mjs'), 'prices'];
 test('takes imports while it serves, and nothing from a file with a bad row', async () => {
   const cwd = temporaryDirectory('prices');
   const options = { cwd, env: { ...process.env, INIT_CWD: cwd } };
-  const feed = (rows) =>
-    spawnSync(process.execPath, [...COMMAND, 'import', '--db', 'prices.db', '-'], {
+  const feed = (rows, ...flags) =>
+    spawnSync(process.execPath, [...COMMAND, 'import', '--db', 'prices.db', ...flags, '-'], {
       ...options,
       input: `time,currency,price\n${rows}`,
       encoding: 'utf8',
@@ -31,6 +31,12 @@ test('takes imports while it serves, and nothing from a file with a bad row', as
     const refused = feed('2024-01-02,USD,160\n2024-01-03,USD,lots');
     expect(refused).toMatchObject({ status: 1, stderr: expect.stringContaining('Line 3') });
     expect(await latest()).toMatchObject({ price: '150' });
+
+    const jump = '2024-01-02,USD,15000\n2024-01-03,USD,';
+    expect(feed(jump)).toMatchObject({ status: 1, stderr: expect.stringContaining('100 times') });
+    expect(feed(jump, '--allow-jumps', '--currency', 'usd').stdout).toBe(
+      'Prices read: 1. New or changed: 1. Skipped for having no price: 1.\n',
+    );
   } finally {
     await endChild(server, 'SIGTERM');
     removeDirectory(cwd);

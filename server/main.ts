@@ -2,14 +2,18 @@ import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { CURRENCIES } from '../src/monero/price';
+import { checkJumps } from './checkJumps';
 import { PriceDatabase } from './PriceDatabase';
 import { readPriceFile } from './readPriceFile';
 import { servePrices } from './servePrices';
 
 const USAGE = `Usage: prices serve --db FILE --port N [--host ADDRESS]
-       prices import --db FILE [--decimal-mark point|comma] [--date-order dmy|mdy] PRICES.csv
+       prices import --db FILE [--currency CODE] [--decimal-mark point|comma]
+                     [--date-order dmy|mdy] [--allow-jumps] PRICES.csv
 
-The columns are time, currency and price. "-" reads them from standard input.`;
+The columns are time, currency and price. A price site's export needs --currency.
+"-" reads from standard input.`;
 
 const db = z.string('is required').min(1, 'is required');
 const NOT_A_PORT = 'must be a number from 0 to 65535';
@@ -26,13 +30,22 @@ const SERVE = z.object({
 
 const IMPORT = z.object({
   db,
+  currency: z
+    .string()
+    .toUpperCase()
+    .pipe(z.enum(CURRENCIES, `must be one of ${CURRENCIES.join(', ')}`))
+    .optional(),
+  'allow-jumps': z.boolean().optional(),
   'decimal-mark': z.enum(['point', 'comma'], 'must be point or comma').optional(),
   'date-order': z.enum(['dmy', 'mdy'], 'must be dmy or mdy').optional(),
 });
 
 function readArguments<Schema extends z.ZodObject>(schema: Schema, args: string[], files: number) {
   const options = Object.fromEntries(
-    Object.keys(schema.shape).map((name) => [name, { type: 'string' as const }]),
+    Object.keys(schema.shape).map((name) => [
+      name,
+      { type: name === 'allow-jumps' ? 'boolean' : 'string' } as const,
+    ]),
   );
   const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
   const { data, error } = schema.safeParse(values);
@@ -62,13 +75,18 @@ async function importPrices(args: string[]): Promise<void> {
   const { options, positionals } = readArguments(IMPORT, args, 1);
   const [path = '-'] = positionals;
   const file = await (path === '-' ? buffer(process.stdin) : readFile(path));
-  const conventions = { decimalMark: options['decimal-mark'], dateOrder: options['date-order'] };
   try {
-    const rows = readPriceFile(file, conventions);
+    const { rows, skipped } = readPriceFile(file, {
+      currency: options.currency,
+      decimalMark: options['decimal-mark'],
+      dateOrder: options['date-order'],
+    });
     const database = openDatabase(options.db);
+    if (!options['allow-jumps']) checkJumps(rows, database);
     const changed = database.add(rows);
     database.close();
-    console.log(`Prices read: ${rows.length}. New or changed: ${changed}.`);
+    const note = skipped > 0 ? ` Skipped for having no price: ${skipped}.` : '';
+    console.log(`Prices read: ${rows.length}. New or changed: ${changed}.${note}`);
   } catch (error) {
     throw new Error(`${(error as Error).message}\nNothing was imported.`);
   }

@@ -33,6 +33,8 @@ test('gives the newest price, whatever the order of import, with a cache header'
 test.each([
   ['/price?currency=USD', 404],
   ['/price/history?currency=USD&range=1W', 404],
+  ['/price/daily?currency=USD&year=2025', 404],
+  ['/price/daily?currency=EUR&year=2025-03', 400],
   ['/price', 400],
   ['/price?currency=XYZ', 400],
   ['/price/history?currency=EUR', 400],
@@ -69,4 +71,26 @@ test('importing twice changes nothing, and a correction replaces a spike everywh
   expect(database.add(rows)).toBe(0);
   expect(database.add([row(5000, 105)])).toBe(1);
   expect((await history('All')).map(({ price }) => price)).toEqual(['100', '120', '105', '110']);
+});
+
+test('J13: a row from the future waits for its time, in every answer', () => {
+  const { database } = backend([row(-0.9, 999), row(0, 150), row(1, 149)]);
+  const pricesAt = (now) =>
+    [
+      database.answer('EUR', 'latest', now),
+      database.answer('EUR', '24H', now),
+      database.dailyPrices('EUR', 2026, now),
+    ].map((json) => [JSON.parse(json)].flat().at(-1).price);
+  expect(pricesAt(END)).toEqual(['150', '150', '150']);
+  expect(pricesAt(END + HOUR)).toEqual(['999', '999', '999']);
+  expect(database.answer('EUR', 'latest', END - 2 * HOUR)).toBeUndefined();
+});
+
+test('a year has the last price of each of its days that has one', async () => {
+  const { get } = backend([row(12, 5), row(13, 4), row(20, 3), row(70, 2), row(365 * 24 + 13, 1)]);
+  expect(await (await get('/price/daily?currency=EUR&year=2025')).json()).toEqual([
+    { time: '2025-12-29T14:00:00Z', price: '2' },
+    { time: '2025-12-31T23:00:00Z', price: '4' },
+  ]);
+  expect(await (await get('/price/daily?currency=EUR&year=2019')).json()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { Hono, type Context } from 'hono';
-import { CURRENCIES, PRICE_RANGES, type PriceRange } from '../src/monero/price';
+import { CURRENCIES, PRICE_RANGES, type Currency } from '../src/monero/price';
 import type { PriceDatabase } from './PriceDatabase';
 
 const CACHE_SECONDS = { latest: 30, history: 300, refusal: 10 };
@@ -20,19 +20,35 @@ function choice<Option extends string>(context: Context, name: string, options: 
 
 /** It reads nothing of a request but its path and query, and keeps nothing. */
 export function priceApi(database: PriceDatabase): Hono {
-  function answer(context: Context, question: PriceRange | 'latest', seconds: number) {
+  function answer(
+    context: Context,
+    seconds: number,
+    read: (currency: Currency) => string | undefined,
+  ) {
     const currency = choice(context, 'currency', CURRENCIES);
     if (typeof currency !== 'string') return currency;
-    const json = database.answer(currency, question);
+    const json = read(currency);
     if (!json) return refuse(context, 404, `No ${currency} price has been imported.`);
     return context.body(json, 200, { 'Content-Type': 'application/json', ...cacheFor(seconds) });
   }
 
   return new Hono()
-    .get('/price', (context) => answer(context, 'latest', CACHE_SECONDS.latest))
+    .get('/price', (context) =>
+      answer(context, CACHE_SECONDS.latest, (currency) => database.answer(currency, 'latest')),
+    )
     .get('/price/history', (context) => {
       const range = choice(context, 'range', PRICE_RANGES);
-      return typeof range === 'string' ? answer(context, range, CACHE_SECONDS.history) : range;
+      if (typeof range !== 'string') return range;
+      return answer(context, CACHE_SECONDS.history, (currency) => database.answer(currency, range));
     })
-    .notFound((context) => refuse(context, 404, 'The paths are /price and /price/history.'));
+    .get('/price/daily', (context) => {
+      const year = context.req.query('year') ?? '';
+      if (!/^20\d\d$/.test(year)) return refuse(context, 400, 'year must be like 2026.');
+      return answer(context, CACHE_SECONDS.history, (currency) =>
+        database.dailyPrices(currency, Number(year)),
+      );
+    })
+    .notFound((context) =>
+      refuse(context, 404, 'The paths are /price, /price/history and /price/daily.'),
+    );
 }

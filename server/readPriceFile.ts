@@ -1,4 +1,10 @@
-import { CURRENCIES, isCurrency, type Currency } from '../src/monero/price';
+import {
+  CURRENCIES,
+  isCurrency,
+  PRICE_DECIMALS,
+  type Currency,
+  type Price,
+} from '../src/monero/price';
 import type { PriceRow } from './PriceDatabase';
 import { priceReadings, timeReadings } from './readings';
 import type { DateOrder, DecimalMark, Readings } from './readings';
@@ -7,10 +13,28 @@ import { readTable, type TableRow } from './readTable';
 export interface Conventions {
   decimalMark?: DecimalMark;
   dateOrder?: DateOrder;
+  currency?: Currency;
 }
+
+export type FileRow = PriceRow & { line: number };
 
 const MONERO_LAUNCH = Date.UTC(2014, 3, 18);
 const CLOCK_SLACK_MS = 60 * 60_000;
+
+/** How price sites and spreadsheets write a day that has no price. */
+const NO_PRICE = /^(|null|nan|none|#?n\/?a|[-–—]+)$/i;
+
+/** Where 1 XMR can cost thousands: about the most that "24.192" could then mean. */
+// prettier-ignore
+const THOUSANDS_UP_TO: Partial<Record<Currency, number>> = {
+  JPY: 1e6, KRW: 1e6, INR: 5e5, RUB: 5e5, TRY: 3e5, UAH: 3e5, MXN: 1e5, CNY: 4e4, BRL: 3e4, PLN: 2e4,
+};
+
+/** Programs part cells with commas and write a point, so "151.205" among commas has decimals. */
+function isLikelyPoint(cell: string, delimiter: string, currency: Currency, grouped: Price | null) {
+  const most = (THOUSANDS_UP_TO[currency] ?? 0) * 10 ** PRICE_DECIMALS;
+  return delimiter === ',' && !cell.includes(',') && (grouped ?? 0) > most;
+}
 
 const rowError = ({ line }: TableRow, cause: string) => new Error(`Line ${line}: ${cause}`);
 const quote = (cell: string) => `“${cell.slice(0, 40)}”`;
@@ -21,25 +45,30 @@ class Convention<Name extends string> {
 
   constructor(private readonly given?: Name) {}
 
-  /** Null for a cell that makes no sense; undefined for one that stays in doubt. */
-  read<Value>(readings: Readings<Name, Value>, isFileRead: boolean): Value | null | undefined {
+  /** Null for a cell that makes no sense; undefined for one that stays in doubt. `likely` counts where no cell tells. */
+  read<Value>(
+    readings: Readings<Name, Value>,
+    isFileRead: boolean,
+    likely?: Name,
+  ): Value | null | undefined {
     if (this.given) return readings[this.given];
     const sensible = (Object.keys(readings) as Name[]).filter((name) => readings[name] !== null);
     const [one, other] = sensible;
     if (!one) return null;
     if (!other) this.shown.add(one);
     if (!other || readings[one] === readings[other]) return readings[one];
-    const [only] = this.shown;
-    return isFileRead && only && this.shown.size === 1 ? readings[only] : undefined;
+    const [only = likely, rival] = this.shown;
+    return isFileRead && only && !rival ? readings[only] : undefined;
   }
 }
 
-/** The rows of a CSV file. Throws at the first bad one, naming its line. */
-export function readPriceFile(file: Buffer, given: Conventions = {}): PriceRow[] {
+/** The rows of a CSV file, and how many have no price. Throws at the first bad one, naming its line. */
+export function readPriceFile(file: Buffer, given: Conventions = {}) {
   const decimalMark = new Convention(given.decimalMark);
   const dateOrder = new Convention(given.dateOrder);
   const latest = Date.now() + CLOCK_SLACK_MS;
-  const found = new Map<Currency, Map<number, PriceRow & { line: number }>>();
+  const found = new Map<Currency, Map<number, FileRow>>();
+  let skipped = 0;
   const inDoubt: Parameters<typeof take>[] = [];
 
   function take(row: TableRow, delimiter: string, isFileRead = false): void {
@@ -50,24 +79,21 @@ export function readPriceFile(file: Buffer, given: Conventions = {}): PriceRow[]
         `the currency ${quote(row.currency)} is not one of ${CURRENCIES.join(', ')}.`,
       );
     }
+    if (given.currency && currency !== given.currency) {
+      throw rowError(row, `its price is in ${currency}, and --currency gives ${given.currency}.`);
+    }
     const time = dateOrder.read(timeReadings(row.time), isFileRead);
     if (time === null) {
       throw rowError(row, `${quote(row.time)} is not a time. Write it like 2026-01-31T14:05:00Z.`);
     }
+    if (NO_PRICE.test(row.price)) return void skipped++;
     const readings = priceReadings(row.price, currency);
-    // Where commas part the cells, a point is no thousands separator.
-    if (
-      delimiter === ',' &&
-      !given.decimalMark &&
-      !row.price.includes(',') &&
-      row.price.includes('.')
-    )
-      readings.comma = null;
-    const price = decimalMark.read(readings, isFileRead);
+    const isPoint = isLikelyPoint(row.price, delimiter, currency, readings.comma);
+    const price = decimalMark.read(readings, isFileRead, isPoint ? 'point' : undefined);
     if (price === null) {
       throw rowError(
         row,
-        `${quote(row.price)} is not a price above 0 and below a billion, like 163.25.`,
+        `${quote(row.price)} is not a price in ${currency} above 0 and below a billion, like 163.25.`,
       );
     }
 
@@ -97,7 +123,9 @@ export function readPriceFile(file: Buffer, given: Conventions = {}): PriceRow[]
     found.set(currency, series.set(time, { line: row.line, currency, time, price }));
   }
 
-  readTable(file, take);
+  readTable(file, given.currency, take);
   for (const again of inDoubt) take(...again);
-  return [...found.values()].flatMap((series) => [...series.values()]);
+  if (found.size === 0 && skipped > 0) throw new Error('No row of the file has a price.');
+  const rows: FileRow[] = [...found.values()].flatMap((series) => [...series.values()]);
+  return { rows, skipped };
 }

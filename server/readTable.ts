@@ -1,5 +1,7 @@
+import { isUtf8 } from 'node:buffer';
 import { parse } from 'csv-parse/sync';
-import { isCurrency } from '../src/monero/price';
+import type { Currency } from '../src/monero/price';
+import { type Columns, columnsOfHeader, columnsOfRow } from './columns';
 
 export interface TableRow {
   line: number;
@@ -9,11 +11,15 @@ export interface TableRow {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADINGS = [['time', 'date', 'datetime', 'timestamp'], ['currency'], ['price']];
 const HEADER_WITHIN_LINES = 30;
+/** A comment, or Excel's line that names the delimiter. */
+const NOTE = /^(# |sep=)/;
+const CLOCK = /^\d{1,2}:\d\d/;
 
 const NO_HEADER =
-  'No header with the columns time, currency and price was found. Save the file as CSV with that first line.';
+  'No header with a time or date and a price or close was found. Save the file as CSV with the first line time,currency,price.';
+const NO_CURRENCY = 'The file names no currency. Give it like --currency EUR.';
+const NOT_UTF8 = 'The file is not UTF-8 text. Save it as “CSV UTF-8”.';
 
 function readLines(
   file: Buffer,
@@ -36,53 +42,65 @@ function readLines(
           .trim(),
       );
       while (cells.at(-1) === '') cells.pop();
-      if (cells.length > 0 && !cells[0]?.startsWith('# ')) onLine(cells, lines);
+      if (cells.length > 0 && !NOTE.test(cells[0] ?? '')) onLine(cells, lines);
       return null;
     },
     ...extra,
   });
 }
 
-/** Where the time, the currency and the price stand, if this line is a header. */
-function columnsOf(cells: string[]): number[] | undefined {
-  const names = cells.map((cell) => cell.toLowerCase());
-  if (!names.includes('currency')) return undefined;
-  const found = HEADINGS.map((headings) => names.filter((name) => headings.includes(name)));
-  if (found.some((matches) => matches.length === 0)) return undefined;
-  const doubled = found.find((matches) => matches.length > 1);
-  if (doubled)
-    throw new Error(`The header has both “${doubled.join('” and “')}”. Keep one of them.`);
-  return found.map(([name = '']) => names.indexOf(name));
-}
-
-const isBareRow = (cells: string[]) => isCurrency(cells[1]?.toUpperCase() ?? '');
-
 /** The delimiter is the one under which a header shows, or else a first row that needs none. */
-function findLayout(file: Buffer): { delimiter: string; hasHeader: boolean } {
-  for (const delimiter of DELIMITERS) {
+function findLayout(file: Buffer, given?: Currency): { delimiter: string; columns?: Columns } {
+  const samples = DELIMITERS.map((delimiter) => {
     const lines: string[][] = [];
     const start = { to_line: HEADER_WITHIN_LINES, skip_records_with_error: true };
     readLines(file, delimiter, (cells) => lines.push(cells), start);
-    const telling = lines.find((cells) => columnsOf(cells) || isBareRow(cells));
-    if (telling) return { delimiter, hasHeader: columnsOf(telling) !== undefined };
-  }
-  throw new Error(NO_HEADER);
+    // A title can hold a date and a number too, so such a row does not hide a header.
+    const header = lines.findIndex((cells) => columnsOfHeader(cells, given));
+    const bare = lines
+      .slice(0, header < 0 ? undefined : header)
+      .flatMap((it) => columnsOfRow(it) ?? []);
+    const columns = bare.find(({ currency }) => currency !== undefined || header < 0);
+    return { delimiter, columns, hasHeader: header >= 0 };
+  });
+  const found =
+    samples.find(({ hasHeader }) => hasHeader) ?? samples.find(({ columns }) => columns);
+  if (!found) throw new Error(NO_HEADER);
+  return found;
 }
 
-/** Hands over each row as text. Titles, comments, empty lines, repeated headers and other columns are left out. */
-export function readTable(file: Buffer, onRow: (row: TableRow, delimiter: string) => void): void {
-  const { delimiter, hasHeader } = findLayout(file);
-  let layout = hasHeader ? undefined : { columns: [0, 1, 2], width: 3 };
+/** Where both are full times, the one that is called the time tells more. */
+function timeOf(date = '', clock = ''): string {
+  return CLOCK.test(clock) ? `${date} ${clock}` : clock || date;
+}
+
+/** Hands over each price as text. Titles, comments, empty lines, repeated headers and other columns are left out. */
+export function readTable(
+  file: Buffer,
+  given: Currency | undefined,
+  onRow: (row: TableRow, delimiter: string) => void,
+): void {
+  // The parser reads Excel's "Unicode Text", which is UTF-16 with this mark.
+  const isUtf16 = file[0] === 0xff && file[1] === 0xfe;
+  if (!isUtf16 && (!isUtf8(file) || file.includes(0))) throw new Error(NOT_UTF8);
+
+  const layout = findLayout(file, given);
+  const { delimiter } = layout;
+  let { columns } = layout;
   readLines(file, delimiter, (cells, line) => {
-    const columns = columnsOf(cells);
-    if (columns) layout = { columns, width: cells.length };
-    if (columns || !layout) return;
-    if (cells.length > layout.width) {
+    const header = columnsOfHeader(cells, given);
+    if (header) columns = header;
+    if (header || !columns) return;
+    if (cells.length > columns.width) {
       throw new Error(
-        `Line ${line}: it has ${cells.length} cells, where ${layout.width} are expected. Put a price that holds “${delimiter}” in quotes.`,
+        `Line ${line}: it has ${cells.length} cells, where ${columns.width} are expected. Put a price that holds “${delimiter}” in quotes.`,
       );
     }
-    const [time = '', currency = '', price = ''] = layout.columns.map((column) => cells[column]);
-    onRow({ line, time, currency, price }, delimiter);
+    const time = timeOf(cells[columns.time], cells[columns.clock ?? -1]);
+    const ofRow = columns.currency === undefined ? given : (cells[columns.currency] ?? '');
+    for (const { column, currency = ofRow } of columns.prices) {
+      if (currency === undefined) throw new Error(NO_CURRENCY);
+      onRow({ line, time, currency, price: cells[column] ?? '' }, delimiter);
+    }
   });
 }

@@ -1,4 +1,6 @@
-import { PRICE_DECIMALS, readPrice, type Price } from '../src/monero/price';
+import { withoutCurrency } from '../src/monero/currencySigns';
+import { type Currency, PRICE_DECIMALS, readPrice, type Price } from '../src/monero/price';
+import { type Digits, plainDigits, readingsOf } from '../src/monero/typedNumber';
 
 export type DecimalMark = 'point' | 'comma';
 export type DateOrder = 'dmy' | 'mdy';
@@ -6,23 +8,17 @@ export type DateOrder = 'dmy' | 'mdy';
 /** What a cell means under each of a file's possible conventions; null where it makes no sense. */
 export type Readings<Convention extends string, Value> = Record<Convention, Value | null>;
 
-const CURRENCY_SIGN = /^[A-Z]{0,2}\p{Sc}|(\p{Sc}|zł)$/gu;
-const SPELLINGS: Record<DecimalMark, RegExp> = {
-  point: /^(\d+|[1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d+))?$/,
-  comma: /^(\d+|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
-};
+const priceOf = (digits: Digits | null) =>
+  digits && readPrice(`${digits.whole || 0}.${digits.fraction || 0}`);
 
-export function priceReadings(cell: string, currency: string): Readings<DecimalMark, Price> {
-  const text = cell.replace(currency, '').replace(CURRENCY_SIGN, '').trim();
+export function priceReadings(cell: string, currency: Currency): Readings<DecimalMark, Price> {
+  const text = withoutCurrency(plainDigits(cell), currency);
   if (/^\d([.,]\d+)?e[+-]?\d+$/i.test(text)) {
     const price = readPrice(Number(text.replace(',', '.')).toFixed(PRICE_DECIMALS));
     return { point: price, comma: price };
   }
-  const read = (mark: DecimalMark) => {
-    const [, whole, fraction = '0'] = SPELLINGS[mark].exec(text) ?? [];
-    return whole ? readPrice(`${whole.replace(/\D/g, '')}.${fraction}`) : null;
-  };
-  return { point: read('point'), comma: read('comma') };
+  const readings = readingsOf(text);
+  return { point: priceOf(readings['.']), comma: priceOf(readings[',']) };
 }
 
 const MONTHS =
