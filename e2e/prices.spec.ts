@@ -113,7 +113,9 @@ test('acceptance 10: an alert fires once when the price rises past it', async ({
   });
 
   await test.step('denied notifications are pointed out', async () => {
-    await page.evaluate(`Notification.requestPermission = async () => 'denied'; 0`);
+    await page.evaluate(
+      `Notification.requestPermission = async () => (Notification.permission = 'denied'); 0`,
+    );
     await button(page, 'Add alert').click();
     await field(page, 'Price in EUR').fill('150');
     await button(page, 'Save').click();
@@ -150,7 +152,7 @@ test('acceptance 11: with Tor on and its proxy stopped, no price request leaves 
   };
   await setServer(backend.url);
   await expect(shown(page, /^Tor proxy unreachable/)).toBeVisible();
-  await expect(shown(page, 'No chart yet')).toBeVisible();
+  await expect(shown(page, 'The chart did not load')).toBeVisible();
   expect(backend.mostConnections()).toBe(0);
 
   const proxy = await startSocksProxy({ port: proxyPort });

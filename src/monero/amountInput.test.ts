@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { atomic, MAX_ATOMIC } from './amount';
-import { amountFieldText, parseAmount } from './amountInput';
+import { amountFieldText, fiatFieldText, parseAmount, parseFiat } from './amountInput';
 
 const XMR = 10n ** 12n;
 
@@ -19,6 +19,13 @@ test.each([
   ['Indian grouping', '1,00,000.5', 1000005n * (XMR / 10n)],
   ['two groups', '1.000.000', 1_000_000n * XMR],
   ['full-width digits', '１．５', 15n * (XMR / 10n)],
+  ['J10: Arabic digits', '٠٫٥', XMR / 2n],
+  ['an Arabic mark before three digits', '١٫٢٣٤', 1234n * (XMR / 1000n)],
+  ['Arabic grouping', '١٬٢٣٤', 1234n * XMR],
+  ['Persian digits', '۱.۵', 15n * (XMR / 10n)],
+  ['Devanagari digits', '१,००,०००', 100_000n * XMR],
+  ['Thai digits', '๑.๕', 15n * (XMR / 10n)],
+  ['a Chinese keyboard’s point', '1。5', 15n * (XMR / 10n)],
   ['direction marks', '\u200e1.5\u200f', 15n * (XMR / 10n)],
   ['spare zeros', '1.0000000000000', XMR],
   ['four digits before the mark', '1234,567', 1234567n * (XMR / 1000n)],
@@ -43,10 +50,22 @@ test.each([
   ['1.0000000000001', 'amountTooPrecise'],
   [' ', 'amountMissing'],
   ['0.00', 'amountZero'],
+  ['5 USD', 'amountOtherUnit'],
+  ['$5', 'amountOtherUnit'],
   ['18446744.073709551616', 'amountTooLarge'],
-  ...['.', '-1', '1e3', '0x10', '1.2.3', '1 5', '1,23.4', '0.000,5', '5 USD', '9'.repeat(65)].map(
-    (text) => [text, 'amountInvalid'],
-  ),
+  ...[
+    '.',
+    '-1',
+    '1e3',
+    '0x10',
+    '1.2.3',
+    '1 5',
+    '1,23.4',
+    '0.000,5',
+    '1²',
+    '1٫2٫3',
+    '9'.repeat(65),
+  ].map((text) => [text, 'amountInvalid']),
 ])('%j is refused with %s', (text, code) => {
   expect(() => parseAmount(text, '.')).toThrow(code);
 });
@@ -62,4 +81,48 @@ test('what the app puts into a field is read back exactly', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test.each([
+  ['$36', 'USD', 3600n],
+  ['US$ 36.50', 'USD', 3650n],
+  ['36,5 €', 'EUR', 3650n],
+  ['36,- eur', 'EUR', 3600n],
+  ['R$ 1.234,50', 'BRL', 123_450n],
+  ['Rs.500', 'INR', 50_000n],
+  ['Fr. 1’250.–', 'CHF', 125_000n],
+  ['500 руб.', 'RUB', 50_000n],
+  ['25,000', 'JPY', 2_500_000n],
+  ['￥25.000', 'JPY', 2_500_000n],
+  ['25,000.00 JPY', 'JPY', 2_500_000n],
+  ['250,000원', 'KRW', 25_000_000n],
+])('J10: %s in %s reads the same in every region', (text, currency, cents) => {
+  expect([parseFiat(text, currency, '.'), parseFiat(text, currency, ',')]).toEqual([cents, cents]);
+});
+
+test('three digits after the region’s grouping mark are thousands, since no cents have three', () => {
+  expect([parseFiat('$1,250', 'USD', '.'), parseFiat('1.250', 'EUR', ',')]).toEqual([
+    125_000n,
+    125_000n,
+  ]);
+  expect(parseFiat('1,250', 'EUR', ',')).toBe(125n);
+});
+
+test.each([
+  ['€36', 'USD', 'amountOtherUnit'],
+  ['R$36', 'USD', 'amountOtherUnit'],
+  ['$36 CAD', 'USD', 'amountOtherUnit'],
+  ['3$6', 'USD', 'amountOtherUnit'],
+  ['$', 'USD', 'amountMissing'],
+  ['1.234', 'USD', 'amountTooPrecise'],
+  ['25.5', 'JPY', 'amountNotWhole'],
+])('%j in %s is refused with %s', (text, currency, code) => {
+  expect(() => parseFiat(text, currency, '.')).toThrow(code);
+});
+
+test('a fiat field gets only the decimals that it takes', () => {
+  expect([fiatFieldText(12_350n, 'JPY', ','), fiatFieldText(12_350n, 'EUR', ',')]).toEqual([
+    '124',
+    '123,50',
+  ]);
 });

@@ -2,17 +2,11 @@ import { type AtomicText, atomicText, MAX_ATOMIC } from '../../monero/amount';
 import {
   amountFieldText,
   type DecimalMark,
+  fiatFieldText,
   parseAmount,
-  parseDecimal,
+  parseFiat,
 } from '../../monero/amountInput';
-import {
-  atomicOfCents,
-  centsOf,
-  centsText,
-  type Currency,
-  FIAT_DECIMALS,
-  type Price,
-} from '../../monero/price';
+import { atomicOfCents, centsOf, type Currency, type Price } from '../../monero/price';
 import { WalletError } from '../../monero/WalletError';
 import { problemOf } from '../../utils/problemOf';
 
@@ -46,8 +40,7 @@ export function readAmount(
   if (exact) return exact;
   // A pasted "0.5 XMR" names its own unit.
   if (!rate || /xmr/i.test(text)) return atomicText(parseAmount(text, mark));
-  const cents = parseDecimal(text.toUpperCase().replace(rate.currency, ''), FIAT_DECIMALS, mark);
-  const amount = atomicOfCents(cents, rate.price);
+  const amount = atomicOfCents(parseFiat(text, rate.currency, mark), rate.price);
   if (amount === 0n) throw new WalletError('amountZero');
   if (amount > MAX_ATOMIC) throw new WalletError('amountTooLarge');
   return atomicText(amount);
@@ -68,5 +61,6 @@ export function convertEntry(
   const amount = knownAmount(entry, mark);
   if (amount === null) return { text: '', isMax: entry.isMax, rate };
   if (!rate) return entryOf(amount, mark);
-  return { text: centsText(centsOf(amount, rate.price)).replace('.', mark), rate, exact: amount };
+  const text = fiatFieldText(centsOf(amount, rate.price), rate.currency, mark);
+  return { text, rate, exact: amount };
 }

@@ -13,6 +13,7 @@ import { chartOf } from './chart';
 import { hasRow, RECENT_COUNT } from './digest';
 import { doubtOf, isOpen } from './paymentState';
 import { chainRow, mergeRows } from './rows';
+import { statementLines } from './statement';
 import { coinsOf, isSpendable } from './view';
 
 const STEPS = Number(process.env.LEDGER_STEPS ?? 10_000);
@@ -37,6 +38,7 @@ function expectFiguresToAgree(phone, id) {
   const { chain, facts } = phone.wallets[id];
   const { total, incoming, unlocked, unlocking, held, frozen, timeLocked } = view.balance;
   const confirmed = chain.filter(hasRow).map((it) => chainRow(it, facts.notes[it.txid]));
+  const lines = statementLines(confirmed, view, { from: 0, until: Infinity });
   const rows = mergeRows(view.unminedRows, confirmed.reverse(), Infinity);
 
   assert.equal(sum(rows.map(({ effect }) => effect)), total + incoming);
@@ -47,6 +49,13 @@ function expectFiguresToAgree(phone, id) {
   assert.equal(amountOf(coinsOf(view, chain).filter((coin) => isSpendable(view, coin))), unlocked);
 
   assert.equal(chartOf(view, 0).at(-1)?.balance ?? 0n, total);
+  const moves = lines.flatMap(({ moved }) =>
+    moved ? moved.received - moved.sent - moved.fee : [],
+  );
+  assert.deepEqual(
+    [lines.length, lines.at(-1)?.balance ?? 0n, sum(moves)],
+    [rows.length, total, total],
+  );
 
   const undigested = phone.view(id, { ...facts, digest: { transactions: chain, rest: {} } });
   assert.deepEqual(view.balance, undigested.balance);

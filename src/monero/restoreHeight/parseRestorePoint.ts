@@ -1,18 +1,14 @@
-import { INVISIBLE_MARKS } from '../invisibleMarks';
+import { plainDigits, readWhole } from '../typedNumber';
 import { WalletError } from '../WalletError';
 import { heightAfter, heightBefore, likelyTimeOf, RELEASE_TIME } from './chainTime';
 import { readDate } from './readDate';
 import type { Present } from './scanStart';
 
 const MAX_LENGTH = 60;
-const HEIGHT = /^(?:block|height)?[\s#:]*(\d+|\d{1,3}(?:[\s,.'’_]\d{3})+|\d{1,2}(?:,\d\d)+,\d{3})$/;
+const HEIGHT_LABEL = /^(?:block|height)?[\s#:]*/;
 /** As View seed prints it: "3100000 (about 8 Mar 2024)". */
 const HEIGHT_AND_DATE = /^(\d+)\s*\((.+)\)$/;
 const COMPACT_DATE = /^(20\d\d)(\d\d)(\d\d)$/;
-
-/** The zeros of the Arabic, Persian, Devanagari and Bengali digits. */
-const FOREIGN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
-const ZEROS = [0x9e6, 0x966, 0x6f0, 0x660];
 
 /**
  * The height to scan from, for a typed height or date; null for a blank. A date that can be read
@@ -25,9 +21,8 @@ export function parseRestorePoint(typed: string, present: Present): number | nul
 
   const { clock, chainHeight } = present;
   const now = Math.max(clock, RELEASE_TIME, likelyTimeOf(chainHeight ?? 0));
-  const digits = heightDigits(text);
-  if (digits !== undefined) {
-    const height = Number(digits.replace(/\D/g, ''));
+  const height = heightIn(text);
+  if (height !== null) {
     if (height > (chainHeight ?? heightAfter(now))) throw new WalletError('restoreHeightPastTip');
     return height;
   }
@@ -42,23 +37,14 @@ export function parseRestorePoint(typed: string, present: Present): number | nul
 /** The day that `parseRestorePoint` reads in the text, in seconds. Null for a height. */
 export function typedDate(typed: string): number | null {
   const text = tidy(typed);
-  return heightDigits(text) === undefined ? readDate(text) : null;
+  return heightIn(text) === null ? readDate(text) : null;
 }
 
-function heightDigits(text: string): string | undefined {
+function heightIn(text: string): number | null {
   const [, height, date = ''] = HEIGHT_AND_DATE.exec(text) ?? [];
-  return height && readDate(date) !== null ? height : HEIGHT.exec(text)?.[1];
+  return readWhole(height && readDate(date) !== null ? height : text.replace(HEIGHT_LABEL, ''));
 }
 
 function tidy(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .replace(INVISIBLE_MARKS, '')
-    .replace(FOREIGN_DIGIT, (digit) => {
-      const code = digit.charCodeAt(0);
-      return String(code - (ZEROS.find((zero) => zero <= code) ?? 0));
-    })
-    .trim()
-    .toLowerCase()
-    .replace(COMPACT_DATE, '$1-$2-$3');
+  return plainDigits(typed).toLowerCase().replace(COMPACT_DATE, '$1-$2-$3');
 }

@@ -32,6 +32,18 @@ let known: { months: string[][]; fillers: string[] } | undefined;
  * earliest. Null if the text is no date, or has a word that is not understood.
  */
 export function readDate(text: string): number | null {
+  const readings = readingsOf(text);
+  return readings.length === 0 ? null : Math.min(...readings);
+}
+
+/** The same for a date that names its day and can be read in one way only. */
+export function readCertainDate(text: string): number | null {
+  const [only = null, other] = new Set(readingsOf(text));
+  const hasDay = (text.replace(TIME, ' ').match(/\d+|\p{L}{3,}/gu) ?? []).length >= 3;
+  return hasDay && other === undefined ? only : null;
+}
+
+function readingsOf(text: string): number[] {
   const { months, fillers } = (known ??= {
     months: MONTH_NAMES.map(plainWords),
     fillers: plainWords(FILLERS),
@@ -39,7 +51,7 @@ export function readDate(text: string): number | null {
   const day = text.replace(TIME, ' ');
   const numbers = day.match(/\d+/g) ?? [];
   const [name, ...others] = plainWords(day).filter((word) => !fillers.includes(word));
-  if (others.length > 0 || text.startsWith('-')) return null;
+  if (others.length > 0 || text.startsWith('-')) return [];
 
   const orders =
     name === undefined
@@ -49,8 +61,7 @@ export function readDate(text: string): number | null {
             ? namedOrders(numbers, `${month + 1}`)
             : [],
         );
-  const readings = orders.flatMap(timeOf);
-  return readings.length === 0 ? null : Math.min(...readings);
+  return orders.flatMap(timeOf);
 }
 
 /** Year, month and day. */

@@ -49,7 +49,7 @@ function AlertForm({ onDone }: { onDone: () => void }) {
       />
       <TextField
         label={t('alerts.target', { currency })}
-        hint={quote ? t('alerts.now', { price: quote.price }) : undefined}
+        hint={quote?.isLive ? t('alerts.now', { price: quote.price }) : undefined}
         error={problem && format.problem(problem)}
         inputMode="decimal"
         enterKeyHint="done"

@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppDispatch, useAppSelector, useServices } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { formatPrice } from '../../i18n/formatFiat';
+import { checkPermission } from '../../store/prices/addAlert';
 import { selectAlerts } from '../../store/prices/priceSelectors';
 import { alertDeleted, type PriceAlert } from '../../store/prices/pricesSlice';
 import { CardGroup } from '../../components/Card/Card';
@@ -11,10 +13,25 @@ import { Row } from '../../components/Row/Row';
 import { Section } from '../../components/Section/Section';
 import { Text } from '../../components/Text/Text';
 
+/** The next alert takes a deleted one's place, where the second half of a double tap would meet it. */
+const DOUBLE_TAP_MS = 500;
+
 export function PriceAlerts() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
   const alerts = useAppSelector(selectAlerts);
   const isMuted = useAppSelector((state) => state.prices.notificationsDenied);
+  const presence = useAppSelector((state) => state.security.presence);
+  useEffect(() => void dispatch(checkPermission()), [dispatch, presence]);
+
+  const deletedAt = useRef(-Infinity);
+  function remove({ id }: PriceAlert) {
+    if (clock.elapsed() - deletedAt.current < DOUBLE_TAP_MS) return;
+    deletedAt.current = clock.elapsed();
+    dispatch(alertDeleted(id));
+  }
+
   return (
     <Section title={t('alerts.title')}>
       {alerts.length === 0 ? (
@@ -24,7 +41,12 @@ export function PriceAlerts() {
       ) : (
         <CardGroup>
           {alerts.map((alert) => (
-            <AlertRow key={alert.id} alert={alert} />
+            <AlertRow
+              key={alert.id}
+              alert={alert}
+              isMuted={isMuted}
+              onDelete={() => remove(alert)}
+            />
           ))}
         </CardGroup>
       )}
@@ -33,15 +55,20 @@ export function PriceAlerts() {
   );
 }
 
-function AlertRow({ alert }: { alert: PriceAlert }) {
+interface AlertRowProps {
+  alert: PriceAlert;
+  isMuted: boolean;
+  onDelete: () => void;
+}
+
+function AlertRow({ alert, isMuted, onDelete }: AlertRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
   const target = formatPrice(alert.target, alert.currency, format.decimalMark);
   const title = t(`alerts.row.${alert.direction}`, { target });
 
   function caption() {
-    if (alert.armed) return t('alerts.watching');
+    if (alert.armed) return t(isMuted ? 'alerts.silent' : 'alerts.watching');
     if (alert.lastFiredAt === null) return t('alerts.waiting');
     return t('alerts.fired', { time: format.dateTime(alert.lastFiredAt) });
   }
@@ -54,11 +81,7 @@ function AlertRow({ alert }: { alert: PriceAlert }) {
       title={title}
       caption={caption()}
       action={
-        <IconButton
-          icon="trash"
-          label={t('alerts.delete', { alert: title })}
-          onPress={() => dispatch(alertDeleted(alert.id))}
-        />
+        <IconButton icon="trash" label={t('alerts.delete', { alert: title })} onPress={onDelete} />
       }
     />
   );

@@ -19,7 +19,7 @@ export function PriceChart() {
   const { decimalMark } = useFormat();
   const currency = useAppSelector(selectCurrency);
   const [range, setRange] = useState<PriceRange>('24H');
-  const history = usePriceHistory(range);
+  const { history, retry } = usePriceHistory(range);
   const points = useMemo(
     () =>
       history?.map(({ time, price }) => ({
@@ -32,7 +32,13 @@ export function PriceChart() {
   return (
     <>
       {!points && <Skeleton height={CARD_HEIGHT} />}
-      {points?.length === 0 && <EmptyState icon="chart" title={t('chart.none')} />}
+      {points?.length === 0 && (
+        <EmptyState
+          icon="chart"
+          title={t('chart.failed')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
       {!!points?.length && (
         <Chart key={range} label={t('chart.price')} points={points} height={CHART_HEIGHT} />
       )}

@@ -5,14 +5,15 @@ import { fetchPriceHistory, readPriceHistory } from '../../store/prices/priceHis
 import { selectCurrency, selectQuote } from '../../store/prices/priceSelectors';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 
-/** The cached points at once, then fresh ones. Undefined while loading; empty when there are none. */
-export function usePriceHistory(range: PriceRange): PricePoint[] | undefined {
+/** The cached points at once, then fresh ones. Undefined while loading; empty if the fetch failed. */
+export function usePriceHistory(range: PriceRange) {
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
   // The chart follows the price, so it is retried with the same backoff.
   const quoteTime = useAppSelector((state) => selectQuote(state)?.time);
   const isFailing = useAppSelector((state) => state.prices.problem !== null);
-  const subject = `${currency} ${range}`;
+  const [tries, setTries] = useState(1);
+  const subject = `${currency} ${range} ${tries}`;
   const [read, setRead] = useState<{ subject: string; points: PricePoint[] }>();
 
   useEffect(() => {
@@ -29,5 +30,8 @@ export function usePriceHistory(range: PriceRange): PricePoint[] | undefined {
     };
   }, [dispatch, currency, range, subject, quoteTime, isFailing]);
 
-  return read?.subject === subject ? read.points : undefined;
+  return {
+    history: read?.subject === subject ? read.points : undefined,
+    retry: () => setTries(tries + 1),
+  };
 }

@@ -4,8 +4,10 @@ import { useAppDispatch, useAppSelector, useServices } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { chooseBackend } from '../../store/prices/chooseBackend';
+import { selectPriceProblem } from '../../store/prices/priceSelectors';
 import { Button } from '../../components/Button/Button';
 import { CurrencyPicker } from './CurrencyPicker';
+import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
@@ -17,6 +19,7 @@ export function PriceSettings() {
   const dispatch = useAppDispatch();
   const { priceUrl } = useServices().config;
   const saved = useAppSelector((state) => state.prices.backendUrl ?? '');
+  const fetchProblem = useAppSelector(selectPriceProblem);
   const [text, setText] = useState(saved);
   const { run, busy, problem } = useAction();
 
@@ -49,6 +52,9 @@ export function PriceSettings() {
         onChangeText={setText}
         onSubmitEditing={save}
       />
+      {fetchProblem && text === saved && (
+        <Notice tone="warning" message={format.problem(fetchProblem)} />
+      )}
       <Text variant="caption" color="muted">
         {t('priceSettings.privacy')}
       </Text>

@@ -66,7 +66,6 @@ test('the price comes with its date, and an unchanged snapshot is not written ag
   const received = quoteReceived({
     currency: 'USD',
     quote: { price: readPrice('1234.5'), time },
-    now: time,
   });
   app.store.dispatch(received);
   await waitFor(() =>

@@ -48,7 +48,7 @@ export interface NetworkCalls {
 
   /**
    * With a proxy, the time limit counts from when the proxy has connected. Follows no redirect.
-   * Rejects with `serverUnreachable` or the proxy's fault.
+   * Rejects with the proxy's fault, or with `serverUnreachable`, whose `cause` is a node's fault.
    */
   httpGet(params: {
     url: string;

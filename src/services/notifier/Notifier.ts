@@ -2,6 +2,8 @@
 export interface Notifier {
   /** Resolves to whether notifications may be shown. */
   askPermission(): Promise<boolean>;
+  /** The same, without a question to the user. */
+  isPermitted(): Promise<boolean>;
   /** A second one with the same id replaces the first. */
   notify(notification: { id: string; title: string; body: string }): Promise<void>;
   /** It takes no text, so it cannot show an amount or a name. `asService` keeps Android running. */

@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   AndroidVisibility,
   AuthorizationStatus,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
@@ -33,12 +34,12 @@ notifee.registerForegroundService(async () => {
 // A tap opens the app by itself, but the library warns unless there is a handler.
 notifee.onBackgroundEvent(async () => undefined);
 
+const allows = ({ authorizationStatus }: NotificationSettings) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
 export const deviceNotifier: Notifier = {
-  askPermission: () =>
-    notifee.requestPermission().then(
-      ({ authorizationStatus }) => authorizationStatus >= AuthorizationStatus.AUTHORIZED,
-      () => false,
-    ),
+  askPermission: () => notifee.requestPermission().then(allows, () => false),
+  isPermitted: () => notifee.getNotificationSettings().then(allows, () => false),
   notify: (notification) => showAlert(notification).catch(ignoreRefusal),
   showScan: (scan) => showScan(scan).catch(ignoreRefusal),
   hideScan: () => hideScan().catch(ignoreRefusal),

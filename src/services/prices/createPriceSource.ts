@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_HISTORY_POINTS, readPrice } from '../../monero/price';
-import { hasCode, WalletError } from '../../monero/WalletError';
+import { type ErrorCode, hasCode, WalletError } from '../../monero/WalletError';
 import type { WalletEngine } from '../engine/WalletEngine';
 import type { PriceSource } from './PriceSource';
 
@@ -21,15 +21,35 @@ const LATEST = z.object({
   sample: z.boolean().optional(),
 });
 const HISTORY = z.array(z.object({ time, price })).min(1).max(MAX_HISTORY_POINTS);
+const DAILY = z.array(z.object({ time, price })).max(366);
+
+/** The transport words its faults as a node's. */
+const CAUSES: Record<string, ErrorCode> = {
+  nodeNoTls: 'priceServerNoTls',
+  nodeCertificate: 'priceServerCertificate',
+  nodeBadAnswer: 'priceBackendFault',
+  nodeAnswerTooLarge: 'priceBackendFault',
+};
+
+function faultOf(error: unknown): unknown {
+  if (hasCode(error, 'onionNeedsTor')) return new WalletError('priceServerOnion');
+  if (!hasCode(error, 'serverUnreachable')) return error;
+  return new WalletError(CAUSES[error.details.cause ?? ''] ?? 'priceServerUnreachable');
+}
+
+/** Of all the servers that say "not found", only a price server names the currency as its reason. */
+function refusalOf(status: number, body: string): ErrorCode {
+  if (status === 404 && /"error":\s*"[^"]* [A-Z]{3} price/.test(body)) return 'priceMissing';
+  return status === 404 || Math.floor(status / 100) === 3 ? 'priceServerPath' : 'priceBackendFault';
+}
 
 /** Asks through the engine's transport, which knows the Tor setting. */
 export function createPriceSource(engine: Pick<WalletEngine, 'httpGet'>): PriceSource {
   async function get<Answer>(url: string, schema: z.ZodType<Answer>): Promise<Answer> {
     const { status, body } = await engine.httpGet({ url, ...LIMITS }).catch((error: unknown) => {
-      throw hasCode(error, 'serverUnreachable') ? new WalletError('priceBackendFault') : error;
+      throw faultOf(error);
     });
-    if (status !== 200)
-      throw new WalletError(status === 404 ? 'priceMissing' : 'priceBackendFault');
+    if (status !== 200) throw new WalletError(refusalOf(status, body));
     try {
       return schema.parse(JSON.parse(body));
     } catch {
@@ -47,5 +67,12 @@ export function createPriceSource(engine: Pick<WalletEngine, 'httpGet'>): PriceS
       const url = `${backendUrl}/price/history?currency=${currency}&range=${range}`;
       return (await get(url, HISTORY)).sort((first, second) => first.time - second.time);
     },
+    daily: (backendUrl, currency, year) =>
+      get(`${backendUrl}/price/daily?currency=${currency}&year=${year}`, DAILY).catch(
+        (error: unknown) => {
+          // A backend of release 0.1.0 has the other paths, and not this one.
+          throw hasCode(error, 'priceServerPath') ? new WalletError('priceServerNoDays') : error;
+        },
+      ),
   };
 }

@@ -75,13 +75,13 @@ function mergeContacts(ours: readonly Contact[], theirs: Contact[], deletions: I
 
 const mergeAlerts =
   (theirs: SharedPart['alerts'], deletions: ItemTimes): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { clock }) => {
     const isLiving = ({ id }: { id: string }) => !isDeleted(deletions, id);
     const kept = selectAlerts(getState()).filter(isLiving);
     const added = theirs
       .filter((alert) => isLiving(alert) && !kept.some((own) => isSameAlert(own, alert)))
       .slice(0, MAX_ALERTS - kept.length);
-    dispatch(alertsImported({ kept, added }));
+    dispatch(alertsImported({ kept, added, now: clock.now() }));
     if (added.length > 0) dispatch(askToNotify());
   };
 

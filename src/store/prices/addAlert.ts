@@ -1,5 +1,5 @@
-import { parseDecimal, type DecimalMark } from '../../monero/amountInput';
-import { centsText, FIAT_DECIMALS, readPrice } from '../../monero/price';
+import { parseFiat, type DecimalMark } from '../../monero/amountInput';
+import { centsText, readPrice } from '../../monero/price';
 import { WalletError } from '../../monero/WalletError';
 import { saveSettings } from '../persistence';
 import { withoutLeaving } from '../security/leaving';
@@ -19,11 +19,10 @@ export const isSameAlert = (first: Condition, second: Condition) =>
 /** Adds an alert in the chosen currency, from its target as the user typed it. */
 export const addAlert =
   (direction: PriceAlert['direction'], text: string, mark: DecimalMark): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { random }) => {
+  async (dispatch, getState, { clock, random }) => {
     const id = await random.id();
     const currency = selectCurrency(getState());
-    const cents = parseDecimal(text.replace(new RegExp(currency, 'i'), ''), FIAT_DECIMALS, mark);
-    const target = readPrice(centsText(cents));
+    const target = readPrice(centsText(parseFiat(text, currency, mark)));
     if (!target) throw new WalletError('alertTarget');
 
     const alerts = selectAlerts(getState());
@@ -31,7 +30,7 @@ export const addAlert =
     const added = { id, currency, direction, target };
     if (alerts.some((alert) => isSameAlert(alert, added))) throw new WalletError('alertExists');
 
-    dispatch(alertAdded(added));
+    dispatch(alertAdded({ ...added, now: clock.now() }));
     await dispatch(saveSettings());
     dispatch(askToNotify());
   };
@@ -43,3 +42,9 @@ export const askToNotify =
     void dispatch(withoutLeaving(notifier.askPermission())).then((granted) =>
       dispatch(permissionAnswered(granted)),
     );
+
+/** The user can change it in the phone's settings at any time, so it is asked anew and never stored. */
+export const checkPermission =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { notifier }) =>
+    void dispatch(permissionAnswered(await notifier.isPermitted()));

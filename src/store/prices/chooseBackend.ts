@@ -4,15 +4,15 @@ import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
 import { backendChosen } from './pricesSlice';
 
-/** With no scheme it means TLS, except for an onion. A pasted `/price?…` is cut back to the server. */
+/** With no scheme it means TLS, except for an onion or this phone itself. A pasted `/price?…` is cut back to the server. */
 export function parseBackendUrl(input: string): string {
   const text = input.trim();
-  const isOnion = /^[^/]*\.onion(:|\/|$)/i.test(text);
-  const whole = text.includes('://') ? text : `${isOnion ? 'http' : 'https'}://${text}`;
+  const needsNoTls = /^([^/]*\.onion|localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/i.test(text);
+  const whole = text.includes('://') ? text : `${needsNoTls ? 'http' : 'https'}://${text}`;
   const lacksHttpPort = /^http:\/\/(\[[^\]]*\]|[^:/?#]*)([/?#]|$)/i.test(whole);
   try {
     const { url, login } = parseNodeUrl(whole, lacksHttpPort ? '80' : '');
-    if (!login) return url.replace(/(:\d+(?:\/.*)?)\/price(\/history)?$/, '$1');
+    if (!login) return url.replace(/(:\d+(?:\/.*)?)\/price(\/history|\/daily)?$/, '$1');
   } catch {
     // Its messages speak of nodes.
   }

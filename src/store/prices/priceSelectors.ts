@@ -14,8 +14,12 @@ export const selectQuote = (state: RootState) => state.prices.quotes[state.price
 export const selectBackendUrl = (state: RootState, config: BuildSettings) =>
   state.prices.backendUrl ?? config.priceUrl;
 
-/** The price by which fiat may be typed. A time far ahead proves no freshness either. */
+/** A time far ahead proves no freshness either. */
+export const isFresh = ({ time }: { time: number }, now: number) =>
+  Math.abs(now - time) <= PRICE_FRESH_MS;
+
+/** The price by which fiat may be typed. */
 export function selectEntryPrice(state: RootState, now: number): Price | null {
   const quote = selectQuote(state);
-  return quote && Math.abs(now - quote.time) <= PRICE_FRESH_MS ? quote.price : null;
+  return quote && isFresh(quote, now) ? quote.price : null;
 }

@@ -9,6 +9,7 @@ import { saveSettings } from '../persistence';
 import { startApp } from '../startApp';
 import { addAlert } from './addAlert';
 import { chooseBackend, parseBackendUrl } from './chooseBackend';
+import { fetchPriceOn } from './dailyPrices';
 import { fetchPriceHistory, readPriceHistory } from './priceHistory';
 import { selectEntryPrice, selectPriceProblem, selectQuote } from './priceSelectors';
 import { currencyChosen } from './pricesSlice';
@@ -86,6 +87,21 @@ describe('alerts', () => {
     expect(titles()).toHaveLength(1);
   });
 
+  test('J14: neither fire nor arm by a price that is stale', async () => {
+    const { dispatch, prices, move, titles } = await launch();
+    await dispatch(addAlert('above', '201', '.'));
+    prices.asOf = Date.now() - 30 * 24 * 60 * MINUTE;
+    prices.price = '300';
+    await settle(dispatch(chooseBackend('other.test')));
+    await dispatch(addAlert('below', '250', '.'));
+    await move('300');
+    prices.asOf = undefined;
+    await move('200');
+    expect(titles()).toEqual([]);
+    await move('202');
+    expect(titles()).toEqual(['XMR rose to 201.00 USD']);
+  });
+
   test('keep their currency when the chosen one changes', async () => {
     const { dispatch, move, titles } = await launch();
     await dispatch(addAlert('above', '201', '.'));
@@ -150,6 +166,16 @@ describe('fetching', () => {
     expect(selectEntryPrice(getState(), time + 60 * MINUTE + 1)).toBeNull();
   });
 
+  test('asks for a past day by its year alone and once, and for today not at all', async () => {
+    const { dispatch, prices } = await launch();
+    prices.requests.length = 0;
+    const priceOn = (time) => dispatch(fetchPriceOn('USD', time));
+    expect(await priceOn(Date.now())).toBe(200_000_000);
+    expect(await priceOn(Date.UTC(2023, 4, 17))).toBe(200_000_000);
+    expect(await priceOn(Date.UTC(2023, 8, 1))).toBeUndefined();
+    expect(prices.requests).toEqual(['http://prices.test/price/daily?currency=USD&year=2023']);
+  });
+
   test("keeps history over a restart, and shows none of another backend's data", async () => {
     const first = await launch();
     const points = await first.dispatch(fetchPriceHistory('USD', '1W'));
@@ -167,6 +193,8 @@ test.each([
   ['http://prices.example.org', 'http://prices.example.org:80'],
   ['http://127.0.0.1:8080/price?currency=EUR', 'http://127.0.0.1:8080'],
   ['https://example.org/xmr/price/history', 'https://example.org:443/xmr'],
+  ['127.0.0.1:8080', 'http://127.0.0.1:8080'],
+  ['127.0.0.1.example.org', 'https://127.0.0.1.example.org:443'],
   ['abc.onion', 'http://abc.onion:80'],
 ])('reads the server address "%s"', (text, url) => {
   expect(parseBackendUrl(text)).toBe(url);

@@ -4,6 +4,7 @@ import type { Currency, Price } from '../../monero/price';
 import type { Problem } from '../../monero/WalletError';
 import type { Quote } from '../../services/prices/PriceSource';
 import { hasNoWalletLeft } from '../security/securitySlice';
+import { isFresh } from './priceSelectors';
 
 export interface PriceAlert {
   id: string;
@@ -42,9 +43,13 @@ export function hasReached(
   return direction === 'above' ? price >= target : price <= target;
 }
 
-function withArming({ quotes }: PricesState, alert: Omit<PriceAlert, 'armed'>): PriceAlert {
+function withArming(
+  { quotes }: PricesState,
+  alert: Omit<PriceAlert, 'armed'>,
+  now: number,
+): PriceAlert {
   const quote = quotes[alert.currency];
-  return { ...alert, armed: !!quote && !hasReached(alert, quote.price) };
+  return { ...alert, armed: !!quote && isFresh(quote, now) && !hasReached(alert, quote.price) };
 }
 
 export const pricesSlice = createSlice({
@@ -60,14 +65,17 @@ export const pricesSlice = createSlice({
       state.quotes = {};
       state.problem = null;
     },
-    quoteReceived(
+    quoteReceived(state, { payload }: PayloadAction<{ currency: Currency; quote: Quote }>) {
+      state.quotes[payload.currency] = payload.quote;
+    },
+    /** Only by a fresh price. */
+    alertsJudged(
       state,
-      { payload }: PayloadAction<{ currency: Currency; quote: Quote; now: number }>,
+      { payload }: PayloadAction<{ currency: Currency; price: Price; now: number }>,
     ) {
-      const { currency, quote, now } = payload;
-      state.quotes[currency] = quote;
+      const { currency, price, now } = payload;
       for (const alert of state.alerts.filter((listed) => listed.currency === currency)) {
-        const reached = hasReached(alert, quote.price);
+        const reached = hasReached(alert, price);
         if (reached && alert.armed) alert.lastFiredAt = now;
         alert.armed = !reached;
       }
@@ -75,14 +83,21 @@ export const pricesSlice = createSlice({
     fetchEnded(state, { payload }: PayloadAction<Problem | null>) {
       state.problem = payload;
     },
-    alertAdded(state, { payload }: PayloadAction<Omit<PriceAlert, 'armed' | 'lastFiredAt'>>) {
-      state.alerts.push(withArming(state, { ...payload, lastFiredAt: null }));
+    alertAdded(
+      state,
+      {
+        payload: { now, ...alert },
+      }: PayloadAction<Omit<PriceAlert, 'armed' | 'lastFiredAt'> & { now: number }>,
+    ) {
+      state.alerts.push(withArming(state, { ...alert, lastFiredAt: null }, now));
     },
     alertsImported(
       state,
-      { payload }: PayloadAction<{ kept: PriceAlert[]; added: Omit<PriceAlert, 'armed'>[] }>,
+      {
+        payload: { kept, added, now },
+      }: PayloadAction<{ kept: PriceAlert[]; added: Omit<PriceAlert, 'armed'>[]; now: number }>,
     ) {
-      state.alerts = [...payload.kept, ...payload.added.map((alert) => withArming(state, alert))];
+      state.alerts = [...kept, ...added.map((alert) => withArming(state, alert, now))];
     },
     permissionAnswered(state, { payload }: PayloadAction<boolean>) {
       state.notificationsDenied = !payload;
@@ -101,6 +116,7 @@ export const {
   currencyChosen,
   backendChosen,
   quoteReceived,
+  alertsJudged,
   fetchEnded,
   alertAdded,
   alertsImported,

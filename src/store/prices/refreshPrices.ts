@@ -6,8 +6,8 @@ import type { Quote } from '../../services/prices/PriceSource';
 import { requireNetwork } from '../network/applyNetwork';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
-import { selectAlerts, selectBackendUrl, selectCurrency } from './priceSelectors';
-import { fetchEnded, hasReached, quoteReceived } from './pricesSlice';
+import { isFresh, selectAlerts, selectBackendUrl, selectCurrency } from './priceSelectors';
+import { alertsJudged, fetchEnded, hasReached, quoteReceived } from './pricesSlice';
 
 /** The backend's address, once the Tor setting is in force. */
 export const reachBackend =
@@ -59,10 +59,12 @@ const takeQuote =
     const last = getState().prices.quotes[currency];
     // A cache can answer with an older price, which would cross a target once more.
     if (last && quote.time < last.time && last.time <= now) return;
+    dispatch(quoteReceived({ currency, quote }));
+    if (!isFresh(quote, now)) return;
     const crossed = selectAlerts(getState()).filter(
       (alert) => alert.currency === currency && alert.armed && hasReached(alert, quote.price),
     );
-    dispatch(quoteReceived({ currency, quote, now }));
+    dispatch(alertsJudged({ currency, price: quote.price, now }));
     if (crossed.length === 0) return;
 
     // Saved first, so that a restart cannot fire them again. They show even if that fails.

@@ -31,6 +31,14 @@ export class MemoryPrices implements PriceSource {
     return this.answering(points).history(backendUrl, currency, range);
   }
 
+  /** Each day but the first of a month has `price`. */
+  daily(backendUrl: string, currency: Currency, year: number) {
+    const points = Array.from({ length: 366 }, (_, day) => new Date(Date.UTC(year, 0, 1 + day, 23)))
+      .filter((time) => time.getUTCDate() > 1)
+      .map((time) => ({ time, price: this.price }));
+    return this.answering(points).daily(backendUrl, currency, year);
+  }
+
   private answering(answer: object): PriceSource {
     return createPriceSource({
       httpGet: async ({ url }) => {

@@ -12,6 +12,7 @@ export function createMemoryNotifier(): MemoryNotifier {
     shown: [],
     scan: null,
     askPermission: async () => notifier.permitted,
+    isPermitted: async () => notifier.permitted,
     async notify(notification) {
       if (notifier.permitted) notifier.shown.push(notification);
     },
