@@ -23,6 +23,8 @@ export async function settings(user: Visitor) {
   await user.press('settings.title');
   await look('settings');
   for (const [key, name, leave] of [
+    ['statement.title', 'statement', 'common.back'],
+    ['proofs.title', 'proofs', 'common.back'],
     ['rescan.title', 'rescan', 'common.back'],
     ['settings.security', 'security', 'common.back'],
     ['tor.title', 'tor', 'common.back'],

@@ -7,6 +7,7 @@ import { testNode } from '../../src/store/sync/checkNode';
 import { changeAndSave, saveNode } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
 import { selectQuote } from '../../src/store/prices/priceSelectors';
+import { checkProof, provePayment } from '../../src/store/proofs/proofs';
 import { type DriverOptions, openDriver } from '../../tools/headless/openDriver';
 import { LOOPBACK } from '../../tools/support/loopback';
 import { waitFor } from '../../tools/support/waitFor';
@@ -45,17 +46,23 @@ async function travel({ otherNodeUrl, proxyPort, ...options }: JourneyPlan): Pro
   await ask({ fund: figures().address });
   await waitFor(() => figures().canSend && figures().unlocked);
 
-  async function send(reviewing: Promise<unknown>): Promise<void> {
-    await reviewing;
+  async function send<Review>(reviewing: Promise<Review>): Promise<Review> {
+    const review = await reviewing;
     const outcome = await driver.confirm();
     if (outcome !== 'sent') throw new Error(`A payment ended as ${outcome}`);
+    return review;
   }
   const amount = xmr('0.1');
   const { address, alias } = await dispatch(resolveRecipient('pay@signed.example'));
-  await send(driver.review(walletId, { to: [{ address, alias, amount }] }));
+  const { txid } = await send(driver.review(walletId, { to: [{ address, alias, amount }] }));
 
   await send(driver.reviewLink(walletId, amount));
   await ask({ mine: 10 });
+  const [proof] = await driver.app.approve(dispatch(provePayment(walletId, txid, [address])));
+  await dispatch(checkProof(Object.values(proof).join(' '), ''));
+  const { priceProblem } = await driver.exportStatement(walletId);
+  if (priceProblem) throw new Error(`The statement's prices ended as ${priceProblem.code}`);
+
   const link = await waitFor(() => driver.links(walletId).find(({ state }) => state === 'ready'));
   const url = await driver.linkUrl(link.id);
   await driver.openLink(url);

@@ -35,6 +35,8 @@ import { selectStartDoubt } from '../../src/store/restore/restoreSelectors';
 import { selectIsSynced, selectWalletSync } from '../../src/store/sync/syncSelectors';
 import type { RootState } from '../../src/store/types';
 import { selectWallet, selectWalletProblem } from '../../src/store/wallets/walletSelectors';
+import { exportStatement } from '../../src/store/statement/exportStatement';
+import { parsePeriod } from '../../src/store/statement/period';
 import type { HeadlessApp } from './openHeadlessApp';
 
 export function statusOf(state: RootState, id: string) {
@@ -195,6 +197,11 @@ export function ledgerVerbs({ dispatch, getState, services }: HeadlessApp) {
       const matches = filterHistory(history, { text, direction: 'all' }, subaddresses);
       return shown(id, matches.slice(0, FIRST_ROWS));
     },
+    /** Of the whole history. The file is then `app.services.files.shared`. */
+    exportStatement: (id: string) =>
+      dispatch(
+        exportStatement(id, parsePeriod('', ''), { decimalMark: '.', nameOf: () => undefined }),
+      ),
     setMemo: (id: string, txid: string, memo: string) => dispatch(setMemo(id, txid, memo)),
     /** In one write, to fill a long history. */
     setMemos: (id: string, memos: { txid: string; memo: string }[]) =>

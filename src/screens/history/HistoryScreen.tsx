@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { ROUTES } from '../../constants/routes';
 import { useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { useFormat } from '../../hooks/useFormat';
@@ -44,7 +46,17 @@ export function HistoryScreen() {
   }
 
   return (
-    <Screen title={t('history.title')} scroll={false}>
+    <Screen
+      title={t('history.title')}
+      scroll={false}
+      action={
+        <IconButton
+          icon="document"
+          label={t('statement.title')}
+          onPress={() => router.navigate(ROUTES.statement)}
+        />
+      }
+    >
       <FlatList
         testID="history"
         data={matches}

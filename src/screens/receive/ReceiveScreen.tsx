@@ -22,7 +22,7 @@ import { Text } from '../../components/Text/Text';
 import { showToast } from '../../components/Toast/Toast';
 import { RequestForm } from './RequestForm';
 import { RestoredNotice } from './RestoredNotice';
-import { ShareButtons } from './ShareButtons';
+import { ShareButtons } from '../../components/ShareButtons/ShareButtons';
 
 export function ReceiveScreen() {
   const { t } = useTranslation();

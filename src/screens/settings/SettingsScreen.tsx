@@ -36,6 +36,8 @@ export function SettingsScreen() {
           <LinkRow to="viewSeed" title={t('viewSeed.title')} icon="key" />
           <LinkRow to="coins" title={t('coins.title')} icon="coins" />
           {hasAccounts && <LinkRow to="accounts" title={t('accounts.title')} icon="list" />}
+          <LinkRow to="statement" title={t('statement.title')} icon="document" />
+          <LinkRow to="proofs" title={t('proofs.title')} icon="shield" />
           <LinkRow to="rescan" title={t('rescan.title')} icon="search" />
         </CardGroup>
       </Section>

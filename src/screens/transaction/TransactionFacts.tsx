@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { useSourceNames } from '../../hooks/useSourceNames';
 import { confirmationsOf } from '../../monero/chain';
@@ -16,6 +17,7 @@ import { CopyButton } from '../../components/CopyButton/CopyButton';
 import { Detail, DetailList } from '../../components/DetailList/DetailList';
 import { Text } from '../../components/Text/Text';
 import { TextSheet } from '../../components/TextSheet/TextSheet';
+import { useDayValue } from './useDayValue';
 
 export function TransactionFacts({ walletId, row }: { walletId: string; row: HistoryRow }) {
   const { t } = useTranslation();
@@ -31,12 +33,17 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
   );
   const { placeOf } = useSourceNames(walletId);
   const contactNameOf = useAppSelector(selectContactNameOf);
+  const dayValue = useDayValue(row);
+  const mask = useAmountMask();
   const isNotPaid = row.status === 'notPaid';
 
   return (
     <>
       <DetailList>
         <Detail label={t('transaction.date')} value={format.dateTime(row.time)} />
+        {dayValue && !isNotPaid && (
+          <Detail label={t('transaction.dayValue')} value={mask(dayValue)} />
+        )}
         {!isNotPaid && (
           <Detail
             label={t('transaction.confirmations')}

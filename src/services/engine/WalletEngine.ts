@@ -2,6 +2,7 @@ import type { KeyMath } from '../../monero/seed/KeyMath';
 import type { LinkCalls } from './linkCalls';
 import type { NetworkCalls } from './networkCalls';
 import type { PaymentCalls } from './paymentCalls';
+import type { ProofCalls } from './proofCalls';
 import type { QrCalls } from './qrCalls';
 import type { SyncCalls, SyncEvent } from './syncCalls';
 import type { WalletCalls } from './walletCalls';
@@ -14,7 +15,15 @@ import type { WalletCalls } from './walletCalls';
  * `height - 1` and a transaction has `height - transaction.height` confirmations.
  */
 export interface WalletEngine
-  extends KeyMath, NetworkCalls, WalletCalls, SyncCalls, PaymentCalls, LinkCalls, QrCalls {
+  extends
+    KeyMath,
+    NetworkCalls,
+    WalletCalls,
+    SyncCalls,
+    PaymentCalls,
+    LinkCalls,
+    ProofCalls,
+    QrCalls {
   /** Returns the function that ends the subscription. */
   subscribe(listener: (event: EngineEvent) => void): () => void;
 }

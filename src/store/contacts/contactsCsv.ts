@@ -5,6 +5,7 @@ import { CsvError, parse } from 'csv-parse/browser/esm/sync';
 import { INVISIBLE_MARKS } from '../../monero/invisibleMarks';
 import { looksLikeAlias } from '../../monero/openAlias/alias';
 import { WalletError } from '../../monero/WalletError';
+import { csvFile, guardFormula, textCell, unguardFormula } from '../../utils/csv';
 import { problemOf } from '../../utils/problemOf';
 import { type ContactFields, parseDestination } from './Contact';
 
@@ -15,25 +16,16 @@ const NAME_HEADINGS = [/^((contact|full)\W?)?name$/i, /^(contact|label)$/i, /^de
 /** The layout shows within this many lines. */
 const SAMPLE_LINES = 50;
 
-/**
- * Where a spreadsheet would start a formula. One that splits at semicolons does not see our quotes, so
- * a cell can begin there too. An apostrophe keeps it text, and reading takes that one away again.
- */
-const FORMULA = /(^|;)(?=['"\s]*[=+\-@＝＋－＠])/g;
-const GUARDED_FORMULA = /(^|;)'(?=['"\s]*[=+\-@＝＋－＠])/g;
-
 interface Row {
   line: number;
   cells: string[];
 }
 
 export function writeContactsCsv(contacts: readonly ContactFields[]): Uint8Array {
-  const guarded = (text: string) => text.replace(FORMULA, "$1'");
   const rows = contacts.map(
-    ({ destination, name }) => `${guarded(destination)},"${guarded(name).replace(/"/g, '""')}"\n`,
+    ({ destination, name }) => `${guardFormula(destination, ',')},${textCell(name, ',')}`,
   );
-  // Without the byte order mark, Excel takes the file for its region's old encoding.
-  return new TextEncoder().encode(`\ufeffaddress,description\n${rows.join('')}`);
+  return csvFile(['address,description', ...rows]);
 }
 
 /** Each row that should be a contact, unchecked. Throws for what is wrong with the file as a whole. */
@@ -76,9 +68,7 @@ function readRows(text: string, delimiter: string, sample?: { to_line: number })
       skip_records_with_error: sample !== undefined,
       ...sample,
       on_record(record: string[], { lines }) {
-        const cells = record.map((cell) =>
-          cell.replace(/\s+/g, ' ').trim().replace(GUARDED_FORMULA, '$1'),
-        );
+        const cells = record.map((cell) => unguardFormula(cell.replace(/\s+/g, ' ').trim()));
         while (cells.at(-1) === '') cells.pop();
         if (cells.length > 0) rows.push({ line: lastLine + 1, cells });
         lastLine = lines;

@@ -11,4 +11,4 @@ export const selectCovered = ({ security }: RootState) =>
 
 export const selectBiometricsAccepted = ({ security }: RootState) =>
   security.biometrics &&
-  (security.locked || security.approval === 'pay' || security.approval === 'reveal');
+  (security.locked || ['pay', 'reveal', 'prove'].includes(security.approval ?? ''));

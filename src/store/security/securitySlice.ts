@@ -6,9 +6,9 @@ import type { PresenceState } from '../../services/presence/Presence';
 export const AUTO_LOCK_MINUTES = [0, 1, 5, 15] as const;
 export type AutoLockMinutes = (typeof AUTO_LOCK_MINUTES)[number];
 
-/** `pay` and `reveal` accept biometrics. The others take the PIN alone. */
+/** `pay`, `reveal` and `prove` accept biometrics. The others take the PIN alone. */
 export type ApprovalReason =
-  'pay' | 'reveal' | 'viewSeed' | 'backUp' | 'deleteWallet' | 'changeSecurity';
+  'pay' | 'reveal' | 'prove' | 'viewSeed' | 'backUp' | 'deleteWallet' | 'changeSecurity';
 
 export interface SecurityState {
   started: boolean;

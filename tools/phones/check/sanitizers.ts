@@ -9,6 +9,7 @@ const SUITES = [
   'contract',
   'hitsUnseen',
   'hostileAnswers',
+  'proofs',
   'qr',
   'scanFaults',
   'scanFeed',

@@ -114,6 +114,11 @@ export function createMemoryEngine(
     lookUpTxt: () => Promise.reject(new WalletError('offline')),
     // Nothing in memory reads pictures.
     decodeQr: async () => ({ text: null }),
+    // Nor can it make or check a signature.
+    provePayment: () => Promise.reject(new WalletError('unexpected')),
+    checkPayment: () => Promise.reject(new WalletError('unexpected')),
+    signMessage: () => Promise.reject(new WalletError('unexpected')),
+    verifyMessage: () => Promise.reject(new WalletError('unexpected')),
 
     ...nodeKeyMath,
     libraryVersion: async () => MONERO_VERSION,

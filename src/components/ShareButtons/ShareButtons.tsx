@@ -3,10 +3,10 @@ import { Share } from 'react-native';
 import styled from 'styled-components/native';
 import { useAppDispatch } from '../../hooks/store';
 import { withoutLeaving } from '../../store/security/leaving';
-import { Button } from '../../components/Button/Button';
-import { CopyButton } from '../../components/CopyButton/CopyButton';
-import { Inline } from '../../components/Layout/Layout';
-import { showToast } from '../../components/Toast/Toast';
+import { Button } from '../Button/Button';
+import { CopyButton } from '../CopyButton/CopyButton';
+import { Inline } from '../Layout/Layout';
+import { showToast } from '../Toast/Toast';
 
 export function ShareButtons({ text }: { text: string }) {
   const { t } = useTranslation();
