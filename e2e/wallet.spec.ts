@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { PHOTO, qrPhoto } from '../tests/support/qrPhoto';
 import { xmr } from '../tests/support/xmr';
 import { BLOCKS, holdUntil } from '../tools/chain/faults';
+import { showToCamera } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { createWallet, enterPin } from './support/onboarding';
 import {
@@ -114,9 +114,7 @@ test('A13: a request gives the same form by paste, camera and link', async ({ ph
     await expect(button(page, 'Receive')).toBeVisible();
   }
 
-  const photo = qrPhoto(request, { turn: 15, blur: 1 }).toString('base64');
-  await page.context().grantPermissions(['camera', 'clipboard-read', 'clipboard-write']);
-  await page.addInitScript(showToCamera, { photo, ...PHOTO });
+  await showToCamera(page, request);
   await phone.open();
   await createWallet(page);
 
@@ -146,15 +144,4 @@ async function swipeSheetDown(page: Page, title: string) {
   await page.mouse.down();
   await page.mouse.move(195, 840, { steps: 10 });
   await page.mouse.up();
-}
-
-function showToCamera({ photo, width, height }: { photo: string; width: number; height: number }) {
-  if (!navigator.mediaDevices) return;
-  navigator.mediaDevices.getUserMedia = async () => {
-    const picture = Object.assign(new Image(), { src: `data:image/jpeg;base64,${photo}` });
-    await picture.decode();
-    const canvas = Object.assign(document.createElement('canvas'), { width, height });
-    setInterval(() => canvas.getContext('2d')!.drawImage(picture, 0, 0), 100);
-    return canvas.captureStream();
-  };
 }

@@ -1,6 +1,6 @@
 import { equalBytes } from '@noble/curves/utils.js';
 import { keccak_256 } from '@noble/hashes/sha3.js';
-import { concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { base58xmr } from '@scure/base';
 
 import { INVISIBLE_MARKS } from './invisibleMarks';
@@ -47,6 +47,12 @@ export function parseAddress(input: string): Address {
 export function addressKind(address: Address): AddressKind {
   if (address.length === INTEGRATED_LENGTH) return 'integrated';
   return base58xmr.decode(address)[0] === MAINNET_PREFIXES.subaddress ? 'subaddress' : 'standard';
+}
+
+/** In hex. */
+export function publicKeysOf(address: Address): { spend: string; view: string } {
+  const keys = bytesToHex(base58xmr.decode(address).subarray(1));
+  return { spend: keys.slice(0, 64), view: keys.slice(64, 128) };
 }
 
 export function standardAddress(publicSpendKey: Uint8Array, publicViewKey: Uint8Array): Address {

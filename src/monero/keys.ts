@@ -1,7 +1,7 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToNumberLE, numberToBytesLE } from '@noble/curves/utils.js';
 import { keccak_256 } from '@noble/hashes/sha3.js';
-import { hexToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { type Address, standardAddress } from './address';
 
@@ -12,12 +12,14 @@ export function reduceToKey(bytes: Uint8Array): Uint8Array {
   return numberToBytesLE(Fn.create(bytesToNumberLE(bytes)), Fn.BYTES);
 }
 
-/** The view key is the hash of the spend key, so the spend key alone fixes the address. */
-export function primaryAddressOf(spendKeyHex: string): Address {
-  const spendKey = hexToBytes(spendKeyHex);
-  return standardAddress(publicKeyOf(spendKey), publicKeyOf(reduceToKey(keccak_256(spendKey))));
+/** Every seed's view key is the hash of its spend key. Both are hex. */
+export const viewKeyOf = (spendKey: string) =>
+  bytesToHex(reduceToKey(keccak_256(hexToBytes(spendKey))));
+
+export function primaryAddressOf(spendKey: string, viewKey = viewKeyOf(spendKey)): Address {
+  return standardAddress(publicKeyOf(spendKey), publicKeyOf(viewKey));
 }
 
-function publicKeyOf(secretKey: Uint8Array): Uint8Array {
-  return BASE.multiply(bytesToNumberLE(secretKey)).toBytes();
+function publicKeyOf(secretKey: string): Uint8Array {
+  return BASE.multiply(bytesToNumberLE(hexToBytes(secretKey))).toBytes();
 }

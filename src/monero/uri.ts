@@ -101,7 +101,7 @@ function readQuery(query: string): Map<string, string> {
 }
 
 /** A percent sign that starts no valid escape stays as it is. */
-function decodeText(text: string): string {
+export function decodeText(text: string): string {
   return text.replace(/(?:%[0-9a-f]{2})+/gi, (escapes) => {
     try {
       return decodeURIComponent(escapes);

@@ -14,6 +14,8 @@ type QueueName =
   | 'contacts'
   /** Making and importing one. */
   | 'backup'
+  /** The engine holds one other wallet's cache at a time. */
+  | 'old wallet'
   | 'app start';
 
 const queuesOf = perStore(() => new Map<QueueName, Queue>());

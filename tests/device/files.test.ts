@@ -68,6 +68,14 @@ test('on iOS, a copy that a kill has left goes at the next start', async () => {
   expect(readdirSync(join(folder, 'tmp'))).toEqual(['other']);
 });
 
+test('a camera’s picture that a kill has left goes too', async () => {
+  newPhone('android');
+  mkdirSync(join(folder, 'Camera'));
+  writeFileSync(join(folder, 'Camera/code.jpg'), '');
+  await deviceFiles.forgetCopies();
+  expect(readdirSync(folder)).toEqual([]);
+});
+
 test('a cancelled picker gives nothing', async () => {
   userPicks();
   expect(await deviceFiles.pick({ maxBytes: 5 })).toEqual([]);

@@ -10,6 +10,7 @@ import { startRelay } from '../../tools/chain/relay';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import { waitFor } from '../../tools/support/waitFor';
+import { OldWallets } from '../support/oldWallets';
 import vectors from '../vectors/seeds.json';
 
 const XMR = 10n ** 12n;
@@ -50,6 +51,42 @@ function startScan(flags, phrases) {
 }
 
 const scan = (flags, phrases) => startScan(flags, phrases).result;
+
+test('takes keys and Cake’s code, each to the address and balance of monero-wallet-rpc', async () => {
+  const old = await OldWallets.start(chain);
+  const cases = [];
+  async function add(address, ...texts) {
+    await chain.fund(address, BigInt(cases.length + 1) * XMR);
+    const balance = `${(await old.rpc.balance()).balance}`;
+    cases.push(...texts.map((line) => ({ line, address, balance })));
+  }
+  try {
+    const odd = await old.makeWithOwnViewKey();
+    const query = `spend_key=${odd.spendKey}&view_key=${odd.viewKey}`;
+    await add(odd.address, Object.values(odd).join(' '), `monero_wallet:${odd.address}?${query}`);
+    await add(await old.make(), await old.rpc.secret('spend_key'));
+    const [seed, passphrase] = [await old.rpc.secret('mnemonic'), 'a+b c&d'];
+    const code = `monero-wallet:?${new URLSearchParams({ seed, height: '1', passphrase })}`;
+    const params = { seed, seed_offset: passphrase };
+    await add(await old.make('', 'restore_deterministic_wallet', params), code);
+
+    const refused = [
+      `${odd.address} ${odd.viewKey}`,
+      vectors.words25[1].phrase.split(' ').toSpliced(6, 1).join(' '),
+    ];
+    const { lines } = await scan(
+      ['--regtest', '--node', chain.url],
+      [...cases.map(({ line }) => line), ...refused],
+    );
+    expect(lines).toMatchObject([
+      ...cases.map(({ address, balance }) => ({ address, balance })),
+      { error: english.errors.walletWatchOnly },
+      { error: english.errors.seedWordMissing },
+    ]);
+  } finally {
+    await old.rpc.stop();
+  }
+});
 
 test('agrees with monero-wallet-rpc on a wallet that has received and spent in two accounts', async () => {
   const judge = await chain.wallet();

@@ -1,16 +1,19 @@
 import { parseNodeUrl } from '../../src/monero/nodeUrl';
-import { parsePhrase } from '../../src/monero/seed/readPhrase';
+import { seedOfKeys } from '../../src/monero/oldWallet/fitKeys';
+import { readPickedFiles } from '../../src/monero/oldWallet/walletFiles';
+import { WalletError } from '../../src/monero/WalletError';
 import { selectContacts } from '../../src/store/contacts/contactsSlice';
 import { saveContact } from '../../src/store/contacts/manageContacts';
 import { changeAndSave, saveNode } from '../../src/store/network/editNetwork';
 import { selectNetwork } from '../../src/store/network/networkSelectors';
 import { nodeSelected } from '../../src/store/network/networkSlice';
-import { draftRestoredWallet, loadWordLists } from '../../src/store/restore/draftWallet';
+import { draftFromFile } from '../../src/store/restore/draftFromFile';
+import { draftFromText } from '../../src/store/restore/draftWallet';
+import { saveDraft } from '../../src/store/restore/saveDraft';
 import { lockApp } from '../../src/store/security/keys';
 import { eraseApp } from '../../src/store/startApp';
 import { rescanWallet } from '../../src/store/sync/rescanWallet';
 import { deleteWallet } from '../../src/store/wallets/deleteWallet';
-import { addWallet } from '../../src/store/wallets/manageWallets';
 import { selectWallets } from '../../src/store/wallets/walletSelectors';
 import { backupVerbs } from './backupVerbs';
 import { ledgerVerbs } from './ledgerVerbs';
@@ -65,19 +68,26 @@ function walletVerbs(app: HeadlessApp) {
       text: string,
       { name = nextName(), from = '', passphrase = '' }: RestoreOptions = {},
     ) {
-      const phrase = parsePhrase(text, await dispatch(loadWordLists()));
-      const draft = await dispatch(
-        draftRestoredWallet(phrase, { passphrase, derivation: 'direct', restorePoint: `${from}` }),
-      );
-      return (await dispatch(addWallet({ ...draft, name }))).id;
+      const options = { passphrase, derivation: 'direct', restorePoint: `${from}` } as const;
+      return (await dispatch(saveDraft(await dispatch(draftFromText(text, options)), name))).id;
+    },
+    /** The contents of a `.keys` file, of it and its cache, or of a zip. */
+    async restoreFile(
+      files: Uint8Array[],
+      password: string,
+      { name = nextName(), from = '' }: RestoreOptions = {},
+    ) {
+      const picked = readPickedFiles(files);
+      if (picked.form === 'text') throw new WalletError('walletFileUnknown');
+      const draft = await dispatch(draftFromFile(picked.file, password, `${from}`));
+      return (await dispatch(saveDraft(draft, name))).id;
     },
     /** A new wallet, scanned from exactly this height. */
     create: async ({ name = nextName(), from = 0 } = {}) =>
       (await app.addWallet({ name, restoreHeight: from })).id,
     /** For a wallet that a `monero-wallet-rpc` or a generated chain also knows. It has no words. */
     async addSpendKey(spendKey: string, { name = nextName(), from = 0 } = {}) {
-      const kind = { type: 'words25', scheme: 'monero', derivation: null } as const;
-      const seed = { ...kind, words: [], passphrase: '', spendKey };
+      const seed = seedOfKeys(spendKey);
       return (await app.addWallet({ name, seed, restoreHeight: from })).id;
     },
     rescan: (id: string, from: number | null = null) => dispatch(rescanWallet(id, from)),

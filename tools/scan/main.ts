@@ -16,14 +16,14 @@ import { HEADLESS_PIN } from '../headless/openHeadlessApp';
 import { runCommand } from '../support/runCommand';
 import { removeDirectory, temporaryDirectory } from '../support/temporaryDirectory';
 import { parseScanOptions, USAGE } from './scanOptions';
-import { scanPhrases } from './scanPhrases';
+import { scanWallets } from './scanWallets';
 
 runCommand(async () => {
   const options = parseScanOptions(process.argv.slice(2));
   if (options.help) return console.log(USAGE);
-  if (process.stdin.isTTY) console.error('Enter one seed phrase per line, then Ctrl-D.');
-  const phrases = (await text(process.stdin)).split(/\r\n?|\n/).filter((line) => line.trim());
-  if (phrases.length === 0) throw new Error(`No seed phrase was given.\n\n${USAGE}`);
+  if (process.stdin.isTTY) console.error('Enter one wallet per line, then Ctrl-D.');
+  const texts = (await text(process.stdin)).split(/\r\n?|\n/).filter((line) => line.trim());
+  if (texts.length === 0) throw new Error(`No seed phrase was given.\n\n${USAGE}`);
 
   // Only the engine's files touch the disk, under random passwords that stay in memory.
   const directory = temporaryDirectory('scan');
@@ -43,7 +43,7 @@ runCommand(async () => {
   await store.dispatch(startApp());
   await store.dispatch(choosePin(HEADLESS_PIN));
 
-  const lines = await scanPhrases(store, phrases, options).catch((error: unknown) => {
+  const lines = await scanWallets(store, texts, options).catch((error: unknown) => {
     console.error(error instanceof WalletError ? describeProblem(error) : error);
     process.exit(1);
   });

@@ -7,7 +7,8 @@ import { WalletError } from '../../src/monero/WalletError';
 export const USAGE = `Usage: npm run -s scan -- [--node URL] [--login USER:PASSWORD] [--proxy HOST:PORT]
     [--height N] [--regtest] [--derivation direct|ledger|trezor] [--offline]
 
-Reads one seed phrase per line from standard input, and prints one JSON line for each.`;
+Reads one wallet per line from standard input, and prints one JSON line for each. A wallet is a seed
+phrase, a spend key, an address with both keys, or the text of Cake's wallet QR code.`;
 
 export type ScanOptions = ReturnType<typeof readFlags>;
 

@@ -32,5 +32,7 @@ export const nodeKeyMath: Omit<KeyMath, 'applySeedOffset'> = {
     const keys = [body.subarray(1, 33), body.subarray(33, 65)];
     if (!keys.every(isSoundKey)) throw new WalletError('addressUnusable');
   },
-  primaryAddress: async ({ spendKey }) => ({ address: primaryAddressOf(spendKey) }),
+  primaryAddress: async ({ spendKey, viewKey }) => ({
+    address: primaryAddressOf(spendKey, viewKey),
+  }),
 };

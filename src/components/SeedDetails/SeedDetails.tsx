@@ -22,11 +22,13 @@ export function SeedDetails({ seed, address, restoreHeight }: SeedDetailsProps) 
       {seed.derivation && (
         <Detail label={t('seed.derivation')} value={t(`seed.derivations.${seed.derivation}`)} />
       )}
-      <Detail
-        label={t('seed.passphrase')}
-        value={t(seed.passphrase ? 'seed.withPassphrase' : 'seed.withoutPassphrase')}
-        color={seed.passphrase ? 'warning' : 'text'}
-      />
+      {seed.scheme !== 'keys' && (
+        <Detail
+          label={t('seed.passphrase')}
+          value={t(seed.passphrase ? 'seed.withPassphrase' : 'seed.withoutPassphrase')}
+          color={seed.passphrase ? 'warning' : 'text'}
+        />
+      )}
       <StartDetail height={restoreHeight} />
     </DetailList>
   );

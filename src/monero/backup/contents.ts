@@ -79,6 +79,7 @@ const walletPart = record({
   /** The wallet was made in this app, so it has no earlier payment. */
   isStartCertain: z.boolean(),
   addressesUnknown: z.boolean(),
+  lookahead: record({ accounts: index, indices: index }).optional(),
   notes: z.array(z.tuple([hash, note])),
   transactionKeys: z.array(z.tuple([hash, hex])),
   /** Without their addresses, which the keys give. */

@@ -6,6 +6,8 @@ import type { ChainTransaction, Subaddress, SubaddressIndex, WalletFacts } from 
  */
 export const LOOKAHEAD = { accounts: 50, indices: 200 };
 
+export type Lookahead = typeof LOOKAHEAD;
+
 export const MAX_LABEL_LENGTH = 100;
 
 /** Receive hands out subaddresses, and never an account's own address, which takes its change. */

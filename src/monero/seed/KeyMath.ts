@@ -16,7 +16,7 @@ export interface KeyMath {
   applySeedOffset(params: { spendKey: string; passphrase: string }): Promise<{ spendKey: string }>;
   /** Rejects with `addressUnusable` for a key that is not sound, as building a payment does. */
   checkAddress(params: { address: string }): Promise<void>;
-  primaryAddress(params: { spendKey: string }): Promise<{ address: Address }>;
+  primaryAddress(params: { spendKey: string; viewKey?: string }): Promise<{ address: Address }>;
 }
 
 export type Stretcher = Pick<KeyMath, 'stretchKey'>;

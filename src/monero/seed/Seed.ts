@@ -1,7 +1,7 @@
-/** The three choices on Restore. `words24` is BIP39, with 12 words too, or 25 words less the last. */
-export type SeedType = 'polyseed16' | 'words24' | 'words25';
+/** The choices on Restore. `words24` is BIP39, with 12 words too, or 25 words less the last. */
+export type SeedType = 'polyseed16' | 'words24' | 'words25' | 'keys';
 
-export type SeedScheme = 'polyseed' | 'monero' | 'bip39';
+export type SeedScheme = 'polyseed' | 'monero' | 'bip39' | 'keys';
 
 export const DERIVATIONS = ['direct', 'ledger', 'trezor'] as const;
 
@@ -12,14 +12,16 @@ export type Derivation = (typeof DERIVATIONS)[number];
 export interface Seed {
   readonly type: SeedType;
   readonly scheme: SeedScheme;
-  /** Spelt as in their list, however they were typed. */
+  /** Spelt as in their list, however they were typed. None for a wallet that came as keys. */
   readonly words: readonly string[];
   /** Empty when there is none. */
   readonly passphrase: string;
   /** For BIP39 alone. */
   readonly derivation: Derivation | null;
-  /** What all of the above derive, in hex. Rebuilding a wallet needs nothing else. */
+  /** What all of the above derive, in hex. Rebuilding a wallet needs only the keys. */
   readonly spendKey: string;
+  /** Only where it is not the hash of the spend key. No words give such a wallet. */
+  readonly viewKey?: string;
 }
 
 /**

@@ -1,10 +1,12 @@
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { WalletError } from '../WalletError';
 import { crc32 } from '../crc32';
 import { reduceToKey } from '../keys';
 import type { ListedWord, WordList } from './WordList';
 
 const KEY_WORDS = 24;
+
+type SpeltList = Pick<WordList, 'words' | 'prefixLength'>;
 
 /** The spend key of Monero's 25 words, or of the first 24, which nothing can check. */
 export function moneroWordsKey(list: WordList, words: readonly ListedWord[]): string {
@@ -28,6 +30,21 @@ export function moneroWordsKey(list: WordList, words: readonly ListedWord[]): st
   return bytesToHex(key);
 }
 
+/** The 25 words of a spend key. */
+export function moneroWordsOf(list: SpeltList, spendKey: string): string[] {
+  const size = list.words.length;
+  const bytes = new DataView(hexToBytes(spendKey).buffer);
+  const words = Array.from({ length: KEY_WORDS / 3 }, (_, triple) => {
+    const value = bytes.getUint32(triple * 4, true);
+    const a = value % size;
+    const b = (Math.floor(value / size) + a) % size;
+    return [a, b, (Math.floor(value / size / size) + b) % size];
+  })
+    .flat()
+    .map((index) => ({ word: list.words[index] ?? '' }));
+  return [...words, checkWordOf(list, words)].map((listed) => listed?.word ?? '');
+}
+
 /**
  * The 25th word of 24 that seem to lack an inner word, if they may be whole after all: in 1 seed of
  * 70, the 24th word repeats an earlier one by chance.
@@ -36,7 +53,7 @@ export function possibleCheckWord(list: WordList, words: readonly ListedWord[]):
   return isWalletsKey(list, words) ? (checkWordOf(list, words)?.word ?? null) : null;
 }
 
-function checkWordOf<Word extends { word: string }>(list: WordList, keyWords: readonly Word[]) {
+function checkWordOf<Word extends { word: string }>(list: SpeltList, keyWords: readonly Word[]) {
   const prefixes = keyWords.map(({ word }) => word.slice(0, list.prefixLength)).join('');
   return keyWords[crc32(utf8ToBytes(prefixes)) % KEY_WORDS];
 }

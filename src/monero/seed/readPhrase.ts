@@ -5,7 +5,7 @@ import { moneroWordsKey, possibleCheckWord } from './moneroWords';
 import { placeWords } from './numberedWords';
 import { birthdayOf, decodePolyseed, isEncrypted, polyseedIndices } from './polyseed';
 import type { Polyseed } from './polyseed';
-import type { SeedType } from './Seed';
+import type { Seed, SeedType } from './Seed';
 import { MAX_PHRASE_LENGTH } from './typedWords';
 import type { WordLists } from './wordLists';
 
@@ -88,7 +88,7 @@ export const needsPassphrase = (phrase: Phrase) =>
   phrase.scheme === 'polyseed' && isEncrypted(phrase.polyseed);
 
 /** Monero's words less the last: almost any mistake in them gives some wallet. */
-export const isUnchecked = (phrase: Pick<Phrase, 'scheme' | 'type'>) =>
+export const isUnchecked = (phrase: Pick<Seed, 'scheme' | 'type'>) =>
   phrase.scheme === 'monero' && phrase.type === 'words24';
 
 /** In seconds, where the phrase holds one. */

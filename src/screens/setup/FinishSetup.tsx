@@ -9,8 +9,8 @@ import { useAction } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDefaultWalletName } from './useDefaultWalletName';
 import type { WalletDraft } from '../../store/restore/draftWallet';
+import { saveDraft } from '../../store/restore/saveDraft';
 import { selectHasPin } from '../../store/security/securitySelectors';
-import { addWallet } from '../../store/wallets/manageWallets';
 import { Button } from '../../components/Button/Button';
 import { ChoosePin } from './ChoosePin';
 import { GradientScreen } from './GradientScreen';
@@ -45,7 +45,7 @@ function SaveWallet({ draft, name, onBack }: FinishSetupProps) {
   const { run, problem } = useAction();
   const save = () =>
     run(async () => {
-      await dispatch(addWallet({ ...draft, name: name.trim() || defaultName }));
+      await dispatch(saveDraft(draft, name.trim() || defaultName));
       setSaved(true);
     });
   const saveOnce = useEffectEvent(save);

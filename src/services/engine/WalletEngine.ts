@@ -1,4 +1,5 @@
 import type { KeyMath } from '../../monero/seed/KeyMath';
+import type { FileCalls } from './fileCalls';
 import type { LinkCalls } from './linkCalls';
 import type { NetworkCalls } from './networkCalls';
 import type { PaymentCalls } from './paymentCalls';
@@ -23,6 +24,7 @@ export interface WalletEngine
     PaymentCalls,
     LinkCalls,
     ProofCalls,
+    FileCalls,
     QrCalls {
   /** Returns the function that ends the subscription. */
   subscribe(listener: (event: EngineEvent) => void): () => void;

@@ -1,3 +1,4 @@
+import type { Lookahead } from '../../monero/ledger/addressBook';
 import type { ChainChanges } from '../../monero/ledger/facts';
 
 export interface SeedWordList {
@@ -24,18 +25,24 @@ export interface WalletCalls {
   createWallet(params: {
     walletId: string;
     spendKey: string;
+    viewKey?: string;
     password: string;
     syncPassword: string;
     restoreHeight: number;
     /** As for `watchCoins`, from its first block on. */
     watched?: string[];
+    lookahead?: Lookahead;
   }): Promise<{ address: string }>;
 
   /**
    * Opens a wallet with its view key alone. Rejects with `walletDamaged` when it must be rebuilt,
    * and with `readFailed` when it should be tried again.
    */
-  openWallet(params: { walletId: string; syncPassword: string }): Promise<{ height: number }>;
+  openWallet(params: {
+    walletId: string;
+    syncPassword: string;
+    lookahead?: Lookahead;
+  }): Promise<{ height: number }>;
 
   /**
    * Gives an open wallet its spend key, and the coins found without it their key images.

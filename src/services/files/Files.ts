@@ -25,7 +25,7 @@ export interface Files {
    * in the app's cache until `forgetCopies`, so never share a secret. Rejects with `fileNotShared`.
    */
   share(file: OutgoingFile): Promise<void>;
-  /** Deletes that copy, and any that a kill has left of a picked file. */
+  /** Deletes that copy, and any that a kill has left of a picked file or a camera's picture. */
   forgetCopies(): Promise<void>;
 }
 

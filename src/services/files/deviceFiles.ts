@@ -13,6 +13,9 @@ function emptyOutbox() {
 
 async function forgetCopies() {
   emptyOutbox();
+  // The camera's last picture can show a wallet's QR code.
+  const pictures = new Directory(Paths.cache, 'Camera');
+  if (pictures.exists) pictures.delete();
   if (Platform.OS !== 'ios') return;
   // The picker's copies stand in `tmp/<bundle id>-Inbox`, and a kill can have left one there.
   const temporary = new Directory(Paths.cache, '..', '..', 'tmp');

@@ -12,6 +12,7 @@ import { selectKeysOpen } from '../security/securitySelectors';
 import { keysOpened } from '../security/securitySlice';
 import { syncRequested } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
+import { widenLookahead } from '../wallets/manageWallets';
 import { openWallets } from '../wallets/openWallets';
 import { selectWallets } from '../wallets/walletSelectors';
 import { MAX_BACKUP_BYTES, openBackup } from './backupFile';
@@ -73,6 +74,7 @@ export const importBackup =
       const paidHere = await dispatch(findPaidHere([...parts.values()]));
       for (const [walletId, part] of parts) {
         // The start first: to a scan that began too late, a payment's coins would seem lost.
+        await dispatch(widenLookahead(walletId, part.lookahead));
         await dispatch(mergeStart(walletId, part));
         await dispatch(mergePart(walletId, part, { localIds, paidHere }));
       }

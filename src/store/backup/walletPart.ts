@@ -32,6 +32,7 @@ export const readPart =
         return {
           ...{ id, name, renamedAt, createdAt, restoreHeight, notes, choices },
           isStartCertain: startCheck === 'certain',
+          lookahead: wallet.lookahead,
           addressesUnknown: wallet.addressesUnknown === true,
           transactionKeys: await openTransactionKeys(services, id, txids),
           subaddresses: subaddresses.map(({ address: _derived, ...entry }) => entry),

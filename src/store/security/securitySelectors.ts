@@ -5,6 +5,10 @@ export const selectHasPin = (state: RootState) => state.security.hasPin;
 export const selectKeysOpen = (state: RootState) => state.security.keysOpen;
 export const selectInBackground = (state: RootState) => state.security.presence === 'background';
 
+/** In front and unlocked, which before the first PIN takes no keys. */
+export const selectInUse = ({ security }: RootState) =>
+  security.hasPin ? security.keysOpen : security.presence !== 'background';
+
 /** A system prompt of our own leaves the screen behind it as it is. */
 export const selectCovered = ({ security }: RootState) =>
   security.presence === 'background' || (security.presence === 'inactive' && !security.errands);

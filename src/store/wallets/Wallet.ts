@@ -1,4 +1,5 @@
 import type { Address } from '../../monero/address';
+import type { Lookahead } from '../../monero/ledger/addressBook';
 import type { SeedType, StartCheck } from '../../monero/seed/Seed';
 
 export const WALLET_NAME_LIMIT = 40;
@@ -13,6 +14,8 @@ export interface Wallet {
   readonly address: Address;
   readonly restoreHeight: number;
   readonly startCheck: StartCheck;
+  /** Only for a wallet whose file has addresses beyond the usual. */
+  readonly lookahead?: Lookahead;
   /** It was restored, and Receive has yet to say that it does not know which addresses were handed out. */
   readonly addressesUnknown?: boolean;
   /** Milliseconds since 1970. */

@@ -1,4 +1,5 @@
 import { editTime } from '../../monero/editTime';
+import { LOOKAHEAD } from '../../monero/ledger/addressBook';
 import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { createNamer } from '../../utils/createNamer';
@@ -16,6 +17,7 @@ export interface NewWallet {
   seed: Seed;
   restoreHeight: number;
   startCheck: StartCheck;
+  lookahead?: Wallet['lookahead'];
 }
 
 /**
@@ -23,10 +25,11 @@ export interface NewWallet {
  * open keys, so the first PIN comes before it. Rejects with `walletExists`.
  */
 export const addWallet =
-  ({ name, seed, restoreHeight, startCheck }: NewWallet): AppThunk<Promise<Wallet>> =>
+  ({ name, seed, restoreHeight, startCheck, lookahead }: NewWallet): AppThunk<Promise<Wallet>> =>
   async (dispatch, getState, services) => {
     const { wallet, built } = await inQueue(services, 'wallet records', async () => {
-      const { address } = await services.engine.primaryAddress({ spendKey: seed.spendKey });
+      const { spendKey, viewKey } = seed;
+      const { address } = await services.engine.primaryAddress({ spendKey, viewKey });
       const wallets = selectWallets(getState());
       const twin = wallets.find((listed) => listed.address === address);
       if (twin) throw new WalletError('walletExists', { name: twin.name });
@@ -38,6 +41,7 @@ export const addWallet =
         address,
         restoreHeight,
         startCheck,
+        lookahead,
         addressesUnknown: startCheck === 'restored',
         // Wallets are listed by this time, whatever the clock has done since the last one.
         createdAt: Math.max(services.clock.now(), (wallets.at(-1)?.createdAt ?? 0) + 1),
@@ -59,6 +63,16 @@ const buildNewWallet =
         await dispatch(takeStep({ walletId, kind: 'build' }));
       }
     });
+
+/** Has a wallet watch at least this far. If that is further than before, it is scanned anew. */
+export const widenLookahead =
+  (walletId: string, wanted: Wallet['lookahead']): AppThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    const { accounts, indices } = selectWallet(getState(), walletId)?.lookahead ?? LOOKAHEAD;
+    if (!wanted || (wanted.accounts <= accounts && wanted.indices <= indices)) return;
+    await dispatch(updateWallet(walletId, { lookahead: wanted }));
+    await inQueue(services, 'wallet files', () => dispatch(takeStep({ walletId, kind: 'build' })));
+  };
 
 /** On disk when it resolves. */
 export const updateWallet =

@@ -74,7 +74,12 @@ export const takeStep =
       const record = await readWalletRecord(services, walletId);
       let height: number | undefined;
       if (kind === 'open') {
-        ({ height } = await engine.openWallet({ walletId, syncPassword: record.syncPassword }));
+        const { syncPassword, wallet } = record;
+        ({ height } = await engine.openWallet({
+          walletId,
+          syncPassword,
+          lookahead: wallet.lookahead,
+        }));
       } else if (kind === 'unlock') {
         const password = await openPassword(services, record);
         checkKeysKept();
@@ -102,17 +107,19 @@ async function buildFiles(
   watched: string[],
   checkKeysKept: () => void,
 ) {
-  const { id: walletId, address, restoreHeight } = record.wallet;
+  const { id: walletId, address, restoreHeight, lookahead } = record.wallet;
   const password = await openPassword(services, record);
-  const { spendKey } = await openSeed(services, record);
+  const { spendKey, viewKey } = await openSeed(services, record);
   checkKeysKept();
   const built = await services.engine.createWallet({
     walletId,
     spendKey,
+    viewKey,
     password,
     syncPassword: record.syncPassword,
     restoreHeight,
     watched,
+    lookahead,
   });
   if (built.address !== address) {
     await services.engine.deleteWallet({ walletId });

@@ -8,6 +8,9 @@ export const selectHasWallets = (state: RootState) => state.wallets.list.length 
 export const selectWallet = (state: RootState, walletId: string | null): Wallet | undefined =>
   state.wallets.list.find(({ id }) => id === walletId);
 
+export const selectWalletAt = (state: RootState, address?: string): Wallet | undefined =>
+  state.wallets.list.find((wallet) => wallet.address === address);
+
 export const selectActiveWallet = (state: RootState) => selectWallet(state, state.wallets.activeId);
 
 export const selectAccess = (state: RootState, walletId: string): WalletAccess =>

@@ -9,6 +9,7 @@ const SUITES = [
   'contract',
   'hitsUnseen',
   'hostileAnswers',
+  'oldWalletFuzz',
   'proofs',
   'qr',
   'scanFaults',

@@ -1,1 +1,1 @@
-export { ViewSeed as default } from '../../../screens/settings/ViewSeed';
+export { ViewSeed as default } from '../../../screens/settings/viewSeed/ViewSeed';

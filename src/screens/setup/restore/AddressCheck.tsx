@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../hooks/store';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { isUnchecked } from '../../../monero/seed/readPhrase';
 import type { RestoredDraft } from '../../../store/restore/draftWallet';
+import { selectWalletAt } from '../../../store/wallets/walletSelectors';
 import { Button } from '../../../components/Button/Button';
 import { DownloadEstimate } from '../../../components/DownloadEstimate/DownloadEstimate';
 import { Notice } from '../../../components/Notice/Notice';
@@ -9,6 +11,7 @@ import { Screen } from '../../../components/Screen/Screen';
 import { SeedDetails } from '../../../components/SeedDetails/SeedDetails';
 import { Text } from '../../../components/Text/Text';
 import { WalletNameField } from '../WalletNameField';
+import { CacheDetails } from './CacheDetails';
 
 interface AddressCheckProps {
   draft: RestoredDraft;
@@ -21,6 +24,8 @@ interface AddressCheckProps {
 /** The 25-word checksum misses one wrong word in 26, and nothing checks a passphrase. */
 export function AddressCheck({ draft, name, onNameChange, onConfirm, onBack }: AddressCheckProps) {
   const { t } = useTranslation();
+  const twin = useAppSelector((state) => selectWalletAt(state, draft.address));
+  const hasWords = draft.seed.scheme !== 'keys' && !draft.cache;
   useBackButton(onBack);
   return (
     <Screen
@@ -29,15 +34,29 @@ export function AddressCheck({ draft, name, onNameChange, onConfirm, onBack }: A
       footer={
         <>
           <Button label={t('restore.confirm')} onPress={onConfirm} />
-          <Button variant="text" label={t('restore.edit')} onPress={onBack} />
+          <Button
+            variant="text"
+            label={t(hasWords ? 'restore.edit' : 'common.edit')}
+            onPress={onBack}
+          />
         </>
       }
     >
-      <Text color="muted">{t('restore.checkMessage')}</Text>
+      <Text color="muted">{t(hasWords ? 'restore.checkMessage' : 'restore.checkKeys')}</Text>
+      {twin && <Notice message={t('restore.alreadyHere', { name: twin.name })} />}
       {isUnchecked(draft.seed) && <Notice tone="warning" message={t('restore.unchecked')} />}
-      <SeedDetails seed={draft.seed} address={draft.address} restoreHeight={draft.restoreHeight} />
-      <DownloadEstimate fromHeight={draft.restoreHeight} />
-      <WalletNameField value={name} onChangeText={onNameChange} />
+      <SeedDetails
+        seed={draft.seed}
+        address={draft.address}
+        restoreHeight={(twin ?? draft).restoreHeight}
+      />
+      {draft.cache && <CacheDetails cache={draft.cache} />}
+      {!twin && (
+        <>
+          <DownloadEstimate fromHeight={draft.restoreHeight} />
+          <WalletNameField value={name} onChangeText={onNameChange} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -17,8 +17,11 @@ import { Screen } from '../../../components/Screen/Screen';
 import { SecretScreen } from '../../../components/SecretScreen/SecretScreen';
 import { SwitchRow } from '../../../components/SwitchRow/SwitchRow';
 import { Text } from '../../../components/Text/Text';
+import { FileFields } from './FileFields';
+import { KeyFields } from './KeyFields';
 import { RestoreOptions } from './RestoreOptions';
 import { RestoreStatus } from './RestoreStatus';
+import { WalletSources } from './WalletSources';
 import { WordBoxes } from './WordBoxes';
 import { WordSuggestions } from './WordSuggestions';
 
@@ -26,19 +29,19 @@ const LENGTHS = [16, 24, 25] as const;
 
 interface RestoreFormProps {
   form: RestoreFormState;
+  onScan: () => void;
   onDerived: (draft: RestoredDraft) => void;
 }
 
-export function RestoreForm({ form, onDerived }: RestoreFormProps) {
+export function RestoreForm({ form, onScan, onDerived }: RestoreFormProps) {
   const { t } = useTranslation();
-  const { seed, derive } = form;
+  const { seed, derive, kind, edition } = form;
   const { count } = seed.entry;
   const [leaving, setLeaving] = useState(false);
   const { run, busy, problem: refusal } = useAction();
-  // A refusal is about the words that were submitted, and goes when they change.
+  // A refusal is about what was submitted, and goes when that changes.
   const [submitted, setSubmitted] = useState<unknown[]>([]);
-  const current = [seed.entry, form.passphrase, form.derivation];
-  const isRefused = submitted.every((value, index) => value === current[index]);
+  const isRefused = submitted.every((value, index) => value === edition[index]);
 
   const leave = () => (form.isEmpty ? goBack() : setLeaving(true));
   useBackButton(leave);
@@ -46,7 +49,7 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
   const submit = () =>
     run(async () => {
       Keyboard.dismiss();
-      setSubmitted(current);
+      setSubmitted(edition);
       if (derive) onDerived(await derive());
     });
 
@@ -69,7 +72,7 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
       footer={
         <>
           <RestoreStatus form={form} refusal={isRefused ? refusal : undefined} />
-          {editing !== null && (
+          {kind === 'words' && editing !== null && (
             <SecretScreen>
               <WordSuggestions seed={seed} position={editing} />
             </SecretScreen>
@@ -81,28 +84,30 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
       <SecretScreen>
         <Inert inert={busy}>
           <Column>
-            <Text color="muted">{t('restore.message')}</Text>
-            <Chips
-              label={t('seed.type')}
-              options={LENGTHS.map((value) => ({
-                value,
-                label: t('restore.count', { count: value }),
-              }))}
-              value={count === 12 ? 24 : count}
-              onChange={seed.setCount}
-            />
-            {(count === 12 || count === 24) && (
-              <SwitchRow
-                title={t('restore.twelveWords')}
-                value={count === 12}
-                onChange={(twelve) => seed.setCount(twelve ? 12 : 24)}
+            <Text variant="caption" color="muted">
+              {t('restore.message')}
+            </Text>
+            <WalletSources form={form} onScan={onScan} />
+            {kind !== 'file' && (
+              <Chips<(typeof LENGTHS)[number] | 'keys'>
+                label={t('seed.type')}
+                options={[
+                  ...LENGTHS.map((value) => ({
+                    value,
+                    label: t('restore.count', { count: value }),
+                  })),
+                  { value: 'keys', label: t('seed.schemes.keys') },
+                ]}
+                value={kind === 'keys' ? kind : count === 12 ? 24 : count}
+                onChange={(chosen) => {
+                  form.setKind(chosen === 'keys' ? chosen : 'words');
+                  if (chosen !== 'keys') seed.setCount(chosen);
+                }}
               />
             )}
-            <WordBoxes form={form} />
-            {seed.phrase && isUnchecked(seed.phrase) && (
-              <Notice tone="warning" message={t('restore.unchecked')} />
-            )}
-            <RestoreOptions form={form} />
+            {kind === 'words' && <WordFields form={form} />}
+            {kind === 'keys' && <KeyFields form={form} />}
+            {kind === 'file' && form.file && <FileFields form={form} file={form.file} />}
           </Column>
         </Inert>
       </SecretScreen>
@@ -116,5 +121,24 @@ export function RestoreForm({ form, onDerived }: RestoreFormProps) {
         onCancel={() => setLeaving(false)}
       />
     </Screen>
+  );
+}
+
+function WordFields({ form }: Pick<RestoreFormProps, 'form'>) {
+  const { t } = useTranslation();
+  const { entry, phrase, setCount } = form.seed;
+  return (
+    <>
+      {(entry.count === 12 || entry.count === 24) && (
+        <SwitchRow
+          title={t('restore.twelveWords')}
+          value={entry.count === 12}
+          onChange={(twelve) => setCount(twelve ? 12 : 24)}
+        />
+      )}
+      <WordBoxes form={form} />
+      {phrase && isUnchecked(phrase) && <Notice tone="warning" message={t('restore.unchecked')} />}
+      <RestoreOptions form={form} />
+    </>
   );
 }

@@ -5,20 +5,18 @@ import type { RestoreFormState } from './useRestoreForm';
 import { DERIVATIONS } from '../../../monero/seed/Seed';
 import { Chips } from '../../../components/Chips/Chips';
 import { Icon } from '../../../components/Icon/Icon';
-import { IconButton } from '../../../components/IconButton/IconButton';
 import { Column, Inline } from '../../../components/Layout/Layout';
 import { RestorePointField } from '../../../components/RestorePointField/RestorePointField';
 import { useSecretScreen } from '../../../components/SecretScreen/SecretScreen';
 import { SwitchRow } from '../../../components/SwitchRow/SwitchRow';
 import { Text } from '../../../components/Text/Text';
-import { TextField } from '../../../components/TextField/TextField';
 import { Touchable } from '../../../components/Touchable/Touchable';
+import { HiddenField } from './HiddenField';
 
 export function RestoreOptions({ form }: { form: RestoreFormState }) {
   useSecretScreen();
   const { t } = useTranslation();
   const [opened, setOpened] = useState(false);
-  const [passphraseShown, setPassphraseShown] = useState(false);
   const { entry, phrase } = form.seed;
   const mayBeBip39 = phrase ? phrase.scheme === 'bip39' : entry.count === 12 || entry.count === 24;
   // A passphrase changes the wallet, so one that is typed or needed is never out of sight.
@@ -53,27 +51,15 @@ export function RestoreOptions({ form }: { form: RestoreFormState }) {
         </Inline>
       </Touchable>
       {isOpen && (
-        <TextField
+        <HiddenField
           label={t('seed.passphrase')}
           hint={t('restore.passphraseHint')}
-          secureTextEntry={!passphraseShown}
-          textContentType="none"
-          keyboardType={
-            passphraseShown && Platform.OS === 'android' ? 'visible-password' : 'default'
-          }
+          eyeLabels={{ show: t('restore.showPassphrase'), hide: t('restore.hidePassphrase') }}
           value={form.passphrase}
           onChangeText={(text) => {
             setOpened(true);
             form.setPassphrase(text);
           }}
-          action={
-            <IconButton
-              icon={passphraseShown ? 'eyeOff' : 'eye'}
-              color="muted"
-              label={t(passphraseShown ? 'restore.hidePassphrase' : 'restore.showPassphrase')}
-              onPress={() => setPassphraseShown(!passphraseShown)}
-            />
-          }
         />
       )}
       {isOpen && Platform.OS === 'android' && (

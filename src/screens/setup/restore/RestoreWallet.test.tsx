@@ -79,6 +79,39 @@ test('G5: Clear clears all, and Receive speaks of the restore once', async () =>
   expect(screen.queryByText(/may have been handed out/)).toBeNull();
 });
 
+test('a second wallet brings its own passphrase and height, and none of the first’s', async () => {
+  await open(ROUTES.restoreWallet);
+  const code = { seed: vectors.polyseed16[1].phrase, passphrase: 'first one', height: '0' };
+  await fireEvent.changeText(await box(1), `monero-wallet:?${new URLSearchParams(code)}`);
+  expect(await screen.findByLabelText('Passphrase')).toHaveDisplayValue('first one');
+  expect(screen.getByLabelText(/^Restore height/)).toHaveDisplayValue('0');
+  await fireEvent.changeText(await box(1), polyseed.phrase);
+  expect(screen.queryByLabelText('Passphrase')).toBeNull();
+  expect(screen.getByLabelText(/^Restore height/)).toHaveDisplayValue('');
+});
+
+test('a file past the limit is refused with the way out', async () => {
+  const { services } = await open(ROUTES.restoreWallet);
+  services.files.toPick = [new Uint8Array(100_000_001)];
+  await press('File');
+  expect(await screen.findByText(/at most 100 MB. Pick the .keys file alone/)).toBeOnTheScreen();
+});
+
+test('no key, password or camera is on screen unless capture is blocked', async () => {
+  const { services } = await open(ROUTES.restoreWallet);
+  await fireEvent.changeText(await box(1), polyseed.spendKey);
+  expect(await screen.findByLabelText('Secret spend key')).toHaveDisplayValue(polyseed.spendKey);
+  expect(services.screenGuard.holders.size).toBeGreaterThan(0);
+
+  services.screenGuard.beforeBlocking = () => Promise.reject(new Error('refused'));
+  await press('Scan');
+  await screen.findByText(i18n.t('secretScreen.title'));
+  await press('Close');
+  await screen.findByText('Restore a wallet');
+  await screen.findByText(i18n.t('secretScreen.title'));
+  expect(screen.queryByLabelText('Secret spend key')).toBeNull();
+});
+
 test('View seed drops its words at a lock, and asks for the PIN again', async () => {
   const { store } = await open(ROUTES.viewSeed);
   const words = () => screen.queryAllByLabelText(/^Word \d+: /, { includeHiddenElements: true });

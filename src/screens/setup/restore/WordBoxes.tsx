@@ -5,7 +5,7 @@ import { SeedGrid } from '../../../components/SeedWords/SeedPill';
 import { SeedWordBox } from '../SeedWordBox';
 import type { RestoreFormState } from './useRestoreForm';
 
-export function WordBoxes({ form: { seed, anyAlphabet } }: { form: RestoreFormState }) {
+export function WordBoxes({ form: { seed, anyAlphabet, enterWord } }: { form: RestoreFormState }) {
   const { t } = useTranslation();
   const inputs = useRef<(TextInputInstance | null)[]>([]);
   const { move } = seed;
@@ -27,7 +27,7 @@ export function WordBoxes({ form: { seed, anyAlphabet } }: { form: RestoreFormSt
           value={text}
           invalid={seed.unknown.includes(index)}
           anyAlphabet={anyAlphabet}
-          onChangeText={(changed) => seed.enter(index, changed)}
+          onChangeText={(changed) => enterWord(index, changed)}
           onFocusChange={(focused) => seed.changeFocus(index, focused)}
           onSubmitEditing={() => seed.moveTo(index + 1)}
         />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { isUnchecked } from '../../../monero/seed/readPhrase';
 import { Button } from '../../../components/Button/Button';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { Inline } from '../../../components/Layout/Layout';
@@ -19,7 +20,7 @@ interface WordSuggestionsProps {
 export function WordSuggestions({ seed, position }: WordSuggestionsProps) {
   useSecretScreen();
   const { t } = useTranslation();
-  if (seed.phrase) return null;
+  if (seed.phrase && !isUnchecked(seed.phrase)) return null;
   const hasLaterWords = seed.entry.boxes.slice(position + 1).some(Boolean);
   const isAmongWords = hasLaterWords || position >= seed.entry.count;
   if (seed.suggestions.length === 0 && !isAmongWords) return null;

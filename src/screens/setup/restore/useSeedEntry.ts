@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { WordCount } from '../../../monero/seed/fitLists';
+import { MOST_WORDS, placeWords } from '../../../monero/seed/numberedWords';
 import { readEntry } from '../../../monero/seed/readEntry';
 import { checkWordFor, isUnchecked } from '../../../monero/seed/readPhrase';
 import {
   EMPTY_ENTRY,
+  enterPhrase,
   enterText,
   openGap,
   removeWord,
@@ -89,6 +91,11 @@ export function useSeedEntry() {
     move,
     moveTo: (to: number) => setMove({ to }),
     enter,
+    enterPhrase(text: string) {
+      setEntry(enterPhrase(entry, placeWords(text).words).entry);
+      setEditing(null);
+      setMove({ to: MOST_WORDS });
+    },
     pick: (position: number, word: string) =>
       enter(position, `${word} `, { ...entry, typedIn: position }),
     changeFocus(position: number, focused: boolean) {

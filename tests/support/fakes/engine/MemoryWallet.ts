@@ -4,14 +4,15 @@ import { keccak_256 } from '@noble/hashes/sha3.js';
 import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base58xmr } from '@scure/base';
 
-import { primaryAddressOf, reduceToKey } from '../../../../src/monero/keys';
 import type { CoinRing } from '../../../../src/services/engine/walletCalls';
+import { reduceToKey, viewKeyOf } from '../../../../src/monero/keys';
 import type { FakeNode, FakeTransaction } from './FakeNode';
 
 /** What the real engine keeps in a wallet's files. */
 export interface MemoryWallet {
   address: string;
   spendKey: string;
+  viewKey?: string;
   password: string;
   syncPassword: string;
   restoreHeight: number;
@@ -32,15 +33,14 @@ const hashToScalar = (bytes: Uint8Array) => bytesToNumberLE(reduceToKey(keccak_2
 /** The true address, so that it passes the parser. The node learns whose it is. */
 export function addressOf(node: FakeNode, wallet: MemoryWallet, account: number, index: number) {
   const address =
-    account === 0 && index === 0
-      ? primaryAddressOf(wallet.spendKey)
-      : subaddressOf(hexToBytes(wallet.spendKey), account, index);
+    account === 0 && index === 0 ? wallet.address : subaddressOf(wallet, account, index);
   node.owners.set(address, { primary: wallet.address, account, index });
   return address;
 }
 
-function subaddressOf(spendKey: Uint8Array, account: number, index: number): string {
-  const viewKey = hashToScalar(spendKey);
+function subaddressOf(wallet: MemoryWallet, account: number, index: number): string {
+  const spendKey = hexToBytes(wallet.spendKey);
+  const viewKey = bytesToNumberLE(hexToBytes(wallet.viewKey ?? viewKeyOf(wallet.spendKey)));
   const offset = hashToScalar(
     concatBytes(
       utf8ToBytes('SubAddr\0'),

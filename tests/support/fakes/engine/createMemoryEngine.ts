@@ -56,7 +56,7 @@ export function createMemoryEngine(
   }
 
   function create(walletId: string, keys: WalletKeys, home: typeof files): string {
-    const address = primaryAddressOf(keys.spendKey);
+    const address = primaryAddressOf(keys.spendKey, keys.viewKey);
     home.set(walletId, { ...keys, address, height: keys.restoreHeight, seen: [] });
     node.owners.set(address, { primary: address, account: 0, index: 0 });
     access.set(walletId, 'full');
@@ -112,8 +112,10 @@ export function createMemoryEngine(
     probeBlocks: async (params) => ({ blockTime: reach(params.node).blockTime }),
     httpGet: () => Promise.reject(new WalletError('offline')),
     lookUpTxt: () => Promise.reject(new WalletError('offline')),
-    // Nothing in memory reads pictures.
+    // Nothing in memory reads pictures, or another wallet's files.
     decodeQr: async () => ({ text: null }),
+    holdCachePart: async () => {},
+    openWalletFile: async () => ({ refusal: 'walletFilePassword' }),
     // Nor can it make or check a signature.
     provePayment: () => Promise.reject(new WalletError('unexpected')),
     checkPayment: () => Promise.reject(new WalletError('unexpected')),

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useQrScanner } from './useQrScanner';
-import { Notice } from '../../components/Notice/Notice';
+import { Notice } from '../Notice/Notice';
 
 /** Enough for any payment request, and quick to take and decode. */
 const PICTURE_SIZE = '640x480';

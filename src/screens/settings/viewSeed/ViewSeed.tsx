@@ -1,20 +1,19 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useAction } from '../../hooks/useAction';
-import { useActiveWallet } from '../../hooks/useActiveWallet';
-import type { Seed } from '../../monero/seed/Seed';
-import { selectKeysOpen } from '../../store/security/securitySelectors';
-import { revealSeed } from '../../store/wallets/manageWallets';
-import type { Wallet } from '../../store/wallets/Wallet';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Notice } from '../../components/Notice/Notice';
-import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
-import { Screen } from '../../components/Screen/Screen';
-import { SecretScreen } from '../../components/SecretScreen/SecretScreen';
-import { SeedDetails } from '../../components/SeedDetails/SeedDetails';
-import { SeedWords } from '../../components/SeedWords/SeedWords';
-import { Text } from '../../components/Text/Text';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useAction } from '../../../hooks/useAction';
+import { useActiveWallet } from '../../../hooks/useActiveWallet';
+import type { Seed } from '../../../monero/seed/Seed';
+import { selectKeysOpen } from '../../../store/security/securitySelectors';
+import { revealSeed } from '../../../store/wallets/manageWallets';
+import type { Wallet } from '../../../store/wallets/Wallet';
+import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { ProblemNotice } from '../../../components/ProblemNotice/ProblemNotice';
+import { Screen } from '../../../components/Screen/Screen';
+import { SecretScreen } from '../../../components/SecretScreen/SecretScreen';
+import { SeedDetails } from '../../../components/SeedDetails/SeedDetails';
+import { Text } from '../../../components/Text/Text';
+import { SecretForms } from './SecretForms';
 
 export function ViewSeed() {
   const wallet = useActiveWallet();
@@ -67,9 +66,8 @@ function Reveal({ wallet, askAtOnce, onAsked }: RevealProps) {
       <Text color="muted" align="center">
         {wallet.name}
       </Text>
-      {seed.passphrase !== '' && <Notice tone="warning" message={t('viewSeed.passphraseToo')} />}
       <SecretScreen>
-        <SeedWords words={seed.words} />
+        <SecretForms seed={seed} />
       </SecretScreen>
       <SeedDetails seed={seed} address={wallet.address} restoreHeight={wallet.restoreHeight} />
     </Screen>

@@ -1,7 +1,6 @@
 import { describeProblem } from '../../src/i18n/describeProblem';
 import { atomicText } from '../../src/monero/amount';
 import { hasRow } from '../../src/monero/ledger/digest';
-import { parsePhrase } from '../../src/monero/seed/readPhrase';
 import { toProblem, WalletError } from '../../src/monero/WalletError';
 import type { AppStore } from '../../src/store/createStore';
 import { selectBalance, selectHead } from '../../src/store/ledger/ledgerSelectors';
@@ -10,15 +9,11 @@ import { askNode } from '../../src/store/sync/checkNode';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { proxyChosen, torSwitched } from '../../src/store/network/networkSlice';
 import { nodeInUse } from '../../src/store/network/nodeList';
-import {
-  draftRestoredWallet,
-  loadWordLists,
-  type RestoredDraft,
-} from '../../src/store/restore/draftWallet';
+import { draftFromText, type RestoredDraft } from '../../src/store/restore/draftWallet';
 import { chainHeightSeen } from '../../src/store/sync/syncSlice';
 import type { AppThunk } from '../../src/store/types';
 import { addWallet } from '../../src/store/wallets/manageWallets';
-import { selectWallets } from '../../src/store/wallets/walletSelectors';
+import { selectWalletAt } from '../../src/store/wallets/walletSelectors';
 import type { ScanOptions } from './scanOptions';
 import { syncAll } from './syncAll';
 
@@ -34,24 +29,22 @@ export type ScanLine =
 
 const errorLine = (error: unknown) => ({ error: describeProblem(toProblem(error)) });
 
-/** One line for each phrase, in order. A phrase's own fault is told before the node's. */
-export async function scanPhrases(
+/** One line for each wallet, in order. A text's own fault is told before the node's. */
+export async function scanWallets(
   store: AppStore,
-  phrases: string[],
+  texts: string[],
   options: ScanOptions,
 ): Promise<ScanLine[]> {
   const { dispatch, getState } = store;
   const { derivation, restorePoint, offline } = options;
-  const lists = await dispatch(loadWordLists());
   // First, so that a height past the tip is refused.
   const nodeFault = offline ? undefined : await dispatch(reachNode(options)).catch(errorLine);
 
   const drafts: (RestoredDraft | { error: string })[] = [];
-  for (const text of phrases) {
+  for (const text of texts) {
     try {
-      const phrase = parsePhrase(text, lists);
       const draft = await dispatch(
-        draftRestoredWallet(phrase, { passphrase: '', derivation, restorePoint }),
+        draftFromText(text, { passphrase: '', derivation, restorePoint }),
       );
       drafts.push(nodeFault ?? draft);
     } catch (error) {
@@ -62,8 +55,7 @@ export async function scanPhrases(
     return drafts.map((draft) => ('error' in draft ? draft : { address: draft.address }));
 
   // One wallet may be given twice, even as two kinds of seed. Its earliest start counts.
-  const walletOf = (address: string) =>
-    selectWallets(getState()).find((wallet) => wallet.address === address);
+  const walletOf = (address: string) => selectWalletAt(getState(), address);
   const valid = drafts
     .filter((draft) => 'address' in draft)
     .sort((a, b) => a.restoreHeight - b.restoreHeight);
