@@ -6,6 +6,7 @@ import { costsOnlyFee, type HistoryRow } from '../monero/ledger/rows';
 import { selectHead } from '../store/ledger/ledgerSelectors';
 import type { ColorName } from '../styles/theme';
 import { useAppSelector } from './store';
+import { useAmountMask } from './useAmountMask';
 import { useCounterparty } from './useCounterparty';
 import { useFormat } from './useFormat';
 
@@ -44,6 +45,7 @@ function useWait(walletId: string, { direction, height, time, unlockTime }: Hist
 export function useRowWording(walletId: string, row: HistoryRow) {
   const { t } = useTranslation();
   const format = useFormat();
+  const mask = useAmountMask();
   const name = useCounterparty()(row);
   const { kind, direction, status } = row;
   const isIncoming = direction === 'in';
@@ -81,7 +83,7 @@ export function useRowWording(walletId: string, row: HistoryRow) {
     title: title(),
     /** Undefined once there is nothing left to wait for. */
     progress: progress(),
-    amount: sign + format.xmr(costsOnlyFee(row) ? row.fee : row.amount),
+    amount: mask(sign + format.xmr(costsOnlyFee(row) ? row.fee : row.amount)),
     icon,
     iconColor,
     amountColor,

@@ -10,10 +10,10 @@ import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 import { Column } from '../Layout/Layout';
 import { PreparingNote } from '../PreparingNote/PreparingNote';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { ProseField } from '../ProseField/ProseField';
 import { Screen } from '../Screen/Screen';
 import { SyncBar } from '../SyncBar/SyncBar';
 import { Text } from '../Text/Text';
-import { TextField } from '../TextField/TextField';
 import { WalletNotices } from '../WalletNotices/WalletNotices';
 import { AmountField } from './AmountField';
 import { CoinChooser } from './CoinChooser';
@@ -92,11 +92,10 @@ export function PaymentScreen({ title, form, action, moreOptions, children }: Pa
         <Spendable form={form} />
         <FundsHelp form={form} />
       </Column>
-      <TextField
+      <ProseField
         label={t('payment.memo')}
         hint={t('payment.memoHint')}
         placeholder={t('common.optional')}
-        autoCapitalize="sentences"
         value={form.values.memo}
         error={form.errorOf('memo')}
         onChangeText={(memo) => form.change({ memo })}

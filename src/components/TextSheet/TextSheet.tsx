@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../Button/Button';
 import { FormSheet, useUnsaved } from '../FormSheet/FormSheet';
-import { TextField } from '../TextField/TextField';
+import { ProseField } from '../ProseField/ProseField';
 
 interface TextSheetProps {
   open: boolean;
@@ -41,12 +41,10 @@ function TextForm({
   const save = () => run(() => onSave(text).then(onClose));
   return (
     <>
-      <TextField
+      <ProseField
         label={label}
         hint={hint}
         error={problem && format.problem(problem)}
-        autoCapitalize="sentences"
-        enterKeyHint="done"
         value={text}
         onChangeText={setText}
         onSubmitEditing={save}

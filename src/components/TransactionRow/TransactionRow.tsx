@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { ROUTES } from '../../constants/routes';
-import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { useRowWording } from '../../hooks/useRowWording';
 import type { HistoryRow } from '../../monero/ledger/rows';
@@ -16,7 +15,6 @@ export const TransactionRow = memo(function TransactionRow({
   row: HistoryRow;
 }) {
   const format = useFormat();
-  const mask = useAmountMask();
   const { title, progress, amount, icon, iconColor, amountColor } = useRowWording(walletId, row);
   const paidTo =
     row.kind === 'normal' ? row.recipients.map(({ address }) => shorten(address)).join(', ') : '';
@@ -27,7 +25,7 @@ export const TransactionRow = memo(function TransactionRow({
       title={title}
       caption={row.memo || paidTo || undefined}
       captionLines={1}
-      value={mask(amount)}
+      value={amount}
       valueColor={amountColor}
       valueCaption={progress ?? format.moment(row.time)}
       valueCaptionColor={progress && row.status !== 'notPaid' ? 'warning' : 'muted'}

@@ -13,12 +13,19 @@ export function useAbandonment(isOurs: () => boolean = always) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const turn = useRef(0);
+  const onRestart = useRef(() => {});
   const restart = useCallback(() => {
     turn.current += 1;
+    onRestart.current();
     if (isOurs()) dispatch(reviewClosed());
   }, [dispatch, isOurs]);
 
   useEffect(() => (isFocused ? restart : undefined), [isFocused, restart]);
 
-  return { turn: () => turn.current, restart };
+  return {
+    turn: () => turn.current,
+    restart,
+    /** For work that cannot be stopped, such as the look-up of a name, so that nobody waits for it. */
+    abandoned: () => new Promise<void>((resolve) => (onRestart.current = resolve)),
+  };
 }

@@ -62,7 +62,7 @@ export function usePaymentForm(options: PaymentFormOptions) {
   const format = useFormat();
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
   const accounts = useAppSelector((state) => selectFundedAccounts(state, walletId));
-  const { restart, turn } = useAbandonment();
+  const { restart, turn, abandoned } = useAbandonment();
 
   const payeesOf = ({ payees }: PaymentValues) => (checkRecipient ? payees : payees.slice(0, 1));
   const payingAccount = (values: PaymentValues) =>
@@ -89,9 +89,10 @@ export function usePaymentForm(options: PaymentFormOptions) {
       const payees = payeesOf(values).map((it) => ({ ...it, amount: amountOf(it, values) }));
       const amount = amountOf(values.payees[0], values);
       const fields = { walletId, account: payingAccount(values), coins, level, amount, memo };
-      await prepare({ fields, payees, values, isWanted }).catch(
+      const preparing = prepare({ fields, payees, values, isWanted }).catch(
         (error) => isWanted() && setStatus(toProblem(error)),
       );
+      await Promise.race([preparing, abandoned()]);
     },
   });
 

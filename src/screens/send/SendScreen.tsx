@@ -23,6 +23,8 @@ function Send({ walletId }: { walletId: string }) {
   const form = useSendForm(walletId);
   return (
     <PaymentScreen
+      // A request closes whatever covers the fields.
+      key={form.openings}
       title={t('send.title')}
       form={form}
       moreOptions={(close) =>

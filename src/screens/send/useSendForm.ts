@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isClaimLink } from '../../monero/link/claimLink';
 import { readPayees } from '../../monero/payees';
@@ -23,6 +24,7 @@ export function useSendForm(walletId: string) {
   const { decimalMark } = useFormat();
   const openLink = useOpenLink();
   const [tab, setTab] = useState<'address' | 'link'>('address');
+  const [openings, setOpenings] = useState(0);
 
   const form = usePaymentForm({
     walletId,
@@ -61,6 +63,7 @@ export function useSendForm(walletId: string) {
   }
 
   const receive = useEffectEvent((opening: SendOpening) => {
+    setOpenings((count) => count + 1);
     setTab(opening.tab);
     if (opening.tab === 'link') return form.change();
     if (opening.startsAfresh) return takeRecipient(0, opening.text, EMPTY_PAYMENT);
@@ -68,11 +71,14 @@ export function useSendForm(walletId: string) {
     const blank = payees.findIndex(({ recipient }) => recipient === '');
     takeRecipient(blank >= 0 ? blank : payees.length > 1 ? payees.length : 0, opening.text);
   });
-  useEffect(() => sendOpenings.deliverTo(receive), []);
+  // A Send further down the stack would take the request unseen, and show it as the next one.
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? sendOpenings.deliverTo(receive) : undefined), [isFocused]);
 
   return {
     ...form,
     tab,
+    openings,
     takeRecipient: (position: number, text: string) => takeRecipient(position, text),
     chooseTab(chosen: typeof tab) {
       form.change();

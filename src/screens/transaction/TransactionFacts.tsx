@@ -22,6 +22,7 @@ import { useDayValue } from './useDayValue';
 export function TransactionFacts({ walletId, row }: { walletId: string; row: HistoryRow }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const mask = useAmountMask();
   const dispatch = useAppDispatch();
   const [isEditing, setIsEditing] = useState(false);
   const height = useAppSelector((state) => selectHead(state, walletId).height);
@@ -54,7 +55,7 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
           <Detail label={t('transaction.block')} value={format.integer(row.height)} />
         )}
         {row.fee !== '0' && !isNotPaid && (
-          <Detail label={t('review.fee')} value={format.xmr(row.fee)} />
+          <Detail label={t('review.fee')} value={mask(format.xmr(row.fee))} />
         )}
         <Detail
           label={t('payment.memo')}
@@ -79,7 +80,7 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
             {!!alias && <Text variant="captionBold">{alias}</Text>}
             <AddressText value={address} />
             {(row.kind === 'move' || row.recipients.length > 1) && (
-              <Text variant="captionBold">{format.xmr(amount)}</Text>
+              <Text variant="captionBold">{mask(format.xmr(amount))}</Text>
             )}
           </Detail>
         ))}
