@@ -18,6 +18,7 @@ import {
   shown,
 } from './support/payments';
 import type { Phone } from './support/Phone';
+import { readQrCode } from './support/readQrCode';
 
 const MEMO = 'for lunch';
 const card = (page: Page) => detail(page, MEMO);
@@ -70,6 +71,12 @@ test('acceptance 7: a link is funding, then ready to share; a friend with no wal
   await button(card(page), 'Share').click();
   await expect(shown(page, /^Anyone who sees this link can take the money/)).toBeVisible();
   const message = await copyLink(phone);
+  await button(card(page), 'Share').click();
+  await button(page, 'Show QR code').click();
+  await enterPin(page);
+  const code = page.getByRole('img', { name: 'QR code of this link' });
+  await expect.poll(() => readQrCode(code)).toBe(message.split('\n').at(-1));
+  await inspect(page, 'link-code');
 
   const friend = await newPhone();
   await friend.open();
@@ -84,18 +91,24 @@ test('acceptance 7: a link is funding, then ready to share; a friend with no wal
   await inspect(friend.page, 'claim-no-wallet');
   await createWallet(friend.page);
 
-  expect(await readXmr(friend.page.getByTestId('claim-amount'))).toBe(xmr(0.05) + claimFee);
+  expect(await readXmr(friend.page.getByTestId('claim-amount'))).toBe(xmr(0.05));
   await expect(button(friend.page, 'Claim')).toBeEnabled();
   await inspect(friend.page, 'claim');
   await button(friend.page, 'Claim').click();
-  const claimed = await readXmr(review(friend.page).getByTestId('review-amount'));
-  expect(claimed).toBeGreaterThanOrEqual(xmr(0.05));
+  await expect(review(friend.page).getByTestId('review-amount')).toHaveText('0.05 XMR');
+  const [claimed, left] = await Promise.all(
+    ['You get', 'Left of the prepaid fee'].map((name) =>
+      readXmr(detail(review(friend.page), name)),
+    ),
+  );
+  expect(claimed).toBe(xmr(0.05) + left);
   await inspect(friend.page, 'review-claim');
   await confirmPayment(friend.page);
   await mine(chain, 1);
-  await expect(historyRows(friend.page)).toContainText('Link claim');
+  await expect(historyRows(friend.page)).toContainText(/Link claim.*\+0\.05 XMR/);
   await button(friend.page, 'Back').click();
   await expect.poll(() => readXmr(balance(friend.page))).toBe(claimed);
+  await expect(code).toBeHidden();
   await expect(card(page)).toContainText('Claimed');
 });
 
@@ -121,6 +134,13 @@ test('acceptance 8: a reclaimed link is back in the wallet, and already used on 
   await expect(button(card(page), 'Share')).toBeDisabled();
   await inspect(page, 'links-reclaim-due');
   await button(card(page), 'Keep link').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^In unclaimed links/)).toContainText('0.05 XMR');
+  await inspect(page, 'home-links');
+  await button(page, /^Link .*−0\.05 XMR/).click();
+  await expect(detail(page, 'Prepaid claim fee')).toBeVisible();
+  await inspect(page, 'transaction-link');
+  await button(page, /^Show link/).click();
   await button(card(page), 'Share').click();
   const url = (await copyLink(phone)).split('\n').at(-1);
 

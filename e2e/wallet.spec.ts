@@ -3,6 +3,7 @@ import { xmr } from '../tests/support/xmr';
 import { BLOCKS, holdUntil } from '../tools/chain/faults';
 import { showToCamera } from './support/camera';
 import { expect, test } from './support/fixtures';
+import { inspect } from './support/inspect';
 import { createWallet, enterPin } from './support/onboarding';
 import {
   button,
@@ -71,6 +72,46 @@ test('acceptance 9: New subaddress raises the index and changes the QR code', as
   await button(page, /^Employer/).click();
   await expect(shown(page, 'Subaddress 1')).toBeVisible();
   expect(await scan()).toBe(`monero:${first}`);
+});
+
+test('J4: a request says what came and what is missing, and labels its payment', async ({
+  phone,
+  chain,
+}) => {
+  const { page } = phone;
+  await phone.open();
+  await createWallet(page);
+  await button(page, 'Receive').click();
+  await button(page, 'Request an amount').click();
+  await field(page, 'Amount').fill('1.5');
+  await field(page, 'Label').fill('Table 4');
+  await button(page, 'Done').click();
+  await expect(button(page, /^Requesting 1.5 XMR/)).toBeVisible();
+  const address = await readAddress(page);
+  await button(page, 'Close').click();
+  await chain.fund(address, xmr('0.015'));
+
+  await button(page, /^Received.*Table 4/).click();
+  await button(page, 'Add').click();
+  await field(page, 'Memo').fill('The rest comes on Friday. '.repeat(5));
+  await inspect(page, 'long-memo');
+  await field(page, 'Memo').press('Enter');
+  await expect(field(page, 'Memo')).toBeHidden();
+  await button(page, 'Back').click();
+
+  await button(page, 'Receive').click();
+  await expect(shown(page, 'Subaddress 2')).toBeVisible();
+  const row = button(page, /^Table 4 0.015 XMR came, 1.485 XMR is missing/);
+  await row.scrollIntoViewIfNeeded();
+  await inspect(page, 'receive-requests');
+  await row.click();
+  await expect
+    .poll(() => readQrCode(page.getByRole('img', { name: /^QR code/ })))
+    .toBe(`monero:${address}?tx_amount=1.485&tx_description=Table%204`);
+  await inspect(page, 'request-short');
+  await chain.fund(address, xmr('1.485'));
+  await expect(shown(page, 'Paid: 1.5 XMR came')).toBeVisible();
+  await inspect(page, 'request-paid');
 });
 
 test('acceptance 12: a memo word finds only its transactions', async ({ phone, chain }) => {

@@ -101,7 +101,12 @@ export async function links(user: Visitor, chain: Chain) {
   await user.sees('common.copied');
   const message = await page.evaluate(() => navigator.clipboard.readText());
 
-  await user.press('common.back', 'claim.entry');
+  await user.press('common.share', 'links.showQr');
+  await user.enterPin();
+  await user.sees('links.qrWarning');
+  await look('link-code');
+
+  await user.press('common.close', 'common.back', 'claim.entry');
   await user.fill('claim.field', message);
   await look('paste-link');
   await user.press('common.continue');

@@ -5,7 +5,7 @@ import type { HistoryRow } from '../monero/ledger/rows';
 import { selectWallets } from '../store/wallets/walletSelectors';
 import { useAppSelector } from './store';
 
-/** Returns a function that gives the other party's current name, or of several those that have one. */
+/** Returns a function that gives the other party's name, or of several those that have one. */
 export function useCounterparty() {
   const { t } = useTranslation();
   const wallets = useAppSelector(selectWallets);
@@ -13,7 +13,9 @@ export function useCounterparty() {
   return useCallback(
     (party: Pick<HistoryRow, 'otherWalletId' | 'recipients'>) => {
       if (!party.otherWalletId) {
-        const names = party.recipients.flatMap((it) => contactNameOf(it) ?? it.alias ?? []);
+        const names = party.recipients.flatMap(
+          (it) => it.name ?? contactNameOf(it) ?? it.alias ?? [],
+        );
         return names.join(', ') || undefined;
       }
       return (

@@ -1,8 +1,9 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../assets/icons';
 import { minutesUntil } from '../monero/chain';
 import { timeLockOf, unlockHeightOf } from '../monero/ledger/coins';
-import { costsOnlyFee, type HistoryRow } from '../monero/ledger/rows';
+import { type HistoryRow, shownAmountOf } from '../monero/ledger/rows';
 import { selectHead } from '../store/ledger/ledgerSelectors';
 import type { ColorName } from '../styles/theme';
 import { useAppSelector } from './store';
@@ -41,6 +42,20 @@ function useWait(walletId: string, { direction, height, time, unlockTime }: Hist
   return { text, isTimeLock: true };
 }
 
+const paysNothing = ({ status, kind }: HistoryRow) =>
+  status === 'notPaid' || (status === 'cancelling' && kind !== 'cancel');
+
+/** `name` is the other party's. */
+export function titleOf(t: TFunction, row: HistoryRow, name?: string): string {
+  const { kind, direction, status, recipients } = row;
+  if (kind === 'transfer') return t(`history.transfer.${direction}`, { name });
+  if (kind !== 'normal') return t(`history.kind.${kind}`);
+  if (direction === 'in') return t('history.received');
+  if (recipients.length > 1) return t('history.toSeveral', { count: recipients.length });
+  if (name) return t('history.to', { name });
+  return t(status === 'checking' || paysNothing(row) ? 'history.payment' : 'history.sent');
+}
+
 /** How a transaction reads, in a list and on its own screen alike. */
 export function useRowWording(walletId: string, row: HistoryRow) {
   const { t } = useTranslation();
@@ -49,21 +64,13 @@ export function useRowWording(walletId: string, row: HistoryRow) {
   const name = useCounterparty()(row);
   const { kind, direction, status } = row;
   const isIncoming = direction === 'in';
-  const isVoid = status === 'notPaid' || (status === 'cancelling' && kind !== 'cancel');
+  const isVoid = paysNothing(row);
   const isInDoubt = status === 'checking' || isVoid;
   const wait = useWait(walletId, row);
 
-  function title() {
-    if (kind === 'transfer') return t(`history.transfer.${direction}`, { name });
-    if (kind !== 'normal') return t(`history.kind.${kind}`);
-    if (isIncoming) return t('history.received');
-    if (row.recipients.length > 1) return t('history.toSeveral', { count: row.recipients.length });
-    if (name) return t('history.to', { name });
-    return t(isInDoubt ? 'history.payment' : 'history.sent');
-  }
-
   function progress() {
     if (status === 'confirmed') return wait?.text;
+    if (row.waysOut?.reason.code === 'linkUsed') return t('links.used');
     return wait?.isTimeLock && status === 'pending' ? wait.text : t(`history.status.${status}`);
   }
 
@@ -80,10 +87,10 @@ export function useRowWording(walletId: string, row: HistoryRow) {
   const amountColor: ColorName = isVoid ? 'muted' : isIncoming ? 'success' : 'text';
 
   return {
-    title: title(),
+    title: titleOf(t, row, name),
     /** Undefined once there is nothing left to wait for. */
     progress: progress(),
-    amount: mask(sign + format.xmr(costsOnlyFee(row) ? row.fee : row.amount)),
+    amount: mask(sign + format.xmr(shownAmountOf(row))),
     icon,
     iconColor,
     amountColor,

@@ -1,17 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
-import { indexKey } from '../monero/ledger/addressBook';
 import type { SubaddressIndex } from '../monero/ledger/facts';
-import { selectSubaddresses } from '../store/receive/receiveSelectors';
+import { selectLabels } from '../store/receive/receiveSelectors';
 import { useAppSelector } from './store';
 import { useAccountName } from './useAccountName';
 
 const MOST_NAMED = 5;
-
-const selectLabels = createSelector(
-  [selectSubaddresses],
-  (book) => new Map(book.map((entry) => [indexKey(entry), entry.label])),
-);
 
 export function useSourceNames(walletId: string) {
   const { t } = useTranslation();

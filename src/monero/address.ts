@@ -44,6 +44,14 @@ export function parseAddress(input: string): Address {
   return text as Address;
 }
 
+/** Whether a refusal should name a slip in the text, and not say that it is something else. */
+export function resemblesAddress(input: string): boolean {
+  const text = input.replace(/\s/g, '');
+  const isCutShort = /^(?:[48][1-9A-HJ-NP-Za-km-z]*)?$/.test(text);
+  const isLong = text.length >= 80 && /^[48][\dA-Z]/.test(text);
+  return isCutShort || isLong || /[\da-z]{80}/i.test(input);
+}
+
 export function addressKind(address: Address): AddressKind {
   if (address.length === INTEGRATED_LENGTH) return 'integrated';
   return base58xmr.decode(address)[0] === MAINNET_PREFIXES.subaddress ? 'subaddress' : 'standard';

@@ -81,6 +81,22 @@ test('a line with a slip stays in the list, and an address over two lines is one
   expect(() => readPayees(`${A.slice(0, 50)}\n${A.slice(51)}`)).toThrow('addressLength');
 });
 
+test.each([
+  ['hello', 'requestScheme'],
+  ['42 Elm Street', 'requestScheme'],
+  ['All of it will be paid on the 1st of July, all being well; '.repeat(3), 'requestScheme'],
+  ['bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4', 'requestScheme'],
+  ['9789da8ab69a11d63d92405973e6864657ef48b33d2e10192015f91387d10362', 'requestScheme'],
+  ['https://example.org/shop', 'requestScheme'],
+  ['Привет. Как дела', 'nameMalformed'],
+  ['I sent you Monero\ntacit://claim#aeadkz7aaaaqeayeaud', 'linkInvalid'],
+  [A.slice(0, 40), 'addressLength'],
+  [A.slice(1), 'addressLength'],
+  [`${A.slice(0, 9)}l${A.slice(10)}`.replace(/.{5}/g, '$& '), 'addressCharacter'],
+])('J8: %j is called what it is', (text, code) => {
+  expect(() => readPayees(text)).toThrow(code);
+});
+
 test('any text gives every address in it, or a refusal', () => {
   const piece = fc.constantFrom(
     A,

@@ -1,6 +1,7 @@
 // Whom a pasted, scanned or typed text asks to pay.
 import { MAX_RECIPIENTS } from './chain';
 import { INVISIBLE_MARKS } from './invisibleMarks';
+import { isClaimLink, parseClaimLink } from './link/claimLink';
 import { looksLikeAlias, parseAlias } from './openAlias/alias';
 import { CURRENCIES } from './price';
 import { MAX_REQUEST_LENGTH, parsePaymentRequests, type PaymentRequest } from './uri';
@@ -22,6 +23,8 @@ const OTHER_UNIT = new RegExp(`\\b(${CURRENCIES.join('|')}|BTC)\\b|[$€£¥₽�
 
 /** One address or name, a `monero:` URI, or lines of `address, amount`. */
 export function readPayees(text: string): [Payee, ...Payee[]] {
+  // A damaged link has a message of its own.
+  if (isClaimLink(text)) parseClaimLink(text);
   try {
     return readWhole(text);
   } catch (error) {

@@ -17,6 +17,11 @@ export const PRICE_DECIMALS = 6;
 /** The price of 1 XMR in millionths of a currency: a positive safe integer, and so exact. */
 export type Price = number & { readonly unit: 'price' };
 
+export interface Rate {
+  currency: Currency;
+  price: Price;
+}
+
 const PRICE_PER_CENT = 10n ** BigInt(PRICE_DECIMALS - FIAT_DECIMALS);
 
 export function isCurrency(text: string): text is Currency {

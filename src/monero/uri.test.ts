@@ -38,6 +38,18 @@ test('any description survives the trip', () => {
   );
 });
 
+test('a label adds no field, and nothing that a chat would format or cut off', () => {
+  const description = `*Bo's* _(2)_ ~x~! &tx_amount=9;#<b>\n%41+tacit://claim#a.`;
+  const uri = makeUri({ address, amount: '5', description });
+  expect(uri.split('tx_description=')[1]).toMatch(/^[\dA-Za-z%.-]*[\dA-Za-z]$/);
+  expect(parsePaymentRequest(uri)).toEqual({
+    address,
+    amount: '5',
+    recipientName: null,
+    description,
+  });
+});
+
 test('a label cut inside an emoji still makes a request', () => {
   expect(makeUri({ address, description: 'ok🍕'.slice(0, 3) })).toMatch(/tx_description=ok$/);
 });

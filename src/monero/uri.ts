@@ -1,4 +1,4 @@
-import { type Address, parseAddress } from './address';
+import { type Address, parseAddress, resemblesAddress } from './address';
 import { type AtomicText, atomicText, formatXmr, MAX_ATOMIC, XMR_DECIMALS } from './amount';
 import { scaleDigits } from './amountInput';
 import { INVISIBLE_MARKS } from './invisibleMarks';
@@ -27,7 +27,9 @@ export function parsePaymentRequests(input: string): [PaymentRequest, ...Payment
   const [, head = '', query = ''] = /^([^?]*)\??([^]*)$/.exec(input.trim()) ?? [];
   const [, scheme = 'monero', target = ''] =
     /^(?:([a-z][\w+.-]*):(?:\/\/)?)?([^]*)$/i.exec(head.replace(INVISIBLE_MARKS, '').trim()) ?? [];
-  if (scheme.toLowerCase() !== 'monero') throw new WalletError('requestScheme');
+  if (scheme.toLowerCase() !== 'monero' || !resemblesAddress(target)) {
+    throw new WalletError('requestScheme');
+  }
 
   const addresses = target.replace(/[/;]$/, '').split(/;|%3b/i).map(parseAddress);
   if (addresses.length > MAX_RECIPIENTS) {
@@ -111,7 +113,12 @@ export function decodeText(text: string): string {
   });
 }
 
-/** A length limit can cut an emoji in half, and `encodeURIComponent` throws on the half. */
 function encodeText(text: string): string {
-  return encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, ''));
+  // A length limit can cut an emoji in half, and `encodeURIComponent` throws on the half.
+  const encoded = encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, ''));
+  // It leaves these, which a chat takes for formatting or for the end of the link.
+  return encoded.replace(
+    /[!'()*_~]|\.$/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
 }

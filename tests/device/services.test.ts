@@ -8,7 +8,7 @@ import { incomingLinks } from '../../src/services/incomingLinks/incomingLinks';
 import { deviceNotifier } from '../../src/services/notifier/deviceNotifier';
 import { phoneResolvers } from '../../src/services/resolver/phoneResolvers';
 import { deviceScreenGuard } from '../../src/services/screenGuard/deviceScreenGuard';
-import { callbacks } from '../support/fakes/native/backgroundLibraries';
+import notifee, { callbacks } from '../support/fakes/native/backgroundLibraries';
 import { newPhone } from '../support/fakes/native/platform';
 
 const mockPhotos = new Set();
@@ -54,6 +54,16 @@ test('P7: a service that starts after its scan has ended holds nothing', async (
   await settle();
   expect(ended).toHaveBeenCalled();
   expect(phone.running.size).toBe(0);
+});
+
+test.each([
+  ['android', '&#60;b&#62;R&#38;D'],
+  ['ios', '<b>R&D'],
+])("on %s a notification's text stays text", async (system, title) => {
+  newPhone(system);
+  const display = jest.spyOn(notifee, 'displayNotification');
+  await deviceNotifier.notify({ id: 'a', title: '<b>R&D', body: '<b>R&D' });
+  expect(display.mock.lastCall[0]).toMatchObject({ title, body: title });
 });
 
 test('P9: the periodic task hears when its time is up', async () => {

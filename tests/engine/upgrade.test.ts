@@ -114,6 +114,27 @@ describe('a profile of 0.1.0 on its chain', () => {
     expect((await node.transaction(made.checking.txid)).blob).toBe(made.checking.blob);
   });
 
+  test('its links are found from the seed with their amounts, and its shared ones can be claimed', async () => {
+    driver = await openDriver({ directory: newFolder(), nodeUrl: relay.url });
+    const id = await driver.addSpendKey(savings.seed.spendKey);
+    await driver.syncTo(await node.height());
+    const amountsOf = (links) => Object.fromEntries(links.map((it) => [it.id, BigInt(it.amount)]));
+    const mined = savings.links.filter((link) => link.state !== 'unfunded');
+    expect(amountsOf(driver.links(id))).toEqual(amountsOf(mined));
+
+    const friend = await driver.create();
+    await driver.sync();
+    stopRefusing();
+    const { url, amount } = savings.links.find(({ state }) => state === 'ready');
+    const claim = await driver.reviewClaim(friend, url);
+    expect(await driver.confirm()).toBe('sent');
+    await node.mineTo(made.miner, 1);
+    await driver.sync();
+    expect(await driver.rows(friend)).toMatchObject([
+      { txid: claim.txid, status: 'confirmed', linkAmount: BigInt(amount) },
+    ]);
+  });
+
   test('pays from each wallet, reclaims a link, and remembers which link was wanted back', async () => {
     await open();
     const approved = new Set();

@@ -102,6 +102,7 @@ function rowsOf(state: RootState, id: string, rows: readonly HistoryRow[]) {
     recipients: recipients.map(({ address }) => address as string),
     direction,
     amount: BigInt(row.amount),
+    linkAmount: row.linkAmount && BigInt(row.linkAmount),
     fee: BigInt(row.fee),
     height: row.height,
     time: row.time,

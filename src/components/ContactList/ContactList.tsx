@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
 import { looksLikeAlias } from '../../monero/openAlias/alias';
+import { readSearch } from '../../store/history/searchText';
 import type { Contact } from '../../store/contacts/Contact';
 import { selectContacts } from '../../store/contacts/contactsSlice';
-import { foldText } from '../../store/history/filterHistory';
 import { shorten } from '../../utils/shorten';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
@@ -39,8 +39,12 @@ export function ContactList({ onPress, actionFor }: ContactListProps) {
     );
   }
 
-  const sought = foldText(search.trim());
-  const shown = contacts.filter(({ name }) => foldText(name).includes(sought));
+  const { inWords, inId } = readSearch(search);
+  const shown = contacts.filter(({ name, destination }) =>
+    looksLikeAlias(destination)
+      ? inWords(`${name} ${destination}`)
+      : inWords(name) || inId(destination),
+  );
   return (
     <Column $gap="sm">
       {(contacts.length >= SEARCH_FROM || search !== '') && (

@@ -6,14 +6,9 @@ import {
   parseAmount,
   parseFiat,
 } from '../../monero/amountInput';
-import { atomicOfCents, centsOf, type Currency, type Price } from '../../monero/price';
+import { atomicOfCents, centsOf, type Rate } from '../../monero/price';
 import { WalletError } from '../../monero/WalletError';
 import { problemOf } from '../../utils/problemOf';
-
-export interface Rate {
-  currency: Currency;
-  price: Price;
-}
 
 /** What an amount field holds. */
 export interface AmountEntry {

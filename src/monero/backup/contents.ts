@@ -24,9 +24,16 @@ const index = z.uint32();
 const time = z.number();
 const editedAt = time.optional();
 const mark = z.literal(true).optional();
+const price = z.int().positive() as unknown as z.ZodType<Price, Price>;
 const kind = z.enum(['normal', 'transfer', 'link', 'claim', 'reclaim']);
 
-const recipient = record({ address, amount, alias: z.string().optional(), isOwn: mark });
+const recipient = record({
+  address,
+  amount,
+  alias: z.string().optional(),
+  name: z.string().optional(),
+  isOwn: mark,
+});
 
 const note = record({
   memo: z.string().optional(),
@@ -35,6 +42,13 @@ const note = record({
   recipients: z.array(recipient).optional(),
   otherWalletId: z.string().optional(),
   link: record({ amount, createdAt: time }).optional(),
+});
+
+const request = record({
+  amount: amount.nullable(),
+  description: z.string(),
+  rate: record({ currency: z.enum(CURRENCIES), price }).optional(),
+  height: count,
 });
 
 const attempt = record({
@@ -91,6 +105,7 @@ const walletPart = record({
       editedAt,
       used: z.boolean(),
       forTransfer: mark,
+      request: request.nullish(),
     }),
   ),
   choices: record({
@@ -126,7 +141,7 @@ const sharedPart = record({
       id: z.string(),
       currency: z.enum(CURRENCIES),
       direction: z.enum(['above', 'below']),
-      target: z.int().positive() as unknown as z.ZodType<Price, Price>,
+      target: price,
       lastFiredAt: time.nullable(),
     }),
   ),

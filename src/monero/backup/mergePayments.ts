@@ -5,6 +5,7 @@ import { confirmationsOf, DEEPEST_REORG } from '../chain';
 import type { Losses } from '../ledger/facts';
 import { isOutgoing, newestAttempt, type Payment, type Recipient } from '../ledger/Payment';
 import type { WalletView } from '../ledger/view';
+import { dnsNameOf } from '../openAlias/alias';
 import { sameJson } from '../sameJson';
 
 /** Once a payment is mined for good, its note says all that is left to say. */
@@ -19,7 +20,9 @@ export function paymentsToKeep({ payments, facts }: WalletView): Payment[] {
 }
 
 export function payeesOf(recipients: readonly Omit<Recipient, 'amount'>[]): string[] {
-  return recipients.flatMap(({ address, alias }) => (alias ? [address, alias] : address));
+  return recipients.flatMap(({ address, alias }) =>
+    alias ? [address, dnsNameOf(alias)] : address,
+  );
 }
 
 interface Surroundings {

@@ -1,5 +1,5 @@
 import type { Address } from '../address';
-import { type AtomicText, sumAtomic } from '../amount';
+import { type AtomicText, atomicText, sumAtomic } from '../amount';
 import type { Problem } from '../WalletError';
 import type { FeeLevel } from './fees';
 
@@ -10,6 +10,8 @@ export interface Recipient<Amount = AtomicText> {
   amount: Amount;
   /** The OpenAlias name that the address was resolved from. */
   alias?: string;
+  /** The contact's name when it was paid. */
+  name?: string;
   /** The address is the paying wallet's own. */
   isOwn?: true;
 }
@@ -32,7 +34,7 @@ export interface PaymentIntent {
   /** The engine's wallet that signs, when the money comes into `walletId` from a link. */
   sourceWalletId?: string;
   linkId?: string;
-  /** The part of a link's amount that prepays its claim. */
+  /** Of a funding or a sweep: the part of the link's coin that prepays its claim. */
   claimFee?: AtomicText;
   /** Every attempt spends a coin of each of these sets. See `tiesFor`. */
   ties?: string[][];
@@ -132,6 +134,18 @@ export function isOutgoing({ intent }: { intent: Pick<PaymentIntent, 'sourceWall
 
 export function amountOf({ recipients }: Pick<Attempt, 'recipients'>): bigint {
   return sumAtomic(recipients.map(({ amount }) => amount));
+}
+
+/** What a link is called on every screen. A coin too small to hold a claim fee has none. */
+export function withoutClaimFee(held: bigint, claimFee: AtomicText = '0'): AtomicText {
+  return atomicText(held > BigInt(claimFee) ? held - BigInt(claimFee) : held);
+}
+
+/** The amount of the link that an attempt funds or sweeps. */
+export function linkAmountOf(intent: PaymentIntent, attempt: Attempt): AtomicText | undefined {
+  if (intent.claimFee === undefined || attempt.cancels) return undefined;
+  const paidByLink = isOutgoing({ intent }) ? 0n : BigInt(attempt.fee);
+  return withoutClaimFee(amountOf(attempt) + paidByLink, intent.claimFee);
 }
 
 /** Every recipient is the paying wallet itself. */

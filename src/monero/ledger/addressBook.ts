@@ -15,6 +15,11 @@ export function isReceiving({ account, index }: SubaddressIndex, intoAccount = 0
   return account === intoAccount && index > 0;
 }
 
+/** It can be offered to the next payer. One that had a request may have been given to somebody. */
+export function isFree({ used, request }: Pick<Subaddress, 'used' | 'request'>): boolean {
+  return !used && request === undefined;
+}
+
 export function indexKey({ account, index }: SubaddressIndex): string {
   return `${account}/${index}`;
 }
@@ -97,7 +102,7 @@ export function entriesAfter(
   const ready = accountsIn(highestPaid, choices.accountNames).flatMap((account) => {
     // An older unused one may have been given to someone who has not paid yet.
     const newest = updated.filter((it) => isReceiving(it, account) && !it.forTransfer).at(-1);
-    const indices = newest?.used === false ? [] : nextIndices(updated, highestPaid, account);
+    const indices = newest && isFree(newest) ? [] : nextIndices(updated, highestPaid, account);
     return indices.map((index) => ({ account, index, label: '', used: false }));
   });
   return entries.concat(ready);

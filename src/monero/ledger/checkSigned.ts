@@ -28,9 +28,10 @@ export function checkSigned(
   const spent = allowed.filter(({ keyImage }) => spentImages.has(keyImage));
   const available = sumAtomic(spent.map(({ amount }) => amount)) - BigInt(fee);
 
-  const recipients = asked.map(({ address, alias, amount }, position) => ({
+  const recipients = asked.map(({ address, alias, name, amount }, position) => ({
     address,
     alias,
+    name,
     amount: amount === 'max' ? (`${available}` as const) : amount,
     isOwn: payouts[position]?.owner ? (true as const) : undefined,
   }));

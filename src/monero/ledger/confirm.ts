@@ -1,9 +1,7 @@
-import { atomicText } from '../amount';
 import { WalletError } from '../WalletError';
 import type { ChangeSet } from './changes';
 import type { ChainTransaction } from './facts';
 import {
-  amountOf,
   type Attempt,
   isOutgoing,
   keyImagesOf,
@@ -42,10 +40,6 @@ export function confirmationChanges(
     throw new WalletError(isOutgoing(payment) ? 'paymentOutdated' : 'linkUsed');
   }
   const note = noteOfAttempt({ payment, memo: intent.memo }, attempt);
-  if (intent.kind === 'link') {
-    const amount = atomicText(amountOf(attempt) - BigInt(intent.claimFee ?? 0));
-    note.link = { amount, createdAt: payment.createdAt };
-  }
   return { payment, notes: { [attempt.txid]: note } };
 }
 

@@ -1,6 +1,7 @@
 // What is stored of a wallet. All else is derived from it, so nothing here says how a payment or a
 // link has ended. Facts are plain JSON and are never changed in place.
 import type { AtomicText } from '../amount';
+import type { Rate } from '../price';
 import { type Choices, NO_CHOICES } from './choices';
 import type { Payment, PaymentKind, Recipient } from './Payment';
 
@@ -35,6 +36,8 @@ export interface ChainTransaction {
   linkSpends?: string[];
   /** The link that it funds. Its id is the key image that its secret comes from. */
   link?: { id: string; keyImage: string; amount: AtomicText };
+  /** Beside either of those two: the part of a link's coin that prepays its claim. */
+  claimFee?: AtomicText;
   /** Monero's field: a height, or from 500,000,000 on a time in seconds. */
   unlockTime?: number;
   /** It seems to spend coins that the scan began too late to see. */
@@ -98,7 +101,7 @@ export interface Note {
   kind?: PaymentKind | 'cancel';
   recipients?: Recipient[];
   otherWalletId?: string;
-  /** Of a link's funding. The amount is without the prepaid claim fee. */
+  /** Of a link's funding or sweep. The amount is without the prepaid claim fee. */
   link?: { amount: AtomicText; createdAt: number };
   /** The user asked for the link back before it could be spent. */
   reclaimWanted?: boolean;
@@ -106,10 +109,23 @@ export interface Note {
 
 export type Notes = Record<string, Note>;
 
+/** What Receive asks a payer for. */
+export interface Request {
+  amount: AtomicText | null;
+  /** The payer sees it, unlike the address's label. */
+  description: string;
+  /** Of one that was made in a currency: the price that fixed its amount. */
+  rate?: Rate;
+  /** The wallet's height when it was made. Its address was unpaid until then. */
+  height: number;
+}
+
 export interface Subaddress extends SubaddressIndex {
   address: string;
   label: string;
-  /** Of the label. See `editTime`. */
+  /** Null once it is removed, so that the removal outlasts an import. */
+  request?: Request | null;
+  /** Of the label and the request. See `editTime`. */
   editedAt?: number;
   /** Seen paid, in the pool or on the chain, or given to a transfer. */
   used: boolean;

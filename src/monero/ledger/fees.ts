@@ -20,7 +20,7 @@ export interface FeeQuotes {
 
 /** Atomic units a byte at the lowest level, and each level's multiple of that. */
 const USUAL_RATE = 20_000;
-const LEVEL_FACTORS = [1, 4, 16, 200];
+const LEVEL_FACTORS = [1, 4, 16, 200] as const;
 
 /** Monero's rates only fall as blocks grow, so the margin is for rounding alone. */
 const MARGIN = 1.25;
@@ -34,10 +34,9 @@ export function feeFor({ fee, feePerInput }: FeeQuote, inputs: number): bigint {
   return BigInt(fee) + BigInt(feePerInput) * BigInt(inputs - 1);
 }
 
-/** What the same transaction would cost at the dearest level that wallets choose by themselves. */
-export function atMostNormal(fee: bigint, level: FeeLevel): bigint {
-  const [normal = 1, factor = 1] = [LEVEL_FACTORS[1], LEVEL_FACTORS[level - 1]];
-  return factor > normal ? (fee * BigInt(normal)) / BigInt(factor) : fee;
+/** Of the dearest level that wallets choose by themselves. */
+export function normalFeeRate(usualRate = USUAL_RATE): number {
+  return usualRate * LEVEL_FACTORS[1];
 }
 
 export function needsSecondLook(fee: bigint, amount: bigint): boolean {

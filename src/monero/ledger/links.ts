@@ -1,7 +1,7 @@
 import { type AtomicText, atomicText } from '../amount';
 import { confirmationsOf, UNLOCK_CONFIRMATIONS } from '../chain';
 import type { ChainTransaction, WalletFacts } from './facts';
-import { amountOf } from './Payment';
+import { amountOf, withoutClaimFee } from './Payment';
 import { doubtOf, isOpen, type TrackedPayment } from './paymentState';
 
 type LinkState =
@@ -21,8 +21,11 @@ export type PaymentLink = LinkState & {
   height: number | null;
   /** Up to ten. */
   confirmations: number;
-  /** Without the prepaid claim fee, unless the link was found from the seed. */
   amount: AtomicText;
+  /** Its coin holds this beside the amount. */
+  claimFee: AtomicText;
+  /** Its funding is in no block and in no pool, and History has the ways out. */
+  doubt?: 'checking' | 'cancelling';
   memo: string;
   createdAt: number;
   reclaimWanted: boolean;
@@ -52,24 +55,28 @@ export function linksOf(
   );
 
   const fundings = new Map<string, Funding>();
-  for (const { txid, height, timestamp, link } of seen) {
-    if (link) fundings.set(txid, { ...link, txid, height, createdAt: timestamp * 1000 });
+  for (const { txid, height, timestamp, link, claimFee } of seen) {
+    if (!link) continue;
+    const held = BigInt(link.amount);
+    const amount = withoutClaimFee(held, claimFee);
+    fundings.set(txid, { ...link, txid, height, held, amount, createdAt: timestamp * 1000 });
   }
   for (const { payment, state } of payments) {
     const { id: txid, intent, createdAt, attempts } = payment;
     if (intent.kind !== 'link' || intent.linkId === undefined) continue;
-    const amount = atomicText(amountOf(attempts[0]) - BigInt(intent.claimFee ?? 0));
+    const held = amountOf(attempts[0]);
+    const amount = withoutClaimFee(held, intent.claimFee);
     const found = fundings.get(txid) ?? { id: intent.linkId, txid, height: null };
-    fundings.set(txid, { ...found, amount, createdAt, isVoid: state.status === 'notPaid' });
+    fundings.set(txid, { ...found, held, amount, createdAt, status: state.status });
   }
 
-  function stateOf({ id, keyImage, isVoid }: Funding, confirmations: number): LinkState {
+  function stateOf({ id, keyImage, status }: Funding, confirmations: number): LinkState {
     const spender = spenders.get(keyImage);
     if (spender) {
       const state = spender.coins.length > 0 ? 'reclaimed' : 'claimed';
       return { state, spentBy: { txid: spender.txid, height: spender.height } };
     }
-    if (isVoid) return { state: 'unfunded', spentBy: null };
+    if (status === 'notPaid') return { state: 'unfunded', spentBy: null };
     const reclaim = reclaims.get(id);
     if (reclaim) return { state: doubtOf(reclaim) ? 'reclaimUnsure' : 'reclaiming', spentBy: null };
     return { state: confirmations < UNLOCK_CONFIRMATIONS ? 'funding' : 'ready', spentBy: null };
@@ -77,7 +84,7 @@ export function linksOf(
 
   return [...fundings.values()]
     .map((funding) => {
-      const { id, txid, height } = funding;
+      const { id, txid, height, held, status } = funding;
       const {
         memo = '',
         reclaimWanted = false,
@@ -85,7 +92,9 @@ export function linksOf(
       } = notes[txid] ?? {};
       const confirmations = Math.min(confirmationsOf(height, head.height), UNLOCK_CONFIRMATIONS);
       const facts = { id, txid, height, confirmations, amount, memo, createdAt, reclaimWanted };
-      return { ...facts, ...stateOf(funding, confirmations) };
+      const claimFee = atomicText(held - BigInt(amount));
+      const doubt = status === 'checking' || status === 'cancelling' ? status : undefined;
+      return { ...facts, claimFee, doubt, ...stateOf(funding, confirmations) };
     })
     .sort((first, second) => second.createdAt - first.createdAt);
 }
@@ -93,5 +102,6 @@ export function linksOf(
 interface Funding extends Pick<PaymentLink, 'id' | 'txid' | 'height' | 'amount' | 'createdAt'> {
   /** Of the link's own coin, once the funding has been seen. */
   keyImage?: string;
-  isVoid?: boolean;
+  held: bigint;
+  status?: TrackedPayment['state']['status'];
 }

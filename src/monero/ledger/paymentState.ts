@@ -69,7 +69,9 @@ export function inputsOf({ spends = [], linkSpends = [] }: ChainTransaction): st
 export function missingInputs(payment: Payment, attempt: Attempt, chain: ChainIndex): Input[] {
   if (isOutgoing(payment)) return attempt.inputs.filter((input) => !chain.coinFor(input));
   const isReclaim = payment.intent.kind === 'reclaim';
-  return attempt.inputs.filter(({ keyImage }) => isReclaim && !chain.linkCoins.has(keyImage));
+  // Nor does it see what else was paid to the address of its own link.
+  const hasFunding = attempt.inputs.some(({ keyImage }) => chain.linkCoins.has(keyImage));
+  return isReclaim && !hasFunding ? attempt.inputs : [];
 }
 
 export function trackPayments(facts: WalletFacts, chain = indexChain(facts)): TrackedPayment[] {

@@ -8,10 +8,12 @@ import {
   type Attempt,
   isOutgoing,
   isToItself,
+  linkAmountOf,
   paidBy,
   payingAttempt,
   type PaymentKind,
   type Recipient,
+  withoutClaimFee,
 } from './Payment';
 import {
   type NotPaidCause,
@@ -28,6 +30,8 @@ export interface HistoryRow extends Pick<ChainTransaction, 'txid' | 'height' | '
   kind: PaymentKind | 'cancel' | 'move';
   status: PaymentState['status'];
   amount: AtomicText;
+  /** Of a link's funding or sweep. The rest of `amount` is the claim fee, or what is left of it. */
+  linkAmount?: AtomicText;
   /** Zero where someone else paid it. */
   fee: AtomicText;
   /** The signed change to the balance, fee included. */
@@ -50,6 +54,11 @@ export function costsOnlyFee({ kind }: Pick<HistoryRow, 'kind'>): boolean {
   return kind === 'cancel' || kind === 'move';
 }
 
+/** The figure that a row leads with. */
+export function shownAmountOf(row: HistoryRow): AtomicText {
+  return costsOnlyFee(row) ? row.fee : (row.linkAmount ?? row.amount);
+}
+
 export function chainRow(transaction: ChainTransaction, note: Note = {}): HistoryRow {
   const { txid, height, unlockTime, timestamp, spends } = transaction;
   const effect = effectOf(transaction);
@@ -66,6 +75,7 @@ export function chainRow(transaction: ChainTransaction, note: Note = {}): Histor
     kind: kindOf(transaction, note, isOut && effect === -fee),
     status: height === null ? 'pending' : 'confirmed',
     amount: atomicText(isOut ? (paid > 0n ? paid : 0n) : effect),
+    linkAmount: note.link?.amount ?? linkAmountIn(transaction, effect),
     fee: atomicText(fee),
     effect: atomicText(effect),
     time: timestamp * 1000,
@@ -76,6 +86,10 @@ export function chainRow(transaction: ChainTransaction, note: Note = {}): Histor
   };
 }
 
+function linkAmountIn({ link, claimFee, fee }: ChainTransaction, effect: bigint) {
+  return claimFee && withoutClaimFee(link ? BigInt(link.amount) : effect + BigInt(fee), claimFee);
+}
+
 function kindOf({ link, linkSpends }: ChainTransaction, { kind }: Note, paysNobodyElse: boolean) {
   if (kind === 'cancel') return kind;
   if (paysNobodyElse) return 'move';
@@ -83,14 +97,24 @@ function kindOf({ link, linkSpends }: ChainTransaction, { kind }: Note, paysNobo
 }
 
 /** What Confirm notes of an attempt. The payment has it too, should that note be lost. */
-export function noteOfAttempt({ payment, memo }: Omit<TrackedPayment, 'state'>, attempt: Attempt) {
+export function noteOfAttempt(
+  { payment, memo }: Omit<TrackedPayment, 'state'>,
+  attempt: Attempt,
+): Note {
   const { kind, targetWalletId: otherWalletId } = payment.intent;
   const { cancels, recipients } = attempt;
-  return (cancels ? { kind: 'cancel', memo } : { kind, memo, recipients, otherWalletId }) as Note;
+  if (cancels) return { kind: 'cancel', memo };
+  const amount = linkAmountOf(payment.intent, attempt);
+  const link = amount && { link: { amount, createdAt: payment.createdAt } };
+  return { kind, memo, recipients, otherWalletId, ...link };
 }
 
 /** The rows of a payment that no block holds. `counted` is what the balance takes as done. */
-function paymentRows(tracked: TrackedPayment, counted: Map<string, ChainTransaction>) {
+function paymentRows(
+  tracked: TrackedPayment,
+  counted: Map<string, ChainTransaction>,
+  notes: Notes,
+) {
   const { payment, state } = tracked;
   const rowOf = (attempt: Attempt): HistoryRow => {
     const note = noteOfAttempt(tracked, attempt);
@@ -105,6 +129,7 @@ function paymentRows(tracked: TrackedPayment, counted: Map<string, ChainTransact
       amount: attempt.cancels ? '0' : atomicText(paidBy(attempt)),
       fee: isOutgoing(payment) ? attempt.fee : '0',
       time: payment.createdAt,
+      recipients: notes[attempt.txid]?.recipients ?? row.recipients,
       payment: { id: payment.id, walletId: payment.intent.walletId },
       waysOut: waysOut(tracked),
       cause: state.status === 'notPaid' ? state.cause : undefined,
@@ -137,7 +162,7 @@ export function unminedRows(
   notes: Notes,
 ): HistoryRow[] {
   const counted = new Map(unmined.map((transaction) => [transaction.txid, transaction]));
-  const rows = payments.flatMap((tracked) => paymentRows(tracked, counted));
+  const rows = payments.flatMap((tracked) => paymentRows(tracked, counted, notes));
   for (const { txid } of rows) counted.delete(txid);
   return [
     ...rows,

@@ -1,5 +1,6 @@
 // Someone who saw a payment fail will try again from Send, and other coins would then pay twice.
 import { confirmationsOf, DEEPEST_REORG, UNLOCK_CONFIRMATIONS } from '../chain';
+import { dnsNameOf } from '../openAlias/alias';
 import { WalletError } from '../WalletError';
 import type { ChainTransaction } from './facts';
 import { isOutgoing, isToItself, keyImagesOf, payingAttempt, type PaymentIntent } from './Payment';
@@ -45,7 +46,9 @@ function earlierPayments(views: readonly WalletView[], intent: Intent): Earlier[
         intent.recipients
           .filter(
             ({ address, alias }) =>
-              isSameTransfer || address === then.address || (!!alias && alias === then.alias),
+              isSameTransfer ||
+              address === then.address ||
+              (!!alias && dnsNameOf(alias) === dnsNameOf(then.alias ?? '')),
           )
           .map((now) => !payment.intent.series && isAboutTheSame(then, now)),
       );

@@ -1,10 +1,13 @@
+import { type AtomicText, atomicText } from '../amount';
+import { normalFeeRate } from '../ledger/fees';
+
 /** A claim has one input and two outputs, which weigh about 1,540. */
 const CLAIM_WEIGHT = 1600n;
 
-/** The step from Monero's lowest fee rate to the one that wallets choose when blocks are full. */
-const RATE_MARGIN = 4n;
-
-/** What a sender prepays, from the fee rate of the funding. The recipient keeps what is left of it. */
-export function claimFeeFor(fee: bigint, weight: number): bigint {
-  return (fee / BigInt(weight)) * CLAIM_WEIGHT * RATE_MARGIN;
+/**
+ * What a sender prepays: a claim at the dearest level that wallets choose by themselves. It is the
+ * same for every link, so the recipient and a restored wallet can tell it from the link's amount.
+ */
+export function claimFeeAt(usualRate?: number): AtomicText {
+  return atomicText(CLAIM_WEIGHT * BigInt(normalFeeRate(usualRate)));
 }

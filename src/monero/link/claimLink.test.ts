@@ -39,9 +39,22 @@ test.each([
   HOSTED.replace('#', '/?utm_source=chat#'),
   `\u200e${URL.slice(0, 30)}\u200b${URL.slice(30)}`,
   `${URL.slice(0, 30)}\r\n${URL.slice(30)}`,
+  `${HOSTED.slice(0, 40)}…\n${HOSTED}`,
+  `pay.example/claim\nhttps://pay.example/claim\n${HOSTED}`,
+  `> I sent you Monero\n> ${URL.slice(0, 30)}\n> ${URL.slice(30)}\n> bye`,
+  `>> ${URL.slice(0, 30)}\r\n> > ${URL.slice(30)}`,
+  HOSTED.replace('#', '\n#'),
+  HOSTED.replace('claim', 'cl\naim'),
+  `${URL} or ${HOSTED}`,
+  `the code is ${CODE}, have fun`,
 ])('what a chat adds does no harm: %j', (text) => {
   expect(isClaimLink(text)).toBe(true);
   expect(parseClaimLink(text)).toEqual(LINK);
+});
+
+test('J8: of two links, neither is dropped', () => {
+  const other = formatClaimLink({ ...LINK, secret: 'ab'.repeat(16) }, { scheme: 'tacit' });
+  expect(() => parseClaimLink(`${URL}\n${other}`)).toThrow('linkSeveral');
 });
 
 test('the code alone is enough', () => {

@@ -25,8 +25,10 @@ const START_STEP = 100;
 const SEARCH_BLOCKS = START_STEP + 720;
 
 const LINK = /(?:tacit:\/*|https?:\/\/[^\s/]+\/)claim\/?(?![\w/-])(?:\?[^\s#]*)?(?:#|%23)?/i;
-/** 25 bytes in base 32. Mail programs may have wrapped the line. */
-const CODE = /^(?:\s*[a-z2-7]){40}(?![a-z\d])/i;
+/** 25 bytes in base 32 that start a word, perhaps on wrapped lines. Versions up to 7 start with "a". */
+const CODE = /(?:^|%23|[^a-z\d])(?=(a(?:\s*[a-z2-7]){39})(?![a-z\d]))/gi;
+/** How a mail's reply starts each line. */
+const QUOTING = /^[ \t>]+/gm;
 
 export function startHeightFor(fundingHeight: number): number {
   return fundingHeight - (fundingHeight % START_STEP);
@@ -52,23 +54,17 @@ export function formatClaimLink(
 /** True for a damaged link too, so that it is reported as one. */
 export function isClaimLink(text: string): boolean {
   const tidied = tidy(text.slice(0, MAX_TEXT_LENGTH));
-  return !/^monero:/i.test(tidied) && LINK.test(tidied);
+  return !/^monero:/i.test(tidied) && (LINK.test(tidied) || bodiesIn(tidied).length > 0);
 }
 
-/** Takes the link with any text around it, or its code alone. */
+/** Finds the code in any text by its checksum, so a preview or a cut copy beside it does no harm. */
 export function parseClaimLink(text: string): ClaimLink {
   if (text.length > MAX_TEXT_LENGTH) throw new WalletError('linkInvalid');
   const tidied = tidy(text);
   if (tidied === '') throw new WalletError('linkMissing');
-  const link = LINK.exec(tidied);
-  const code = CODE.exec(link ? tidied.slice(link.index + link[0].length) : tidied)?.[0];
-  if (!code) throw new WalletError('linkInvalid');
-
-  const bytes = base32nopad.decode(code.replace(/\s/g, '').toUpperCase());
-  const body = bytes.slice(0, -CHECKSUM_BYTES);
-  if (bytesToHex(checksumOf(body)) !== bytesToHex(bytes.slice(-CHECKSUM_BYTES))) {
-    throw new WalletError('linkInvalid');
-  }
+  const [body, second] = bodiesIn(tidied);
+  if (!body) throw new WalletError('linkInvalid');
+  if (second) throw new WalletError('linkSeveral');
   if (body[0] !== VERSION) throw new WalletError('linkTooNew');
   return {
     secret: bytesToHex(body.slice(SECRET_OFFSET)),
@@ -76,10 +72,22 @@ export function parseClaimLink(text: string): ClaimLink {
   };
 }
 
+/** Of the codes whose checksum holds, each once. */
+function bodiesIn(text: string): Uint8Array[] {
+  const codes = [...text.matchAll(CODE)].map(([, code = '']) =>
+    code.replace(/\s/g, '').toUpperCase(),
+  );
+  return [...new Set(codes)].flatMap((code) => {
+    const bytes = base32nopad.decode(code);
+    const body = bytes.slice(0, -CHECKSUM_BYTES);
+    return bytesToHex(checksumOf(body)) === bytesToHex(bytes.slice(-CHECKSUM_BYTES)) ? [body] : [];
+  });
+}
+
 function checksumOf(body: Uint8Array): Uint8Array {
   return sha256(body).slice(0, CHECKSUM_BYTES);
 }
 
 function tidy(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '').trim();
+  return text.replace(INVISIBLE_MARKS, '').replace(QUOTING, '').trim();
 }

@@ -15,6 +15,7 @@ export function looksLikeAlias(input: string): boolean {
 
 export function parseAlias(input: string): Alias {
   const text = clean(input).replace(/\.$/, '');
+  if (/\s/.test(text)) throw new WalletError('nameMalformed');
   // Letters of other scripts can imitate another's name.
   if (/[^\x00-\x7f]/.test(text)) throw new WalletError('nameNotAscii');
   const labels = text.replace('@', '.').split('.');
@@ -27,7 +28,8 @@ export function parseAlias(input: string): Alias {
   return text as Alias;
 }
 
-export function dnsNameOf(alias: Alias): string {
+/** Also what tells two spellings of one name, so compare names by it. It leaves an address as it is. */
+export function dnsNameOf(alias: string): string {
   return alias.replace('@', '.');
 }
 

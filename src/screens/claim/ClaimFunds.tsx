@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppDispatch, useAppSelector, useServices } from '../../hooks/store';
 import { useReviewAction } from '../../hooks/payment/useReviewAction';
 import { useFormat } from '../../hooks/useFormat';
 import type { AtomicText } from '../../monero/amount';
+import { withoutClaimFee } from '../../monero/ledger/Payment';
+import { claimFeeAt } from '../../monero/link/claimFee';
 import { prepareClaim } from '../../store/links/claimLink';
 import type { Claim } from '../../store/links/linksSlice';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
@@ -13,14 +15,13 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { IconBadge } from '../../components/Icon/Icon';
 import { Column } from '../../components/Layout/Layout';
-import { LongScanNotice } from '../../components/LongScanNotice/LongScanNotice';
+import { LinkScan } from '../../components/LinkScan/LinkScan';
 import { OptionPicker } from '../../components/OptionPicker/OptionPicker';
 import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { SyncBar } from '../../components/SyncBar/SyncBar';
 import { Text } from '../../components/Text/Text';
 import type { ClaimFrame } from './ClaimFrame';
-import { LinkScanBar } from './LinkScanBar';
 import { NoFunds } from './NoFunds';
 
 interface ClaimFundsProps {
@@ -29,31 +30,38 @@ interface ClaimFundsProps {
   activeId: string;
 }
 
-export function ClaimFunds({ frame, claim: { id, finding }, activeId }: ClaimFundsProps) {
+export function ClaimFunds({ frame, claim: { finding }, activeId }: ClaimFundsProps) {
+  // Kept here, so that the choice outlasts a finding that comes and goes.
+  const [walletId, setWalletId] = useState(activeId);
   if (finding === null) {
     return (
       <Screen {...frame}>
         <Card>
-          <LinkScanBar />
+          <LinkScan />
         </Card>
-        <LongScanNotice walletId={id} />
       </Screen>
     );
   }
   if ('problem' in finding) return <NoFunds frame={frame} problem={finding.problem} />;
-  return <Claimable frame={frame} amount={finding.amount} activeId={activeId} />;
+  return (
+    <Claimable frame={frame} held={finding.amount} walletId={walletId} onChoose={setWalletId} />
+  );
 }
 
-function Claimable({
-  frame,
-  amount,
-  activeId,
-}: Omit<ClaimFundsProps, 'claim'> & { amount: AtomicText }) {
+interface ClaimableProps {
+  frame: ClaimFrame;
+  held: AtomicText;
+  walletId: string;
+  onChoose: (walletId: string) => void;
+}
+
+function Claimable({ frame, held, walletId, onChoose }: ClaimableProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
   const wallets = useAppSelector(selectWallets);
-  const [walletId, setWalletId] = useState(activeId);
+  const claimFee = claimFeeAt(useServices().config.usualFeeRate);
+  const amount = withoutClaimFee(BigInt(held), claimFee);
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
   const claiming = useReviewAction();
 
@@ -78,7 +86,9 @@ function Claimable({
           {format.xmr(amount)}
         </Text>
         <Text variant="caption" color="muted" align="center">
-          {t('claim.beforeFee')}
+          {amount === held
+            ? t('claim.beforeFee')
+            : t('claim.prepaid', { fee: format.xmr(claimFee) })}
         </Text>
       </Column>
       <OptionPicker
@@ -86,7 +96,7 @@ function Claimable({
         label={t('claim.destination')}
         options={wallets.map(({ id, name }) => ({ value: id, label: name }))}
         value={walletId}
-        onChange={setWalletId}
+        onChange={onChoose}
       />
       {!isSynced && (
         <Card>

@@ -17,7 +17,7 @@ export function NoFunds({ frame, problem }: { frame: ClaimFrame; problem: Proble
   const dispatch = useAppDispatch();
   const retry = useAction();
 
-  if (problem.code === 'linkUsed' || problem.code === 'linkInvalid') {
+  if (['linkUsed', 'linkUsedByYou', 'linkInvalid'].includes(problem.code)) {
     const another = <Button label={t('claim.another')} onPress={() => dispatch(closeClaim())} />;
     return (
       <Screen {...frame} footer={another}>

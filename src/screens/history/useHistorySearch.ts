@@ -3,9 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { filterHistory, type HistoryFilter } from '../../store/history/filterHistory';
 import { selectSubaddresses } from '../../store/receive/receiveSelectors';
 import { useAppSelector } from '../../hooks/store';
-import { useCounterparty } from '../../hooks/useCounterparty';
 import { useLedgerReading } from '../../hooks/useLedgerReading';
 import { FIRST_ROWS, readHistory } from '../../store/history/readHistory';
+import { useRowWords } from './useRowWords';
 
 const TYPING_PAUSE_MS = 150;
 
@@ -20,7 +20,7 @@ export function useHistorySearch(walletId: string, { text, direction }: HistoryF
   // A search of the first rows alone would say that nothing matches.
   const isReady = !isFiltered || extent === Infinity;
   const subaddresses = useAppSelector((state) => selectSubaddresses(state, walletId));
-  const nameOf = useCounterparty();
+  const rowWords = useRowWords();
   const [searched, setSearched] = useState(text);
   const search = useMemo(() => debounce(setSearched, TYPING_PAUSE_MS), []);
 
@@ -32,9 +32,9 @@ export function useHistorySearch(walletId: string, { text, direction }: HistoryF
   const matches = useMemo(
     () =>
       isReady && rows
-        ? filterHistory(rows, { text: searched, direction }, subaddresses, nameOf)
+        ? filterHistory(rows, { text: searched, direction }, subaddresses, rowWords)
         : undefined,
-    [isReady, rows, searched, direction, subaddresses, nameOf],
+    [isReady, rows, searched, direction, subaddresses, rowWords],
   );
   return {
     matches,

@@ -9,6 +9,7 @@ import { Column } from '../../components/Layout/Layout';
 import { LinkNotices } from './LinkNotices';
 import { LossNotices } from './LossNotices';
 import { NodeSign } from './NodeSign';
+import { OpenLinks } from './OpenLinks';
 import { PriceRow } from './PriceRow';
 import { ScanStartNotice } from './ScanStartNotice';
 import { Screen } from '../../components/Screen/Screen';
@@ -46,6 +47,7 @@ export function HomeScreen() {
       <LinkNotices walletId={id} />
       <ScanStartNotice walletId={id} />
       <BackupReminder />
+      <OpenLinks walletId={id} />
       <RecentActivity walletId={id} />
       <BalanceChart walletId={id} />
       <PriceRow />

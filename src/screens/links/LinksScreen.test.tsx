@@ -1,13 +1,16 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { PIN, renderApp, startTestApp, type TestApp } from '../../../tests/support/renderApp';
+import { enterPin, press } from '../../../tests/support/screenActions';
 import { xmr } from '../../../tests/support/xmr';
 import { parseClaimLink } from '../../monero/link/claimLink';
 import { selectLinks, selectOpenLinkCount } from '../../store/links/linkSelectors';
 import { prepareLink } from '../../store/links/prepareLink';
 import { confirmPayment } from '../../store/payments/confirmPayment';
 import { prepareCancel } from '../../store/payments/waysOut';
+import { preferencesChanged } from '../../store/preferences/preferencesSlice';
+import { lockApp } from '../../store/security/keys';
 import { submitPin } from '../../store/security/unlock';
 
 async function confirm({ store }: TestApp) {
@@ -94,4 +97,83 @@ test('a link whose funding is cancelled is no longer open', async () => {
   await renderApp(app, '/links');
   expect(await screen.findByText('Not funded')).toBeOnTheScreen();
   expect(selectOpenLinkCount(app.store.getState(), walletId)).toBe(0);
+});
+
+async function readyLink() {
+  const { app, walletId } = await fundLink(xmr(0.05), xmr(1));
+  await confirm(app);
+  app.node.mine(10);
+  await app.sync();
+  return { app, walletId };
+}
+
+test('J1, J6, J16: Home says what links hold, and a row leads to its link, under one amount', async () => {
+  const { app } = await readyLink();
+  await renderApp(app, '/');
+  expect(await screen.findByRole('button', { name: /In unclaimed links/ })).toHaveTextContent(
+    /0\.05 XMR/,
+  );
+  await press(/^Link.*−0\.05 XMR/);
+  const prepaid = within(await screen.findByLabelText('Prepaid claim fee'));
+  expect(prepaid.getByText('0.000128 XMR')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('To')).toBeNull();
+
+  await act(async () => app.store.dispatch(preferencesChanged({ hideBalance: true })));
+  expect(screen.queryAllByText(/XMR/)).toEqual([]);
+  await press(/^Show link/);
+  expect(await screen.findByRole('button', { name: 'Reclaim' })).toBeOnTheScreen();
+});
+
+test('J5: a funding that the node refuses reads "Checking", and leads to the ways out', async () => {
+  const { app } = await fundLink(xmr(0.05), xmr(1));
+  app.node.refusal = 'invalid';
+  await confirm(app);
+  await renderApp(app, '/links');
+  expect(await screen.findByText('Checking')).toBeOnTheScreen();
+  await press('Show payment');
+  expect(await screen.findByRole('button', { name: /Cancel payment/ })).toBeOnTheScreen();
+});
+
+test('a code shows only after the PIN and with capture blocked, and not again after a lock', async () => {
+  const { app } = await readyLink();
+  const { screenGuard } = app.services;
+  const code = () =>
+    screen.queryByLabelText('QR code of this link', { includeHiddenElements: true });
+  await renderApp(app, '/links');
+  await press('Share');
+  await press('Show QR code');
+  await press('4');
+  expect(code()).toBeNull();
+
+  jest.spyOn(screenGuard, 'blockCapture').mockRejectedValueOnce(new Error('refused'));
+  await act(() => app.store.dispatch(submitPin(PIN)));
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(code()).toBeNull();
+  await press('Try again');
+  await waitFor(() => expect(code()).not.toBeNull());
+
+  await act(() => app.store.dispatch(lockApp()));
+  await enterPin();
+  await screen.findByRole('button', { name: 'Show QR code' });
+  expect(code()).toBeNull();
+});
+
+test("a reclaim's scan outlasts a lock, and ends when Links is left", async () => {
+  const { app } = await readyLink();
+  const guests = () => Object.keys(app.store.getState().sync.guests);
+  await renderApp(app, '/links');
+  const gate = Promise.withResolvers<void>();
+  app.node.scanGate = gate.promise;
+  await press('Reclaim');
+  await waitFor(() => expect(guests()).toHaveLength(1));
+  expect(screen.getByText('Looking for the money')).toBeOnTheScreen();
+  const deleted = jest.spyOn(app.services.engine, 'deleteWallet');
+  await act(() => app.store.dispatch(lockApp()));
+  await enterPin();
+  await press('Reclaim');
+  await screen.findByText('Looking for the money');
+  expect(deleted).not.toHaveBeenCalled();
+  await press('Back');
+  await waitFor(() => expect(guests()).toEqual([]));
+  gate.resolve();
 });

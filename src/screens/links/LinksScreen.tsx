@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -19,6 +20,9 @@ export function LinksScreen() {
   const { space } = useTheme();
   const wallet = useActiveWallet();
   const links = useAppSelector((state) => selectLinks(state, wallet.id));
+  // A transaction leads here for its own link.
+  const { txid: asked } = useLocalSearchParams<{ txid?: string }>();
+  const shown = asked ? links.filter(({ txid }) => txid === asked) : links;
   const [sharedId, setSharedId] = useState<string | null>(null);
 
   return (
@@ -29,10 +33,19 @@ export function LinksScreen() {
     >
       <NodeBanner walletId={wallet.id} />
       <FlatList
-        data={links}
+        data={shown}
         keyExtractor={({ txid }) => txid}
         contentContainerStyle={{ gap: space.sm }}
         renderItem={({ item }) => <LinkCard link={item} onShare={() => setSharedId(item.id)} />}
+        ListFooterComponent={
+          shown.length < links.length ? (
+            <Button
+              variant="text"
+              label={t('links.all')}
+              onPress={() => router.setParams({ txid: '' })}
+            />
+          ) : undefined
+        }
         ListEmptyComponent={
           <EmptyState icon="link" title={t('links.emptyTitle')} message={t('links.empty')} />
         }

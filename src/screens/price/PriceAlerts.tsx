@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector, useServices } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
+import { useNotificationsDenied } from '../../hooks/useNotificationsDenied';
 import { formatPrice } from '../../i18n/formatFiat';
-import { checkPermission } from '../../store/prices/addAlert';
 import { selectAlerts } from '../../store/prices/priceSelectors';
 import { alertDeleted, type PriceAlert } from '../../store/prices/pricesSlice';
 import { CardGroup } from '../../components/Card/Card';
@@ -21,9 +21,7 @@ export function PriceAlerts() {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const alerts = useAppSelector(selectAlerts);
-  const isMuted = useAppSelector((state) => state.prices.notificationsDenied);
-  const presence = useAppSelector((state) => state.security.presence);
-  useEffect(() => void dispatch(checkPermission()), [dispatch, presence]);
+  const isMuted = useNotificationsDenied();
 
   const deletedAt = useRef(-Infinity);
   function remove({ id }: PriceAlert) {

@@ -1,67 +1,86 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import {
+  convertEntry,
+  entryOf,
+  knownAmount,
+  NO_AMOUNT,
+  readAmount,
+} from '../../hooks/payment/AmountEntry';
+import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import type { Request } from './useReceiving';
-import { atomicText } from '../../monero/amount';
-import { parseAmount } from '../../monero/amountInput';
 import { MAX_LABEL_LENGTH } from '../../monero/ledger/addressBook';
+import type { RequestFields } from '../../store/receive/requests';
 import { problemOf } from '../../utils/problemOf';
+import { AmountInput } from '../../components/AmountInput/AmountInput';
 import { Button } from '../../components/Button/Button';
 import { useUnsaved } from '../../components/FormSheet/FormSheet';
-import { FieldUnit, TextField } from '../../components/TextField/TextField';
+import { Notice } from '../../components/Notice/Notice';
+import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
+import { ProseField } from '../../components/ProseField/ProseField';
 
-export function RequestForm({
-  request,
-  onDone,
-}: {
-  request?: Request;
-  onDone: (request?: Request) => void;
-}) {
+interface RequestFormProps {
+  request?: RequestFields;
+  /** Part of it has been paid, so it can only be removed. */
+  isFixed: boolean;
+  /** Null removes it. A rejection keeps the form open. */
+  onDone: (request: RequestFields | null) => Promise<unknown>;
+}
+
+export function RequestForm({ request, isFixed, onDone }: RequestFormProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const readAmount = (text: string) =>
-    text.trim() === '' ? null : atomicText(parseAmount(text, format.decimalMark));
+  const mark = format.decimalMark;
+  const { run, busy, problem } = useAction();
 
   const form = useFormik({
     initialValues: {
-      amount: request?.amount ? format.amount(request.amount) : '',
+      entry: request?.amount
+        ? convertEntry(entryOf(request.amount, mark), request.rate, mark)
+        : NO_AMOUNT,
       description: request?.description ?? '',
     },
-    validate(values) {
-      const problem = problemOf(() => readAmount(values.amount));
-      return problem && { amount: format.problem(problem) };
-    },
-    onSubmit(values) {
-      const [amount, description] = [readAmount(values.amount), values.description.trim()];
-      onDone(amount || description ? { amount, description } : undefined);
+    onSubmit({ entry, description }) {
+      if (fault) return;
+      const amount = knownAmount(entry, mark);
+      const rate = amount ? entry.rate : undefined;
+      return run(() => onDone(amount || description.trim() ? { amount, description, rate } : null));
     },
   });
-
+  const { entry, description } = form.values;
+  const fault = entry.text.trim() === '' ? undefined : problemOf(() => readAmount(entry, mark));
   useUnsaved(form.dirty);
 
   return (
     <>
-      <TextField
-        label={t('payment.amount')}
-        inputMode="decimal"
-        placeholder="0"
-        value={form.values.amount}
-        error={form.submitCount > 0 ? form.errors.amount : undefined}
-        onChangeText={form.handleChange('amount')}
-        action={<FieldUnit>XMR</FieldUnit>}
-      />
-      <TextField
-        label={t('receive.label')}
-        hint={t('receive.requestLabelHint')}
-        placeholder={t('common.optional')}
-        autoCapitalize="sentences"
-        maxLength={MAX_LABEL_LENGTH}
-        value={form.values.description}
-        onChangeText={form.handleChange('description')}
-      />
-      <Button label={t('common.done')} onPress={form.submitForm} />
+      {isFixed ? (
+        <Notice message={t('receive.requestFixed')} />
+      ) : (
+        <>
+          <AmountInput
+            label={t('payment.amount')}
+            stored={entry}
+            error={form.submitCount > 0 && fault ? format.problem(fault) : undefined}
+            onChange={(changed) => form.setFieldValue('entry', changed)}
+          />
+          <ProseField
+            label={t('receive.label')}
+            hint={t('receive.requestLabelHint')}
+            placeholder={t('common.optional')}
+            maxLength={MAX_LABEL_LENGTH}
+            value={description}
+            onChangeText={form.handleChange('description')}
+          />
+          <Button label={t('common.done')} busy={busy} onPress={form.submitForm} />
+        </>
+      )}
+      {problem && <ProblemNotice problem={problem} />}
       {request && (
-        <Button variant="text" label={t('receive.removeRequest')} onPress={() => onDone()} />
+        <Button
+          variant="text"
+          label={t('receive.removeRequest')}
+          onPress={() => run(() => onDone(null))}
+        />
       )}
     </>
   );

@@ -15,7 +15,9 @@ import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { TextSheet } from '../../components/TextSheet/TextSheet';
+import { RequestRow } from './RequestRow';
 import { useReceivingAccount } from './useReceiving';
+import { useRequests } from './useRequests';
 
 export function SubaddressesScreen() {
   const { t } = useTranslation();
@@ -27,11 +29,38 @@ export function SubaddressesScreen() {
     selectReceivingSubaddresses(state, walletId, account),
   );
   const [edited, setEdited] = useState<Subaddress>();
+  const standingOf = useRequests(walletId, subaddresses);
+
+  function renderRow(item: Subaddress) {
+    const { index, label, address, used } = item;
+    const standing = standingOf(item);
+    const controls = {
+      action: (
+        <IconButton
+          icon="edit"
+          label={t('receive.editLabel', { index })}
+          onPress={() => setEdited(item)}
+        />
+      ),
+      onPress: () => router.dismissTo({ pathname: ROUTES.receive, params: { account, index } }),
+    };
+    if (standing) return <RequestRow subaddress={item} standing={standing} {...controls} />;
+    return (
+      <Row
+        title={label || t('receive.subaddress', { index })}
+        caption={shorten(address)}
+        value={t(used ? 'receive.used' : 'receive.unused')}
+        valueColor={used ? 'muted' : 'success'}
+        {...controls}
+      />
+    );
+  }
 
   return (
     <Screen title={t('receive.subaddresses')} scroll={false}>
       <FlatList
         data={subaddresses}
+        extraData={standingOf}
         keyExtractor={({ address }) => address}
         showsVerticalScrollIndicator={false}
         windowSize={7}
@@ -41,24 +70,7 @@ export function SubaddressesScreen() {
             {t('receive.whySubaddresses')}
           </Text>
         }
-        renderItem={({ item }) => (
-          <Row
-            title={item.label || t('receive.subaddress', { index: item.index })}
-            caption={shorten(item.address)}
-            value={t(item.used ? 'receive.used' : 'receive.unused')}
-            valueColor={item.used ? 'muted' : 'success'}
-            action={
-              <IconButton
-                icon="edit"
-                label={t('receive.editLabel', { index: item.index })}
-                onPress={() => setEdited(item)}
-              />
-            }
-            onPress={() =>
-              router.dismissTo({ pathname: ROUTES.receive, params: { account, index: item.index } })
-            }
-          />
-        )}
+        renderItem={({ item }) => renderRow(item)}
       />
       {edited && (
         <TextSheet

@@ -1,18 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { AtomicText } from '../../monero/amount';
+import { useEffect, useEffectEvent } from 'react';
+import { isFree } from '../../monero/ledger/addressBook';
 import { selectAccounts } from '../../store/ledger/ledgerSelectors';
 import {
   selectCurrentSubaddress,
   selectReceivingSubaddresses,
 } from '../../store/receive/receiveSelectors';
+import { type RequestFields, setRequest } from '../../store/receive/requests';
 import { newSubaddress } from '../../store/receive/subaddresses';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/store';
-
-export interface Request {
-  amount: AtomicText | null;
-  description: string;
-}
 
 /** The account that the route names, if the wallet has it, and else the first. */
 export function useReceivingAccount(walletId: string) {
@@ -21,7 +17,7 @@ export function useReceivingAccount(walletId: string) {
   return { accounts, account: accounts.find((it) => `${it}` === asked) ?? 0 };
 }
 
-/** The subaddress on show, which is the one picked from the list or else the newest unused one. */
+/** The subaddress on show, which is the one picked from the list or else the newest free one. */
 export function useReceiving(walletId: string, onPaid: (index: number) => void) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -33,17 +29,15 @@ export function useReceiving(walletId: string, onPaid: (index: number) => void) 
         ({ index }) => `${index}` === picked,
       ) ?? selectCurrentSubaddress(state, walletId, account),
   );
-  // A request belongs to one address, and does not pass to the next payer's.
-  const [requests, setRequests] = useState<Record<string, Request | undefined>>({});
 
-  const awaitedIndex = subaddress?.used === false ? subaddress.index : undefined;
+  const awaitedIndex = subaddress && isFree(subaddress) ? subaddress.index : undefined;
   const reportPaid = useEffectEvent(onPaid);
   useEffect(
     () => () => {
       const awaited = selectReceivingSubaddresses(store.getState(), walletId, account).find(
         ({ index }) => index === awaitedIndex,
       );
-      if (awaited?.used) reportPaid(awaited.index);
+      if (awaited?.used && !awaited.request) reportPaid(awaited.index);
     },
     [account, awaitedIndex, store, walletId],
   );
@@ -52,9 +46,14 @@ export function useReceiving(walletId: string, onPaid: (index: number) => void) 
     account,
     accounts,
     subaddress,
-    request: subaddress && requests[subaddress.address],
-    setRequest: (request?: Request) =>
-      setRequests(subaddress ? { [subaddress.address]: request } : {}),
+    /** Keeps the request's address on show, also once it is paid. */
+    async setRequest(fields: RequestFields | null) {
+      if (!subaddress) return;
+      // At once, or the next address would show for a moment when the request takes this one.
+      router.setParams({ index: subaddress.index });
+      const index = await dispatch(setRequest(walletId, subaddress, fields));
+      router.setParams({ index: fields ? index : '' });
+    },
     async addSubaddress() {
       await dispatch(newSubaddress(walletId, account));
       if (picked) router.setParams({ index: '' });

@@ -7,6 +7,7 @@ import { useSourceNames } from '../../hooks/useSourceNames';
 import { selectAccounts } from '../../store/ledger/ledgerSelectors';
 import { type PreparedPayment, transactionsOf } from '../../store/payments/paymentsSlice';
 import { selectWallet } from '../../store/wallets/walletSelectors';
+import { ClaimFeeDetail } from '../../components/ClaimFeeDetail/ClaimFeeDetail';
 import { Detail, DetailList } from '../../components/DetailList/DetailList';
 import { Column } from '../../components/Layout/Layout';
 import { Text } from '../../components/Text/Text';
@@ -36,7 +37,7 @@ export function ReviewFigures({
   const [accountName, targetAccountName] = [useAccountName(walletId), useAccountName(targetId)];
   const { namesOf } = useSourceNames(walletId);
 
-  const { amount, fee, claimFee, total, comesIn, isMove, transactions, inputs, parts, joins } =
+  const { amount, fee, moved, total, comesIn, isMove, transactions, inputs, parts, joins } =
     figures;
   const worth = inFiat(amount);
   const accounts = [...new Set(transactionsOf(prepared).map((it) => it.intent.account))];
@@ -92,11 +93,15 @@ export function ReviewFigures({
           <Detail label={t('options.arrivesAs')} value={t('coins.count', { count: parts })} />
         )}
         {intent.memo !== '' && <Detail label={t('payment.memo')} value={intent.memo} />}
-        {claimFee > 0n && <Detail label={t('review.claimFee')} value={format.xmr(claimFee)} />}
+        {!!moved && <ClaimFeeDetail amount={amount} moved={comesIn ? moved + fee : moved} />}
         {(level > 1 || intent.level) && (
           <Detail label={t('fees.title')} value={t(`fees.level.${level}`)} />
         )}
         <Detail label={t('review.fee')} value={format.xmr(fee)} />
+        {!!moved && comesIn && <ClaimFeeDetail isSweep amount={amount} moved={moved} />}
+        {!!moved && comesIn && (
+          <Detail strong label={t('links.youGet')} value={format.xmr(moved)} />
+        )}
         {!comesIn && <Detail strong label={t('review.total')} value={format.xmr(total)} />}
         {stays.length > 0 && <StaysDetail stays={stays} />}
       </DetailList>

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/store';
 import { useConfirmPayment } from './useConfirmPayment';
 import { describeProblem } from '../../i18n/describeProblem';
 import { toProblem } from '../../monero/WalletError';
 import { needsSecondLook } from '../../monero/ledger/fees';
 import { isOutgoing, isToItself } from '../../monero/ledger/Payment';
+import { doubtOf } from '../../monero/ledger/paymentState';
+import { selectPayment } from '../../store/ledger/ledgerSelectors';
 import { reviewClosed, selectReview } from '../../store/payments/paymentsSlice';
 import { Button } from '../../components/Button/Button';
 import { Sheet } from '../../components/Sheet/Sheet';
@@ -19,6 +21,7 @@ import { ReviewRemarks } from './ReviewRemarks';
 export function ReviewSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const confirmPayment = useConfirmPayment();
   const review = useAppSelector(selectReview);
   const [acceptedFeeOf, setAcceptedFeeOf] = useState<number>();
@@ -39,6 +42,11 @@ export function ReviewSheet() {
     ? t('review.sendingPart', { number: progress.done + 1, total: progress.count })
     : t('review.sending');
 
+  function hasLostLink() {
+    const state = selectPayment(store.getState(), prepared.attempt.txid)?.state;
+    return state && doubtOf(state)?.code === 'linkUsed';
+  }
+
   async function confirm() {
     try {
       const outcome = await confirmPayment(prepared.intent);
@@ -46,7 +54,7 @@ export function ReviewSheet() {
       if (kind === 'cancel') showToast(t('review.cancelling'), 'info');
       else if (outcome === 'sent') showToast(t(sent));
       else if (outcome === 'partly') showToast(t('review.partly'), 'warning');
-      else showToast(t('review.checking'), 'warning');
+      else showToast(t(hasLostLink() ? 'errors.linkUsed' : 'review.checking'), 'warning');
     } catch (error) {
       showToast(describeProblem(toProblem(error)), 'danger');
     }

@@ -1,5 +1,11 @@
 import { sumAtomic } from '../../monero/amount';
-import { amountOf, isOutgoing, isToItself, paidBy } from '../../monero/ledger/Payment';
+import {
+  amountOf,
+  isOutgoing,
+  isToItself,
+  linkAmountOf,
+  paidBy,
+} from '../../monero/ledger/Payment';
 import { type PreparedPayment, transactionsOf } from '../../store/payments/paymentsSlice';
 
 export type Figures = ReturnType<typeof figuresOf>;
@@ -11,14 +17,15 @@ export function figuresOf(prepared: PreparedPayment) {
   const attempts = all.map((it) => it.attempt);
   const recipients = attempts.flatMap((it) => it.recipients);
   const fee = sumAtomic(attempts.map((it) => it.fee));
-  const claimFee = BigInt(intent.claimFee ?? 0);
+  const linkAmount = linkAmountOf(intent, attempt);
   const staysHere = amountOf({ recipients: recipients.filter(({ isOwn }) => isOwn) });
   const comesBack = sumAtomic(attempts.flatMap(({ coins }) => coins.map(({ amount }) => amount)));
   const comesIn = attempt.cancels || !isOutgoing({ intent });
   return {
-    amount: paidBy({ recipients }) - claimFee,
+    amount: linkAmount ? BigInt(linkAmount) : paidBy({ recipients }),
     fee,
-    claimFee,
+    /** With the claim fee of a link, or what is left of it. */
+    moved: linkAmount && amountOf({ recipients }),
     total: amountOf({ recipients }) - staysHere + fee,
     change: isOutgoing({ intent }) ? comesBack - staysHere : 0n,
     comesIn,

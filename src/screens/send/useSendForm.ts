@@ -99,7 +99,7 @@ export function useSendForm(walletId: string) {
     },
     leaveRecipient(position: number) {
       const recipient = payees[position]?.recipient ?? '';
-      if (needsSpreading(recipient)) takeRecipient(position, recipient);
+      if (needsSpreading(recipient) || isClaimLink(recipient)) takeRecipient(position, recipient);
       else form.touch('recipient', position, recipient !== '');
     },
     /** Shows what a typed request asks for before anything is prepared from it. */

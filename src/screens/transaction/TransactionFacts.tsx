@@ -13,6 +13,7 @@ import { selectSubaddresses } from '../../store/receive/receiveSelectors';
 import { selectHead } from '../../store/ledger/ledgerSelectors';
 import { AddressText } from '../../components/AddressText/AddressText';
 import { Button } from '../../components/Button/Button';
+import { ClaimFeeDetail } from '../../components/ClaimFeeDetail/ClaimFeeDetail';
 import { CopyButton } from '../../components/CopyButton/CopyButton';
 import { Detail, DetailList } from '../../components/DetailList/DetailList';
 import { Text } from '../../components/Text/Text';
@@ -35,8 +36,9 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
   const { placeOf } = useSourceNames(walletId);
   const contactNameOf = useAppSelector(selectContactNameOf);
   const dayValue = useDayValue(row);
-  const mask = useAmountMask();
   const isNotPaid = row.status === 'notPaid';
+  // A link's address is not to be paid again: it is swept only once.
+  const recipients = row.kind === 'link' ? [] : row.recipients;
 
   return (
     <>
@@ -53,6 +55,17 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
         )}
         {row.height !== null && (
           <Detail label={t('transaction.block')} value={format.integer(row.height)} />
+        )}
+        {!!row.linkAmount && !isNotPaid && (
+          <ClaimFeeDetail
+            amount={BigInt(row.linkAmount)}
+            moved={BigInt(row.amount)}
+            isSweep={row.direction === 'in'}
+            mask={mask}
+          />
+        )}
+        {!!row.linkAmount && !isNotPaid && row.direction === 'in' && (
+          <Detail label={t('links.youGet')} value={mask(format.xmr(row.amount))} />
         )}
         {row.fee !== '0' && !isNotPaid && (
           <Detail label={t('review.fee')} value={mask(format.xmr(row.fee))} />
@@ -72,18 +85,18 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
         </Detail>
       </DetailList>
       <DetailList>
-        {row.recipients.map(({ address, alias, amount }, position) => (
-          <Detail key={position} label={t('review.to')} action={<CopyButton text={address} />}>
-            {row.recipients.length > 1 && !!contactNameOf({ address, alias }) && (
-              <Text variant="captionBold">{contactNameOf({ address, alias })}</Text>
-            )}
-            {!!alias && <Text variant="captionBold">{alias}</Text>}
-            <AddressText value={address} />
-            {(row.kind === 'move' || row.recipients.length > 1) && (
-              <Text variant="captionBold">{mask(format.xmr(amount))}</Text>
-            )}
-          </Detail>
-        ))}
+        {recipients.map(
+          ({ address, alias, name = contactNameOf({ address, alias }), amount }, position) => (
+            <Detail key={position} label={t('review.to')} action={<CopyButton text={address} />}>
+              {recipients.length > 1 && !!name && <Text variant="captionBold">{name}</Text>}
+              {!!alias && <Text variant="captionBold">{alias}</Text>}
+              <AddressText value={address} />
+              {(row.kind === 'move' || recipients.length > 1) && (
+                <Text variant="captionBold">{mask(format.xmr(amount))}</Text>
+              )}
+            </Detail>
+          ),
+        )}
         {paid.map(({ account, index, address, label }) => (
           <Detail
             key={address}

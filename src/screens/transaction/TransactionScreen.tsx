@@ -13,6 +13,7 @@ import { ProblemNotice } from '../../components/ProblemNotice/ProblemNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { Text } from '../../components/Text/Text';
+import { LinkRow } from './LinkRow';
 import { ShareProof } from './ShareProof';
 import { TransactionFacts } from './TransactionFacts';
 import { TransactionKey } from './TransactionKey';
@@ -65,6 +66,7 @@ function Transaction({ walletId, row }: { walletId: string; row: HistoryRow }) {
       {row.cause && (
         <Notice message={t(isSweep ? 'errors.linkUsed' : `transaction.${row.cause}`)} />
       )}
+      <LinkRow walletId={walletId} txid={row.txid} />
       <TransactionFacts walletId={walletId} row={row} />
       {row.kind === 'normal' && hasProof && <ShareProof walletId={walletId} row={row} />}
       {row.direction === 'out' && hasProof && (

@@ -14,8 +14,6 @@ export interface LinkCalls {
     /** In hex. */
     secret: string;
     height: number;
-    /** The wallet that funded it. It spares the scan of the blocks that it has seen. */
-    madeBy?: { walletId: string; linkId: string };
   }): Promise<void>;
 
   /**

@@ -45,13 +45,24 @@ export const deviceNotifier: Notifier = {
   hideScan: () => hideScan().catch(ignoreRefusal),
 };
 
-async function showAlert(notification: Parameters<Notifier['notify']>[0]): Promise<void> {
+async function showAlert({ id, title, body, topic = 'alerts' }: Parameters<Notifier['notify']>[0]) {
   const channelId = await notifee.createChannel({
-    id: 'alerts',
-    name: i18n.t('notifications.alerts'),
+    id: topic,
+    name: i18n.t(`notifications.${topic}`),
     vibration: false,
   });
-  await notifee.displayNotification({ ...notification, android: { ...LOOK, channelId } });
+  await notifee.displayNotification({
+    id,
+    title: asText(title),
+    body: asText(body),
+    android: { ...LOOK, channelId },
+  });
+}
+
+/** On Android the library reads every text as HTML. */
+function asText(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 }
 
 async function showScan({ percent, asService }: Parameters<Notifier['showScan']>[0]) {

@@ -5,6 +5,7 @@ import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncRound';
 import type { AppThunk } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { selectMayPoll } from '../sync/backgroundSelectors';
+import { announcePayments } from './announcePayments';
 
 /**
  * One run of the periodic task, in a cold process or a live one. It needs the sync key alone: what the
@@ -33,6 +34,7 @@ export const runBackgroundSync =
       await dispatch(stopScans());
       await services.notifier.hideScan();
     }
+    await dispatch(announcePayments());
     await dispatch(saveSettings());
     return succeeded;
   };

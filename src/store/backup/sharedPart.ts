@@ -3,7 +3,7 @@
 import type { SharedPart } from '../../monero/backup/contents';
 import { isNewer } from '../../monero/editTime';
 import { ANY_CERTIFICATE } from '../../services/engine/networkCalls';
-import { type Contact, contactNamer } from '../contacts/Contact';
+import { type Contact, contactNamer, payeeKey } from '../contacts/Contact';
 import { selectContacts } from '../contacts/contactsSlice';
 import { changeContacts } from '../contacts/manageContacts';
 import { openLogin, sealLogin } from '../network/applyNetwork';
@@ -67,7 +67,7 @@ function mergeContacts(ours: readonly Contact[], theirs: Contact[], deletions: I
   const living = newestBy([...ours, ...theirs], ({ id }) => id).filter(
     ({ id, editedAt }) => !isDeleted(deletions, id, editedAt),
   );
-  const merged = newestBy(living, ({ destination }) => destination);
+  const merged = newestBy(living, payeeKey);
   const own = new Set(ours);
   const distinctName = contactNamer(merged.filter((contact) => own.has(contact)));
   return merged.map((it) => (own.has(it) ? it : { ...it, name: distinctName(it.name) }));

@@ -1,9 +1,9 @@
 import type { Address } from '../../monero/address';
-import { looksLikeAlias, parseAlias, type Alias } from '../../monero/openAlias/alias';
+import { dnsNameOf, looksLikeAlias, parseAlias, type Alias } from '../../monero/openAlias/alias';
 import { parsePaymentRequest } from '../../monero/uri';
 import { WalletError } from '../../monero/WalletError';
 import { createNamer } from '../../utils/createNamer';
-import { foldText } from '../history/filterHistory';
+import { foldText } from '../history/searchText';
 
 export const CONTACT_NAME_LIMIT = 60;
 
@@ -44,9 +44,19 @@ export const contactNamer = (others: readonly Contact[]) =>
     foldText,
   );
 
+/** `pay@a.example` and `pay.a.example` are one payee. */
+export const payeeKey = ({ destination }: Pick<Contact, 'destination'>) => dnsNameOf(destination);
+
+/** Returns the look-up of a payee's name among these contacts. */
+export function nameFinder(contacts: readonly Contact[]) {
+  const names = new Map(contacts.map((contact) => [payeeKey(contact), contact.name]));
+  return ({ address = '', alias = '' }: { address?: string; alias?: string }) =>
+    names.get(dnsNameOf(alias)) ?? names.get(address);
+}
+
 export function parseDestination(text: string, others: readonly Contact[]): Address | Alias {
   const destination = looksLikeAlias(text) ? parseAlias(text) : parsePaymentRequest(text).address;
-  const twin = others.find((other) => other.destination === destination);
+  const twin = others.find((other) => payeeKey(other) === payeeKey({ destination }));
   if (twin) throw new WalletError('contactExists', { name: twin.name });
   return destination;
 }

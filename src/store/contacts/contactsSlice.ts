@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
-import type { Contact } from './Contact';
+import { type Contact, nameFinder } from './Contact';
 
 const collator = new Intl.Collator();
 
@@ -27,10 +27,4 @@ export const { contactsChanged, contactsListed } = contactsSlice.actions;
 export const selectContacts = (state: RootState) => state.contacts.list;
 
 /** Gives the look-up of a contact's name for a payment or a history row. */
-export const selectContactNameOf = createSelector([selectContacts], (contacts) => {
-  const names = new Map<string | undefined, string>(
-    contacts.map(({ destination, name }) => [destination, name]),
-  );
-  return (payee: { address?: string; alias?: string }) =>
-    names.get(payee.alias) ?? names.get(payee.address);
-});
+export const selectContactNameOf = createSelector([selectContacts], nameFinder);

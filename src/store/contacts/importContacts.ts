@@ -3,7 +3,13 @@ import { MEGABYTE } from '../../services/files/Files';
 import { shorten } from '../../utils/shorten';
 import { withoutLeaving } from '../security/leaving';
 import type { AppThunk } from '../types';
-import { type Contact, CONTACT_NAME_LIMIT, type ContactFields, contactNamer } from './Contact';
+import {
+  type Contact,
+  CONTACT_NAME_LIMIT,
+  type ContactFields,
+  contactNamer,
+  payeeKey,
+} from './Contact';
 import { readContactsCsv, writeContactsCsv } from './contactsCsv';
 import { selectContacts } from './contactsSlice';
 import { changeContacts, newContact } from './manageContacts';
@@ -42,11 +48,11 @@ export const addContacts =
     const added: Contact[] = [];
     await dispatch(
       changeContacts((contacts) => {
-        const saved = new Set(contacts.map(({ destination }) => destination));
+        const saved = new Set(contacts.map(payeeKey));
         const distinctName = contactNamer(contacts);
         for (const contact of sound) {
-          if (saved.has(contact.destination)) continue;
-          saved.add(contact.destination);
+          if (saved.has(payeeKey(contact))) continue;
+          saved.add(payeeKey(contact));
           added.push({ ...contact, name: distinctName(contact.name) });
         }
         return [...contacts, ...added];

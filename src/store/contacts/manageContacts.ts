@@ -10,6 +10,7 @@ import type { AppThunk, StartListening } from '../types';
 import { walletDeleted } from '../wallets/walletsSlice';
 import { type Contact, type ContactFields, parseContactName, parseDestination } from './Contact';
 import { contactsChanged, contactsListed, selectContacts } from './contactsSlice';
+import { keepNames } from './keepNames';
 
 const CONTACTS = COLLECTIONS.contacts;
 
@@ -50,6 +51,8 @@ export const changeContacts =
           .map(({ id }) => removeRecord(CONTACTS, NO_WALLET, id)),
       ];
       if (changes.length === 0) return;
+      const unchanged = new Set(after);
+      await dispatch(keepNames(before.filter((contact) => !unchanged.has(contact))));
       await services.records.write(changes);
       dispatch(contactsChanged(after));
     });

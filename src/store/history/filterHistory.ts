@@ -1,61 +1,52 @@
-import { INVISIBLE_MARKS } from '../../monero/invisibleMarks';
 import { indexKey } from '../../monero/ledger/addressBook';
 import type { Subaddress } from '../../monero/ledger/facts';
-import type { HistoryRow } from '../../monero/ledger/rows';
+import { type HistoryRow, shownAmountOf } from '../../monero/ledger/rows';
+import { readSearch, type Search } from './searchText';
 
 export interface HistoryFilter {
   text: string;
   direction: HistoryRow['direction'] | 'all';
 }
 
-/** Any short word occurs by chance inside some id or address, so those need this much to match. */
-const SHORTEST_ID_PART = 6;
-
-/** Case, accents and invisible marks make no difference to a search. */
-export function foldText(text: string): string {
-  const lowerCase = text.toLowerCase();
-  if (/^[ -~]*$/.test(lowerCase)) return lowerCase;
-  return lowerCase
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(INVISIBLE_MARKS, '');
+/** What only the screen knows of a row. */
+interface RowWords {
+  /** A contact's or a wallet's. */
+  nameOf?: (row: HistoryRow) => string | undefined;
+  /** Gives the test of a row's title, status and date. */
+  testFor?: (search: Search) => (row: HistoryRow) => boolean;
 }
 
 /**
- * Keeps the rows whose memo or name holds every word of the text, or whose transaction id, recipient
- * or receiving subaddress holds the text. `nameOf` adds a contact's or wallet's name to a row's words.
+ * Keeps the rows whose memo or name holds every word of the text, whose transaction id, recipient or
+ * receiving subaddress holds the text, or that show it as an amount.
  */
 export function filterHistory(
   rows: readonly HistoryRow[],
   { text, direction }: HistoryFilter,
   subaddresses: readonly Subaddress[],
-  nameOf: (row: HistoryRow) => string | undefined = () => undefined,
+  { nameOf, testFor }: RowWords = {},
 ): HistoryRow[] {
   const inDirection = rows.filter((row) => direction === 'all' || row.direction === direction);
-  const words = foldText(text).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return inDirection;
+  const search = readSearch(text);
+  if (search.isEmpty) return inDirection;
 
-  // Addresses are shown in groups, and may be copied with their spaces.
-  const idPart = words.join('');
-  const matchesId = (id: string | undefined) =>
-    idPart.length >= SHORTEST_ID_PART && id !== undefined && id.toLowerCase().includes(idPart);
-  const matchesWords = (written: string) => {
-    const folded = foldText(written);
-    return words.every((word) => folded.includes(word));
-  };
+  const { inWords, inId, amounts } = search;
+  const isShown = testFor?.(search);
   const matchingSubaddresses = new Set(
-    subaddresses
-      .filter(({ address, label }) => matchesId(address) || matchesWords(label))
-      .map(indexKey),
+    subaddresses.filter(({ address, label }) => inId(address) || inWords(label)).map(indexKey),
   );
+  const hasAmount = (row: HistoryRow) =>
+    [shownAmountOf(row), row.amount, row.fee].some((amount) => amounts.has(amount));
 
   return inDirection.filter(
     (row) =>
-      matchesWords(
-        `${row.memo} ${row.recipients.map(({ alias }) => alias ?? '').join(' ')} ${nameOf(row) ?? ''}`,
+      inWords(
+        `${row.memo} ${row.recipients.map(({ alias }) => alias ?? '').join(' ')} ${nameOf?.(row) ?? ''}`,
       ) ||
-      matchesId(row.txid) ||
-      row.recipients.some(({ address }) => matchesId(address)) ||
-      row.subaddresses.some((paid) => matchingSubaddresses.has(indexKey(paid))),
+      inId(row.txid) ||
+      (amounts.size > 0 && hasAmount(row)) ||
+      row.recipients.some(({ address, amount }) => inId(address) || amounts.has(amount)) ||
+      row.subaddresses.some((paid) => matchingSubaddresses.has(indexKey(paid))) ||
+      isShown?.(row),
   );
 }

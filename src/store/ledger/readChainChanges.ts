@@ -1,6 +1,7 @@
 import { entriesAfter, type SubaddressEntry } from '../../monero/ledger/addressBook';
 import type { ChangeSet } from '../../monero/ledger/changes';
-import type { Subaddress, WalletFacts } from '../../monero/ledger/facts';
+import type { ChainTransaction, Subaddress, WalletFacts } from '../../monero/ledger/facts';
+import { claimFeeAt } from '../../monero/link/claimFee';
 import { WalletError } from '../../monero/WalletError';
 import type { Services } from '../../services/Services';
 
@@ -25,8 +26,12 @@ export async function readChainChanges(
   // A rescan or a rebuild shows nothing until it has caught up with what the user has seen.
   if (!atTip && changes.height < facts.head.height) return null;
   const entries = entriesAfter(facts, [...changes.added, ...changes.pool]);
+  const claimFee = claimFeeAt(services.config.usualFeeRate);
+  const withClaimFee = (it: ChainTransaction) =>
+    it.link || it.linkSpends ? { ...it, claimFee } : it;
+  const [added, pool] = [changes.added.map(withClaimFee), changes.pool.map(withClaimFee)];
   return {
-    chain: { ...changes, atTip, staleAt },
+    chain: { ...changes, added, pool, atTip, staleAt },
     subaddresses: await withAddresses(services, walletId, entries),
   };
 }

@@ -1,5 +1,6 @@
+import { sumAtomic } from '../../monero/amount';
 import { isOutstanding } from '../../monero/ledger/links';
-import { selectView, selectViews } from '../ledger/ledgerSelectors';
+import { selectPayment, selectView, selectViews } from '../ledger/ledgerSelectors';
 import type { RootState } from '../types';
 
 /** Newest first. */
@@ -15,6 +16,23 @@ export function selectLink(state: RootState, linkId: string) {
 
 export const selectOpenLinkCount = (state: RootState, walletId: string) =>
   selectLinks(state, walletId).filter(isOutstanding).length;
+
+/** A link that is being reclaimed is left out, since the balance shows it as on its way. */
+export const selectAmountInLinks = (state: RootState, walletId: string) =>
+  sumAtomic(
+    selectLinks(state, walletId)
+      .filter((link) => isOutstanding(link) && link.state !== 'reclaiming')
+      .map(({ amount }) => amount),
+  );
+
+/** The link that a transaction funds or takes back. */
+export const selectLinkOfRow = (state: RootState, walletId: string, txid: string) =>
+  selectLinks(state, walletId).find(
+    (link) =>
+      link.txid === txid ||
+      link.spentBy?.txid === txid ||
+      link.id === selectPayment(state, txid)?.payment.intent.linkId,
+  );
 
 /** A link that the user asked back too early, and that can now be spent. */
 export const selectDueReclaim = (state: RootState, walletId: string) =>

@@ -3,13 +3,12 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { type Atomic, sumAtomic } from '../../monero/amount';
 import { confirmationsOf } from '../../monero/chain';
-import { type OwnedCoin, unspentCoins } from '../../monero/ledger/coins';
+import { isFarOff, type OwnedCoin, unspentCoins } from '../../monero/ledger/coins';
 import type { ChainChanges } from '../../monero/ledger/facts';
 import { keyImagesOf, newestAttempt, type PaymentIntent } from '../../monero/ledger/Payment';
 import { isUnseen } from '../../monero/ledger/paymentState';
 import { type ClaimLink, searchEndOf } from '../../monero/link/claimLink';
 import { hasCode, WalletError } from '../../monero/WalletError';
-import type { LinkCalls } from '../../services/engine/linkCalls';
 import { selectPayments } from '../ledger/ledgerSelectors';
 import type { PreparedPayment } from '../payments/paymentsSlice';
 import { buildFrom, signPayment } from '../payments/signPayment';
@@ -28,8 +27,6 @@ interface LinkFunds {
   height: number;
 }
 
-type LinkMaker = Parameters<LinkCalls['openLink']>[0]['madeBy'];
-
 /** The engine's id for a link's wallet. It gives nothing of the secret away. */
 export function linkWalletIdOf({ secret }: ClaimLink): string {
   return `link-${bytesToHex(sha256(hexToBytes(secret)).slice(0, 16))}`;
@@ -44,15 +41,18 @@ export const closeLinkWallet =
     return engine.deleteWallet({ walletId }).catch(() => undefined);
   };
 
-/** What a link can give now. Rejects with `linkInvalid`, `linkNotReady` or `linkUsed`. */
+/**
+ * All that a link's address holds, also of later payments to it, which only a scan from its start can
+ * see. Rejects with `linkInvalid`, `linkNotReady`, or `linkUsed` and the `txid` that emptied it.
+ */
 export const scanLink =
-  (link: ClaimLink, madeBy?: LinkMaker): AppThunk<Promise<LinkFunds>> =>
+  (link: ClaimLink): AppThunk<Promise<LinkFunds>> =>
   async (dispatch, getState, { engine, clock }) => {
     const walletId = linkWalletIdOf(link);
     const { secret, startHeight } = link;
     if (startHeight >= (await dispatch(reachNode())).height) throw new WalletError('linkInvalid');
     if (!selectKeysOpen(getState())) throw new WalletError('walletLocked');
-    await engine.openLink({ walletId, secret, height: startHeight, madeBy });
+    await engine.openLink({ walletId, secret, height: startHeight });
 
     const read = async () => {
       const found = await engine.readChanges({ walletId });
@@ -75,11 +75,16 @@ export const scanLink =
         scanGuest(walletId, (await engine.readChanges({ walletId })).height),
       );
       await Promise.race([scanned, foundDead]);
-      const { added, height } = await read();
-      const coins = unspentCoins(added, { height, asOf: clock.now() }).filter(
-        (it) => it.unlockHeight <= height,
+      const { added, pool, height } = await read();
+      const present = { height, asOf: clock.now() };
+      const coins = unspentCoins([...added, ...pool], present).filter(
+        ({ unlockHeight }) => !isFarOff(unlockHeight, present),
       );
-      if (coins.length === 0) throw notReady(confirmationsOf(added[0]?.height ?? null, height));
+      // A coin that the sweep left behind would stay there for good.
+      const locked = coins.filter(({ unlockHeight }) => unlockHeight > height).at(-1);
+      if (locked || coins.length === 0) {
+        throw notReady(confirmationsOf(locked?.height ?? null, height));
+      }
       return { amount: sumAtomic(coins.map(({ amount }) => amount)), coins, height };
     } catch (error) {
       if (hasCode(error, 'linkInvalid', 'linkUsed')) await dispatch(closeLinkWallet(walletId));
@@ -92,7 +97,10 @@ export const scanLink =
 
 function refuseDeadLink(link: ClaimLink, { added, pool, height }: ChainChanges): void {
   const all = [...added, ...pool];
-  if (all.some(({ spends }) => spends)) throw new WalletError('linkUsed');
+  const sweep = all.filter(({ spends }) => spends).at(-1);
+  if (sweep && unspentCoins(all, { height, asOf: null }).length === 0) {
+    throw new WalletError('linkUsed', { txid: sweep.txid });
+  }
   if (all.length === 0 && height > searchEndOf(link)) throw new WalletError('linkInvalid');
 }
 
@@ -100,13 +108,12 @@ function refuseDeadLink(link: ClaimLink, { added, pool, height }: ChainChanges):
 export const signSweep =
   (
     link: ClaimLink,
-    intent: Pick<PaymentIntent, 'kind' | 'walletId' | 'memo' | 'linkId'>,
+    intent: Pick<PaymentIntent, 'kind' | 'walletId' | 'memo' | 'linkId' | 'claimFee'>,
   ): AppThunk<Promise<PreparedPayment>> =>
   async (dispatch, getState, { engine }) => {
-    const { walletId, linkId } = intent;
-    const madeBy = linkId === undefined ? undefined : { walletId, linkId };
+    const { walletId } = intent;
     const sourceWalletId = linkWalletIdOf(link);
-    const { coins, height } = await dispatch(scanLink(link, madeBy));
+    const { coins, height } = await dispatch(scanLink(link));
     const sign = async (sweep: PaymentIntent, from: OwnedCoin[]) => {
       const built = await dispatch(buildFrom(sweep, from)).catch((error: unknown) => {
         throw hasCode(error, 'notEnoughFunds') ? new WalletError('linkTooSmall') : error;
@@ -142,7 +149,7 @@ export const signSweep =
       keyImages: keyImagesOf(prepared.attempt),
     });
     // A rival's claim may be in a block that came while this one was built.
-    if (watching.height > height) await dispatch(scanLink(link, madeBy));
+    if (watching.height > height) await dispatch(scanLink(link));
     return prepared;
   };
 

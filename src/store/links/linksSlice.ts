@@ -9,7 +9,7 @@ export interface Claim {
   id: string;
   /** It was opened before there was a wallet, so Home goes on with it. */
   awaitsWallet: boolean;
-  /** Null until the chain has been searched. */
+  /** Null until the chain has been searched. The amount is all that the link holds. */
   finding: { amount: AtomicText } | { problem: Problem } | null;
 }
 

@@ -1,8 +1,6 @@
 import { parseAddress } from '../../monero/address';
 import { atomicText, sumAtomic } from '../../monero/amount';
-import { atMostNormal } from '../../monero/ledger/fees';
-import type { PaymentIntent } from '../../monero/ledger/Payment';
-import { claimFeeFor } from '../../monero/link/claimFee';
+import { claimFeeAt } from '../../monero/link/claimFee';
 import { WalletError } from '../../monero/WalletError';
 import { type PaymentFields, reviewPayment } from '../payments/preparePayment';
 import { buildPayment } from '../payments/buildPayment';
@@ -22,38 +20,22 @@ export const prepareLink =
       }),
     );
 
-/**
- * A link's address comes from the inputs that pay it, and its claim fee from their fee rate. This
- * payment to the wallet itself finds both, and is never signed.
- */
+/** A link's address comes from the inputs that pay it. This payment to itself finds them, unsigned. */
 const buildTrial =
   ({ amount, ...fields }: PaymentFields): AppThunk<Promise<BuiltPayment>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { config }) => {
     const address = selectWallet(getState(), fields.walletId)?.address;
     if (!address) throw new WalletError('walletNotOpen');
+    const claimFee = claimFeeAt(config.usualFeeRate);
+    const held = amount === 'max' ? amount : atomicText(sumAtomic([amount, claimFee]));
     const trial = await dispatch(
-      buildPayment({ ...fields, kind: 'link', recipients: [{ address, amount }] }),
+      buildPayment({ ...fields, kind: 'link', recipients: [{ address, amount: held }] }),
     );
-
-    const [fee, change] = [BigInt(trial.transaction.fee), BigInt(trial.transaction.change)];
-    const claimFee = claimFeeFor(
-      atMostNormal(fee, trial.transaction.level),
-      trial.transaction.weight,
-    );
-    const intent: PaymentIntent = {
-      ...trial.intent,
-      recipients: [
-        { address, amount: amount === 'max' ? amount : atomicText(BigInt(amount) + claimFee) },
-      ],
-      claimFee: atomicText(claimFee),
-    };
-    if (amount === 'max' && sumAtomic(trial.inputs.map((it) => it.amount)) - fee <= claimFee) {
+    const available = sumAtomic(trial.inputs.map((it) => it.amount));
+    if (available <= sumAtomic([trial.transaction.fee, claimFee])) {
       throw new WalletError('notEnoughFunds');
     }
-    const inputsSuffice = amount === 'max' || change >= claimFee + fee;
-    return inputsSuffice
-      ? { ...trial, intent }
-      : dispatch(buildPayment({ ...intent, account: fields.account, coins: fields.coins }));
+    return { ...trial, intent: { ...trial.intent, claimFee } };
   };
 
 const buildFunding =

@@ -1,5 +1,8 @@
+import { addListener } from '@reduxjs/toolkit';
+
 import { WalletError } from '../../monero/WalletError';
 import { changeLedger } from '../ledger/changeLedger';
+import { reviewClosed, selectReview } from '../payments/paymentsSlice';
 import { reviewPayment } from '../payments/preparePayment';
 import type { AppThunk } from '../types';
 import { readClaimLink } from './shareLink';
@@ -24,15 +27,27 @@ export const reclaimLink =
     if (!link) throw new WalletError('linkInvalid');
     if (link.state === 'funding') return dispatch(setReclaimWanted(linkId, true));
 
-    const { walletId, memo } = link;
+    const { walletId, memo, claimFee } = link;
     return dispatch(
       reviewPayment(async () => {
         const key = await dispatch(readClaimLink(linkId));
-        try {
-          return await dispatch(signSweep(key, { kind: 'reclaim', walletId, memo, linkId }));
-        } finally {
-          await dispatch(closeLinkWallet(linkWalletIdOf(key)));
-        }
+        const close = () => dispatch(closeLinkWallet(linkWalletIdOf(key)));
+        // The scan of an old link is a large download. It ends when the user leaves, and after a
+        // lock or a fault the next try goes on from where it is.
+        dispatch(
+          addListener({
+            predicate: () => selectReview(getState())?.step !== 'preparing',
+            effect(action, { unsubscribe }) {
+              unsubscribe();
+              if (reviewClosed.match(action)) void close();
+            },
+          }),
+        );
+        const sweep = await dispatch(
+          signSweep(key, { kind: 'reclaim', walletId, memo, linkId, claimFee }),
+        );
+        await close();
+        return sweep;
       }),
     );
   };

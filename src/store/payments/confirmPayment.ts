@@ -1,4 +1,5 @@
 import { confirmationChanges } from '../../monero/ledger/confirm';
+import { isOutgoing } from '../../monero/ledger/Payment';
 import { doubtOf, notInDoubt } from '../../monero/ledger/paymentState';
 import { toProblem, WalletError } from '../../monero/WalletError';
 import { putRecord } from '../../services/records/Records';
@@ -68,7 +69,9 @@ const send =
     const { replaces, attempt } = prepared;
     await dispatch(broadcastPayment(replaces ?? attempt.txid, { isFirst: replaces === undefined }));
     const stored = selectPayment(getState(), attempt.txid);
-    if (stored?.state.status === 'notPaid') throw notInDoubt(stored.state);
+    if (stored?.state.status === 'notPaid') {
+      throw isOutgoing(prepared) ? notInDoubt(stored.state) : new WalletError('linkUsed');
+    }
     return stored && doubtOf(stored.state) ? 'checking' : 'sent';
   };
 

@@ -1,5 +1,6 @@
 import type { AtomicText } from '../../monero/amount';
 import type { Order } from '../../monero/ledger/purse';
+import { selectContactNameOf } from '../contacts/contactsSlice';
 import type { AppThunk } from '../types';
 import { buildPayment } from './buildPayment';
 import {
@@ -38,9 +39,9 @@ export const reviewPayment =
 
 export const preparePayment =
   (order: Omit<PaymentFields, 'amount'> & Pick<Order, 'recipients'>): AppThunk<Promise<void>> =>
-  (dispatch) =>
-    dispatch(
-      reviewPayment(async () =>
-        dispatch(signPayment(await dispatch(buildPayment({ ...order, kind: 'normal' })))),
-      ),
-    );
+  (dispatch, getState) => {
+    const nameOf = selectContactNameOf(getState());
+    const recipients = order.recipients.map((it) => ({ ...it, name: nameOf(it) }));
+    const building = buildPayment({ ...order, recipients, kind: 'normal' });
+    return dispatch(reviewPayment(async () => dispatch(signPayment(await dispatch(building)))));
+  };
