@@ -16,24 +16,12 @@ import {
   reviewPayment,
   shown,
 } from './support/payments';
-import type { Phone } from './support/Phone';
 
 const lock = (page: Page) => button(page, 'Forgot PIN?');
 const approval = (page: Page) => page.getByRole('dialog', { name: 'Enter your PIN' });
 
 const enrol = (page: Page, finger: string) =>
   page.evaluate((name) => localStorage.setItem('standIn.finger', name), finger);
-
-/** Leaves for longer than the default timer. */
-async function stayAway(phone: Phone) {
-  await phone.setVisible(false);
-  await expect(phone.page.getByTestId('switcher-cover')).toBeVisible();
-  await phone.page.evaluate(() => {
-    const { now } = Date;
-    Date.now = () => now() + 61_000;
-  });
-  await phone.setVisible(true);
-}
 
 async function openSecurity(page: Page) {
   await button(page, 'Settings').click();
@@ -100,7 +88,7 @@ test('C1, C3: a lock drops Review, keeps what was typed, and no Back, route or l
   await button(review(page), 'Confirm').click();
   await expect(button(approval(page), '1')).toBeVisible();
 
-  await stayAway(phone);
+  await phone.stayAway();
   await expect(lock(page)).toBeVisible();
   await expect(shown(page, /XMR/)).toHaveCount(0);
   await inspect(page, 'lock');
@@ -115,7 +103,7 @@ test('C1, C3: a lock drops Review, keeps what was typed, and no Back, route or l
   await phone.open();
   await enterPin(page);
   await button(page, 'Settings').click();
-  await stayAway(phone);
+  await phone.stayAway();
   await page.goBack();
   await phone.openLink(`monero:${chain.faucetAddress}?tx_amount=0.01`);
   await expect(lock(page)).toBeVisible();
@@ -247,7 +235,7 @@ test('G6, G7: words are not discarded unasked, a shuffled pad unlocks, and erasi
   await page.getByRole('switch', { name: /Shuffle the PIN pad/ }).click();
   await inspect(page, 'security-shuffle');
 
-  await stayAway(phone);
+  await phone.stayAway();
   const digits = page.getByRole('button', { name: /^\d$/ });
   await expect(digits).toHaveCount(10);
   await expect(digits).not.toHaveText([...'1234567890']);
@@ -255,7 +243,7 @@ test('G6, G7: words are not discarded unasked, a shuffled pad unlocks, and erasi
   await enterPin(page);
   await expect(lock(page)).toBeHidden();
 
-  await stayAway(phone);
+  await phone.stayAway();
   await lock(page).click();
   await erase(page);
   await expect(button(page, 'Create a wallet')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Preview } from '../../tools/preview/startPreview';
 
 /** One browser profile, with its own keystore, engine and records. */
@@ -50,6 +50,17 @@ export class Phone {
       },
       visible ? 'visible' : 'hidden',
     );
+  }
+
+  /** Leaves for longer than the default timer. */
+  async stayAway(): Promise<void> {
+    await this.setVisible(false);
+    await expect(this.page.getByTestId('switcher-cover')).toBeVisible();
+    await this.page.evaluate(() => {
+      const { now } = Date;
+      Date.now = () => now() + 61_000;
+    });
+    await this.setVisible(true);
   }
 
   clipboard(): Promise<string> {

@@ -40,6 +40,11 @@ export async function settings(user: Visitor) {
     await user.press(leave);
   }
 
+  await user.openRow('settings.security');
+  await user.openRow('secondPin.title');
+  await look('second-pin');
+  await user.press('common.back', 'common.back');
+
   await user.openRow('nodes.title');
   await look('nodes');
   await user.press('nodes.add');

@@ -28,6 +28,7 @@ export const ROUTES = {
   backup: '/settings/backup',
   proofs: '/settings/proofs',
   security: '/settings/security',
+  secondPin: '/settings/second-pin',
   backgroundSync: '/settings/sync',
   priceSettings: '/settings/prices',
   licences: '/settings/licences',

@@ -19,6 +19,7 @@ import type { Payment } from '../monero/ledger/Payment';
 import type { PricePoint } from '../services/prices/PriceSource';
 import type { Collection } from '../services/records/Records';
 import type { Contact } from './contacts/Contact';
+import type { PinSet } from './security/pinSetsSlice';
 import type { WalletRecord } from './wallets/Wallet';
 
 interface Registered<Value> extends Collection<Value> {
@@ -48,6 +49,7 @@ export const COLLECTIONS = {
   /** By transaction id, each sealed by the vault key. */
   transactionKeys: collection<string>('transactionKeys', 1, true),
   contacts: collection<Contact>('contacts', 1, true),
+  pinSets: collection<PinSet[]>('pinSets', 1, false),
   priceHistory: collection<{ backendUrl: string; points: PricePoint[] }>('priceHistory', 1, false),
 };
 

@@ -8,6 +8,7 @@ import { listenForContacts } from './contacts/manageContacts';
 import { factsStored } from './ledger/ledgerSlice';
 import { listenForLinks } from './links/linkListeners';
 import { listenForNetwork } from './network/applyNetwork';
+import { listenForLock } from './openSet';
 import { listenForPayments } from './payments/broadcastPayment';
 import { withPersistence } from './persistence';
 import { listenForPrices } from './prices/priceLoop';
@@ -23,6 +24,7 @@ const LISTENERS: ((startListening: StartListening) => void)[] = [
   // First, so that the Tor setting is in force before any other effect reaches the network.
   listenForNetwork,
 
+  listenForLock,
   listenForWallets,
   followEngine,
   listenForPayments,

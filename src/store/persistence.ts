@@ -14,17 +14,19 @@ const storedOf = perStore(() => ({
   text: null as string | null,
 }));
 
+export function persistedPart(slice: object, fields: readonly PropertyKey[] | 'all'): object {
+  if (fields === 'all') return slice;
+  return Object.fromEntries(Object.entries(slice).filter(([field]) => fields.includes(field)));
+}
+
 export function withPersistence(
   reducer: Reducer<RootState>,
   persisted: Record<string, readonly PropertyKey[] | 'all'>,
   services: Services,
 ): Reducer<RootState> {
   const stored = storedOf(services);
-  const keepPersistedFields = (slice: object, name: PropertyKey) => {
-    const fields = persisted[name as string] ?? 'all';
-    if (fields === 'all') return slice;
-    return Object.fromEntries(Object.entries(slice).filter(([field]) => fields.includes(field)));
-  };
+  const keepPersistedFields = (slice: object, name: PropertyKey) =>
+    persistedPart(slice, persisted[name as string] ?? 'all');
   return persistReducer<RootState>(
     {
       key: 'store',

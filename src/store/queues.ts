@@ -27,3 +27,12 @@ export function inQueue<Result>(services: Services, name: QueueName, task: () =>
   queues.set(name, queue);
   return queue(task);
 }
+
+/** Holds them all at once, taken in this order. */
+export function inQueues<Result>(
+  services: Services,
+  [name, ...others]: readonly QueueName[],
+  task: () => Promise<Result>,
+): Promise<Result> {
+  return name ? inQueue(services, name, () => inQueues(services, others, task)) : task();
+}

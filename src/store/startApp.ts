@@ -1,17 +1,16 @@
-import { hasCode, toProblem, WalletError } from '../monero/WalletError';
+import { toProblem, WalletError } from '../monero/WalletError';
 import type { Services } from '../services/Services';
 import { restoreSettings, saveSettings } from './persistence';
 import { lockApp } from './security/keys';
 import { watchPresence } from './security/leaving';
-import { appErased, appStarted, storageRefused } from './security/securitySlice';
+import { appErased, storageRefused } from './security/securitySlice';
 import { COLLECTIONS } from './collections';
+import { readSet, showSet, whileAtRest } from './openSet';
 import { inQueue } from './queues';
 import type { AppThunk } from './types';
 import { removeOrphanFiles, removePin } from './wallets/deleteWallet';
 import { openWallets } from './wallets/openWallets';
-import type { Wallet } from './wallets/Wallet';
-import { readWalletRecord } from './wallets/walletRecord';
-import { walletDeleted, walletsListed } from './wallets/walletsSlice';
+import { walletDeleted } from './wallets/walletsSlice';
 
 /**
  * Restores the settings and the wallet list, and sets the wallets opening with their view keys. It
@@ -27,10 +26,13 @@ export const startApp = (): AppThunk<Promise<void>> => (dispatch, getState, serv
       dispatch(watchPresence());
       const walletIds = await services.records.owners(COLLECTIONS.wallets);
       await loadSyncKey(services, walletIds.length > 0);
-      const wallets = await readWallets(services, walletIds);
-      await dispatch(restoreSettings());
-      dispatch(walletsListed(wallets));
-      dispatch(appStarted({ hasWallets: walletIds.length > 0 }));
+      await dispatch(
+        whileAtRest(async () => {
+          const set = await readSet(services);
+          await dispatch(restoreSettings());
+          dispatch(showSet(set));
+        }),
+      );
     } catch (error) {
       dispatch(storageRefused(toProblem(error)));
       return;
@@ -67,20 +69,4 @@ async function loadSyncKey({ syncKey, records, settings }: Services, hasWallets:
   await settings.erase();
   await syncKey.renew();
   await syncKey.load();
-}
-
-/** One damaged record does not keep the user from the other wallets. */
-async function readWallets(services: Services, walletIds: string[]) {
-  const list: Wallet[] = [];
-  const unreadableIds: string[] = [];
-  for (const walletId of walletIds) {
-    try {
-      list.push((await readWalletRecord(services, walletId)).wallet);
-    } catch (error) {
-      if (!hasCode(error, 'storageDamaged', 'walletGone')) throw error;
-      unreadableIds.push(walletId);
-    }
-  }
-  if (list.length === 0 && unreadableIds.length > 0) throw new WalletError('storageDamaged');
-  return { list, unreadableIds };
 }

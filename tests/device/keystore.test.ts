@@ -142,7 +142,7 @@ describe('P3: on a full disk', () => {
     store.diskFull = true;
     await expect(pin.set('246802')).rejects.toThrow('storageFailed');
     store.diskFull = false;
-    expect(await pin.check(PIN)).toEqual({ right: true });
+    expect(await pin.check(PIN)).toMatchObject({ right: true });
   });
 });
 

@@ -7,6 +7,8 @@ import { createDeviceKeystore } from '../../src/services/keystore/deviceKeystore
 import { networkAllowed } from '../../src/store/network/networkSlice';
 import { confirmPayment } from '../../src/store/payments/confirmPayment';
 import { preparePayment } from '../../src/store/payments/preparePayment';
+import { lockApp } from '../../src/store/security/keys';
+import { beginSecondPin, removeSecondPin } from '../../src/store/security/secondPin';
 import { beginPinChange, choosePin } from '../../src/store/security/securitySettings';
 import { submitPin } from '../../src/store/security/unlock';
 import { startApp } from '../../src/store/startApp';
@@ -18,13 +20,27 @@ import { xmr } from '../support/xmr';
 const RUNS = Number(process.env.TACIT_RUNS ?? 150);
 const SHOPS = Array.from({ length: 17 }, (_, n) => primaryAddressOf(seedNamed(`${n}`).spendKey));
 
+const SECOND = '246810';
+const ACTS = [
+  'guess',
+  'guess',
+  'pay',
+  'changePin',
+  'leave',
+  'hide',
+  'hide',
+  'giveIn',
+  'giveIn',
+  'unhide',
+];
+
 const oneOf = fc.constantFrom;
 const span = (max) => fc.record({ from: fc.nat({ max }), length: oneOf(1, 1, 2, 5, Infinity) });
 const covers = (range, index) => range && index >= range.from && index < range.from + range.length;
 
 /** One life of the app's process. Faults are placed by counting calls. */
 const lives = fc.record({
-  acts: fc.array(oneOf('guess', 'guess', 'pay', 'changePin', 'leave'), { maxLength: 4 }),
+  acts: fc.array(oneOf(...ACTS), { maxLength: 4 }),
   outages: fc.array(fc.tuple(span(80), oneOf('missing', 'wrongKey', 'throws')), { maxLength: 5 }),
   diskFull: fc.option(span(240), { freq: 2 }),
   killAt: fc.option(fc.nat({ max: 300 }), { freq: 2 }),
@@ -57,6 +73,8 @@ class Owner {
   pins = [PIN];
   wrongInARow = 0;
   shopsVisited = 0;
+  /** Undefined after a change that was cut short. */
+  hasSecond = false;
 
   constructor(private readonly tally) {}
 
@@ -70,7 +88,7 @@ class Owner {
       this.hasWallet = true;
     }
     for (const act of acts) {
-      if (act !== 'guess' && security().locked) await this.givePin(app);
+      if (act !== 'guess' && act !== 'giveIn' && security().locked) await this.givePin(app);
       if (security().problem) return;
       await this[act](app);
     }
@@ -124,6 +142,34 @@ class Owner {
     this.pins = [next];
   }
 
+  /** Puts a second wallet alone behind a second PIN. */
+  async hide(app) {
+    const { list } = app.state().wallets;
+    const { id } = list[1] ?? (await app.dispatch(addNamed('Pocket')));
+    const [keep] = await Promise.all([app.dispatch(beginSecondPin([id])), this.givePin(app)]);
+    this.hasSecond = undefined;
+    await keep(SECOND);
+    this.hasSecond = true;
+  }
+
+  async unhide(app) {
+    if (app.state().pinSets.inner.length === 0) expect(this.hasSecond).not.toBe(true);
+    this.hasSecond = undefined;
+    await Promise.all([app.dispatch(removeSecondPin()), this.givePin(app)]);
+    this.hasSecond = false;
+  }
+
+  /** Gives the second PIN, which must neither show the savings nor clear the count. */
+  async giveIn(app) {
+    await app.dispatch(lockApp());
+    const right = await this.enter(app, SECOND);
+    expect(right).toBe(this.hasSecond ?? right);
+    if (!right) return;
+    expect(app.state().wallets.list.map(({ name }) => name)).toEqual(['Pocket']);
+    this.tally.secondUnlocks += 1;
+    await app.dispatch(lockApp());
+  }
+
   async leave({ services, store }) {
     services.presence.set('background');
     services.presence.set('active');
@@ -163,8 +209,9 @@ async function run(script, tally) {
   const app = launch();
   injectFaults(secureStore, { outages: [] }, tally);
   await app.dispatch(startApp());
-  if (hasWallet) expect(app.state().wallets.list).toHaveLength(1);
-  await owner.live(app, ['pay']);
+  if (hasWallet) expect(app.state().security.hasPin).toBe(true);
+  await owner.live(app, ['giveIn', 'pay']);
+  expect(app.state().wallets.list[0].name).toBe('Savings');
   expect(app.state().security).toMatchObject({ problem: null, keysOpen: true });
   for (const item of ['syncKey', 'vaultKey', 'pin']) {
     expect(secureStore.stored(item)).toHaveLength(2);
@@ -175,7 +222,7 @@ test(
   `no wallet is lost and no PIN attempt goes uncounted, in ${RUNS} seeded runs`,
   async () => {
     jest.useFakeTimers();
-    const tally = { faults: 0, kills: 0, verdicts: 0, payments: 0 };
+    const tally = { faults: 0, kills: 0, verdicts: 0, payments: 0, secondUnlocks: 0 };
     const scripts = fc.array(lives, { minLength: 2, maxLength: 4 });
     await fc.assert(
       fc.asyncProperty(scripts, (script) => run(script, tally)),

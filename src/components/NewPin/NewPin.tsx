@@ -6,8 +6,13 @@ import { toProblem } from '../../monero/WalletError';
 import { PinPad } from '../PinPad/PinPad';
 import { PinPage } from '../PinPad/PinPage';
 
+interface NewPinProps {
+  hint?: string;
+  onChosen: (pin: string) => Promise<void>;
+}
+
 /** Takes a PIN twice. If `onChosen` rejects, it shows why and starts again. */
-export function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }) {
+export function NewPin({ hint, onChosen }: NewPinProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const first = useRef('');
@@ -33,7 +38,7 @@ export function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> 
   }
 
   return (
-    <PinPage title={t(repeating ? 'pin.repeat' : 'pin.choose')} hint={t('pin.chooseHint')}>
+    <PinPage title={t(repeating ? 'pin.repeat' : 'pin.choose')} hint={hint ?? t('pin.chooseHint')}>
       <PinPad onPin={take} error={error} />
     </PinPage>
   );

@@ -105,6 +105,7 @@ const walletPart = record({
       editedAt,
       used: z.boolean(),
       forTransfer: mark,
+      fromWalletId: z.string().optional(),
       request: request.nullish(),
     }),
   ),

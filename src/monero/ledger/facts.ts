@@ -101,6 +101,8 @@ export interface Note {
   kind?: PaymentKind | 'cancel';
   recipients?: Recipient[];
   otherWalletId?: string;
+  /** What was noted while the other wallet was hidden. See veil.ts. */
+  veiled?: Note;
   /** Of a link's funding or sweep. The amount is without the prepaid claim fee. */
   link?: { amount: AtomicText; createdAt: number };
   /** The user asked for the link back before it could be spent. */
@@ -131,6 +133,8 @@ export interface Subaddress extends SubaddressIndex {
   used: boolean;
   /** Made for a transfer, so Receive does not move on because of it. */
   forTransfer?: true;
+  /** The wallet that the transfer came from. */
+  fromWalletId?: string;
 }
 
 /** Records that were found damaged. */

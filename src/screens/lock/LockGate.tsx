@@ -17,11 +17,13 @@ const HIDDEN = { flex: 1, opacity: 0, visibility: 'hidden' } as ViewStyle;
 
 /**
  * Stands above the router, so that no route, link or Back gets past it. The routes are not mounted
- * before the first unlock. After it they stay mounted, unseen, and keep what was typed.
+ * before the first unlock. After it they stay mounted, unseen, and keep what was typed, until
+ * the store holds another PIN's wallets.
  */
 export function LockGate({ children }: { children: ReactNode }) {
   const { screenGuard } = useServices();
   const { started, problem, locked, erasures } = useAppSelector(selectSecurity);
+  const switches = useAppSelector((state) => state.pinSets.switches);
   const covered = useAppSelector(selectCovered);
   const noteTouch = useIdleLock();
   const shut = !started || problem !== null || locked;
@@ -49,7 +51,7 @@ export function LockGate({ children }: { children: ReactNode }) {
     >
       <Inert inert={shut} style={shut ? HIDDEN : { flex: 1 }}>
         {admittedAt === erasures && (
-          <SheetHost key={erasures}>
+          <SheetHost key={`${erasures} ${switches}`}>
             {children}
             <ApprovalSheet />
           </SheetHost>

@@ -1,37 +1,29 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ROUTES } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useSecuritySettings } from './useSecuritySettings';
+import { beginPinChange } from '../../store/security/securitySettings';
 import { AUTO_LOCK_MINUTES } from '../../store/security/securitySlice';
 import { CardGroup } from '../../components/Card/Card';
-import { NewPin } from '../../components/NewPin/NewPin';
 import { Notice } from '../../components/Notice/Notice';
 import { OptionList } from '../../components/OptionPicker/OptionPicker';
 import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
-import { SecretScreen } from '../../components/SecretScreen/SecretScreen';
 import { Section } from '../../components/Section/Section';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
-import { showToast } from '../../components/Toast/Toast';
+import { PinChoice, usePinChoice } from './PinChoice';
 
 export function SecuritySettings() {
   const { t } = useTranslation();
   const format = useFormat();
   const settings = useSecuritySettings();
-  const { setPin, endPinChange } = settings;
+  const choice = usePinChoice();
 
-  if (setPin) {
-    const keep = async (pin: string) => {
-      await setPin(pin);
-      endPinChange();
-      showToast(t('security.pinChanged'));
-    };
+  if (choice.setPin) {
     return (
-      <Screen title={t('security.changePin')} onLeave={endPinChange}>
-        <SecretScreen>
-          <NewPin onChosen={keep} />
-        </SecretScreen>
-      </Screen>
+      <PinChoice choice={choice} title={t('security.changePin')} done={t('security.pinChanged')} />
     );
   }
 
@@ -45,7 +37,14 @@ export function SecuritySettings() {
           chevron
           icon="lock"
           title={t('security.changePin')}
-          onPress={settings.beginPinChange}
+          onPress={() => settings.attempt(choice.begin(beginPinChange()))}
+        />
+        <Row
+          compact
+          chevron
+          icon="key"
+          title={t('secondPin.title')}
+          onPress={() => router.navigate(ROUTES.secondPin)}
         />
         <SwitchRow
           icon="fingerprint"

@@ -5,7 +5,6 @@ import { type Problem, toProblem } from '../../monero/WalletError';
 import { selectSecurity } from '../../store/security/securitySelectors';
 import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import {
-  beginPinChange,
   chooseAutoLock,
   disableBiometrics,
   enableBiometrics,
@@ -21,10 +20,6 @@ export function useSecuritySettings() {
   const { shufflePinPad } = useAppSelector(selectPreferences);
   const [biometricsAvailable, setBiometricsAvailable] = useState<boolean>();
   const [problem, setProblem] = useState<Problem>();
-  const [pinChange, setPinChange] = useState<{
-    session: number;
-    setPin: (pin: string) => Promise<void>;
-  }>();
 
   // Asked again after each absence, since the user may have left to enrol a finger.
   useEffect(() => {
@@ -37,14 +32,13 @@ export function useSecuritySettings() {
   }
 
   return {
+    attempt,
     autoLockMinutes,
     biometrics,
     biometricsAvailable,
     problem,
     shufflePinPad,
     switchShuffle: (on: boolean) => void dispatch(preferencesChanged({ shufflePinPad: on })),
-    /** There from when the present PIN is given until the change ends or the user leaves the app. */
-    setPin: pinChange?.session === session ? pinChange.setPin : undefined,
     chooseAutoLock: (minutes: AutoLockMinutes) => attempt(dispatch(chooseAutoLock(minutes))),
     switchBiometrics: (on: boolean) =>
       attempt(
@@ -52,10 +46,5 @@ export function useSecuritySettings() {
           ? dispatch(enableBiometrics(t('biometricsOffer.prompt')))
           : dispatch(disableBiometrics()),
       ),
-    beginPinChange: () =>
-      attempt(
-        dispatch(beginPinChange()).then((setPin) => setPin && setPinChange({ session, setPin })),
-      ),
-    endPinChange: () => setPinChange(undefined),
   };
 }

@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useAppSelector } from '../../hooks/store';
 import { incomingLinks } from '../../services/incomingLinks/incomingLinks';
+import { HomeAfterSwitch } from './HomeAfterSwitch';
 import { IncomingLinks } from './IncomingLinks';
 import { LockGate } from '../lock/LockGate';
 import { ReviewSheet } from '../review/ReviewSheet';
@@ -21,6 +22,8 @@ export function AppShell({ children }: { children: ReactNode }) {
         <ReviewSheet />
       </SheetHost>
       <ToastHost />
+      {/* Before a waiting link opens its screen. */}
+      <HomeAfterSwitch />
       <IncomingLinks />
       <WelcomeAfterErasure />
     </LockGate>

@@ -6,6 +6,7 @@ import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectBalance, selectView } from '../../store/ledger/ledgerSelectors';
 import { selectOpenLinkCount } from '../../store/links/linkSelectors';
 import { isUnseen } from '../../monero/ledger/paymentState';
+import { selectSecondSet } from '../../store/security/pinSetsSlice';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
 import { deleteWallet } from '../../store/wallets/deleteWallet';
 import type { Wallet } from '../../store/wallets/Wallet';
@@ -57,6 +58,9 @@ function useWarnings(walletId: string): string[] {
   const takesContacts = useAppSelector(
     (state) => selectWallets(state).length === 1 && selectContacts(state).length > 0,
   );
+  const takesSecondPin = useAppSelector((state) =>
+    selectSecondSet(state)?.walletIds.every((id) => id === walletId),
+  );
   return [
     total > 0n && t('walletList.holds', { amount: format.xmr(total) }),
     incoming > 0n && t('walletList.awaits', { amount: format.xmr(incoming) }),
@@ -64,5 +68,6 @@ function useWarnings(walletId: string): string[] {
     !isSynced && t('walletList.maybeMore'),
     isPaying && t('walletList.unsettled'),
     takesContacts && t('walletList.lastWallet'),
+    takesSecondPin === true && t('secondPin.goesWithWallet'),
   ].filter((warning) => warning !== false);
 }

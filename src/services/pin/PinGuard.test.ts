@@ -4,6 +4,7 @@ import {
   createMemoryPorts,
   createMemoryServices,
 } from '../../../tests/support/fakes/createMemoryServices';
+import { FIRST_SET } from './PinGuard';
 
 const RIGHT = '739154';
 const WRONG = '000000';
@@ -30,7 +31,7 @@ test('the fifth wrong PIN brings 30 s, and each further one doubles that', async
     time.elapsed += waitMs;
   }
   expect(waits).toEqual([0, 0, 0, 0, 30, 60, 120, 240]);
-  expect(await pin.check(RIGHT)).toEqual({ right: true });
+  expect(await pin.check(RIGHT)).toMatchObject({ right: true });
   expect(await pin.check(WRONG)).toEqual({ right: false, waitMs: 0 });
 });
 
@@ -122,5 +123,65 @@ test('guesses made all at once are counted one by one', async () => {
 test.each(['12345', '1234567', '12345a', ''])('%p cannot be set', async (text) => {
   const { pin } = await setUp();
   await expect(pin.set(text)).rejects.toThrow();
-  expect(await pin.check(RIGHT)).toEqual({ right: true });
+  expect(await pin.check(RIGHT)).toMatchObject({ right: true });
+});
+
+describe('with a second PIN', () => {
+  const SECOND = '246810';
+
+  async function withSecond() {
+    const phone = await setUp();
+    await phone.pin.put('second', SECOND, FIRST_SET);
+    return phone;
+  }
+
+  test('it gives a guesser no fresh tries, and costs none', async () => {
+    const { pin, time } = await withSecond();
+    const waits = [];
+    for (let count = 0; count < 7; count++) {
+      const { waitMs } = await pin.check(WRONG);
+      waits.push(waitMs / 1000);
+      if (waitMs > 0) expect((await pin.check(SECOND)).right).toBe(false);
+      time.elapsed += waitMs;
+      expect(await pin.check(SECOND)).toEqual({ right: true, setId: 'second' });
+      await pin.put('second', SECOND, 'second');
+      await pin.put('third', '111111', 'second');
+      await pin.keepOnly(['second']);
+    }
+    expect(waits).toEqual([0, 0, 0, 0, 30, 60, 120]);
+    expect(await pin.check(RIGHT)).toEqual({ right: true, setId: FIRST_SET });
+    expect(await pin.check(WRONG)).toEqual({ right: false, waitMs: 0 });
+  });
+
+  test.each(['second', 'third'])(
+    'the digits of the first, given to the %s set, open that set and clear no count',
+    async (setId) => {
+      const { pin } = await withSecond();
+      for (let count = 0; count < 4; count++) await pin.check(WRONG);
+      await pin.put(setId, RIGHT, 'second');
+      expect(await pin.check(RIGHT)).toEqual({ right: true, setId });
+      await pin.put(setId, '111111', 'second');
+      expect(await pin.check(WRONG)).toEqual({ right: false, waitMs: 30_000 });
+    },
+  );
+
+  test('the two must differ, whichever is changed', async () => {
+    const { pin } = await withSecond();
+    const alike = { code: 'pinsAlike' };
+    await expect(pin.put('second', RIGHT, FIRST_SET)).rejects.toMatchObject(alike);
+    await expect(pin.put(FIRST_SET, SECOND, FIRST_SET)).rejects.toMatchObject(alike);
+    await pin.put(FIRST_SET, '111111', FIRST_SET);
+    expect(await pin.check('111111')).toEqual({ right: true, setId: FIRST_SET });
+    expect(await pin.check(SECOND)).toEqual({ right: true, setId: 'second' });
+  });
+
+  test('it joins a PIN that 0.1.0 hashed', async () => {
+    const { pin, keystore } = await setUp();
+    const salt = '0123456789abcdef'.repeat(2);
+    const hash = PBKDF2(RIGHT, salt, { keySize: 8, iterations: 1000 }).toString();
+    await keystore.set('pin', JSON.stringify({ format: 1, salt, hash, failures: 0, waitMs: 0 }));
+    await pin.put('second', SECOND, FIRST_SET);
+    expect(await pin.check(RIGHT)).toEqual({ right: true, setId: FIRST_SET });
+    expect(await pin.check(SECOND)).toEqual({ right: true, setId: 'second' });
+  });
 });

@@ -10,6 +10,9 @@ import type { Random } from '../random/Random';
 
 export const PIN_LENGTH = 6;
 
+/** The set of wallets that the first PIN opens: all of them. */
+export const FIRST_SET = '';
+
 const FORMAT = 2;
 const FREE_ATTEMPTS = 5;
 const FIRST_WAIT_MS = 30_000;
@@ -22,6 +25,8 @@ interface StoredPin {
   format: number;
   salt: string;
   hash: string;
+  /** Second PINs, outermost first. They share the salt, so one stretch checks them all. */
+  further?: { setId: string; hash: string }[];
   failures: number;
   /** What is left to wait. It is never a time of day, which the user could set. */
   waitMs: number;
@@ -29,13 +34,21 @@ interface StoredPin {
   since?: number;
 }
 
-export type PinVerdict = { right: true } | { right: false; waitMs: number };
+export type PinVerdict = { right: true; setId: string } | { right: false; waitMs: number };
 
 /** Every call but `set` and `clear` rejects with `keysLost` when there is no PIN. */
 export interface PinGuard {
+  /** Makes it the only PIN. */
   set(pin: string): Promise<void>;
-  /** During a wait, no PIN is looked at and none is counted. */
-  check(pin: string): Promise<PinVerdict>;
+  /**
+   * Changes a set's PIN, or adds the set inside the open one. Rejects with `pinsAlike` only for a PIN
+   * of the open set or of one inside it: any other refusal would give a PIN away.
+   */
+  put(setId: string, pin: string, openId: string): Promise<void>;
+  /** Removes the second PINs of all other sets, and gives the sets that have one. */
+  keepOnly(setIds: string[]): Promise<string[]>;
+  /** During a wait, no PIN is looked at and none is counted. A PIN of a set that is left out is wrong. */
+  check(pin: string, sets?: { only?: string; except?: string }): Promise<PinVerdict>;
   /** Also saves the time served, so call it now and then while a wait is shown. */
   waitLeft(): Promise<number>;
   clear(): Promise<void>;
@@ -53,6 +66,8 @@ export async function hashOf(
   const password = format === 1 ? pin : HmacSHA256(pin, salt).toString();
   return bytesToHex(await stretch(math, utf8ToBytes(password), utf8ToBytes(salt), COST));
 }
+
+const pinsOf = ({ hash, further = [] }: StoredPin) => [{ setId: FIRST_SET, hash }, ...further];
 
 const waitAfter = (failures: number) =>
   failures < FREE_ATTEMPTS ? 0 : FIRST_WAIT_MS * 2 ** (failures - FREE_ATTEMPTS);
@@ -100,23 +115,60 @@ export function createPinGuard({
     return left;
   }
 
+  /** A failed write may yet take effect, and the user is told that nothing has changed. */
+  async function replace(stored: StoredPin) {
+    const before = await keystore.get('pin');
+    try {
+      await write(stored);
+    } catch (error) {
+      if (before !== null) await keystore.set('pin', before).catch(() => undefined);
+      throw error;
+    }
+  }
+
+  async function hashOfNew(pin: string, recipe: Parameters<typeof hashOf>[2]) {
+    if (pin.length !== PIN_LENGTH || /\D/.test(pin)) throw new WalletError('unexpected');
+    return hashOf(math, pin, recipe);
+  }
+
+  async function set(pin: string) {
+    const recipe = { format: FORMAT, salt: await random.hex(16) };
+    await replace({ ...recipe, hash: await hashOfNew(pin, recipe), failures: 0, waitMs: 0 });
+  }
+
   return {
-    set: (pin) =>
+    set: (pin) => queue(() => set(pin)),
+
+    put: (setId, pin, openId) =>
       queue(async () => {
-        if (pin.length !== PIN_LENGTH || /\D/.test(pin)) throw new WalletError('unexpected');
-        const recipe = { format: FORMAT, salt: await random.hex(16) };
-        const hash = await hashOf(math, pin, recipe);
-        const before = await keystore.get('pin');
-        try {
-          await write({ ...recipe, hash, failures: 0, waitMs: 0 });
-        } catch (error) {
-          // A failed write may yet take effect, and the user is told that the PIN has not changed.
-          if (before !== null) await keystore.set('pin', before).catch(() => undefined);
-          throw error;
+        const stored = await read();
+        if (setId === FIRST_SET && !stored.further?.length) return set(pin);
+        const hash = await hashOfNew(pin, stored);
+        const pins = pinsOf(stored);
+        const depth = pins.findIndex((it) => it.setId === openId);
+        const isNew = !pins.some((it) => it.setId === setId);
+        const kept = isNew && depth >= 0 ? pins.slice(0, depth + 1) : pins;
+        const known = depth >= 0 ? kept.slice(depth) : [];
+        if (known.some((it) => it.setId !== setId && it.hash === hash)) {
+          throw new WalletError('pinsAlike');
         }
+        const further = kept.slice(1).map((it) => (it.setId === setId ? { setId, hash } : it));
+        if (isNew) further.push({ setId, hash });
+        const firstHash = setId === FIRST_SET ? hash : stored.hash;
+        await replace({ ...stored, hash: firstHash, further, waitMs: await timeLeft(stored) });
       }),
 
-    check: (pin) =>
+    keepOnly: (setIds) =>
+      queue(async () => {
+        const stored = await read();
+        const further = stored.further?.filter(({ setId }) => setIds.includes(setId)) ?? [];
+        if (further.length < (stored.further?.length ?? 0)) {
+          await replace({ ...stored, further, waitMs: await timeLeft(stored) });
+        }
+        return further.map(({ setId }) => setId);
+      }),
+
+    check: (pin, { only, except } = {}) =>
       queue(async () => {
         const stored = await read();
         const left = await timeLeft(stored);
@@ -127,9 +179,16 @@ export function createPinGuard({
         const failures = stored.failures + 1;
         const waitMs = waitAfter(failures);
         await write({ ...stored, failures, waitMs });
-        if (hash !== stored.hash) return { right: false, waitMs };
-        await write({ ...stored, failures: 0, waitMs: 0 });
-        return { right: true };
+        // The innermost wins, or changing a second PIN would be a free guess at the first.
+        const match = pinsOf(stored)
+          .filter(({ setId }) => setId === (only ?? setId) && setId !== except)
+          .filter((it) => it.hash === hash)
+          .at(-1);
+        if (!match) return { right: false, waitMs };
+        // A second PIN takes back its own attempt and no other.
+        const isFirst = match.setId === FIRST_SET;
+        await write({ ...stored, failures: isFirst ? 0 : stored.failures, waitMs: 0 });
+        return { right: true, setId: match.setId };
       }),
 
     waitLeft: () => queue(async () => timeLeft(await read())),

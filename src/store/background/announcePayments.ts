@@ -6,7 +6,7 @@ import { loadLedgers } from '../ledger/settleWallet';
 import { selectKeysOpen } from '../security/securitySelectors';
 import { paymentsAnnounced } from '../sync/backgroundSlice';
 import type { AppThunk } from '../types';
-import { selectWallets } from '../wallets/walletSelectors';
+import { selectOutwardWallets } from '../wallets/walletSelectors';
 
 /** Enough of a transaction's id to know it again. */
 const MARK_LENGTH = 12;
@@ -21,7 +21,7 @@ export const announcePayments =
     const before = getState().background.announced;
     const announced: typeof before = {};
     let isNews = false;
-    for (const { id } of selectWallets(getState())) {
+    for (const { id } of selectOutwardWallets(getState())) {
       const known = new Set(before[id]);
       const marks = await dispatch(findIncome(id)).catch(() => [...known]);
       isNews ||= marks.some((mark) => !known.has(mark));

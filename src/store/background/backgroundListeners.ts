@@ -6,6 +6,7 @@ import { heedWifiOnly } from '../sync/syncRound';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { selectLongScanPercent } from '../sync/backgroundSelectors';
 import { keeperChanged } from '../sync/backgroundSlice';
+import { selectIsOutward } from '../wallets/walletSelectors';
 
 /** Android ends an app whose data-sync service has run for six hours since it was last in front. */
 const SERVICE_LIMIT_MS = 5 * 60 * 60_000;
@@ -14,7 +15,10 @@ const wantsTask = ({ security, network, background, wallets }: RootState) =>
   security.started ? background.enabled && network.allowed && wallets.list.length > 0 : null;
 
 const isAway = (state: RootState) => state.security.presence === 'background';
-const isEnabled = (state: RootState) => state.background.enabled;
+/** A service needs a notification, and that of a hidden wallet's scan would give it away. */
+const isEnabled = (state: RootState) =>
+  state.background.enabled &&
+  Object.keys(state.sync.longScans).every((id) => selectIsOutward(state, id));
 
 export function listenForBackground(startListening: StartListening): void {
   const queue = createQueue();

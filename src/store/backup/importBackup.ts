@@ -8,6 +8,7 @@ import { selectPayments } from '../ledger/ledgerSelectors';
 import { saveSettings } from '../persistence';
 import { inQueue } from '../queues';
 import { withoutLeaving } from '../security/leaving';
+import { selectOpenSetId } from '../security/pinSetsSlice';
 import { selectKeysOpen } from '../security/securitySelectors';
 import { keysOpened } from '../security/securitySlice';
 import { syncRequested } from '../sync/syncSlice';
@@ -36,10 +37,13 @@ export interface ImportOutcome {
 export const pickBackup =
   (): AppThunk<Promise<ImportOutcome | null>> =>
   async (dispatch, getState, { files }) => {
+    const setId = selectOpenSetId(getState());
     const [bytes] = await dispatch(withoutLeaving(files.pick({ maxBytes: MAX_BACKUP_BYTES })));
     if (!bytes) return null;
     // Android's picker is another app, so the keys were dropped and may not be back yet.
     if (!selectKeysOpen(getState())) await dispatch(untilKeysOpen());
+    // The file was picked for the wallets and contacts of another PIN.
+    if (setId !== selectOpenSetId(getState())) return null;
     return dispatch(importBackup(bytes));
   };
 

@@ -23,7 +23,10 @@ export const makeBackup =
       await dispatch(openWallets({ retry: true }));
       const shared = await dispatch(readSharedPart());
       const wallets = [];
-      for (const wallet of selectWallets(getState())) {
+      const listed = selectWallets(getState());
+      for (const wallet of listed) {
+        // A hidden wallet that was restored again under a second PIN. A key opens only one part.
+        if (listed.find(({ address }) => address === wallet.address) !== wallet) continue;
         requireOpen(getState(), wallet.id);
         const key = await readBackupKey(services, wallet.id);
         wallets.push({ key, part: await dispatch(readPart(wallet)) });

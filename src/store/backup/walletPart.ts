@@ -88,6 +88,10 @@ export const mergePart =
       intent: { ...intent, walletId, targetWalletId: localId(intent.targetWalletId) },
     }));
 
+    const subaddresses = part.subaddresses.map((entry) =>
+      entry.fromWalletId ? { ...entry, fromWalletId: localId(entry.fromWalletId) } : entry,
+    );
+
     // First, so that no payment can be tried again without its rings.
     await services.engine.addRings({ walletId, rings: part.rings });
     await dispatch(
@@ -96,7 +100,7 @@ export const mergePart =
         subaddresses: await withAddresses(
           services,
           walletId,
-          mergeSubaddresses(facts.subaddresses, part.subaddresses),
+          mergeSubaddresses(facts.subaddresses, subaddresses),
         ),
         choices: part.choices,
         imported: mergePayments(facts.payments, payments, { paidHere, isHere }),

@@ -1,7 +1,8 @@
-import { type Problem, toProblem } from '../../monero/WalletError';
+import { type Problem, toProblem, WalletError } from '../../monero/WalletError';
 import { MEGABYTE } from '../../services/files/Files';
 import { shorten } from '../../utils/shorten';
 import { withoutLeaving } from '../security/leaving';
+import { selectOpenSetId } from '../security/pinSetsSlice';
 import type { AppThunk } from '../types';
 import {
   type Contact,
@@ -26,13 +27,15 @@ export interface AddedContacts<Entry> {
 
 /**
  * Adds another wallet's contacts, in one write. Those allow what ours do not, so a name that is taken
- * gets a number, and a missing one is made from the address.
+ * gets a number, and a missing one is made from the address. `setId` is the PIN's set that they are for.
  */
 export const addContacts =
   <Entry extends ContactFields>(
     entries: readonly Entry[],
+    setId?: string,
   ): AppThunk<Promise<AddedContacts<Entry>>> =>
-  async (dispatch, _getState, services) => {
+  async (dispatch, getState, services) => {
+    const forSetId = setId ?? selectOpenSetId(getState());
     const sound: Contact[] = [];
     const refused: AddedContacts<Entry>['refused'] = [];
     for (const entry of entries) {
@@ -48,6 +51,7 @@ export const addContacts =
     const added: Contact[] = [];
     await dispatch(
       changeContacts((contacts) => {
+        if (forSetId !== selectOpenSetId(getState())) throw new WalletError('walletLocked');
         const saved = new Set(contacts.map(payeeKey));
         const distinctName = contactNamer(contacts);
         for (const contact of sound) {
@@ -66,9 +70,10 @@ export type CsvOutcome = AddedContacts<{ line: number }>;
 /** Null when the user picks no file. */
 export const importContacts =
   (): AppThunk<Promise<CsvOutcome | null>> =>
-  async (dispatch, _getState, { files }) => {
+  async (dispatch, getState, { files }) => {
+    const setId = selectOpenSetId(getState());
     const [bytes] = await dispatch(withoutLeaving(files.pick({ maxBytes: MAX_CSV_BYTES })));
-    return bytes ? dispatch(addContacts(readContactsCsv(bytes))) : null;
+    return bytes ? dispatch(addContacts(readContactsCsv(bytes), setId)) : null;
   };
 
 export const exportContacts =

@@ -3,16 +3,20 @@ import { editTime } from '../../monero/editTime';
 import { looksLikeAlias } from '../../monero/openAlias/alias';
 import { NO_WALLET, putRecord, removeRecord } from '../../services/records/Records';
 import type { Services } from '../../services/Services';
+import { selectOpenSetId } from '../security/pinSetsSlice';
 import { appStarted } from '../security/securitySlice';
 import { COLLECTIONS } from '../collections';
 import { inQueue } from '../queues';
-import type { AppThunk, StartListening } from '../types';
+import type { AppThunk, RootState, StartListening } from '../types';
 import { walletDeleted } from '../wallets/walletsSlice';
 import { type Contact, type ContactFields, parseContactName, parseDestination } from './Contact';
 import { contactsChanged, contactsListed, selectContacts } from './contactsSlice';
 import { keepNames } from './keepNames';
 
 const CONTACTS = COLLECTIONS.contacts;
+
+/** Each PIN has its own. */
+const selectOwner = (state: RootState) => selectOpenSetId(state) || NO_WALLET;
 
 export function listenForContacts(startListening: StartListening): void {
   startListening({
@@ -25,11 +29,13 @@ export function listenForContacts(startListening: StartListening): void {
 const loadContacts = (): AppThunk<Promise<void>> => (dispatch, getState, services) => {
   const { list, unreadableIds } = getState().wallets;
   const hasWallets = list.length + unreadableIds.length > 0;
+  const owner = selectOwner(getState());
   return inQueue(services, 'contacts', async () => {
-    const { values: contacts } = await services.records.salvage(CONTACTS, NO_WALLET);
+    if (owner !== selectOwner(getState())) return;
+    const { values: contacts } = await services.records.salvage(CONTACTS, owner);
     dispatch(contactsListed(hasWallets ? contacts : []));
     if (!hasWallets && contacts.length > 0) {
-      await services.records.write(contacts.map(({ id }) => removeRecord(CONTACTS, NO_WALLET, id)));
+      await services.records.write(contacts.map(({ id }) => removeRecord(CONTACTS, owner, id)));
     }
   });
 };
@@ -39,16 +45,17 @@ export const changeContacts =
   (plan: (contacts: Contact[]) => Contact[] | Promise<Contact[]>): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
     inQueue(services, 'contacts', async () => {
+      const owner = selectOwner(getState());
       const before = selectContacts(getState());
       const after = await plan(before);
       const [stored, staying] = [new Set(before), new Set(after.map(({ id }) => id))];
       const changes = [
         ...after
           .filter((contact) => !stored.has(contact))
-          .map((contact) => putRecord(CONTACTS, NO_WALLET, contact.id, contact)),
+          .map((contact) => putRecord(CONTACTS, owner, contact.id, contact)),
         ...before
           .filter(({ id }) => !staying.has(id))
-          .map(({ id }) => removeRecord(CONTACTS, NO_WALLET, id)),
+          .map(({ id }) => removeRecord(CONTACTS, owner, id)),
       ];
       if (changes.length === 0) return;
       const unchanged = new Set(after);

@@ -1,5 +1,19 @@
 import { withNotes } from '../../monero/ledger/changes';
-import type { ChainTransaction, Note, Notes, WalletFacts } from '../../monero/ledger/facts';
+import type {
+  ChainTransaction,
+  Note,
+  Notes,
+  Subaddress,
+  WalletFacts,
+} from '../../monero/ledger/facts';
+import type { Payment } from '../../monero/ledger/Payment';
+import {
+  behindVeil,
+  type HiddenIds,
+  veilNote,
+  veilPayment,
+  veilSubaddress,
+} from '../../monero/ledger/veil';
 import { hasCode, WalletError } from '../../monero/WalletError';
 import {
   type Collection,
@@ -9,6 +23,7 @@ import {
   removeRecords,
 } from '../../services/records/Records';
 import type { Services } from '../../services/Services';
+import { shallowEqual } from '../../utils/shallowEqual';
 import { COLLECTIONS } from '../collections';
 
 const PAGE_SIZE = 500;
@@ -47,18 +62,44 @@ export interface LedgerWrite {
 
 /**
  * One wallet's records, for use in its queue. It keeps the pages and buckets that it has read, so
- * each is unsealed once, and it can be thrown away at any time.
+ * each is unsealed once, and it can be thrown away at any time. Transfers with hidden wallets are
+ * veiled on the way out, and stored as they were.
  */
 export class LedgerRecords {
   private readonly pages = new Map<number, ChainTransaction[]>();
   private readonly buckets = new Map<number, Notes>();
   /** They read as empty, and the next write replaces them. */
   readonly damagedBuckets = new Set<number>();
+  private readonly storedIntents = new Map<string, Payment['intent']>();
+  private readonly storedEntries = new Map<Subaddress, Subaddress>();
 
   constructor(
     private readonly services: Services,
     private readonly walletId: string,
+    private readonly hidden: HiddenIds = new Set(),
   ) {}
+
+  /** What has no need of it stays the same object. */
+  veil(facts: WalletFacts): WalletFacts {
+    if (this.hidden.size === 0) return facts;
+    const payments = facts.payments.map((payment) => {
+      const veiled = veilPayment(payment, this.hidden);
+      if (veiled !== payment) this.storedIntents.set(payment.id, payment.intent);
+      return veiled;
+    });
+    const subaddresses = facts.subaddresses.map((entry) => {
+      const veiled = veilSubaddress(entry, this.hidden);
+      if (veiled !== entry) this.storedEntries.set(veiled, entry);
+      return veiled;
+    });
+    return {
+      ...facts,
+      payments: shallowEqual(payments, facts.payments) ? facts.payments : payments,
+      subaddresses: shallowEqual(subaddresses, facts.subaddresses)
+        ? facts.subaddresses
+        : subaddresses,
+    };
+  }
 
   /** The confirmed transactions from position `start` up to `end`. Rejects with `storageDamaged`. */
   async readChain(start: number, end: number): Promise<ChainTransaction[]> {
@@ -76,16 +117,23 @@ export class LedgerRecords {
     return chain;
   }
 
-  /** Loads the notes of these transactions, and returns their look-up. */
-  async readNotes(txids: readonly string[]) {
+  /** Loads the notes of these transactions, and returns their look-up as it is after `changes`. */
+  async readNotes(txids: readonly string[], changes: Notes = {}) {
     await this.loadBuckets([...new Set(txids.map(bucketOf))]);
-    return (txid: string) => this.buckets.get(bucketOf(txid))?.[txid];
+    return (txid: string) => {
+      const [stored, change] = [this.buckets.get(bucketOf(txid))?.[txid], changes[txid]];
+      const note = change ? { ...stored, ...behindVeil(stored, change, this.hidden) } : stored;
+      return note && veilNote(note, this.hidden);
+    };
   }
 
   /** By transaction id, also those whose transactions the scan has not found. */
   async readAllNotes(): Promise<[string, Note][]> {
     await this.loadBuckets(Array.from({ length: BUCKET_COUNT }, (_, bucket) => bucket));
-    return [...this.buckets.values()].flatMap((notes) => Object.entries(notes));
+    return [...this.buckets.values()]
+      .flatMap((notes) => Object.entries(notes))
+      .map(([txid, note]): [string, Note] => [txid, veilNote(note, this.hidden)])
+      .filter(([, note]) => Object.keys(note).length > 0);
   }
 
   /** Stores what differs, in one transaction. The notes that it changes must have been read. */
@@ -109,11 +157,17 @@ export class LedgerRecords {
         after.choices !== before.choices && put(choices, SINGLE.choices, after.choices),
         after.losses !== before.losses && put(losses, SINGLE.losses, after.losses),
         after.subaddresses !== before.subaddresses &&
-          put(addressBooks, SINGLE.addressBooks, { subaddresses: after.subaddresses }),
+          put(addressBooks, SINGLE.addressBooks, {
+            subaddresses: after.subaddresses.map((it) => this.storedEntries.get(it) ?? it),
+          }),
         kept === 0 && pages.size > 0 && removeRecords(transactions, walletId),
         ...[...pages].map(([page, content]) => put(transactions, page, content)),
         ...[...buckets].map(([bucket, content]) => put(COLLECTIONS.notes, bucket, content)),
-        ...after.payments.map((it) => !stored.has(it) && put(payments, it.id, it)),
+        ...after.payments.map(
+          (it) =>
+            !stored.has(it) &&
+            put(payments, it.id, { ...it, intent: this.storedIntents.get(it.id) ?? it.intent }),
+        ),
         ...before.payments.map(
           ({ id }) => !staying.has(id) && removeRecord(payments, walletId, id),
         ),
@@ -150,7 +204,9 @@ export class LedgerRecords {
     const changes = new Map<number, Notes>([...this.damagedBuckets].map((bucket) => [bucket, {}]));
     for (const [txid, note] of Object.entries(notes)) {
       const change = changes.get(bucketOf(txid)) ?? {};
-      changes.set(bucketOf(txid), Object.assign(change, { [txid]: note }));
+      const stored = this.buckets.get(bucketOf(txid))?.[txid];
+      change[txid] = behindVeil(stored, note, this.hidden);
+      changes.set(bucketOf(txid), change);
     }
     return new Map(
       [...changes].map(([bucket, change]) => [

@@ -9,6 +9,7 @@ import { hasCode, WalletError } from '../../monero/WalletError';
 import type { RecordChange } from '../../services/records/Records';
 import { perStore } from '../perStore';
 import { inQueue } from '../queues';
+import { hiddenOf } from '../security/pinSets';
 import type { AppThunk } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 import { LedgerRecords } from './LedgerRecords';
@@ -69,8 +70,8 @@ export const changeLedger =
 const open =
   (walletId: string): AppThunk<Promise<LedgerRecords>> =>
   async (dispatch, getState, services) => {
-    const records = new LedgerRecords(services, walletId);
-    const loaded = await loadFacts(services, records, walletId);
+    const records = new LedgerRecords(services, walletId, hiddenOf(services).ids);
+    const loaded = records.veil(await loadFacts(services, records, walletId));
     const facts = { ...loaded, notes: await shownNotes(records, loaded) };
     if (!selectWallet(getState(), walletId)) throw new WalletError('walletGone');
     openLedgersOf(services).set(walletId, records);
@@ -84,11 +85,12 @@ const commit =
   async (dispatch, getState, { clock }) => {
     const before = selectFacts(getState(), walletId);
     const kept = changes.chain?.kept ?? before.head.count;
-    const { facts: after, added } = applyChanges(before, changes, {
+    const { facts: changed, added } = applyChanges(before, changes, {
       now: clock.now(),
       wholeChain: needsWholeChain(before, changes) ? await records.readChain(0, kept) : undefined,
       transfersIn: selectTransfersIn(getState(), walletId).map(({ payment }) => payment),
     });
+    const after = records.veil(changed);
     const notes = await shownNotes(records, after, changes.notes);
     after.notes = shallowEqual(notes, before.notes) ? before.notes : notes;
     if (records.damagedBuckets.size > 0) after.losses = { ...after.losses, notes: true };
@@ -113,10 +115,10 @@ const statusesOf = (facts: WalletFacts) =>
 
 async function shownNotes(records: LedgerRecords, facts: WalletFacts, changes: Notes = {}) {
   const txids = notedTxids(facts);
-  const noteOf = await records.readNotes([...txids, ...Object.keys(changes)]);
+  const noteOf = await records.readNotes([...txids, ...Object.keys(changes)], changes);
   const notes: Notes = {};
   for (const txid of txids) {
-    const note = changes[txid] ? { ...noteOf(txid), ...changes[txid] } : noteOf(txid);
+    const note = noteOf(txid);
     if (note) notes[txid] = note;
   }
   return notes;

@@ -72,7 +72,8 @@ const send =
     if (stored?.state.status === 'notPaid') {
       throw isOutgoing(prepared) ? notInDoubt(stored.state) : new WalletError('linkUsed');
     }
-    return stored && doubtOf(stored.state) ? 'checking' : 'sent';
+    // A lock can hide the wallet meanwhile, and then nothing says that the payment has left.
+    return !stored || doubtOf(stored.state) ? 'checking' : 'sent';
   };
 
 const storePayment =
@@ -80,7 +81,7 @@ const storePayment =
   async (dispatch, getState, { clock }) => {
     const { intent, attempt, sealedTransactionKey, targetSubaddress } = prepared;
     const { walletId, targetWalletId, kind, memo } = intent;
-    const subaddresses = targetSubaddress && [targetSubaddress];
+    const subaddresses = targetSubaddress && [{ ...targetSubaddress, fromWalletId: walletId }];
     try {
       // The target first: without the payment, its note and its used address do no harm.
       if (targetWalletId) {

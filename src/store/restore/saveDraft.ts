@@ -10,6 +10,7 @@ import { CONTACT_NAME_LIMIT } from '../contacts/Contact';
 import { addContacts } from '../contacts/importContacts';
 import { changeLedger } from '../ledger/changeLedger';
 import { withAddresses } from '../ledger/readChainChanges';
+import { inQueue } from '../queues';
 import { rescanWallet } from '../sync/rescanWallet';
 import type { AppThunk } from '../types';
 import { addWallet, updateWallet, widenLookahead } from '../wallets/manageWallets';
@@ -21,7 +22,7 @@ import type { WalletDraft } from './draftWallet';
 /** Stores a wallet with all that came with it. After a failure, the same call finishes the work. */
 export const saveDraft =
   ({ cache, address, ...draft }: WalletDraft, name: string): AppThunk<Promise<Wallet>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, services) => {
     const twin = cache && selectWalletAt(getState(), address);
     const wallet = twin ?? (await dispatch(addWallet({ ...draft, name })));
     if (!cache) return wallet;
@@ -32,7 +33,8 @@ export const saveDraft =
       const beganLate = firstHeight !== null && firstHeight < twin.restoreHeight;
       if (beganLate) await dispatch(rescanWallet(twin.id, firstHeight));
     }
-    await dispatch(importCache(wallet.id, cache));
+    // As for a backup, a lock then cannot hand its contacts to a second PIN.
+    await inQueue(services, 'backup', () => dispatch(importCache(wallet.id, cache)));
     return wallet;
   };
 

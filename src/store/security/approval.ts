@@ -1,3 +1,4 @@
+import { WalletError } from '../../monero/WalletError';
 import { perStore } from '../perStore';
 import type { AppThunk } from '../types';
 import { approvalChanged, type ApprovalReason } from './securitySlice';
@@ -28,6 +29,21 @@ export const requestApproval =
 /** For a setting that protects less than before. It asks once there is a wallet to protect. */
 export const approveWeakening = (): AppThunk<Promise<boolean>> => async (dispatch, getState) =>
   getState().wallets.list.length === 0 || dispatch(requestApproval('changeSecurity'));
+
+/** Asks for the present PIN. The function that it gives works once, and only until the keys are dropped. */
+export const requestPinChoice =
+  (
+    keep: (newPin: string) => AppThunk<Promise<void>>,
+  ): AppThunk<Promise<((newPin: string) => Promise<void>) | null>> =>
+  async (dispatch, getState) => {
+    if (!(await dispatch(requestApproval('changeSecurity')))) return null;
+    let approvedIn: number | null = getState().security.session;
+    return async (newPin) => {
+      if (approvedIn !== getState().security.session) throw new WalletError('walletLocked');
+      await dispatch(keep(newPin));
+      approvedIn = null;
+    };
+  };
 
 export const declineApproval = (): AppThunk => (_dispatch, _getState, services) =>
   approvalOf(services).answer?.(false);

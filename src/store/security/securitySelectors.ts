@@ -13,6 +13,8 @@ export const selectInUse = ({ security }: RootState) =>
 export const selectCovered = ({ security }: RootState) =>
   security.presence === 'background' || (security.presence === 'inactive' && !security.errands);
 
-export const selectBiometricsAccepted = ({ security }: RootState) =>
+/** A finger can be forced, so it approves nothing where there is a second PIN to hide behind. */
+export const selectBiometricsAccepted = ({ security, pinSets }: RootState) =>
   security.biometrics &&
-  (security.locked || ['pay', 'reveal', 'prove'].includes(security.approval ?? ''));
+  (security.locked ||
+    (pinSets.inner.length === 0 && ['pay', 'reveal', 'prove'].includes(security.approval ?? '')));

@@ -1,10 +1,14 @@
 import { WalletError } from '../../monero/WalletError';
+import { FIRST_SET } from '../../services/pin/PinGuard';
 import { COLLECTIONS } from '../collections';
+import { enterSet } from '../openSet';
 import { saveSettings } from '../persistence';
 import type { AppThunk } from '../types';
-import { approveWeakening, requestApproval } from './approval';
+import { approveWeakening, requestApproval, requestPinChoice } from './approval';
 import { openKeys } from './keys';
 import { noticeLeaving, promptBiometrics } from './leaving';
+import { hiddenOf } from './pinSets';
+import { selectOpenSetId } from './pinSetsSlice';
 import {
   autoLockChosen,
   type AutoLockMinutes,
@@ -16,27 +20,29 @@ import {
 export const choosePin =
   (pin: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
+    const openId = selectOpenSetId(getState());
     const stored = await services.records.owners(COLLECTIONS.wallets);
-    if (stored.length > 0 || getState().security.hasPin) throw new WalletError('walletLocked');
+    const isVacant = stored.every((id) => hiddenOf(services).ids.has(id));
+    if (!isVacant || getState().security.hasPin) throw new WalletError('walletLocked');
     await services.biometrics.forget();
-    await services.vault.renew();
-    await services.pin.set(pin);
+    if (openId === FIRST_SET) {
+      await services.vault.renew();
+      await services.pin.set(pin);
+    } else {
+      // A second set has lost its last wallet. With no Lock screen, this is the way to the hidden ones.
+      const verdict = await services.pin.check(pin, { except: openId });
+      if (verdict.right) await dispatch(enterSet(verdict.setId));
+      else await services.pin.put(openId, pin, openId);
+    }
     dispatch(pinChosen());
     await dispatch(openKeys());
   };
 
-/** Asks for the present PIN. The function that it gives works once, and only until the keys are dropped. */
-export const beginPinChange =
-  (): AppThunk<Promise<((newPin: string) => Promise<void>) | null>> =>
-  async (dispatch, getState, services) => {
-    if (!(await dispatch(requestApproval('changeSecurity')))) return null;
-    let approvedIn: number | null = getState().security.session;
-    return async (newPin) => {
-      if (approvedIn !== getState().security.session) throw new WalletError('walletLocked');
-      await services.pin.set(newPin);
-      approvedIn = null;
-    };
-  };
+export const beginPinChange = () =>
+  requestPinChoice((pin) => (_dispatch, getState, services) => {
+    const openId = selectOpenSetId(getState());
+    return services.pin.put(openId, pin, openId);
+  });
 
 /** A longer time asks for the PIN. */
 export const chooseAutoLock =

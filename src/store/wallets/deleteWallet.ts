@@ -1,6 +1,9 @@
+import { FIRST_SET } from '../../services/pin/PinGuard';
 import { saveSettings } from '../persistence';
 import { requestApproval } from '../security/approval';
 import { dropKeys } from '../security/keys';
+import { trimInnerSets } from '../security/pinSets';
+import { selectOpenSetId } from '../security/pinSetsSlice';
 import { pinRemoved } from '../security/securitySlice';
 import { COLLECTIONS } from '../collections';
 import { inQueue } from '../queues';
@@ -13,6 +16,7 @@ export const deleteWallet =
   async (dispatch, getState, services) => {
     if (!(await dispatch(requestApproval('deleteWallet')))) return false;
     await inQueue(services, 'wallet records', async () => {
+      await dispatch(trimInnerSets((id) => id !== walletId));
       // This one write decides. Whatever a kill leaves after it is cleared at the next start.
       await services.records.eraseWallet(walletId);
       dispatch(walletDeleted({ walletId }));
@@ -24,14 +28,15 @@ export const deleteWallet =
     return true;
   };
 
-/** Only for when no wallet is left. */
-export const removePin = (): AppThunk<Promise<void>> => async (dispatch, _getState, services) => {
+/** Only for when the open set has no wallet left. A second set leaves the keys to the hidden wallets. */
+export const removePin = (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+  const isLastSet = selectOpenSetId(getState()) === FIRST_SET;
   const dropped = dispatch(dropKeys());
   dispatch(pinRemoved());
   await Promise.all([
     dropped,
-    services.vault.destroy(),
-    services.pin.clear(),
+    isLastSet && services.vault.destroy(),
+    isLastSet && services.pin.clear(),
     services.biometrics.forget(),
   ]);
 };

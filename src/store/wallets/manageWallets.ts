@@ -4,11 +4,12 @@ import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { createNamer } from '../../utils/createNamer';
 import { requestApproval } from '../security/approval';
+import { admitWallet } from '../security/pinSets';
 import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
 import { openWallets, takeStep } from './openWallets';
 import { selectAccess, selectWallet, selectWallets } from './walletSelectors';
-import { type Wallet, WALLET_NAME_LIMIT } from './Wallet';
+import { foldName, type Wallet, WALLET_NAME_LIMIT } from './Wallet';
 import { openSeed, readWalletRecord, sealWalletRecord, writeWalletRecord } from './walletRecord';
 import { walletAdded, walletUpdated } from './walletsSlice';
 
@@ -46,6 +47,7 @@ export const addWallet =
         // Wallets are listed by this time, whatever the clock has done since the last one.
         createdAt: Math.max(services.clock.now(), (wallets.at(-1)?.createdAt ?? 0) + 1),
       };
+      await dispatch(admitWallet(added.id));
       await writeWalletRecord(services, await sealWalletRecord(services, added, seed));
       dispatch(walletAdded(added));
       return { wallet: added, built: dispatch(buildNewWallet(added.id)) };
@@ -113,8 +115,6 @@ export function parseWalletName(text: string): string {
   }
   return name;
 }
-
-const foldName = (name: string) => name.toLowerCase().normalize();
 
 /** With two wallets of one name, the user could pay from the wrong one, or delete it. */
 const isNameTaken = (name: string, others: readonly Wallet[]) =>

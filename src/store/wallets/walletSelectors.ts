@@ -1,4 +1,5 @@
 import type { Problem } from '../../monero/WalletError';
+import { selectInnermostSet } from '../security/pinSetsSlice';
 import type { RootState } from '../types';
 import type { Wallet, WalletAccess } from './Wallet';
 
@@ -12,6 +13,22 @@ export const selectWalletAt = (state: RootState, address?: string): Wallet | und
   state.wallets.list.find((wallet) => wallet.address === address);
 
 export const selectActiveWallet = (state: RootState) => selectWallet(state, state.wallets.activeId);
+
+/** Whether widgets and notifications may tell of a wallet. They are seen without a PIN. */
+export const selectIsOutward = (state: RootState, walletId: string) =>
+  selectInnermostSet(state)?.walletIds.includes(walletId) ?? true;
+
+export const selectOutwardWallets = (state: RootState) =>
+  selectWallets(state).filter(({ id }) => selectIsOutward(state, id));
+
+/** The wallet that the innermost set's PIN would open on. */
+export function selectOutwardWallet(state: RootState): Wallet | undefined {
+  const innermost = selectInnermostSet(state);
+  if (!innermost) return selectActiveWallet(state);
+  const parked: { activeId?: string } = state.pinSets.parked[innermost.id]?.wallets ?? {};
+  const wallets = selectOutwardWallets(state);
+  return wallets.find(({ id }) => id === parked.activeId) ?? wallets[0];
+}
 
 export const selectAccess = (state: RootState, walletId: string): WalletAccess =>
   state.wallets.access[walletId] ?? 'closed';

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../monero/WalletError';
 import { keysDropped, keysOpened } from '../security/securitySlice';
-import type { Wallet, WalletAccess } from './Wallet';
+import { type Wallet, type WalletAccess, withDistinctNames } from './Wallet';
 
 export interface WalletsState {
   /** Oldest first. A copy of the records. */
@@ -45,7 +45,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     walletsListed(state, { payload }: PayloadAction<Pick<WalletsState, 'list' | 'unreadableIds'>>) {
-      state.list = [...payload.list].sort(byAge);
+      state.list = withDistinctNames([...payload.list].sort(byAge));
       state.unreadableIds = payload.unreadableIds;
       for (const { id } of state.list) state.access[id] ??= 'closed';
       keepActiveListed(state);
@@ -56,9 +56,9 @@ const slice = createSlice({
       state.activeId = wallet.id;
     },
     walletUpdated(state, { payload: wallet }: PayloadAction<Wallet>) {
-      state.list = state.list
-        .map((listed) => (listed.id === wallet.id ? wallet : listed))
-        .sort(byAge);
+      state.list = withDistinctNames(
+        state.list.map((listed) => (listed.id === wallet.id ? wallet : listed)).sort(byAge),
+      );
     },
     walletSelected(state, { payload }: PayloadAction<{ walletId: string }>) {
       if (payload.walletId in state.access) state.activeId = payload.walletId;

@@ -5,7 +5,15 @@ import type { StartListening } from '../types';
 import { widgetSnapshot } from './widgetSnapshot';
 
 // `security` changes whenever the app is left, so a write that failed is tried again then.
-const SOURCES = ['security', 'widgets', 'preferences', 'wallets', 'ledger', 'prices'] as const;
+const SOURCES = [
+  'security',
+  'pinSets',
+  'widgets',
+  'preferences',
+  'wallets',
+  'ledger',
+  'prices',
+] as const;
 
 export function listenForWidgets(startListening: StartListening): void {
   const queue = createQueue();

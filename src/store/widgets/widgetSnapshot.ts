@@ -7,7 +7,7 @@ import { selectBalance, selectHead, selectRecentRows } from '../ledger/ledgerSel
 import { selectPreferences } from '../preferences/preferencesSlice';
 import { selectCurrency, selectQuote } from '../prices/priceSelectors';
 import type { RootState } from '../types';
-import { selectActiveWallet } from '../wallets/walletSelectors';
+import { selectOutwardWallet } from '../wallets/walletSelectors';
 import { selectHideWidgetAmounts } from './widgetsSlice';
 
 const ROWS_SHOWN = 3;
@@ -41,7 +41,7 @@ function rowOf({ kind, direction, status, amount, fee, time }: HistoryRow, forma
 
 function balanceFace(state: RootState, format: Format): WidgetFace {
   const title = i18n.t('widgets.balanceName');
-  const wallet = selectActiveWallet(state);
+  const wallet = selectOutwardWallet(state);
   if (!wallet) return message(title, i18n.t('widgets.openApp'));
   // Widgets are seen only while the app is away, so hidden amounts are never written at all.
   if (selectHideWidgetAmounts(state) || selectPreferences(state).hideBalance) {
@@ -51,7 +51,7 @@ function balanceFace(state: RootState, format: Format): WidgetFace {
   const recent = selectRecentRows(state, wallet.id);
   if (settledAt === null || !recent) return message(title, i18n.t('widgets.openApp'));
   return {
-    title: wallet.name,
+    title: wallet.ownName ?? wallet.name,
     value: format.xmr(selectBalance(state, wallet.id).total),
     caption: asOf(settledAt, format),
     rows: recent

@@ -1,0 +1,1 @@
+export { SecondPinScreen as default } from '../../../screens/settings/SecondPinScreen';
