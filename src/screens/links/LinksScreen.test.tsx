@@ -158,7 +158,7 @@ test('a code shows only after the PIN and with capture blocked, and not again af
   expect(code()).toBeNull();
 });
 
-test("a reclaim's scan outlasts a lock, and ends when Links is left", async () => {
+async function duringReclaimScan() {
   const { app } = await readyLink();
   const guests = () => Object.keys(app.store.getState().sync.guests);
   await renderApp(app, '/links');
@@ -167,13 +167,26 @@ test("a reclaim's scan outlasts a lock, and ends when Links is left", async () =
   await press('Reclaim');
   await waitFor(() => expect(guests()).toHaveLength(1));
   expect(screen.getByText('Looking for the money')).toBeOnTheScreen();
+  return { app, guests, finish: gate.resolve };
+}
+
+test("leaving Links ends a reclaim's scan", async () => {
+  const { guests, finish } = await duringReclaimScan();
+  await press('Back');
+  await waitFor(() => expect(guests()).toEqual([]));
+  finish();
+});
+
+test("a lock does not throw away a reclaim's scan", async () => {
+  const { app, guests, finish } = await duringReclaimScan();
   const deleted = jest.spyOn(app.services.engine, 'deleteWallet');
   await act(() => app.store.dispatch(lockApp()));
   await enterPin();
-  await press('Reclaim');
-  await screen.findByText('Looking for the money');
-  expect(deleted).not.toHaveBeenCalled();
-  await press('Back');
+  finish();
+  await screen.findByRole('button', { name: 'Reclaim', disabled: false });
   await waitFor(() => expect(guests()).toEqual([]));
-  gate.resolve();
+  await act(() => app.sync());
+  expect(deleted).not.toHaveBeenCalled();
+  await press('Reclaim');
+  expect(await screen.findByText('Review reclaim')).toBeOnTheScreen();
 });
