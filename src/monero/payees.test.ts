@@ -126,3 +126,7 @@ test('any text gives every address in it, or a refusal', () => {
     { seed: 8, numRuns: 2000 },
   );
 });
+
+test('J10: a line’s amount may be in another script’s digits', () => {
+  expect(read(`${A} ٠٫٥`)).toEqual([[A, '٠٫٥']]);
+});

@@ -4,6 +4,7 @@ import { INVISIBLE_MARKS } from './invisibleMarks';
 import { isClaimLink, parseClaimLink } from './link/claimLink';
 import { looksLikeAlias, parseAlias } from './openAlias/alias';
 import { CURRENCIES } from './price';
+import { plainDigits } from './typedNumber';
 import { MAX_REQUEST_LENGTH, parsePaymentRequests, type PaymentRequest } from './uri';
 import { WalletError } from './WalletError';
 
@@ -61,7 +62,7 @@ function readLines(text: string): Payee[] {
       return false;
     }
   };
-  const isList = payees.length > 1 || /\d/.test(payees[0]?.amountText ?? '');
+  const isList = payees.length > 1 || /\d/.test(plainDigits(payees[0]?.amountText ?? ''));
   if (!isList || !payees.some(isValid)) return [];
   if (hasTitle && OTHER_UNIT.test(lines[0] ?? '')) throw new WalletError('linesNotInXmr');
   const line = payees.findIndex(({ hasMore }) => hasMore) + 1;

@@ -6,17 +6,20 @@ import { addAlert } from '../../store/prices/addAlert';
 import { backendChosen, permissionAnswered } from '../../store/prices/pricesSlice';
 import { refreshPrices } from '../../store/prices/refreshPrices';
 
+let app;
+// That ends the price loop, whose timer would keep Jest running.
+afterEach(() => act(async () => app.store.dispatch(backendChosen(null))));
+
 async function startWithAlerts(...targets) {
-  const app = await startTestApp();
+  app = await startTestApp();
   await app.addWallet('Savings');
   app.store.dispatch(backendChosen('http://prices.test'));
   await app.store.dispatch(refreshPrices());
   for (const target of targets) await app.store.dispatch(addAlert('above', target, '.'));
-  return app;
 }
 
 test('J14: the warning about notifications follows the phone’s settings', async () => {
-  const app = await startWithAlerts('300');
+  await startWithAlerts('300');
   const { notifier, presence } = app.services;
   notifier.permitted = false;
   // As after a restart.
@@ -33,7 +36,7 @@ test('J14: the warning about notifications follows the phone’s settings', asyn
 });
 
 test('J14: a double tap on a bin deletes one alert', async () => {
-  const app = await startWithAlerts('300', '400', '500');
+  await startWithAlerts('300', '400', '500');
   let elapsed = 0;
   app.services.clock.elapsed = () => elapsed;
   await renderApp(app, ROUTES.price);
@@ -49,7 +52,7 @@ test('J14: a double tap on a bin deletes one alert', async () => {
 });
 
 test('J15: a chart that failed can be tried again', async () => {
-  const app = await startWithAlerts();
+  await startWithAlerts();
   const { prices } = app.services;
   const history = jest.spyOn(prices, 'history').mockRejectedValue(new Error());
   await renderApp(app, ROUTES.price);
@@ -60,7 +63,7 @@ test('J15: a chart that failed can be tried again', async () => {
 });
 
 test('J15: with no server, Home’s row says what it needs', async () => {
-  const app = await startTestApp();
+  app = await startTestApp();
   await app.addWallet('Savings');
   await renderApp(app, ROUTES.home);
   expect(await screen.findByText('Set a price server')).toBeOnTheScreen();

@@ -15,7 +15,7 @@ export function ProofField(props: ProofFieldProps) {
   return (
     <TextField
       multiline
-      numberOfLines={props.value.length > 24 ? 4 : 1}
+      numberOfLines={props.value.length > 24 || props.value.includes('\n') ? 4 : 1}
       action={
         props.value === '' && (
           <Button

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { formatFiat } from '../../i18n/formatFiat';
-import { costsOnlyFee, type HistoryRow } from '../../monero/ledger/rows';
+import { type HistoryRow, shownAmountOf } from '../../monero/ledger/rows';
 import { centsOf, type Price } from '../../monero/price';
 import { fetchPriceOn } from '../../store/prices/dailyPrices';
 import { selectCurrency, selectQuote } from '../../store/prices/priceSelectors';
@@ -26,6 +26,5 @@ export function useDayValue(row: HistoryRow): string | null {
   }, [dispatch, currency, time, subject, hasQuote]);
 
   if (found?.subject !== subject || !found.price) return null;
-  const amount = costsOnlyFee(row) ? row.fee : row.amount;
-  return formatFiat(centsOf(amount, found.price), currency, decimalMark);
+  return formatFiat(centsOf(shownAmountOf(row), found.price), currency, decimalMark);
 }

@@ -55,6 +55,8 @@ export const exportStatement =
     const labelOf = ({ subaddresses }: HistoryRow) =>
       subaddresses.flatMap((paid) => labels.get(indexKey(paid)) || []).join(', ');
     const bytes = writeStatement(lines, { ...words, labelOf }, priceOn && { currency, priceOn });
+    // The prices can take a while, and the share sheet would stand above the lock.
+    if (getState().security.locked) throw new WalletError('walletLocked');
     await dispatch(
       withoutLeaving(files.share({ name: 'statement.csv', mimeType: 'text/csv', bytes })),
     );

@@ -6,6 +6,7 @@ import { chainRow } from '../../monero/ledger/rows';
 import { readPrice } from '../../monero/price';
 import { setMemo } from '../history/setMemo';
 import { backendChosen } from '../prices/pricesSlice';
+import { lockApp } from '../security/keys';
 import { exportStatement } from './exportStatement';
 import { parseDay, parsePeriod } from './period';
 import { writeStatement } from './statementCsv';
@@ -130,6 +131,14 @@ describe('an export', () => {
     expect(years()).toEqual([2024, 2025, 2026, 2027].map((year) => `?currency=USD&year=${year}`));
     expect(rows.slice(-2).map((row) => row.price_USD)).toEqual(['200', '']);
     expect(outcome).toEqual({ rows: rows.length, unpriced: 1 });
+  });
+
+  test('is not handed over once the app has locked', async () => {
+    const { dispatch, exported, services } = await setUp();
+    dispatch(backendChosen('http://prices.test'));
+    services.prices.daily = () => dispatch(lockApp()).then(() => []);
+    await expect(exported('2027-01-01')).rejects.toThrow('walletLocked');
+    expect(services.files.shared).toBeNull();
   });
 
   test('is made without values when the backend has no daily prices, and says so', async () => {
