@@ -157,7 +157,7 @@ test('under the second PIN, every screen reads as on a phone without the hidden 
   const routes = Object.values(ROUTES).filter((route) => route !== ROUTES.transaction);
   for (const route of routes) {
     await onBoth((on) => visit(on, route));
-    if (route === ROUTES.viewSeed) await onBoth(giveEachPin);
+    if (route === ROUTES.viewSeed || route === ROUTES.watchCode) await onBoth(giveEachPin);
     await compare(route);
   }
   // A few routes lead elsewhere. More would mean that the tour stood still.

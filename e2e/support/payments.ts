@@ -81,8 +81,8 @@ export async function reviewPayment(
   await expect(review(page)).toBeVisible();
 }
 
-export async function confirmPayment(page: Page): Promise<void> {
-  await button(review(page), 'Confirm').click();
+export async function confirmPayment(page: Page, label = 'Confirm'): Promise<void> {
+  await button(review(page), label).click();
   await enterPin(page);
   await expect(review(page)).toBeHidden();
 }

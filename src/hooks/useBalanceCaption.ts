@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { describeFunds } from '../i18n/describeFunds';
+import { selectIsSigner } from '../store/network/networkSelectors';
 import { selectBalance, selectHead } from '../store/ledger/ledgerSelectors';
 import { useAppSelector } from './store';
 import { useAmountMask } from './useAmountMask';
@@ -9,9 +11,14 @@ export function useBalanceCaption(walletId: string): string {
   const { t } = useTranslation();
   const format = useFormat();
   const mask = useAmountMask();
-  const { total, incoming } = useAppSelector((state) => selectBalance(state, walletId));
+  const balance = useAppSelector((state) => selectBalance(state, walletId));
+  const { total, incoming } = balance;
+  const isSigner = useAppSelector(selectIsSigner);
   const wasSynced = useAppSelector((state) => selectHead(state, walletId).asOf !== null);
-  const held = wasSynced ? mask(format.xmr(total)) : t('walletList.notSynced');
+  if (isSigner) return t('signer.title');
+  const held = wasSynced
+    ? describeFunds(mask(format.xmr(total)), balance)
+    : t('walletList.notSynced');
   return incoming > 0n
     ? `${held}\n${t('home.incoming', { amount: mask(format.xmr(incoming)) })}`
     : held;

@@ -4,6 +4,7 @@ import { isClaimLink } from '../monero/link/claimLink';
 import { readPayees } from '../monero/payees';
 import { WalletError } from '../monero/WalletError';
 import { openClaimLink } from '../store/links/claimLink';
+import { selectIsSigner } from '../store/network/networkSelectors';
 import { selectHasWallets } from '../store/wallets/walletSelectors';
 import { payTo } from './payTo';
 import { useAppDispatch, useAppSelector } from './store';
@@ -12,7 +13,9 @@ import { useAppDispatch, useAppSelector } from './store';
 export function useOpenLink(source: 'user' | 'otherApp' = 'user') {
   const dispatch = useAppDispatch();
   const hasWallets = useAppSelector(selectHasWallets);
+  const isSigner = useAppSelector(selectIsSigner);
   return (text: string, beforeOpening?: () => void) => {
+    if (isSigner) throw new WalletError('signerOffline');
     if (isClaimLink(text)) {
       dispatch(openClaimLink(text));
       beforeOpening?.();

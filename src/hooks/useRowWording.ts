@@ -45,15 +45,18 @@ function useWait(walletId: string, { direction, height, time, unlockTime }: Hist
 const paysNothing = ({ status, kind }: HistoryRow) =>
   status === 'notPaid' || (status === 'cancelling' && kind !== 'cancel');
 
+const isInDoubt = (row: HistoryRow) =>
+  row.status === 'checking' || row.status === 'unsigned' || paysNothing(row);
+
 /** `name` is the other party's. */
 export function titleOf(t: TFunction, row: HistoryRow, name?: string): string {
-  const { kind, direction, status, recipients } = row;
+  const { kind, direction, recipients } = row;
   if (kind === 'transfer') return t(`history.transfer.${direction}`, { name });
   if (kind !== 'normal') return t(`history.kind.${kind}`);
   if (direction === 'in') return t('history.received');
   if (recipients.length > 1) return t('history.toSeveral', { count: recipients.length });
   if (name) return t('history.to', { name });
-  return t(status === 'checking' || paysNothing(row) ? 'history.payment' : 'history.sent');
+  return t(isInDoubt(row) ? 'history.payment' : 'history.sent');
 }
 
 /** How a transaction reads, in a list and on its own screen alike. */
@@ -65,7 +68,6 @@ export function useRowWording(walletId: string, row: HistoryRow) {
   const { kind, direction, status } = row;
   const isIncoming = direction === 'in';
   const isVoid = paysNothing(row);
-  const isInDoubt = status === 'checking' || isVoid;
   const wait = useWait(walletId, row);
 
   function progress() {
@@ -76,9 +78,9 @@ export function useRowWording(walletId: string, row: HistoryRow) {
 
   const plainIcon = isIncoming ? 'receive' : 'sent';
   const kindIcon = kind === 'normal' ? plainIcon : KIND_ICONS[kind];
-  const icon: IconName = isInDoubt ? (status === 'notPaid' ? 'close' : 'clock') : kindIcon;
+  const icon: IconName = isInDoubt(row) ? (status === 'notPaid' ? 'close' : 'clock') : kindIcon;
   const settledColor = isIncoming ? 'success' : 'primary';
-  const iconColor: ColorName = isInDoubt
+  const iconColor: ColorName = isInDoubt(row)
     ? status === 'notPaid'
       ? 'muted'
       : 'warning'

@@ -3,8 +3,12 @@ import { startSamplePrices } from '../../tools/demo/samplePrices';
 import { startSignedDns } from '../../tools/network/signedDns';
 import { startSocksProxy } from '../../tools/network/socksProxy';
 import { LOOPBACK } from '../../tools/support/loopback';
+import { randomSpendKey } from '../support/engineWallet';
 import { stoppedAfterEach } from '../support/networkEngine';
+import { order } from '../support/phones';
+import { openPair } from '../support/signerPair';
 import { readTrace, traceJourney } from '../support/traceJourney';
+import { xmr } from '../support/xmr';
 
 const keep = stoppedAfterEach();
 let chain: Chain;
@@ -40,4 +44,25 @@ test('the same watch sees the node when Tor is off', async () => {
     proxyPort: null,
   });
   expect(readTrace(threads).destinations).toEqual([`${LOOPBACK}:${chain.port}`]);
+});
+
+test('an offline signer opens no socket, whatever asks it to', async () => {
+  const spendKey = randomSpendKey();
+  const { phone, exchange } = await openPair(chain.url, spendKey);
+  await chain.fund(phone.address, xmr(1));
+  await phone.sync();
+  await exchange();
+  await phone.review(phone.id, order(chain.faucetAddress, 0.5));
+  await phone.confirm();
+  const [dns, prices] = [await keep(startSignedDns()), await keep(startSamplePrices())];
+
+  const threads = await traceJourney(chain, {
+    nodeUrl: chain.url,
+    config: { priceUrl: prices.url },
+    network: dns.engineOptions,
+    spendKey,
+    request: await phone.askSigner(phone.id),
+  });
+  expect(threads.flat().filter((call) => call.startsWith('socket(AF_INET'))).toEqual([]);
+  expect(threads.flat().some((call) => call.includes('/numbered'))).toBe(true);
 });

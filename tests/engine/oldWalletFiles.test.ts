@@ -226,12 +226,22 @@ async function multisigKeys() {
   return (await old.pinned.files()).keys;
 }
 
-test('each file that cannot be restored has its own refusal, and leaves nothing behind', async () => {
+test("a watch-only wallet's files give a watch-only wallet", async () => {
   const address = await old.Debian.make();
-  const { keys, cache } = await old.Debian.files();
   const viewkey = await old.Debian.rpc.secret('view_key');
-  await old.Debian.make('', 'generate_from_keys', { address, viewkey });
-  const watching = (await old.Debian.files()).keys;
+  await old.Debian.make('pass', 'generate_from_keys', { address, viewkey });
+  const { keys, cache } = await old.Debian.files();
+  const id = await driver.restoreFile([keys, cache], 'pass');
+  expect(JSON.parse(await driver.watchCode(id))).toMatchObject({
+    primaryAddress: address,
+    privateViewKey: viewkey,
+  });
+  expect(driver.wallets()).toMatchObject([{ seedType: 'watchOnly' }]);
+});
+
+test('each file that cannot be restored has its own refusal, and leaves nothing behind', async () => {
+  await old.Debian.make();
+  const { keys, cache } = await old.Debian.files();
   await old.Debian.make();
   const other = await old.Debian.files();
   const zip = zipSync({ 'a.keys': keys, a: cache });
@@ -248,7 +258,6 @@ test('each file that cannot be restored has its own refusal, and leaves nothing 
     ['walletFileUnknown', [cache]],
     ['walletCacheUnreadable', [keys, other.cache]],
     ['walletSeveral', [keys, other.keys]],
-    ['walletWatchOnly', [watching]],
     ['walletOtherNetwork', [await stagenetKeys()]],
     ['walletMultisig', [await multisigKeys()]],
     ['walletHardware', [withSettings(keys, { key_on_device: 1 })]],

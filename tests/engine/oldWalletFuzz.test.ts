@@ -59,10 +59,7 @@ async function open({ keys, cache }) {
 }
 
 test.each([
-  [
-    'keys',
-    /^(opened|wallet(File(Cut|Password)|Multisig|Hardware|WatchOnly|OtherNetwork|TooMany\w+))$/,
-  ],
+  ['keys', /^(opened|wallet(File(Cut|Password)|Multisig|Hardware|OtherNetwork|TooMany\w+))$/],
   ['cache', /^(opened|walletCacheUnreadable|walletTooManyAddresses)$/],
 ])('any change to the %s file opens or is refused by name', async (which, expected) => {
   const outcomes = new Set();

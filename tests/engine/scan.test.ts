@@ -70,17 +70,17 @@ test('takes keys and Cake’s code, each to the address and balance of monero-wa
     const params = { seed, seed_offset: passphrase };
     await add(await old.make('', 'restore_deterministic_wallet', params), code);
 
-    const refused = [
+    const others = [
       `${odd.address} ${odd.viewKey}`,
       vectors.words25[1].phrase.split(' ').toSpliced(6, 1).join(' '),
     ];
     const { lines } = await scan(
       ['--regtest', '--node', chain.url],
-      [...cases.map(({ line }) => line), ...refused],
+      [...cases.map(({ line }) => line), ...others],
     );
     expect(lines).toMatchObject([
       ...cases.map(({ address, balance }) => ({ address, balance })),
-      { error: english.errors.walletWatchOnly },
+      { address: odd.address, balance: null, received: cases[0].balance },
       { error: english.errors.seedWordMissing },
     ]);
   } finally {

@@ -18,13 +18,16 @@ export const order = (address: string, amount: number | 'max', memo = '') => ({
 const blobIn = ({ body }) => JSON.parse(`${body}`).tx_as_hex;
 
 /** A driver with one wallet and a relay of its own, until the test ends. */
-export async function openPhone(nodeUrl: string, { spendKey = randomSpendKey(), from = 0 } = {}) {
+export async function openPhone(
+  nodeUrl: string,
+  { spendKey = randomSpendKey(), from = 0, text = '' } = {},
+) {
   const directory = temporaryDirectory('phone');
   await keep(Promise.resolve({ stop: () => removeDirectory(directory) }));
   const relay = await keep(startRelay(nodeUrl));
   const open = (options?) => keep(openDriver({ directory, nodeUrl: relay.url, ...options }));
   const driver = await open();
-  const id = await driver.addSpendKey(spendKey, { from });
+  const id = await (text ? driver.restore(text, { from }) : driver.addSpendKey(spendKey, { from }));
 
   const phone = {
     ...driver,

@@ -8,6 +8,7 @@ import { PROJECT_ROOT } from '../../tools/support/projectRoot';
 import { spawnChild } from '../../tools/support/spawnChild';
 import { temporaryDirectory } from '../../tools/support/temporaryDirectory';
 import type { Favour, JourneyPlan } from './leakJourney';
+import type { SignerPlan } from './signerJourney';
 import { xmr } from './xmr';
 
 const WATCHED = 'socket,connect,sendto,sendmsg,sendmmsg,listen,getsockname,openat';
@@ -16,7 +17,7 @@ const ADDRESS = /sin6?_port=htons\((\d+)\).*?"([^"]+)"/;
 /** Runs the journey under strace, and returns each thread's system calls. */
 export async function traceJourney(
   chain: Chain,
-  plan: Omit<JourneyPlan, 'directory'>,
+  plan: Omit<JourneyPlan, 'directory'> | Omit<SignerPlan, 'directory'>,
 ): Promise<string[][]> {
   const logs = temporaryDirectory('strace');
   const strace = [
@@ -28,7 +29,7 @@ export async function traceJourney(
     '-o',
     join(logs, 'thread'),
   ];
-  const script = join(__dirname, 'leakJourney.ts');
+  const script = join(__dirname, 'request' in plan ? 'signerJourney.ts' : 'leakJourney.ts');
   const argument = JSON.stringify({ ...plan, directory: temporaryDirectory('app') });
   const journey = [
     'setpriv',

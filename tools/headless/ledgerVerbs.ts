@@ -55,7 +55,7 @@ export function statusOf(state: RootState, id: string) {
 export function figuresOf(state: RootState, id: string) {
   const wallet = selectWallet(state, id);
   if (!wallet) throw new WalletError('walletGone');
-  const { total, unlocked, incoming, held, frozen, unlocking, timeLocked } = selectBalance(
+  const { total, unlocked, incoming, held, frozen, unseen, unlocking, timeLocked } = selectBalance(
     state,
     id,
   );
@@ -64,7 +64,9 @@ export function figuresOf(state: RootState, id: string) {
   return {
     address: wallet.address,
     ...statusOf(state, id),
-    balance: total as bigint,
+    /** Null while a watch-only wallet cannot see all spends. It then holds `atMost`. */
+    balance: unseen > 0n ? null : (total as bigint),
+    atMost: total as bigint,
     unlocked: unlocked as bigint,
     incoming: incoming as bigint,
     held: held as bigint,

@@ -19,6 +19,7 @@ import { backupVerbs } from './backupVerbs';
 import { ledgerVerbs } from './ledgerVerbs';
 import { type HeadlessApp, type HeadlessOptions, openHeadlessApp } from './openHeadlessApp';
 import { paymentVerbs } from './paymentVerbs';
+import { signerVerbs } from './signerVerbs';
 import { syncVerbs, whenSettled } from './syncVerbs';
 
 export interface DriverOptions extends HeadlessOptions {
@@ -43,6 +44,7 @@ export async function openDriver({ pollMs, config, ...options }: DriverOptions) 
     ...walletVerbs(app),
     ...phoneVerbs(app),
     ...syncVerbs(app),
+    ...signerVerbs(app),
     ...ledgerVerbs(app),
     ...backupVerbs(app),
     ...paymentVerbs(app, { taps: 1 }),

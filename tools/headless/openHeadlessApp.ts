@@ -115,12 +115,14 @@ export async function openHeadlessApp({
       seed,
       restoreHeight = 0,
     }: { name?: string; seed?: Seed; restoreHeight?: number } = {}) {
-      seed ??= await createSeed(
-        await services.random.bytes(POLYSEED_ENTROPY_BYTES),
-        Date.now() / 1000,
-        services.engine,
-      );
-      return dispatch(addWallet({ name, seed, restoreHeight, startCheck: 'done' }));
+      const chosen =
+        seed ??
+        (await createSeed(
+          await services.random.bytes(POLYSEED_ENTROPY_BYTES),
+          Date.now() / 1000,
+          services.engine,
+        ));
+      return dispatch(addWallet({ name, seed: chosen, restoreHeight, startCheck: 'done' }));
     },
     /** Enters the PIN when this work asks for it, as in `approve(dispatch(confirmPayment()))`. */
     async approve<Result>(work: Promise<Result>): Promise<Result> {

@@ -94,10 +94,12 @@ function platformLibraries(): Library[] {
 function npmLibrary(folder: string): Library {
   const { name, license } = JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
   const files = readdirSync(folder).filter((file) => /^(licen[cs]e|copying|notice)/i.test(file));
-  if (typeof license !== 'string') throw new Error(`${name} states no licence.`);
+  // Older packages have npm's first form of this field.
+  const licence: unknown = license?.type ?? license;
+  if (typeof licence !== 'string') throw new Error(`${name} states no licence.`);
   return {
     name,
-    licence: license,
+    licence,
     text: files.map((file) => read(join(folder, file))).join('\n\n'),
   };
 }

@@ -13,7 +13,7 @@ import { draftFromText, type RestoredDraft } from '../../src/store/restore/draft
 import { chainHeightSeen } from '../../src/store/sync/syncSlice';
 import type { AppThunk } from '../../src/store/types';
 import { addWallet } from '../../src/store/wallets/manageWallets';
-import { selectWalletAt } from '../../src/store/wallets/walletSelectors';
+import { selectIsWatchOnly, selectWalletAt } from '../../src/store/wallets/walletSelectors';
 import type { ScanOptions } from './scanOptions';
 import { syncAll } from './syncAll';
 
@@ -21,8 +21,10 @@ export type ScanLine =
   | { error: string }
   | {
       address: string;
-      balance?: string;
+      /** Null for a watch-only wallet, which cannot see its spends. */
+      balance?: string | null;
       unlocked?: string;
+      received?: string;
       transactions?: number;
       height?: number;
     };
@@ -74,8 +76,9 @@ export async function scanWallets(
     const { chain } = await dispatch(readCoins(walletId));
     return {
       address: draft.address,
-      balance: atomicText(total),
-      unlocked: atomicText(unlocked),
+      ...(selectIsWatchOnly(getState(), walletId)
+        ? { balance: null, received: atomicText(total) }
+        : { balance: atomicText(total), unlocked: atomicText(unlocked) }),
       transactions: chain.filter(hasRow).length,
       height,
     };

@@ -1,7 +1,7 @@
 import { createECDH, pbkdf2Sync } from 'node:crypto';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { base58xmr } from '@scure/base';
-import { primaryAddressOf } from '../../src/monero/keys';
+import { addressOfKeys } from '../../src/monero/keys';
 import type { KeyMath } from '../../src/monero/seed/KeyMath';
 import { WalletError } from '../../src/monero/WalletError';
 
@@ -32,7 +32,5 @@ export const nodeKeyMath: Omit<KeyMath, 'applySeedOffset'> = {
     const keys = [body.subarray(1, 33), body.subarray(33, 65)];
     if (!keys.every(isSoundKey)) throw new WalletError('addressUnusable');
   },
-  primaryAddress: async ({ spendKey, viewKey }) => ({
-    address: primaryAddressOf(spendKey, viewKey),
-  }),
+  primaryAddress: async (keys) => ({ address: addressOfKeys(keys) }),
 };

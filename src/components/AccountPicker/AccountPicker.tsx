@@ -3,6 +3,7 @@ import { useAppSelector } from '../../hooks/store';
 import { useAccountName } from '../../hooks/useAccountName';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
+import { describeFunds } from '../../i18n/describeFunds';
 import { selectBalance } from '../../store/ledger/ledgerSelectors';
 import { type Option, OptionPicker } from '../OptionPicker/OptionPicker';
 
@@ -26,10 +27,10 @@ export function AccountPicker(props: AccountPickerProps) {
   const format = useFormat();
   const mask = useAmountMask();
   const nameOf = useAccountName(walletId);
-  const balances = useAppSelector((state) => selectBalance(state, walletId).accounts);
+  const balance = useAppSelector((state) => selectBalance(state, walletId));
   const options = accounts.map((account): Option<number> => {
-    const total = balances.find((it) => it.account === account)?.total ?? 0n;
-    const caption = withoutBalances ? undefined : mask(format.xmr(total));
+    const total = balance.accounts.find((it) => it.account === account)?.total ?? 0n;
+    const caption = withoutBalances ? undefined : describeFunds(mask(format.xmr(total)), balance);
     return { value: account, label: nameOf(account), caption };
   });
   return (

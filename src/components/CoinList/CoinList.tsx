@@ -7,6 +7,7 @@ import type { useCoins } from '../../hooks/useCoins';
 import { useFormat } from '../../hooks/useFormat';
 import { useSourceNames } from '../../hooks/useSourceNames';
 import { type CoinItem, listCoins, type SourceItem } from '../../monero/ledger/coinList';
+import { isUnseenCoin } from '../../monero/ledger/coins';
 import type { SourcedCoin } from '../../monero/ledger/sources';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
@@ -56,6 +57,8 @@ export function CoinList({ walletId, reading, intro, sourceAction, rowOf }: Coin
       );
     }
     const name = namesOf(item.sources);
+    const sum = format.xmr(item.total);
+    const total = item.coins.some(isUnseenCoin) ? t('signer.atMostAmount', { amount: sum }) : sum;
     return (
       <Inline style={{ marginTop: space.sm }}>
         <Fill>
@@ -64,7 +67,7 @@ export function CoinList({ walletId, reading, intro, sourceAction, rowOf }: Coin
               {name}
             </Text>
             <Text variant="caption" color="muted">
-              {`${t('coins.count', { count: item.coins.length })} · ${mask(format.xmr(item.total))}`}
+              {`${t('coins.count', { count: item.coins.length })} · ${mask(total)}`}
             </Text>
           </Column>
         </Fill>

@@ -5,7 +5,7 @@ import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { minutesUntil } from '../../monero/chain';
 import { isFrozen } from '../../monero/ledger/choices';
-import { isFarOff, type OwnedCoin } from '../../monero/ledger/coins';
+import { isFarOff, isUnseenCoin, type OwnedCoin } from '../../monero/ledger/coins';
 import type { WalletView } from '../../monero/ledger/view';
 import { selectAccounts } from '../../store/ledger/ledgerSelectors';
 import type { IconName } from '../Icon/Icon';
@@ -23,6 +23,7 @@ export function CoinRow({ view, coin, ...rest }: CoinRowProps) {
   const { head, choices } = view.facts;
 
   function lock(): [IconName, string] | undefined {
+    if (isUnseenCoin(coin)) return ['eye', t('signer.maybeSpent')];
     if (view.holderOf(coin)) return ['clock', t('coins.held')];
     if (isFrozen(choices, coin)) return ['snow', t('coins.frozen')];
     if (isFarOff(coin.unlockHeight, head)) return ['alert', t('coins.timeLocked')];

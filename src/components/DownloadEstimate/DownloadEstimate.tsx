@@ -4,6 +4,7 @@ import { useDownloadSize } from '../../hooks/network/useDownloadSize';
 import { useAppSelector, useServices } from '../../hooks/store';
 import { likelyHeightAt } from '../../monero/restoreHeight/chainTime';
 import { downloadBytes, LARGE_DOWNLOAD_BYTES } from '../../monero/scanSize';
+import { selectIsSigner } from '../../store/network/networkSelectors';
 import { selectChainHeight } from '../../store/sync/syncSelectors';
 import { WifiOnlySwitch } from '../WifiOnlySwitch/WifiOnlySwitch';
 
@@ -14,6 +15,7 @@ export function DownloadEstimate({ fromHeight }: { fromHeight: number }) {
   const chainHeight = useAppSelector(selectChainHeight) ?? likelyHeightAt(clock.now() / 1000);
   const bytes = downloadBytes(fromHeight, chainHeight);
   const size = useDownloadSize(bytes);
-  if (bytes < LARGE_DOWNLOAD_BYTES) return null;
+  const isSigner = useAppSelector(selectIsSigner);
+  if (isSigner || bytes < LARGE_DOWNLOAD_BYTES) return null;
   return <WifiOnlySwitch caption={t('longScan.estimate', { size })} />;
 }

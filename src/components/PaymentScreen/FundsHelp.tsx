@@ -12,6 +12,7 @@ import { prepareMerge } from '../../store/payments/prepareMoves';
 import { Button } from '../Button/Button';
 import { Notice } from '../Notice/Notice';
 import { ProblemNotice } from '../ProblemNotice/ProblemNotice';
+import { openSignerExchange } from '../SignerNotice/SignerNotice';
 import { Text } from '../Text/Text';
 
 /** The way on when the money is there and its coins are in the way. Otherwise it shows nothing. */
@@ -50,6 +51,16 @@ export function FundsHelp({ form }: { form: PaymentForm }) {
             onPress={() => form.change({ account })}
           />
         )
+      );
+    case 'fundsUnseen':
+      return (
+        <Button
+          compact
+          variant="secondary"
+          icon="eye"
+          label={t('signer.update')}
+          onPress={() => openSignerExchange(walletId)}
+        />
       );
     case 'fundsFrozen':
       return (

@@ -4,10 +4,19 @@ import styled, { useTheme } from 'styled-components/native';
 
 const QUIET_ZONE = 20;
 
-export function QrCode({ value, label }: { value: string; label: string }) {
+interface QrCodeProps {
+  value: string;
+  label: string;
+  /** For a dense code. */
+  large?: boolean;
+}
+
+export function QrCode({ value, label, large }: QrCodeProps) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const side = Math.floor(Math.min(width * 0.8, height * 0.38));
+  const side = Math.floor(
+    large ? Math.min(width * 0.9, height * 0.5) : Math.min(width * 0.8, height * 0.38),
+  );
   return (
     <Paper accessible role="img" aria-label={label}>
       <QRCode

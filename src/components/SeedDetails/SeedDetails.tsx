@@ -22,7 +22,7 @@ export function SeedDetails({ seed, address, restoreHeight }: SeedDetailsProps) 
       {seed.derivation && (
         <Detail label={t('seed.derivation')} value={t(`seed.derivations.${seed.derivation}`)} />
       )}
-      {seed.scheme !== 'keys' && (
+      {seed.words.length > 0 && (
         <Detail
           label={t('seed.passphrase')}
           value={t(seed.passphrase ? 'seed.withPassphrase' : 'seed.withoutPassphrase')}

@@ -3,7 +3,7 @@
 // as any other does, and its bytes leave this phone only when the user asks for that.
 import { confirmationsOf, DEEPEST_REORG } from '../chain';
 import type { Losses } from '../ledger/facts';
-import { isOutgoing, newestAttempt, type Payment, type Recipient } from '../ledger/Payment';
+import { isOutgoing, liveAttempt, type Payment, type Recipient } from '../ledger/Payment';
 import type { WalletView } from '../ledger/view';
 import { dnsNameOf } from '../openAlias/alias';
 import { sameJson } from '../sameJson';
@@ -83,7 +83,7 @@ function joined(ours: Payment, theirs: Payment, isHere: Surroundings['isHere']):
 
 /** A cancellation or a claim pays only the wallet itself, so it goes on as it was. */
 function asImported(payment: Payment): Payment {
-  const paysOthers = isOutgoing(payment) && !newestAttempt(payment).cancels;
+  const paysOthers = isOutgoing(payment) && !liveAttempt(payment)?.cancels;
   return { ...payment, isImported: true, ...(paysOthers && { isPaused: true }) };
 }
 

@@ -76,6 +76,25 @@ export interface Attempt {
   coins: { amount: AtomicText; account: number; index: number }[];
   /** It sweeps one input back to the wallet instead of paying. */
   cancels: boolean;
+  /**
+   * It stands for what an offline signer was asked to sign, and its id is no transaction's. These are
+   * the unsigned bytes, or empty once it no longer awaits an answer.
+   */
+  unsigned?: string;
+}
+
+/** An attempt that was never signed here: it was answered by the next one, or dropped. */
+const isSpentRequest = ({ unsigned }: Attempt) => unsigned === '';
+
+/** The attempt that is being posted, or signed. Undefined if the only one was dropped. */
+export function liveAttempt({ attempts }: Payment): Attempt | undefined {
+  return attempts.filter((attempt) => !isSpentRequest(attempt)).at(-1);
+}
+
+/** No attempt awaits a signer any more. Their inputs stay on record, since it may have signed. */
+export function withoutRequests(payment: Payment): Payment {
+  const attempts = payment.attempts.map((it) => (it.unsigned ? { ...it, unsigned: '' } : it));
+  return { ...payment, attempts: attempts as Payment['attempts'] };
 }
 
 /**

@@ -1,6 +1,14 @@
 import { type Atomic, atomic, sumAtomic } from '../amount';
 import { isFrozen } from './choices';
-import { accountsOf, effectOf, isFarOff, type OwnedCoin, timeLockOf, unspentCoins } from './coins';
+import {
+  accountsOf,
+  effectOf,
+  isFarOff,
+  isUnseenCoin,
+  type OwnedCoin,
+  timeLockOf,
+  unspentCoins,
+} from './coins';
 import type { ChainTransaction, WalletFacts } from './facts';
 
 export interface AccountBalance {
@@ -10,7 +18,7 @@ export interface AccountBalance {
   unlocked: Atomic;
 }
 
-/** `total` is the sum of `unlocked`, `unlocking`, `held`, `frozen` and the mined part of `timeLocked`. */
+/** `total` is the sum of `unlocked`, `unlocking`, `held`, `frozen`, `unseen` and the mined part of `timeLocked`. */
 export interface Balance extends Omit<AccountBalance, 'account'> {
   /** What will soon be spendable, soonest first. */
   unlocking: { amount: Atomic; height: number }[];
@@ -18,6 +26,8 @@ export interface Balance extends Omit<AccountBalance, 'account'> {
   held: Atomic;
   /** What the user keeps from being spent. */
   frozen: Atomic;
+  /** What a watch-only wallet has received, and cannot see the spends of. With any, `total` is only a bound. */
+  unseen: Atomic;
   /** What its sender has locked: until about that time, or with null for ever. Soonest first. */
   timeLocked: { amount: Atomic; until: number | null; isMined: boolean }[];
   /** Sent to this wallet and not mined yet. It is no part of `total`. */
@@ -45,7 +55,7 @@ export function balanceOf({ head, digest, choices }: WalletFacts, unmined: Unmin
     }
   }
 
-  const coins = unspentCoins(counted, head);
+  const coins = unspentCoins(counted, head).filter((coin) => !isUnseenCoin(coin));
   const held = coins.filter(unmined.holderOf);
   const free = coins.filter((coin) => !unmined.holderOf(coin));
   const frozen = free.filter((coin) => isFrozen(choices, coin));
@@ -56,7 +66,11 @@ export function balanceOf({ head, digest, choices }: WalletFacts, unmined: Unmin
       const unavailable = sumOf(
         held.concat(frozen, locked).filter((coin) => coin.account === account),
       );
-      return { account, total: atomic(total), unlocked: atomic(total - unavailable) };
+      return {
+        account,
+        total: atomic(total),
+        unlocked: atomic(total - unavailable - BigInt(digest.unseen[account] ?? 0)),
+      };
     });
 
   const steps = new Map<number, bigint>();
@@ -82,6 +96,7 @@ export function balanceOf({ head, digest, choices }: WalletFacts, unmined: Unmin
       .sort((first, second) => first.height - second.height),
     held: sumOf(held),
     frozen: sumOf(frozen),
+    unseen: sumAtomic(Object.values(digest.unseen)),
     timeLocked: [
       ...counted.flatMap((it) => timeLocks(it, farOff.get(it.txid), true)),
       ...unmined.coming.flatMap((it) => timeLocks(it, effectOf(it), false)),

@@ -16,7 +16,7 @@ import {
   type WalletFacts,
 } from './facts';
 import { suspectsIn } from './lostPayment';
-import { inputKey, isOutgoing, type Payment } from './Payment';
+import { inputKey, isOutgoing, type Payment, withoutRequests } from './Payment';
 import {
   indexChain,
   isGivenUp,
@@ -156,7 +156,9 @@ function movedHead(
 
 /** A chain that is shorter than the one before has to catch up before its blocks count. */
 function noteLostInputs(facts: WalletFacts, heightBefore: number): WalletFacts {
-  const { head, payments } = facts;
+  const { head, payments, digest } = facts;
+  // An input may be among the coins whose key images are unknown.
+  if (Object.keys(digest.unseen).length > 0) return facts;
   const chain = indexChain(facts);
   const lostInputs = Object.fromEntries(
     payments
@@ -184,8 +186,8 @@ function observePayments(facts: WalletFacts, now: number): WalletFacts {
     if (!isOld) return shown;
     // The record of a payment that was not paid stays, since it is the only trace of that.
     if (state.status === 'confirmed') return [];
-    if (shown.attempts[0].blob === '') return shown;
-    const attempts = shown.attempts.map((attempt) => ({ ...attempt, blob: '' }));
+    if (shown.attempts.every(({ blob, unsigned }) => blob === '' && !unsigned)) return shown;
+    const attempts = withoutRequests(shown).attempts.map((attempt) => ({ ...attempt, blob: '' }));
     return { ...shown, attempts: attempts as Payment['attempts'] };
   });
   const isSame =

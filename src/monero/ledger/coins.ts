@@ -20,6 +20,11 @@ export interface OwnedCoin extends Coin {
   unlockHeight: number;
 }
 
+/** A coin of a watch-only wallet that may have been spent. */
+export function isUnseenCoin({ keyImage, height }: OwnedCoin): boolean {
+  return keyImage === null && height !== null;
+}
+
 export function isLockedByTime({ unlockTime = 0 }: Locked): boolean {
   return unlockTime >= FIRST_TIMESTAMP;
 }

@@ -9,6 +9,7 @@ import {
   type Payment,
   type PaymentIntent,
   UNANSWERED,
+  withoutRequests,
 } from './Payment';
 import { inputsOf, isOpen, isUnseen, notInDoubt } from './paymentState';
 import { noteOfAttempt } from './rows';
@@ -72,5 +73,7 @@ function withAttempt({ payments }: WalletView, id: string, attempt: Attempt): Pa
   if (!keyImagesOf(attempt).every((keyImage) => inputs.includes(keyImage))) {
     throw new WalletError('paymentOutdated');
   }
-  return { ...payment, ...UNANSWERED, attempts: [...payment.attempts, attempt] };
+  // A request may be dropped, and the payment must then be as it was: paused, for example.
+  const state = attempt.unsigned ? {} : UNANSWERED;
+  return { ...payment, ...state, attempts: [...withoutRequests(payment).attempts, attempt] };
 }

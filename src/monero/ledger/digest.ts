@@ -69,8 +69,14 @@ export function extendDigest(
     }
   }
 
+  const unseen = { ...digest.unseen };
+  for (const { keyImage, account, amount, replaces = '0' } of added.flatMap(({ coins }) => coins)) {
+    if (keyImage !== null) continue;
+    unseen[account] = atomicText(BigInt(unseen[account] ?? 0) + BigInt(amount) - BigInt(replaces));
+  }
   return {
     transactions,
+    unseen,
     rest: Object.fromEntries([...rest].map(([account, sum]) => [account, atomicText(sum)])),
     series: extendSeries(digest.series, added.filter(hasRow)),
     highestPaid: highestPaidAfter(digest.highestPaid, added),

@@ -11,7 +11,7 @@ export interface SubaddressIndex {
 }
 
 export interface Coin extends SubaddressIndex {
-  /** Null until the spend key has been there. */
+  /** Null until the spend key has been there, or a watch-only wallet's signer has told it. */
   keyImage: string | null;
   amount: AtomicText;
   /** Its place among the chain's outputs, by which rings name it. A reorg can change it. */
@@ -54,7 +54,7 @@ export interface ChainChanges {
   added: ChainTransaction[];
   /** All of it. It is up to date only right after a sync. */
   pool: ChainTransaction[];
-  /** False while some coins wait for the spend key. Spends may then be missing. */
+  /** False while some coins wait for the spend key. Spends may then be missing. A watch-only wallet waits for none. */
   hasKeyImages: boolean;
 }
 
@@ -86,6 +86,8 @@ export interface Digest {
   transactions: ChainTransaction[];
   /** What the others add up to, by account. */
   rest: Record<number, AtomicText>;
+  /** By account, the coins of a watch-only wallet whose spends it cannot see. */
+  unseen: Record<number, AtomicText>;
   /** For the chart. */
   series: BalanceStep[];
   /** The highest index of each account that was paid. */
@@ -161,7 +163,14 @@ export interface WalletFacts {
 
 export const NO_FACTS: WalletFacts = {
   head: { cursor: null, height: 0, count: 0, asOf: null, pool: [], lostInputs: {} },
-  digest: { transactions: [], rest: {}, series: [], highestPaid: {}, missesInputs: false },
+  digest: {
+    transactions: [],
+    rest: {},
+    unseen: {},
+    series: [],
+    highestPaid: {},
+    missesInputs: false,
+  },
   payments: [],
   notes: {},
   subaddresses: [],

@@ -8,13 +8,18 @@ import {
   type Input,
   inputKey,
   isOutgoing,
+  liveAttempt,
   newestAttempt,
   payingAttempt,
   type Payment,
 } from './Payment';
 
-/** `overtakenElsewhere`: what spent its input may be an attempt of its own, from another phone. */
-export type NotPaidCause = 'cancelled' | 'overtaken' | 'overtakenElsewhere' | 'inputLost';
+/**
+ * `overtakenElsewhere`: what spent its input may be an attempt of its own, from another phone.
+ * `dropped`: the user gave up waiting for its signature, and no block has made it void yet.
+ */
+export type NotPaidCause =
+  'cancelled' | 'overtaken' | 'overtakenElsewhere' | 'inputLost' | 'dropped';
 
 export type PaymentState =
   /** It is in the pool, or a node has just accepted it. */
@@ -82,7 +87,11 @@ export function trackPayments(facts: WalletFacts, chain = indexChain(facts)): Tr
   }));
 }
 
-function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): PaymentState {
+function stateOf(
+  payment: Payment,
+  { head, payments }: WalletFacts,
+  chain: ChainIndex,
+): PaymentState {
   const paying = payingAttempt(payment);
   for (const attempt of payment.attempts) {
     const height = chain.heights.get(attempt.txid);
@@ -102,7 +111,14 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
     return { status: 'notPaid', attempt: paying, cause: 'inputLost', height: lostAt };
   }
   if (takenAt.length > 0) {
-    const cause = payment.isImported && isOutgoing(payment) ? 'overtakenElsewhere' : 'overtaken';
+    const isOurs = ({ keyImage }: Input) =>
+      payments.some(({ attempts }) =>
+        attempts.some((it) => it.txid === chain.spenders.get(keyImage)?.txid),
+      );
+    const hasUnknownTwin =
+      (payment.isImported && isOutgoing(payment)) ||
+      (payment.attempts[0].unsigned !== undefined && !paying.inputs.some(isOurs));
+    const cause = hasUnknownTwin ? 'overtakenElsewhere' : 'overtaken';
     return { status: 'notPaid', attempt: paying, cause, height: Math.min(...takenAt) };
   }
 
@@ -110,7 +126,9 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
   const pooled = payment.attempts.find(
     (it) => chain.pooled.has(it.txid) && missingInputs(payment, it, chain).length === 0,
   );
-  const attempt = pooled ?? newestAttempt(payment);
+  const attempt = pooled ?? liveAttempt(payment);
+  if (!attempt)
+    return { status: 'notPaid', attempt: paying, cause: 'dropped', height: head.height };
   const isInPool = pooled !== undefined;
   const isVoid = missingInputs(payment, attempt, chain).length > 0;
   const reason = isInPool ? null : reasonFor(payment, attempt, isVoid);
@@ -123,12 +141,18 @@ function stateOf(payment: Payment, { head }: WalletFacts, chain: ChainIndex): Pa
 const INPUT_LOST: Problem = { code: 'paymentInputLost' };
 const RETURNED: Problem = { code: 'paymentReturned' };
 const AWAITS_SCAN: Problem = { code: 'paymentAwaitsScan' };
+const UNSIGNED: Problem = { code: 'paymentUnsigned' };
 const PAID_ANEW: Problem = { code: 'paymentPaidAnew' };
 
 /** Why an attempt that the node does not list is in doubt, if it is. */
-function reasonFor(payment: Payment, { cancels }: Attempt, isVoid: boolean): Problem | null {
+function reasonFor(
+  payment: Payment,
+  { cancels, unsigned }: Attempt,
+  isVoid: boolean,
+): Problem | null {
   if (payment.awaitsScan) return AWAITS_SCAN;
   if (isVoid) return INPUT_LOST;
+  if (unsigned) return UNSIGNED;
   if (cancels) return payment.doubt;
   return payment.wasGivenUp ? RETURNED : payment.wasPaidAnew ? PAID_ANEW : payment.doubt;
 }
@@ -156,6 +180,14 @@ export function doubtOf(state: PaymentState): Problem | null {
   return 'reason' in state ? state.reason : null;
 }
 
+export function awaitsSignature(state: PaymentState): boolean {
+  return doubtOf(state) === UNSIGNED;
+}
+
+export function isDropped(state: PaymentState): boolean {
+  return state.status === 'notPaid' && state.cause === 'dropped';
+}
+
 /** Why a way out that was offered a moment ago is closed. */
 export function notInDoubt(state: PaymentState | undefined): WalletError {
   if (state?.status === 'notPaid') return new WalletError('paymentEnded');
@@ -166,16 +198,20 @@ export function notInDoubt(state: PaymentState | undefined): WalletError {
 export function waysOut({ payment, state }: TrackedPayment) {
   const reason = doubtOf(state);
   if (!reason) return undefined;
-  const hasInputs = reason !== INPUT_LOST && reason !== AWAITS_SCAN;
-  const canCancel = isOutgoing(payment) && hasInputs;
-  const canResend = hasInputs && reason !== RETURNED && reason !== PAID_ANEW;
+  const isReady = reason !== INPUT_LOST && reason !== AWAITS_SCAN && reason !== UNSIGNED;
+  const canCancel = isOutgoing(payment) && isReady;
+  const canResend = isReady && reason !== RETURNED && reason !== PAID_ANEW;
   return {
     reason,
     canResend,
     canCancel,
-    // A link's key comes from the inputs of its first transaction.
+    // A link's key comes from the inputs of its first transaction. A dropped cancellation may be signed.
     canPayAgain:
-      canCancel && canResend && state.status === 'checking' && payment.intent.kind !== 'link',
+      canCancel &&
+      canResend &&
+      !newestAttempt(payment).cancels &&
+      state.status === 'checking' &&
+      payment.intent.kind !== 'link',
     isPaused: payment.isPaused === true,
   };
 }

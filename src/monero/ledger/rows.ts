@@ -16,6 +16,7 @@ import {
   withoutClaimFee,
 } from './Payment';
 import {
+  awaitsSignature,
   type NotPaidCause,
   type PaymentState,
   type TrackedPayment,
@@ -28,7 +29,8 @@ export interface HistoryRow extends Pick<ChainTransaction, 'txid' | 'height' | '
   direction: 'in' | 'out';
   /** `cancel` and `move` paid only the wallet itself, and cost their fee. */
   kind: PaymentKind | 'cancel' | 'move';
-  status: PaymentState['status'];
+  /** `unsigned`: it awaits an offline signer. */
+  status: PaymentState['status'] | 'unsigned';
   amount: AtomicText;
   /** Of a link's funding or sweep. The rest of `amount` is the claim fee, or what is left of it. */
   linkAmount?: AtomicText;
@@ -46,6 +48,8 @@ export interface HistoryRow extends Pick<ChainTransaction, 'txid' | 'height' | '
   subaddresses: SubaddressIndex[];
   /** Of a payment that is not in a block: the id, and the wallet that keeps it. */
   payment?: { id: string; walletId: string };
+  /** It is a request to a signer, so `txid` is no transaction's. */
+  hasNoId?: boolean;
   waysOut?: WaysOut;
   cause?: NotPaidCause;
 }
@@ -109,6 +113,9 @@ export function noteOfAttempt(
   return { kind, memo, recipients, otherWalletId, ...link };
 }
 
+const statusOf = (state: PaymentState): HistoryRow['status'] =>
+  state.status === 'checking' && awaitsSignature(state) ? 'unsigned' : state.status;
+
 /** The rows of a payment that no block holds. `counted` is what the balance takes as done. */
 function paymentRows(
   tracked: TrackedPayment,
@@ -125,12 +132,13 @@ function paymentRows(
       ...row,
       direction: isOutgoing(payment) ? 'out' : 'in',
       kind: isMove ? 'move' : row.kind,
-      status: state.status,
+      status: statusOf(state),
       amount: attempt.cancels ? '0' : atomicText(paidBy(attempt)),
       fee: isOutgoing(payment) ? attempt.fee : '0',
       time: payment.createdAt,
       recipients: notes[attempt.txid]?.recipients ?? row.recipients,
       payment: { id: payment.id, walletId: payment.intent.walletId },
+      hasNoId: attempt.unsigned !== undefined,
       waysOut: waysOut(tracked),
       cause: state.status === 'notPaid' ? state.cause : undefined,
     };
@@ -146,7 +154,7 @@ function arrivalRow(arrival: Arrival): HistoryRow {
   const { walletId } = payment.intent;
   return {
     ...chainRow(transaction, { kind: 'transfer', memo, otherWalletId: walletId }),
-    status: state.status,
+    status: statusOf(state),
     height: state.status === 'confirmed' ? state.height : null,
     subaddresses: [],
     payment: { id: payment.id, walletId },

@@ -4,7 +4,14 @@ import { dnsNameOf } from '../openAlias/alias';
 import { WalletError } from '../WalletError';
 import type { ChainTransaction } from './facts';
 import { isOutgoing, isToItself, keyImagesOf, payingAttempt, type PaymentIntent } from './Payment';
-import { inputsOf, isGivenUp, isUnseen, type TrackedPayment } from './paymentState';
+import {
+  awaitsSignature,
+  inputsOf,
+  isDropped,
+  isGivenUp,
+  isUnseen,
+  type TrackedPayment,
+} from './paymentState';
 import type { WalletView } from './view';
 
 type Asked = PaymentIntent['recipients'][number];
@@ -27,6 +34,9 @@ function isAboutTheSame({ amount: earlier }: Asked, { amount: later }: Asked): b
 
 type Intent = Omit<PaymentIntent, 'account'>;
 
+const movesEverything = ({ kind, recipients }: Intent) =>
+  kind === 'transfer' && recipients[0]?.amount === 'max';
+
 function earlierPayments(views: readonly WalletView[], intent: Intent): Earlier[] {
   const { kind, walletId, targetWalletId } = intent;
   // Nobody has a link before it is ready, and a sweep spends the same coin each time.
@@ -38,6 +48,11 @@ function earlierPayments(views: readonly WalletView[], intent: Intent): Earlier[
       const { payment, state } = tracked;
       const isGood = state.status === 'pending' || state.status === 'confirmed';
       if ((isGood && !payment.wasInDoubt) || !isOutgoing(payment)) return [];
+      // The parts of one Review await their signatures together.
+      const isSameSeries = !!intent.series && payment.intent.series?.id === intent.series.id;
+      if (isSameSeries && awaitsSignature(state)) return [];
+      // Everything cannot be moved twice.
+      if (isDropped(state) && [intent, payment.intent].some(movesEverything)) return [];
       const isSameTransfer =
         targetWalletId !== undefined &&
         payment.intent.targetWalletId === targetWalletId &&
@@ -67,6 +82,12 @@ export function paymentReplaced(needed = DEEPEST_REORG + 1): WalletError {
   return new WalletError('paymentReplaced', { needed });
 }
 
+/** Why a payment that spends no coin of some tie is refused. */
+export function notTied(view: WalletView, intent: Intent): WalletError {
+  const isAfterDrop = earlierPayments([view], intent).some(({ state }) => isDropped(state));
+  return isAfterDrop ? new WalletError('paymentDropped') : paymentReplaced();
+}
+
 export function safetyMoveUnderWay(): WalletError {
   return new WalletError('safetyMoveUnderWay', { needed: DEEPEST_REORG + 1 });
 }
@@ -83,10 +104,12 @@ export function refuseSecondPayment(views: readonly WalletView[], intent: Intent
   if (earlier.some(({ state }) => isUnseen(state))) throw new WalletError('paymentUnsettled');
   const replaced = earlier.filter((it) => it.state.status === 'cancelling' || it.couldReturn);
   // Only the coins of its own wallet can be tied to it.
-  if (replaced.some(({ payment }) => payment.intent.walletId !== intent.walletId)) {
-    throw paymentReplaced();
-  }
-  const isYoung = ({ confirmations }: Earlier) => confirmations < UNLOCK_CONFIRMATIONS;
+  const foreign = replaced.find(({ payment }) => payment.intent.walletId !== intent.walletId);
+  if (foreign)
+    throw isDropped(foreign.state) ? new WalletError('paymentDropped') : paymentReplaced();
+  // A dropped payment has left its coins free, so the new one can be tied to it at once.
+  const isYoung = ({ confirmations, state }: Earlier) =>
+    confirmations < UNLOCK_CONFIRMATIONS && !isDropped(state);
   if (replaced.some(isYoung)) throw paymentReplaced(UNLOCK_CONFIRMATIONS);
   if (
     earlier.some((it) => it.state.status !== 'notPaid' && isYoung(it) && it.isAboutTheSameAmount)

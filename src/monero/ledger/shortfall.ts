@@ -2,7 +2,7 @@ import { atomicText } from '../amount';
 import { minutesUntil } from '../chain';
 import { WalletError } from '../WalletError';
 import { isFrozen } from './choices';
-import { isFarOff, type OwnedCoin, unspentCoins } from './coins';
+import { isFarOff, isUnseenCoin, type OwnedCoin, unspentCoins } from './coins';
 import { amountOf, payingAttempt } from './Payment';
 import { askedBy, byAccount, type Order, type Purse } from './purse';
 import { isDust, reachOf, type Terms, yieldOf } from './selection';
@@ -35,7 +35,7 @@ export function explainShortfall(purse: Purse, order: Order, terms: Terms): Wall
     return new WalletError('fundsInOtherAccount', { account: able.account });
   }
 
-  const free = allowed.filter((coin) => !view.holderOf(coin));
+  const free = allowed.filter((coin) => !view.holderOf(coin) && !isUnseenCoin(coin));
   const thawed = free.filter((coin) => !isFrozen(choices, coin));
   const soon = thawed.filter(({ unlockHeight }) => !isFarOff(unlockHeight, head));
   const enoughAt = [...new Set(soon.map(({ unlockHeight }) => unlockHeight))]
@@ -60,6 +60,8 @@ export function explainShortfall(purse: Purse, order: Order, terms: Terms): Wall
       amount: atomicText(amountOf(attempt)),
     });
   }
+  const unseen = allowed.filter(isUnseenCoin);
+  if (unseen.length > 0 && canPay(soon.concat(unseen))) return new WalletError('fundsUnseen');
   if (soon.length < thawed.length && canPay(thawed)) return new WalletError('fundsTimeLocked');
   if (thawed.length < free.length && canPay(free)) return new WalletError('fundsFrozen');
   if (

@@ -4,6 +4,7 @@ import { atomicText } from '../amount';
 import type { ChainTransaction, WalletFacts } from './facts';
 import { amountOf, type Attempt, isOutgoing, keyImagesOf, type Payment } from './Payment';
 import {
+  awaitsSignature,
   type ChainIndex,
   doubtOf,
   inputsOf,
@@ -74,7 +75,7 @@ export function arrivalsOf(
     const isComing =
       state.status === 'confirmed'
         ? state.height >= head.height
-        : state.status === 'pending' || state.status === 'checking';
+        : state.status === 'pending' || (state.status === 'checking' && !awaitsSignature(state));
     if (isFound || !isComing || payment.awaitsScan) return [];
     const amount = atomicText(amountOf(state.attempt));
     const coins = [{ keyImage: null, amount, account: 0, index: 0 }];

@@ -57,7 +57,10 @@ function expectFiguresToAgree(phone, id) {
     [rows.length, total, total],
   );
 
-  const undigested = phone.view(id, { ...facts, digest: { transactions: chain, rest: {} } });
+  const undigested = phone.view(id, {
+    ...facts,
+    digest: { transactions: chain, rest: {}, unseen: {} },
+  });
   assert.deepEqual(view.balance, undigested.balance);
   assert.deepEqual(view.unminedRows, undigested.unminedRows);
 }

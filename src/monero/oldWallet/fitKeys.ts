@@ -3,7 +3,7 @@ import { type Address, addressKind, parseAddress, publicKeysOf } from '../addres
 import { INVISIBLE_MARKS } from '../invisibleMarks';
 import { reduceToKey, viewKeyOf } from '../keys';
 import type { KeyMath } from '../seed/KeyMath';
-import type { Seed } from '../seed/Seed';
+import type { Seed, SpendingSeed } from '../seed/Seed';
 import { hasCode, WalletError } from '../WalletError';
 
 /** As typed. Any may be empty. */
@@ -13,18 +13,18 @@ export interface TypedKeys {
   readonly viewKey: string;
 }
 
-type AddressMath = Pick<KeyMath, 'primaryAddress'>;
+type AddressMath = Pick<KeyMath, 'primaryAddress' | 'checkAddress'>;
+
+const WORDLESS = { words: [], passphrase: '', derivation: null } as const;
 
 /** The secret of a wallet that comes without words. */
-export function seedOfKeys(spendKey: string, viewKey = viewKeyOf(spendKey)): Seed {
-  const seed = {
-    type: 'keys',
-    scheme: 'keys',
-    words: [],
-    passphrase: '',
-    derivation: null,
-  } as const;
-  return { ...seed, spendKey, ...(viewKey !== viewKeyOf(spendKey) && { viewKey }) };
+export function seedOfKeys(spendKey: string, viewKey = viewKeyOf(spendKey)): SpendingSeed {
+  const ownViewKey = viewKey !== viewKeyOf(spendKey) && { viewKey };
+  return { type: 'keys', scheme: 'keys', ...WORDLESS, spendKey, ...ownViewKey };
+}
+
+export function watchOnlySeed(publicSpendKey: string, viewKey: string): Seed {
+  return { type: 'watchOnly', scheme: 'watchOnly', ...WORDLESS, publicSpendKey, viewKey };
 }
 
 const withoutLabel = (typed: string) => typed.slice(typed.lastIndexOf(':') + 1);
@@ -52,9 +52,11 @@ export function parseOwnAddress(typed: string): Address | null {
 export async function fitKeys(typed: TypedKeys, math: AddressMath): Promise<Seed> {
   const address = parseOwnAddress(typed.address);
   const [first, second] = [parseKey(typed.spendKey), parseKey(typed.viewKey)];
-  if (first === null) throw new WalletError(second ? 'walletWatchOnly' : 'keysMissing');
-  if (address) return fitToAddress(second ? [first, second] : [first], address, math);
+  const given = [first, second].filter((key) => key !== null);
+  if (given.length === 0) throw new WalletError('keysMissing');
+  if (address) return fitToAddress(given, address, math);
 
+  if (first === null) throw new WalletError('watchOnlyNeedsAddress');
   if (second === null || second === viewKeyOf(first)) return seedOfKeys(asSecret(first));
   if (first === viewKeyOf(second)) return seedOfKeys(asSecret(second));
   // Any two keys make some wallet, so nothing else would catch a slip in one.
@@ -85,8 +87,13 @@ async function fitToAddress(keys: string[], address: Address, math: AddressMath)
   }
 
   const spendKey = secrets[found.indexOf(wanted.spend)];
-  if (spendKey === undefined) throw new WalletError('walletWatchOnly');
-  const viewKey = secrets[found.indexOf(wanted.view)] ?? viewKeyOf(spendKey);
+  const ownViewKey = secrets[found.indexOf(wanted.view)];
+  if (spendKey === undefined) {
+    // No key vouches for the address's other half.
+    await math.checkAddress({ address });
+    return watchOnlySeed(wanted.spend, ownViewKey ?? '');
+  }
+  const viewKey = ownViewKey ?? viewKeyOf(spendKey);
   if ((await publicKeyOf(viewKey)) !== wanted.view) throw new WalletError('keysNeedViewKey');
   return seedOfKeys(spendKey, viewKey);
 }

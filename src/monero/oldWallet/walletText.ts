@@ -112,6 +112,6 @@ function keysText(address: string, found: FoundKey[], restorePoint: string): Wal
   }
   const spendKey = spend[0] ?? unnamed.shift() ?? '';
   const viewKey = view[0] ?? unnamed.shift() ?? '';
-  if (spendKey === '') throw new WalletError(viewKey ? 'walletWatchOnly' : 'keysMissing');
+  if (spendKey === '' && viewKey === '') throw new WalletError('keysMissing');
   return { form: 'keys', keys: { address, spendKey, viewKey }, restorePoint };
 }

@@ -1,5 +1,6 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { Address } from '../address';
+import type { WalletKeys } from './Seed';
 
 /** The slow steps on the way to a key. The engine does them, since each takes Hermes up to a second. */
 export interface KeyMath {
@@ -16,7 +17,7 @@ export interface KeyMath {
   applySeedOffset(params: { spendKey: string; passphrase: string }): Promise<{ spendKey: string }>;
   /** Rejects with `addressUnusable` for a key that is not sound, as building a payment does. */
   checkAddress(params: { address: string }): Promise<void>;
-  primaryAddress(params: { spendKey: string; viewKey?: string }): Promise<{ address: Address }>;
+  primaryAddress(params: WalletKeys): Promise<{ address: Address }>;
 }
 
 export type Stretcher = Pick<KeyMath, 'stretchKey'>;

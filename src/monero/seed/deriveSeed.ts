@@ -4,7 +4,7 @@ import { bip39Key } from './bip39';
 import type { KeyMath } from './KeyMath';
 import { decryptPolyseed, encodePolyseed, newPolyseed, polyseedKey } from './polyseed';
 import { needsPassphrase, type Phrase } from './readPhrase';
-import type { Derivation, Seed } from './Seed';
+import type { Derivation, SpendingSeed } from './Seed';
 
 export interface SeedOptions {
   /** Taken as typed: spaces and capitals count. */
@@ -17,7 +17,7 @@ export async function deriveSeed(
   phrase: Phrase,
   { passphrase, derivation }: SeedOptions,
   math: KeyMath,
-): Promise<Seed> {
+): Promise<SpendingSeed> {
   const { type, scheme, words } = phrase;
   const seed = { type, scheme, words, passphrase, derivation: null };
   if (phrase.scheme === 'bip39') {
@@ -39,7 +39,7 @@ export async function createSeed(
   entropy: Uint8Array,
   createdAt: number,
   math: KeyMath,
-): Promise<Seed> {
+): Promise<SpendingSeed> {
   const polyseed = newPolyseed(entropy, createdAt);
   return {
     type: 'polyseed16',

@@ -14,6 +14,7 @@ import { useAccountName } from '../../hooks/useAccountName';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
+import { describeFunds } from '../../i18n/describeFunds';
 import { nameAccount } from '../../store/ledger/editChoices';
 import { selectAccounts, selectView } from '../../store/ledger/ledgerSelectors';
 
@@ -45,7 +46,7 @@ export function AccountsScreen() {
             key={account}
             icon="list"
             title={nameOf(account)}
-            caption={mask(format.xmr(totalOf(account) ?? 0n))}
+            caption={describeFunds(mask(format.xmr(totalOf(account) ?? 0n)), balance)}
             action={
               <>
                 <IconButton

@@ -6,6 +6,7 @@ import { selectBalance, selectHasFigures } from '../../store/ledger/ledgerSelect
 import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import { FiatValue } from './FiatValue';
 import { Column } from '../../components/Layout/Layout';
+import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { BalanceFigure } from './BalanceFigure';
@@ -17,12 +18,13 @@ export function Balance({ walletId }: { walletId: string }) {
   const mask = useAmountMask();
   const dispatch = useAppDispatch();
   const { hideBalance } = useAppSelector(selectPreferences);
-  const { total } = useAppSelector((state) => selectBalance(state, walletId));
+  const { total, unseen } = useAppSelector((state) => selectBalance(state, walletId));
   const hasFigures = useAppSelector((state) => selectHasFigures(state, walletId));
   if (!hasFigures) return <Skeleton />;
 
   return (
     <Column $center $gap="xs">
+      {unseen > 0n && <Text color="warning">{t('signer.atMost')}</Text>}
       <Touchable
         testID="balance"
         accessibilityHint={t(hideBalance ? 'home.showBalance' : 'home.hideBalance')}
@@ -32,7 +34,7 @@ export function Balance({ walletId }: { walletId: string }) {
       >
         <BalanceFigure amount={mask(format.amount(total))} />
       </Touchable>
-      <FiatValue amount={total} />
+      {unseen === 0n && <FiatValue amount={total} />}
       <BalanceParts walletId={walletId} />
     </Column>
   );

@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { Chart } from '../../components/Chart/Chart';
 import { Section } from '../../components/Section/Section';
 
-/** Draws nothing for a wallet that was never paid, or while the balance is hidden. */
+/** Draws nothing for a wallet that was never paid or cannot see its spends, or while the balance is hidden. */
 export function BalanceChart({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -22,7 +22,7 @@ export function BalanceChart({ walletId }: { walletId: string }) {
       })),
     [view, format],
   );
-  if (isHidden || points.length === 0) return null;
+  if (isHidden || view.balance.unseen > 0n || points.length === 0) return null;
   return (
     <Section title={t('chart.balance')}>
       <Chart key={walletId} steps label={t('chart.balance')} points={points} height={96} />

@@ -8,7 +8,13 @@ import { ScreenHeader } from '../../components/Screen/ScreenHeader';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 
-export function HomeHeader({ name }: { name: string }) {
+export function HomeHeader({
+  name,
+  scanRoute = ROUTES.scan,
+}: {
+  name: string;
+  scanRoute?: string;
+}) {
   const { t } = useTranslation();
   return (
     <ScreenHeader
@@ -23,7 +29,7 @@ export function HomeHeader({ name }: { name: string }) {
         <IconButton
           icon="scan"
           label={t('scan.title')}
-          onPress={() => router.navigate(ROUTES.scan)}
+          onPress={() => router.navigate(scanRoute)}
         />
       }
     >

@@ -1,6 +1,7 @@
 import { RefreshControl } from 'react-native';
-import { useAppDispatch } from '../../hooks/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
+import { selectIsSigner } from '../../store/network/networkSelectors';
 import { syncRequested } from '../../store/sync/syncSlice';
 import { BackupReminder } from './BackupReminder';
 import { Balance } from './Balance';
@@ -13,6 +14,8 @@ import { OpenLinks } from './OpenLinks';
 import { PriceRow } from './PriceRow';
 import { ScanStartNotice } from './ScanStartNotice';
 import { Screen } from '../../components/Screen/Screen';
+import { SignerHome } from './SignerHome';
+import { SignerNotice } from '../../components/SignerNotice/SignerNotice';
 import { SyncBar } from '../../components/SyncBar/SyncBar';
 import { UnfinishedTransfer } from '../../components/UnfinishedTransfer/UnfinishedTransfer';
 import { UnreadableWallets } from './UnreadableWallets';
@@ -25,6 +28,8 @@ import { Shortcuts } from './Shortcuts';
 export function HomeScreen() {
   const dispatch = useAppDispatch();
   const { id, name } = useActiveWallet();
+  const isSigner = useAppSelector(selectIsSigner);
+  if (isSigner) return <SignerHome name={name} />;
   return (
     <Screen
       header={<HomeHeader name={name} />}
@@ -41,6 +46,7 @@ export function HomeScreen() {
         <Shortcuts />
       </Column>
       <WalletNotices walletId={id} />
+      <SignerNotice walletId={id} />
       <UnreadableWallets />
       <LossNotices key={id} walletId={id} />
       <UnfinishedTransfer key={`rest ${id}`} walletId={id} />

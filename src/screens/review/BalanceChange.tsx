@@ -3,6 +3,7 @@ import { useAmountMask } from '../../hooks/useAmountMask';
 import { useFormat } from '../../hooks/useFormat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeFunds } from '../../i18n/describeFunds';
 import { selectBalance, selectHead } from '../../store/ledger/ledgerSelectors';
 import { selectWallet } from '../../store/wallets/walletSelectors';
 import { Detail } from '../../components/DetailList/DetailList';
@@ -23,14 +24,18 @@ export function BalanceChange({
   const mask = useAmountMask();
   const name = useAppSelector((state) => selectWallet(state, walletId)?.name);
   // Held from when Review opened: the live balance takes in this transfer while it is being sent.
-  const [{ total, incoming }] = useState(useAppSelector((state) => selectBalance(state, walletId)));
+  const [{ total, incoming, unseen }] = useState(
+    useAppSelector((state) => selectBalance(state, walletId)),
+  );
   const wasSynced = useAppSelector((state) => selectHead(state, walletId).asOf !== null);
   const before = total + incoming;
   const figures = { before: mask(format.amount(before)), after: mask(format.xmr(before + by)) };
   return (
     <Detail label={label} value={name}>
       <Text variant="caption" color="muted" align="right">
-        {wasSynced ? `${figures.before} → ${figures.after}` : t('walletList.notSynced')}
+        {wasSynced
+          ? describeFunds(`${figures.before} → ${figures.after}`, { unseen })
+          : t('walletList.notSynced')}
       </Text>
       {incoming > 0n && (
         <Text variant="small" color="muted" align="right">

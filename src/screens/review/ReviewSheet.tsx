@@ -12,7 +12,7 @@ import { reviewClosed, selectReview } from '../../store/payments/paymentsSlice';
 import { Button } from '../../components/Button/Button';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { showToast } from '../../components/Toast/Toast';
-import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { FeeSwitch } from '../../components/FeeSwitch/FeeSwitch';
 import { figuresOf } from './figuresOf';
 import { ReviewFigures } from './ReviewFigures';
 import { ReviewRemarks } from './ReviewRemarks';
@@ -50,7 +50,7 @@ export function ReviewSheet() {
   async function confirm() {
     try {
       const outcome = await confirmPayment(prepared.intent);
-      if (outcome === 'declined') return;
+      if (outcome === 'declined' || outcome === 'unsigned') return;
       if (kind === 'cancel') showToast(t('review.cancelling'), 'info');
       else if (outcome === 'sent') showToast(t(sent));
       else if (outcome === 'partly') showToast(t('review.partly'), 'warning');
@@ -70,17 +70,20 @@ export function ReviewSheet() {
       <ReviewFigures key={request} prepared={prepared} figures={figures} />
       <ReviewRemarks prepared={prepared} figures={figures} />
       {isDear && (
-        <SwitchRow
-          icon="alert"
-          title={t('review.acceptFee')}
-          caption={t('review.feeShare', { percent: `${(figures.fee * 100n) / figures.amount}` })}
+        <FeeSwitch
+          fee={figures.fee}
+          amount={figures.amount}
           disabled={step !== 'ready'}
           value={acceptedFeeOf === request}
           onChange={(isAccepted) => setAcceptedFeeOf(isAccepted ? request : undefined)}
         />
       )}
       <Button
-        label={step === 'sending' ? sending : t('common.confirm')}
+        label={
+          step === 'sending'
+            ? sending
+            : t(prepared.attempt.unsigned ? 'signer.signThere' : 'common.confirm')
+        }
         disabled={isDear && acceptedFeeOf !== request}
         busy={step !== 'ready'}
         onPress={confirm}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { openSignerExchange } from '../../components/SignerNotice/SignerNotice';
 import { ROUTES } from '../../constants/routes';
 import { type ConfirmOutcome, confirmPayment } from '../../store/payments/confirmPayment';
 import type { PaymentIntent } from '../../monero/ledger/Payment';
@@ -15,8 +16,10 @@ export function useConfirmPayment() {
     if (kind === 'claim') dispatch(walletSelected({ walletId }));
     const endsInLinks = outcome === 'sent' && (kind === 'link' || kind === 'reclaim');
     router.dismissTo(ROUTES.home);
+    if (outcome === 'unsigned') openSignerExchange(walletId);
     // Home says what has gone, and offers the rest.
-    if (outcome !== 'partly' || !series) router.push(endsInLinks ? ROUTES.links : ROUTES.history);
+    else if (outcome !== 'partly' || !series)
+      router.push(endsInLinks ? ROUTES.links : ROUTES.history);
     return outcome;
   };
 }

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { useSendForm } from './useSendForm';
+import { useAppSelector } from '../../hooks/store';
+import { selectIsWatchOnly } from '../../store/wallets/walletSelectors';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { Chips } from '../../components/Chips/Chips';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -21,6 +23,8 @@ export function SendScreen() {
 function Send({ walletId }: { walletId: string }) {
   const { t } = useTranslation();
   const form = useSendForm(walletId);
+  // A link's key comes from the spend key.
+  const canFundLinks = !useAppSelector((state) => selectIsWatchOnly(state, walletId));
   return (
     <PaymentScreen
       // A request closes whatever covers the fields.
@@ -46,13 +50,15 @@ function Send({ walletId }: { walletId: string }) {
         <IconButton icon="scan" label={t('scan.title')} onPress={() => router.push(ROUTES.scan)} />
       }
     >
-      <Chips
-        tabs
-        label={t('send.title')}
-        options={TABS.map((value) => ({ value, label: t(`send.tabs.${value}`) }))}
-        value={form.tab}
-        onChange={form.chooseTab}
-      />
+      {canFundLinks && (
+        <Chips
+          tabs
+          label={t('send.title')}
+          options={TABS.map((value) => ({ value, label: t(`send.tabs.${value}`) }))}
+          value={form.tab}
+          onChange={form.chooseTab}
+        />
+      )}
       {form.tab === 'address' ? (
         <Recipients form={form} />
       ) : (

@@ -54,12 +54,14 @@ export function Rescan() {
         <StartDetail height={wallet.restoreHeight} />
       </DetailList>
       <RestorePointField point={point} label={t('rescan.point')} hint={t('rescan.pointHint')} />
-      <SwitchRow
-        title={t('rescan.thorough')}
-        caption={t('rescan.thoroughHint')}
-        value={thorough}
-        onChange={setThorough}
-      />
+      {wallet.seedType !== 'watchOnly' && (
+        <SwitchRow
+          title={t('rescan.thorough')}
+          caption={t('rescan.thoroughHint')}
+          value={thorough}
+          onChange={setThorough}
+        />
+      )}
       {point.height !== undefined && <DownloadEstimate fromHeight={point.height} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useActiveWallet } from '../../hooks/useActiveWallet';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { selectAccounts } from '../../store/ledger/ledgerSelectors';
-import { selectIsTorEnabled } from '../../store/network/networkSelectors';
+import { selectIsSigner, selectIsTorEnabled } from '../../store/network/networkSelectors';
 import { preferencesChanged, selectPreferences } from '../../store/preferences/preferencesSlice';
 import { CardGroup } from '../../components/Card/Card';
 import { CurrencyPicker } from './CurrencyPicker';
@@ -27,45 +27,55 @@ export function SettingsScreen() {
   const wallet = useActiveWallet();
   const preferences = useAppSelector(selectPreferences);
   const hasAccounts = useAppSelector((state) => selectAccounts(state, wallet.id).length > 1);
+  const isOnline = !useAppSelector(selectIsSigner);
   const isTorEnabled = useAppSelector(selectIsTorEnabled);
 
   return (
     <Screen title={t('settings.title')}>
       <Section title={wallet.name}>
         <CardGroup>
-          <LinkRow to="viewSeed" title={t('viewSeed.title')} icon="key" />
-          <LinkRow to="coins" title={t('coins.title')} icon="coins" />
+          {wallet.seedType !== 'watchOnly' && (
+            <LinkRow to="viewSeed" title={t('viewSeed.title')} icon="key" />
+          )}
+          <LinkRow to="watchCode" title={t('signer.watchCode')} icon="eye" />
+          {isOnline && <LinkRow to="coins" title={t('coins.title')} icon="coins" />}
           {hasAccounts && <LinkRow to="accounts" title={t('accounts.title')} icon="list" />}
-          <LinkRow to="statement" title={t('statement.title')} icon="document" />
+          {isOnline && <LinkRow to="statement" title={t('statement.title')} icon="document" />}
           <LinkRow to="proofs" title={t('proofs.title')} icon="shield" />
-          <LinkRow to="rescan" title={t('rescan.title')} icon="search" />
+          {isOnline && <LinkRow to="rescan" title={t('rescan.title')} icon="search" />}
         </CardGroup>
       </Section>
       <Section title={t('settings.privacy')}>
         <CardGroup>
           <LinkRow to="security" title={t('settings.security')} icon="lock" />
           <LinkRow to="backup" title={t('backup.title')} icon="document" />
-          <SwitchRow
-            icon="eyeOff"
-            title={t('home.hideBalance')}
-            value={preferences.hideBalance}
-            onChange={(hideBalance) => dispatch(preferencesChanged({ hideBalance }))}
-          />
-          <WidgetSetting />
-          <LinkRow to="nodes" title={t('nodes.title')} icon="node" />
-          <LinkRow
-            to="tor"
-            title={t('tor.title')}
-            value={t(isTorEnabled ? 'tor.on' : 'tor.off')}
-            icon="tor"
-          />
-          <LinkRow to="backgroundSync" title={t('syncSettings.title')} icon="refresh" />
+          {isOnline && (
+            <SwitchRow
+              icon="eyeOff"
+              title={t('home.hideBalance')}
+              value={preferences.hideBalance}
+              onChange={(hideBalance) => dispatch(preferencesChanged({ hideBalance }))}
+            />
+          )}
+          {isOnline && <WidgetSetting />}
+          {isOnline && <LinkRow to="nodes" title={t('nodes.title')} icon="node" />}
+          {isOnline && (
+            <LinkRow
+              to="tor"
+              title={t('tor.title')}
+              value={t(isTorEnabled ? 'tor.on' : 'tor.off')}
+              icon="tor"
+            />
+          )}
+          {isOnline && (
+            <LinkRow to="backgroundSync" title={t('syncSettings.title')} icon="refresh" />
+          )}
         </CardGroup>
       </Section>
       <Section title={t('settings.general')}>
         <CardGroup>
-          <CurrencyPicker />
-          <LinkRow to="priceSettings" title={t('priceSettings.title')} icon="chart" />
+          {isOnline && <CurrencyPicker />}
+          {isOnline && <LinkRow to="priceSettings" title={t('priceSettings.title')} icon="chart" />}
           <OptionPicker
             icon="theme"
             label={t('settings.theme')}

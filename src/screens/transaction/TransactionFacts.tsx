@@ -107,9 +107,11 @@ export function TransactionFacts({ walletId, row }: { walletId: string; row: His
             <AddressText value={address} />
           </Detail>
         ))}
-        <Detail label={t('transaction.id')} action={<CopyButton text={row.txid} />}>
-          <AddressText value={row.txid} />
-        </Detail>
+        {!row.hasNoId && (
+          <Detail label={t('transaction.id')} action={<CopyButton text={row.txid} />}>
+            <AddressText value={row.txid} />
+          </Detail>
+        )}
       </DetailList>
       <TextSheet
         open={isEditing}

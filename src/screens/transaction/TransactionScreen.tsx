@@ -17,6 +17,7 @@ import { LinkRow } from './LinkRow';
 import { ShareProof } from './ShareProof';
 import { TransactionFacts } from './TransactionFacts';
 import { TransactionKey } from './TransactionKey';
+import { UnsignedWays } from './UnsignedWays';
 import { WaysOut } from './WaysOut';
 
 export function TransactionScreen() {
@@ -46,7 +47,8 @@ function Transaction({ walletId, row }: { walletId: string; row: HistoryRow }) {
   const { t } = useTranslation();
   const { title, progress, amount, icon, iconColor, amountColor } = useRowWording(walletId, row);
   const isSweep = row.kind === 'claim' || row.kind === 'reclaim';
-  const hasProof = row.status !== 'notPaid' && row.status !== 'cancelling' && row.kind !== 'cancel';
+  const hasProof =
+    !['notPaid', 'cancelling', 'unsigned'].includes(row.status) && row.kind !== 'cancel';
   return (
     <>
       <Column $center $gap="xs">
@@ -62,6 +64,9 @@ function Transaction({ walletId, row }: { walletId: string; row: HistoryRow }) {
         </Text>
       </Column>
       {row.payment && row.waysOut && <WaysOut paymentId={row.payment.id} {...row.waysOut} />}
+      {row.payment && row.waysOut?.reason.code === 'paymentUnsigned' && (
+        <UnsignedWays {...row.payment} />
+      )}
       {row.status === 'cancelling' && <Notice icon="undo" message={t('review.cancelRace')} />}
       {row.cause && (
         <Notice message={t(isSweep ? 'errors.linkUsed' : `transaction.${row.cause}`)} />

@@ -49,7 +49,7 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
 function useWarnings(walletId: string): string[] {
   const { t } = useTranslation();
   const format = useFormat();
-  const { total, incoming } = useAppSelector((state) => selectBalance(state, walletId));
+  const { total, incoming, unseen } = useAppSelector((state) => selectBalance(state, walletId));
   const isSynced = useAppSelector((state) => selectIsSynced(state, walletId));
   const isPaying = useAppSelector((state) =>
     selectView(state, walletId).payments.some((it) => isUnseen(it.state)),
@@ -62,7 +62,8 @@ function useWarnings(walletId: string): string[] {
     selectSecondSet(state)?.walletIds.every((id) => id === walletId),
   );
   return [
-    total > 0n && t('walletList.holds', { amount: format.xmr(total) }),
+    total > 0n && unseen === 0n && t('walletList.holds', { amount: format.xmr(total) }),
+    unseen > 0n && t('signer.atMostAmount', { amount: format.xmr(total) }),
     incoming > 0n && t('walletList.awaits', { amount: format.xmr(incoming) }),
     openLinks > 0 && t('walletList.openLinks', { count: openLinks }),
     !isSynced && t('walletList.maybeMore'),

@@ -5,6 +5,7 @@ import type { NetworkCalls } from './networkCalls';
 import type { PaymentCalls } from './paymentCalls';
 import type { ProofCalls } from './proofCalls';
 import type { QrCalls } from './qrCalls';
+import type { SignerCalls } from './signerCalls';
 import type { SyncCalls, SyncEvent } from './syncCalls';
 import type { WalletCalls } from './walletCalls';
 
@@ -22,6 +23,7 @@ export interface WalletEngine
     WalletCalls,
     SyncCalls,
     PaymentCalls,
+    SignerCalls,
     LinkCalls,
     ProofCalls,
     FileCalls,

@@ -7,12 +7,14 @@ type FileRefusal =
   | 'walletOtherNetwork'
   | 'walletMultisig'
   | 'walletHardware'
-  | 'walletWatchOnly'
+  | 'walletBackgroundFile'
   | 'walletCacheUnreadable';
 
 /** A secret. */
 interface OpenedFile {
-  spendKey: string;
+  /** Null for a watch-only wallet. */
+  spendKey: string | null;
+  publicSpendKey: string;
   viewKey: string;
   restoreHeight: number;
   lookahead: Lookahead;

@@ -17,7 +17,7 @@ export interface PaymentOrder {
 }
 
 export interface UnsignedTransaction {
-  /** For `signPayment`. It shows which ring members are real, so it is never stored. */
+  /** For `signPayment`. It shows which ring members are real, so it is stored only while it awaits a signer. */
   unsigned: string;
   /** In the order of its inputs. */
   keyImages: string[];

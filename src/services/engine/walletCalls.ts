@@ -1,5 +1,6 @@
 import type { Lookahead } from '../../monero/ledger/addressBook';
 import type { ChainChanges } from '../../monero/ledger/facts';
+import type { WalletKeys } from '../../monero/seed/Seed';
 
 export interface SeedWordList {
   /** The language's English name, as Monero's library gives it. */
@@ -22,17 +23,17 @@ export interface WalletCalls {
   libraryVersion(): Promise<string>;
 
   /** Writes a wallet's files, replacing any under that id, and leaves it open and unlocked. Needs no node. */
-  createWallet(params: {
-    walletId: string;
-    spendKey: string;
-    viewKey?: string;
-    password: string;
-    syncPassword: string;
-    restoreHeight: number;
-    /** As for `watchCoins`, from its first block on. */
-    watched?: string[];
-    lookahead?: Lookahead;
-  }): Promise<{ address: string }>;
+  createWallet(
+    params: WalletKeys & {
+      walletId: string;
+      password: string;
+      syncPassword: string;
+      restoreHeight: number;
+      /** As for `watchCoins`, from its first block on. */
+      watched?: string[];
+      lookahead?: Lookahead;
+    },
+  ): Promise<{ address: string }>;
 
   /**
    * Opens a wallet with its view key alone. Rejects with `walletDamaged` when it must be rebuilt,

@@ -3,6 +3,7 @@ import { withoutLeaving } from '../security/leaving';
 import { appStarted } from '../security/securitySlice';
 import { syncRequested } from '../sync/syncSlice';
 import { heedWifiOnly } from '../sync/syncRound';
+import { selectIsNetworkAllowed } from '../network/networkSelectors';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { selectLongScanPercent } from '../sync/backgroundSelectors';
 import { keeperChanged } from '../sync/backgroundSlice';
@@ -11,8 +12,10 @@ import { selectIsOutward } from '../wallets/walletSelectors';
 /** Android ends an app whose data-sync service has run for six hours since it was last in front. */
 const SERVICE_LIMIT_MS = 5 * 60 * 60_000;
 
-const wantsTask = ({ security, network, background, wallets }: RootState) =>
-  security.started ? background.enabled && network.allowed && wallets.list.length > 0 : null;
+const wantsTask = (state: RootState) =>
+  state.security.started
+    ? state.background.enabled && selectIsNetworkAllowed(state) && state.wallets.list.length > 0
+    : null;
 
 const isAway = (state: RootState) => state.security.presence === 'background';
 /** A service needs a notification, and that of a hidden wallet's scan would give it away. */

@@ -2,6 +2,7 @@ import { saveSettings } from '../persistence';
 import { refreshPrices } from '../prices/refreshPrices';
 import { startApp } from '../startApp';
 import { findWalletsToScan, scanWallets, stopScans } from '../sync/syncRound';
+import { selectIsNetworkAllowed } from '../network/networkSelectors';
 import type { AppThunk } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { selectMayPoll } from '../sync/backgroundSelectors';
@@ -15,9 +16,9 @@ export const runBackgroundSync =
   (toldToStop: Promise<unknown>): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
     await dispatch(startApp());
-    const { security, network, background } = getState();
+    const { security, background } = getState();
     if (!security.started) return false;
-    if (!background.enabled || !network.allowed) return true;
+    if (!background.enabled || !selectIsNetworkAllowed(getState())) return true;
 
     let isStopped = false;
     const stopped = toldToStop.then(() => (isStopped = true));

@@ -10,7 +10,7 @@ const services = createMemoryServices();
 const SEEDED = { seed: 18, numRuns: 300 };
 const TXID = 'ab'.repeat(32);
 
-const keyOf = (name: string) => backupKeyOf(seedNamed(name).spendKey);
+const keyOf = (name: string) => backupKeyOf(seedNamed(name));
 const shared = { madeAt: 1, contacts: [], nodes: [], alerts: [], deletions: {} };
 const partOf = (name: string, fields = {}) => ({
   ...{ id: name, name, createdAt: 1, restoreHeight: 0, isStartCertain: false },
@@ -53,6 +53,17 @@ test('a file made by the rules in the docs opens', async () => {
     parts: new Map([['A', partOf('A')]]),
     unopened: 0,
   });
+});
+
+test('a view key opens a backup only if no wallet in it can spend', async () => {
+  const watched = { key: keyOf('W'), isWatchOnly: true, part: partOf('W') };
+  const mixed = await sealBackup(services, shared, [
+    watched,
+    { key: keyOf('A'), part: partOf('A') },
+  ]);
+  expect(await codeOf(open(mixed, 'W'))).toBe('backupNeedsSpending');
+  expect([...(await open(mixed, 'W', 'A')).parts.keys()]).toEqual(['W', 'A']);
+  expect(await codeOf(open(await sealBackup(services, shared, [watched]), 'W'))).toBe('opened');
 });
 
 test('any wallets open the shared part and their own, and no other', () =>

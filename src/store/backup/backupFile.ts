@@ -10,6 +10,7 @@ import {
   type SharedPart,
   type WalletPart,
 } from '../../monero/backup/contents';
+import type { WalletKeys } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { MEGABYTE } from '../../services/files/Files';
 import type { Services } from '../../services/Services';
@@ -21,29 +22,34 @@ const TITLE = `Tacit backup ${FORMAT}`;
 const ANY_TITLE = /^Tacit backup (\d+)/;
 const TITLE_BYTES = 32;
 const KEY_BYTES = 32;
+const NO_KEY = '00'.repeat(KEY_BYTES);
 const PLACE_DIGITS = 4;
 const SLOT = /^([\da-f]{64})(\d{4})$/;
 /** Slots come in eights, so that the file does not show how many wallets it holds. */
 const SLOTS_PER_GROUP = 8;
 
-/** From the spend key, so that someone who was given the view key can read nothing. */
-export const backupKeyOf = (spendKey: string) =>
-  hmac(sha256, hexToBytes(spendKey), utf8ToBytes('Tacit backup key 1'));
+/** From the spend key where there is one, so that someone who was given the view key can read nothing. */
+export const backupKeyOf = (keys: WalletKeys) =>
+  hmac(sha256, hexToBytes(keys.spendKey ?? keys.viewKey), utf8ToBytes('Tacit backup key 1'));
 
 const checksumOf = (slots: string) => bytesToHex(sha256(utf8ToBytes(slots)));
 
 export async function sealBackup(
   { cipher, random }: Pick<Services, 'cipher' | 'random'>,
   shared: SharedPart,
-  wallets: readonly { key: Uint8Array; part: WalletPart }[],
+  wallets: readonly { key: Uint8Array; isWatchOnly?: boolean; part: WalletPart }[],
 ): Promise<Uint8Array> {
   const bodyKey = await random.bytes(KEY_BYTES);
+  // Others may have a view key, so it opens the body only if the backup has no better key.
+  const canSpend = wallets.some(({ isWatchOnly }) => !isWatchOnly);
+  const bodyKeyFor = (place: number) =>
+    canSpend && wallets[place]?.isWatchOnly ? NO_KEY : bytesToHex(bodyKey);
   const length = Math.ceil(wallets.length / SLOTS_PER_GROUP) * SLOTS_PER_GROUP;
   const slots = await Promise.all(
     Array.from({ length }, async (_, place) =>
       cipher.encrypt(
         wallets[place]?.key ?? (await random.bytes(KEY_BYTES)),
-        bytesToHex(bodyKey) + `${place}`.padStart(PLACE_DIGITS, '0'),
+        bodyKeyFor(place) + `${place}`.padStart(PLACE_DIGITS, '0'),
         `${TITLE}/slot`,
       ),
     ),
@@ -95,9 +101,10 @@ export async function openBackup(
       if (bodyKey) found.push({ walletId, key, bodyKey, place: Number(place) });
     }
   }
-  if (!found[0]) throw new WalletError('backupOtherWallets');
+  const opener = found.find(({ bodyKey }) => bodyKey !== NO_KEY);
+  if (!opener) throw new WalletError(found[0] ? 'backupNeedsSpending' : 'backupOtherWallets');
 
-  const { shared, wallets } = readBody(await open(hexToBytes(found[0].bodyKey), sealed, 'body'));
+  const { shared, wallets } = readBody(await open(hexToBytes(opener.bodyKey), sealed, 'body'));
   const parts = new Map<string, WalletPart>();
   for (const { walletId, key, place } of found) {
     parts.set(walletId, readWalletPart(await open(key, wallets[place], 'wallet')));

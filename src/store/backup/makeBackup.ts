@@ -9,7 +9,12 @@ import { withoutLeaving } from '../security/leaving';
 import type { AppThunk, RootState } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { openSeed, readWalletRecord } from '../wallets/walletRecord';
-import { selectAccess, selectWalletProblem, selectWallets } from '../wallets/walletSelectors';
+import {
+  selectAccess,
+  selectIsWatchOnly,
+  selectWalletProblem,
+  selectWallets,
+} from '../wallets/walletSelectors';
 import { backupKeyOf, sealBackup } from './backupFile';
 import { backupMade } from './backupSlice';
 import { readSharedPart } from './sharedPart';
@@ -29,7 +34,8 @@ export const makeBackup =
         if (listed.find(({ address }) => address === wallet.address) !== wallet) continue;
         requireOpen(getState(), wallet.id);
         const key = await readBackupKey(services, wallet.id);
-        wallets.push({ key, part: await dispatch(readPart(wallet)) });
+        const isWatchOnly = selectIsWatchOnly(getState(), wallet.id);
+        wallets.push({ key, isWatchOnly, part: await dispatch(readPart(wallet)) });
       }
       return { bytes: await sealBackup(services, shared, wallets), madeAt: shared.madeAt };
     });
@@ -43,8 +49,7 @@ export const makeBackup =
   };
 
 export async function readBackupKey(services: Services, walletId: string) {
-  const { spendKey } = await openSeed(services, await readWalletRecord(services, walletId));
-  return backupKeyOf(spendKey);
+  return backupKeyOf(await openSeed(services, await readWalletRecord(services, walletId)));
 }
 
 /** The engine has a wallet's rings, and gives its addresses. */

@@ -2,6 +2,7 @@ import { WalletError } from '../../monero/WalletError';
 import type { Services } from '../../services/Services';
 import { perStore } from '../perStore';
 import type { AppThunk, RootState, StartListening } from '../types';
+import { selectIsSigner } from './networkSelectors';
 import { networkApplied, type SavedNode } from './networkSlice';
 import type { NodeEntry } from './NodeEntry';
 import { nodeInUse } from './nodeList';
@@ -29,7 +30,8 @@ export async function openLogin({ syncKey }: Services, { url, login }: SavedNode
 /** Must be the first listener, so that no other can send a request under the setting before. */
 export function listenForNetwork(startListening: StartListening): void {
   startListening({
-    predicate: (_action, now, before) => now.network !== before.network,
+    predicate: (_action, now, before) =>
+      now.network !== before.network || selectIsSigner(now) !== selectIsSigner(before),
     // A fault is met again by whoever awaits the setting.
     effect: (_action, { dispatch }) => dispatch(applyNetwork()).catch(() => undefined),
   });
@@ -48,8 +50,9 @@ export const applyNetwork = (): AppThunk<Promise<void>> => (dispatch, getState, 
   return applied.done;
 };
 
-function settingOf({ network }: RootState, { config }: Services) {
-  if (!network.allowed && network.tests === 0) return null;
+function settingOf(state: RootState, { config }: Services) {
+  const { network } = state;
+  if (selectIsSigner(state) || (!network.allowed && network.tests === 0)) return null;
   const node = network.allowed ? nodeInUse(network, config) : undefined;
   return {
     node,
@@ -79,5 +82,6 @@ async function handOver(
 /** For requests that do not go to the node. Rejects until the user has gone on from the first screen. */
 export const requireNetwork = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(applyNetwork());
+  if (selectIsSigner(getState())) throw new WalletError('signerOffline');
   if (!getState().network.allowed) throw new WalletError('offline');
 };

@@ -2,7 +2,13 @@ import type { Problem } from '../../monero/WalletError';
 import type { RootState } from '../types';
 
 export const selectNetwork = (state: RootState) => state.network;
-export const selectIsNetworkAllowed = (state: RootState) => state.network.allowed;
+
+/** Such a phone opens no socket. Its wallets say so themselves, so that lost settings cannot undo it. */
+export const selectIsSigner = ({ wallets: { list }, network }: RootState) =>
+  list.length > 0 ? list.some(({ signsOnly }) => signsOnly) : network.wantsSigner;
+
+export const selectIsNetworkAllowed = (state: RootState) =>
+  state.network.allowed && !selectIsSigner(state);
 export const selectIsTorEnabled = (state: RootState) => state.network.torEnabled;
 
 const STALE: Problem = { code: 'nodeStale' };

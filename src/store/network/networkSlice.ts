@@ -25,6 +25,8 @@ export interface NetworkState {
    * inferred, so that settings which get lost cannot turn into the clear net.
    */
   allowed: boolean;
+  /** The next wallet is made as an offline signer's. With wallets, they decide: see `selectIsSigner`. */
+  wantsSigner: boolean;
   customNodes: SavedNode[];
   /** Null leaves the choice to the app, which starts with the build's default. */
   selectedUrl: string | null;
@@ -49,6 +51,7 @@ export interface NetworkState {
 
 export const PERSISTED_NETWORK: (keyof NetworkState)[] = [
   'allowed',
+  'wantsSigner',
   'customNodes',
   'selectedUrl',
   'newerFork',
@@ -59,6 +62,7 @@ export const PERSISTED_NETWORK: (keyof NetworkState)[] = [
 
 const initialState: NetworkState = {
   allowed: false,
+  wantsSigner: false,
   customNodes: [],
   selectedUrl: null,
   fallbackUrl: null,
@@ -85,6 +89,10 @@ const slice = createSlice({
   reducers: {
     networkAllowed(state) {
       state.allowed = true;
+    },
+    signerChosen(state, { payload }: PayloadAction<boolean>) {
+      state.wantsSigner = payload;
+      state.allowed = false;
     },
     nodeSelected(state, { payload }: PayloadAction<string | null>) {
       state.selectedUrl = payload;
@@ -179,6 +187,7 @@ export const {
   nodeSelected,
   nodesImported,
   proxyChosen,
+  signerChosen,
   testsChanged,
   torSwitched,
 } = slice.actions;

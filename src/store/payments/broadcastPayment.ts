@@ -1,4 +1,4 @@
-import { isOutgoing, newestAttempt, type Payment } from '../../monero/ledger/Payment';
+import { isOutgoing, liveAttempt, type Payment } from '../../monero/ledger/Payment';
 import { isUnseen, waysOut } from '../../monero/ledger/paymentState';
 import type { Problem } from '../../monero/WalletError';
 import type { BroadcastAnswer } from '../../services/engine/paymentCalls';
@@ -48,7 +48,7 @@ export const broadcastPayment =
   async (dispatch, getState, services) => {
     const posted = selectPayment(getState(), id);
     if (!posted || !isUnseen(posted.state) || waysOut(posted)?.canResend === false) return;
-    const { blob, txid } = newestAttempt(posted.payment);
+    const { blob, txid } = posted.state.attempt;
 
     dispatch(paymentPosted({ id, at: null }));
     const answer = await services.background
@@ -59,7 +59,7 @@ export const broadcastPayment =
     await dispatch(
       changeLedger(posted.payment.intent.walletId, () => {
         const current = selectPayment(getState(), id);
-        if (!current || newestAttempt(current.payment).txid !== txid) return null;
+        if (!current || liveAttempt(current.payment)?.txid !== txid) return null;
         const isWaiting = isUnseen(current.state);
         const payment = isWaiting
           ? withAnswer(current.payment, answer, services.clock.now())

@@ -12,7 +12,7 @@ import {
 import { checkRecipients } from '../../monero/ledger/recipients';
 import {
   keepsTies,
-  paymentReplaced,
+  notTied,
   refuseSecondPayment,
   tiesFor,
 } from '../../monero/ledger/secondPayment';
@@ -66,7 +66,7 @@ export const buildPayment =
         return { ...built, intent: { ...built.intent, ties: kept }, stays };
       }
       // Without the fee, coins can seem to suffice that do not.
-      if (offers.length > 0 && terms.level) throw paymentReplaced();
+      if (offers.length > 0 && terms.level) throw notTied(purse.view, order);
       return undefined;
     }
 

@@ -10,7 +10,8 @@ import { walletDeleted } from '../wallets/walletsSlice';
 
 /** What Review shows and Confirm sends. Only `signPayment` makes one. */
 export interface PreparedPayment extends Confirmation {
-  sealedTransactionKey: string;
+  /** An offline signer may keep the key to itself. */
+  sealedTransactionKey?: string;
   /** The fresh subaddress that a transfer pays, which its target keeps once it is confirmed. */
   targetSubaddress?: Subaddress;
   /** The sources of its inputs, if it joins any that were apart. */

@@ -4,7 +4,7 @@ import { indexKey, MAX_LABEL_LENGTH } from '../../monero/ledger/addressBook';
 import type { Subaddress } from '../../monero/ledger/facts';
 import type { PaymentIntent } from '../../monero/ledger/Payment';
 import { canKeepTies, type Order, outputsOf, staysOf } from '../../monero/ledger/purse';
-import { paymentReplaced } from '../../monero/ledger/secondPayment';
+import { notTied } from '../../monero/ledger/secondPayment';
 import { batchesOf } from '../../monero/ledger/selection';
 import { explainShortfall } from '../../monero/ledger/shortfall';
 import { joinedBy, type SourcedCoin } from '../../monero/ledger/sources';
@@ -60,7 +60,7 @@ const signEverything =
     const terms = await dispatch(termsFor(order, outputsOf(order)));
     const all = batchesOf(purse.spendable, terms, apart);
     if (all.length === 0) throw explainShortfall(purse, order, terms);
-    if (!all.every((coins) => canKeepTies(coins, ties))) throw paymentReplaced();
+    if (!all.every((coins) => canKeepTies(coins, ties))) throw notTied(purse.view, order);
 
     // What came to different accounts stays apart too.
     const isSpread = apart || all.some(([coin]) => coin?.account !== all[0]?.[0]?.account);

@@ -12,6 +12,7 @@ import type { UnsignedTransaction } from '../../services/engine/paymentCalls';
 import { selectIsNetworkAllowed, selectNodeProblem } from '../network/networkSelectors';
 import { selectIsSynced } from '../sync/syncSelectors';
 import type { AppThunk, RootState } from '../types';
+import { selectIsWatchOnly } from '../wallets/walletSelectors';
 import { type PreparedPayment, selectReview } from './paymentsSlice';
 import { transactionKeyId } from './readTransactionKey';
 
@@ -62,18 +63,26 @@ export const buildFrom =
 
 export const signPayment =
   ({ intent, inputs, transaction, stays }: BuiltPayment): AppThunk<Promise<PreparedPayment>> =>
-  async (_dispatch, _getState, { engine, vault }) => {
-    const signed = await engine.signPayment({
-      walletId: intent.sourceWalletId ?? intent.walletId,
-      unsigned: transaction.unsigned,
+  async (_dispatch, getState, { engine, vault }) => {
+    const walletId = intent.sourceWalletId ?? intent.walletId;
+    const { unsigned, level } = transaction;
+    const order = {
+      walletId,
+      unsigned,
       addresses: intent.recipients.map(({ address }) => address),
-    });
-    const attempt = { ...checkSigned(signed, intent, inputs), level: transaction.level };
+    };
+    // A watch-only wallet reviews the same figures, and its signer comes after Confirm.
+    const needsSigner = selectIsWatchOnly(getState(), walletId);
+    const signed = await (needsSigner ? engine.outlinePayment(order) : engine.signPayment(order));
+    const attempt = {
+      ...checkSigned(signed, intent, inputs),
+      level,
+      ...(needsSigner && { unsigned }),
+    };
     if (attempt.fee !== transaction.fee) throw new WalletError('paymentMismatch');
     if (!keepsTies(keyImagesOf(attempt), intent.ties)) throw paymentReplaced();
-    const sealedTransactionKey = await vault.seal(
-      transactionKeyId(attempt.txid),
-      signed.transactionKey,
-    );
+    const sealedTransactionKey = needsSigner
+      ? undefined
+      : await vault.seal(transactionKeyId(attempt.txid), signed.transactionKey);
     return { intent, attempt, sealedTransactionKey, joins: joinedBy(inputs), stays };
   };

@@ -1,4 +1,4 @@
-import { seedOfKeys } from '../../monero/oldWallet/fitKeys';
+import { seedOfKeys, watchOnlySeed } from '../../monero/oldWallet/fitKeys';
 import { lookaheadFor, type WalletCache } from '../../monero/oldWallet/WalletCache';
 import {
   MAX_WALLET_FILE_BYTES,
@@ -37,12 +37,14 @@ export const draftFromFile =
   async (dispatch, _getState, services) => {
     const present = dispatch(readPresent());
     const typed = parseRestorePoint(restorePoint, present);
-    const { spendKey, viewKey, restoreHeight, lookahead, cache } = await inQueue(
+    const { spendKey, publicSpendKey, viewKey, restoreHeight, lookahead, cache } = await inQueue(
       services,
       'old wallet',
       () => openFile(services.engine, file, password),
     );
-    const fromKeys = seedOfKeys(spendKey, viewKey);
+    const fromKeys = spendKey
+      ? seedOfKeys(spendKey, viewKey)
+      : watchOnlySeed(publicSpendKey, viewKey);
     const seed = (cache && (await dispatch(wordsIn(cache, fromKeys)))) ?? fromKeys;
     const start = Math.min(restoreHeight, typed ?? Infinity, cache?.firstHeight ?? Infinity);
     // A wallet that was made offline has guessed its height.

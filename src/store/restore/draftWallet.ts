@@ -1,4 +1,5 @@
 import { type Address, addressKind } from '../../monero/address';
+import { keysIn } from '../../monero/keys';
 import { fitKeys, parseOwnAddress, type TypedKeys } from '../../monero/oldWallet/fitKeys';
 import type { WalletCache } from '../../monero/oldWallet/WalletCache';
 import { readWalletText } from '../../monero/oldWallet/walletText';
@@ -16,6 +17,7 @@ import { parsePhrase, phraseBirthday, type Phrase } from '../../monero/seed/read
 import type { Seed } from '../../monero/seed/Seed';
 import { indexWordLists, type WordLists } from '../../monero/seed/wordLists';
 import { WalletError } from '../../monero/WalletError';
+import { selectIsSigner } from '../network/networkSelectors';
 import { perStore } from '../perStore';
 import { selectChainHeight } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
@@ -118,8 +120,8 @@ export const draftFromText =
 export const draftOf =
   (seed: Seed, restoreHeight: number, cache?: WalletCache): AppThunk<Promise<RestoredDraft>> =>
   async (_dispatch, getState, { engine }) => {
-    const { spendKey, viewKey } = seed;
-    const { address } = await engine.primaryAddress({ spendKey, viewKey });
+    if (!seed.spendKey && selectIsSigner(getState())) throw new WalletError('watchOnlyCannotSign');
+    const { address } = await engine.primaryAddress(keysIn(seed));
     const twin = selectWalletAt(getState(), address);
     if (twin && !cache) throw new WalletError('walletExists', { name: twin.name });
     return { seed, address, restoreHeight, startCheck: 'restored', cache };

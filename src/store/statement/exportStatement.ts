@@ -22,6 +22,8 @@ export interface StatementOutcome {
 const readLines = (walletId: string, period: Period) =>
   readLedger(walletId, async (view, records) => {
     if (view.facts.head.awaitsEngine) throw new WalletError('notSynced');
+    // Without key images, change would stand there as income.
+    if (view.balance.unseen > 0n) throw new WalletError('fundsUnseen');
     const chain = (await records.readChain(0, view.facts.head.count)).filter(hasRow);
     const noteOf = await records.readNotes(chain.map(({ txid }) => txid));
     const confirmed = chain.map((transaction) => chainRow(transaction, noteOf(transaction.txid)));

@@ -1,5 +1,6 @@
 import { downloadBytes, LARGE_DOWNLOAD_BYTES } from '../../monero/scanSize';
 import { selectChainHeight, selectScanHeight } from './syncSelectors';
+import { selectIsNetworkAllowed } from '../network/networkSelectors';
 import type { RootState } from '../types';
 import { selectWallet } from '../wallets/walletSelectors';
 
@@ -24,7 +25,7 @@ export function selectLongScanPercent({ sync }: RootState): number | null {
 }
 
 /** Whether the sync loop runs. The periodic background task takes its one round outside it. */
-export const selectMayPoll = ({ security, network, background }: RootState) =>
-  security.started &&
-  network.allowed &&
-  (security.presence !== 'background' || background.keeper === 'service');
+export const selectMayPoll = (state: RootState) =>
+  state.security.started &&
+  selectIsNetworkAllowed(state) &&
+  (state.security.presence !== 'background' || state.background.keeper === 'service');

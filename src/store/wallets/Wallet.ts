@@ -21,6 +21,8 @@ export interface Wallet {
   readonly lookahead?: Lookahead;
   /** It was restored, and Receive has yet to say that it does not know which addresses were handed out. */
   readonly addressesUnknown?: boolean;
+  /** It was added on an offline signer. */
+  readonly signsOnly?: true;
   /** Milliseconds since 1970. */
   readonly createdAt: number;
 }

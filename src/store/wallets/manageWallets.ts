@@ -1,8 +1,10 @@
 import { editTime } from '../../monero/editTime';
+import { keysIn } from '../../monero/keys';
 import { LOOKAHEAD } from '../../monero/ledger/addressBook';
 import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { createNamer } from '../../utils/createNamer';
+import { selectIsSigner } from '../network/networkSelectors';
 import { requestApproval } from '../security/approval';
 import { admitWallet } from '../security/pinSets';
 import { inQueue } from '../queues';
@@ -29,8 +31,7 @@ export const addWallet =
   ({ name, seed, restoreHeight, startCheck, lookahead }: NewWallet): AppThunk<Promise<Wallet>> =>
   async (dispatch, getState, services) => {
     const { wallet, built } = await inQueue(services, 'wallet records', async () => {
-      const { spendKey, viewKey } = seed;
-      const { address } = await services.engine.primaryAddress({ spendKey, viewKey });
+      const { address } = await services.engine.primaryAddress(keysIn(seed));
       const wallets = selectWallets(getState());
       const twin = wallets.find((listed) => listed.address === address);
       if (twin) throw new WalletError('walletExists', { name: twin.name });
@@ -44,6 +45,7 @@ export const addWallet =
         startCheck,
         lookahead,
         addressesUnknown: startCheck === 'restored',
+        signsOnly: selectIsSigner(getState()) || undefined,
         // Wallets are listed by this time, whatever the clock has done since the last one.
         createdAt: Math.max(services.clock.now(), (wallets.at(-1)?.createdAt ?? 0) + 1),
       };

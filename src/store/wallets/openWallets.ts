@@ -1,3 +1,4 @@
+import { keysIn } from '../../monero/keys';
 import { sweptCoinsOf } from '../../monero/ledger/sweptCoins';
 import { type ErrorCode, hasCode, toProblem, WalletError } from '../../monero/WalletError';
 import type { Services } from '../../services/Services';
@@ -109,12 +110,11 @@ async function buildFiles(
 ) {
   const { id: walletId, address, restoreHeight, lookahead } = record.wallet;
   const password = await openPassword(services, record);
-  const { spendKey, viewKey } = await openSeed(services, record);
+  const keys = keysIn(await openSeed(services, record));
   checkKeysKept();
   const built = await services.engine.createWallet({
     walletId,
-    spendKey,
-    viewKey,
+    ...keys,
     password,
     syncPassword: record.syncPassword,
     restoreHeight,

@@ -37,3 +37,7 @@ export const selectWalletProblem = (state: RootState, walletId: string): Problem
   state.wallets.problems[walletId];
 
 export const selectUnreadableWalletIds = (state: RootState) => state.wallets.unreadableIds;
+
+/** It has the view key alone, and pays through an offline signer. */
+export const selectIsWatchOnly = (state: RootState, walletId: string) =>
+  selectWallet(state, walletId)?.seedType === 'watchOnly';

@@ -1,5 +1,6 @@
 import type { Format } from '../../i18n/createFormat';
 import { formatPrice } from '../../i18n/formatFiat';
+import { describeFunds } from '../../i18n/describeFunds';
 import { i18n } from '../../i18n/i18n';
 import type { WidgetFace, WidgetSnapshot } from '../../services/widgets/Widgets';
 import { costsOnlyFee, type HistoryRow } from '../../monero/ledger/rows';
@@ -50,9 +51,10 @@ function balanceFace(state: RootState, format: Format): WidgetFace {
   const settledAt = selectHead(state, wallet.id).asOf;
   const recent = selectRecentRows(state, wallet.id);
   if (settledAt === null || !recent) return message(title, i18n.t('widgets.openApp'));
+  const balance = selectBalance(state, wallet.id);
   return {
     title: wallet.ownName ?? wallet.name,
-    value: format.xmr(selectBalance(state, wallet.id).total),
+    value: describeFunds(format.xmr(balance.total), balance),
     caption: asOf(settledAt, format),
     rows: recent
       .filter(({ status }) => status !== 'notPaid')

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../../hooks/store';
 import { useAction } from '../../../hooks/useAction';
-import { viewKeyOf } from '../../../monero/keys';
-import type { Seed } from '../../../monero/seed/Seed';
+import { viewKeyIn } from '../../../monero/keys';
+import type { SpendingSeed } from '../../../monero/seed/Seed';
 import { equalWordsOf } from '../../../store/restore/draftWallet';
 import { AddressText } from '../../../components/AddressText/AddressText';
 import { Chips } from '../../../components/Chips/Chips';
@@ -18,7 +18,7 @@ import { Text } from '../../../components/Text/Text';
 type Form = 'seed' | 'equalWords' | 'keys';
 
 /** Each form in which another wallet can take this one over. */
-export function SecretForms({ seed }: { seed: Seed }) {
+export function SecretForms({ seed }: { seed: SpendingSeed }) {
   useSecretScreen();
   const { t } = useTranslation();
   const isUniversal = seed.words.length === 25 && seed.passphrase === '';
@@ -46,7 +46,7 @@ export function SecretForms({ seed }: { seed: Seed }) {
   );
 }
 
-function EqualWords({ spendKey }: Pick<Seed, 'spendKey'>) {
+function EqualWords({ spendKey }: Pick<SpendingSeed, 'spendKey'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [words, setWords] = useState<string[]>();
@@ -64,15 +64,15 @@ function EqualWords({ spendKey }: Pick<Seed, 'spendKey'>) {
   );
 }
 
-function Keys({ seed: { spendKey, viewKey } }: { seed: Seed }) {
+function Keys({ seed }: { seed: SpendingSeed }) {
   const { t } = useTranslation();
   const keys = [
-    [t('seed.spendKey'), spendKey],
-    [t('seed.viewKey'), viewKey ?? viewKeyOf(spendKey)],
+    [t('seed.spendKey'), seed.spendKey],
+    [t('seed.viewKey'), viewKeyIn(seed)],
   ] as const;
   return (
     <>
-      {viewKey && <Notice message={t('viewSeed.keysOnly')} />}
+      {seed.viewKey && <Notice message={t('viewSeed.keysOnly')} />}
       <DetailList>
         {keys.map(([label, key]) => (
           <Detail key={label} label={label} action={<CopyButton secret text={key} />}>

@@ -25,7 +25,7 @@ interface AddressCheckProps {
 export function AddressCheck({ draft, name, onNameChange, onConfirm, onBack }: AddressCheckProps) {
   const { t } = useTranslation();
   const twin = useAppSelector((state) => selectWalletAt(state, draft.address));
-  const hasWords = draft.seed.scheme !== 'keys' && !draft.cache;
+  const hasWords = draft.seed.words.length > 0 && !draft.cache;
   useBackButton(onBack);
   return (
     <Screen
@@ -44,6 +44,7 @@ export function AddressCheck({ draft, name, onNameChange, onConfirm, onBack }: A
     >
       <Text color="muted">{t(hasWords ? 'restore.checkMessage' : 'restore.checkKeys')}</Text>
       {twin && <Notice message={t('restore.alreadyHere', { name: twin.name })} />}
+      {!draft.seed.spendKey && <Notice message={t('signer.watchOnlyNotice')} />}
       {isUnchecked(draft.seed) && <Notice tone="warning" message={t('restore.unchecked')} />}
       <SeedDetails
         seed={draft.seed}

@@ -21,6 +21,8 @@ export interface MemoryEngine extends WalletEngine {
   readonly files: Map<string, MemoryWallet>;
 }
 
+const needsRealEngine = () => Promise.reject(new Error('Only the real engine signs offline'));
+
 function unlessStopped(gate: Promise<unknown>, stoppers: Set<() => void>) {
   return new Promise((resolve, reject) => {
     const stop = () => reject(new WalletError('stopped'));
@@ -122,6 +124,13 @@ export function createMemoryEngine(
     signMessage: () => Promise.reject(new WalletError('unexpected')),
     verifyMessage: () => Promise.reject(new WalletError('unexpected')),
 
+    outlinePayment: needsRealEngine,
+    askSigner: needsRealEngine,
+    takeKeyImages: needsRealEngine,
+    takeSigned: needsRealEngine,
+    readRequest: needsRealEngine,
+    answerRequest: needsRealEngine,
+
     ...nodeKeyMath,
     libraryVersion: async () => MONERO_VERSION,
     seedWordLists: async () => [],
@@ -129,7 +138,8 @@ export function createMemoryEngine(
     applySeedOffset: async ({ spendKey, passphrase }) => ({
       spendKey: bytesToHex(reduceToKey(keccak_256(utf8ToBytes(spendKey + passphrase)))),
     }),
-    createWallet: async ({ walletId, ...keys }) => ({ address: create(walletId, keys, files) }),
+    createWallet: async ({ walletId, spendKey, ...rest }) =>
+      spendKey ? { address: create(walletId, { ...rest, spendKey }, files) } : needsRealEngine(),
     async openWallet({ walletId, syncPassword }) {
       const wallet = files.get(walletId);
       if (wallet?.syncPassword !== syncPassword) throw new WalletError('walletDamaged');

@@ -1,0 +1,1 @@
+export { WatchCode as default } from '../../../screens/settings/viewSeed/WatchCode';

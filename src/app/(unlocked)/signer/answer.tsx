@@ -1,0 +1,1 @@
+export { AnswerScreen as default } from '../../../screens/signer/AnswerScreen';

@@ -1,0 +1,1 @@
+export { AskSignerScreen as default } from '../../../screens/signer/AskSignerScreen';
