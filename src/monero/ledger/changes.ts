@@ -60,10 +60,13 @@ export const KEPT_CONFIRMATIONS = (30 * 86_400) / BLOCK_SECONDS;
 /** A poll that finds nothing is stored only this often. */
 const AS_OF_STEP_MS = 60_000;
 
-export function needsWholeChain({ head, payments, losses }: WalletFacts, changes: ChangeSet) {
+export function needsWholeChain(facts: WalletFacts, changes: ChangeSet) {
+  const { head, payments, losses, choices } = facts;
   const { chain, payment } = changes;
   if (payment && !payments.some(({ id }) => id === payment.id)) return true;
-  if (changes.choices?.frozen || changes.imported) return true;
+  if (changes.choices && withChoices(choices, changes.choices).frozen !== choices.frozen)
+    return true;
+  if (changes.imported && (changes.imported.length > 0 || changes.losses)) return true;
   if (!chain) return false;
   const awaitsSuspects = chain.atTip && losses.payments?.suspects === null;
   return chain.kept < head.count || chain.height < head.height || awaitsSuspects;

@@ -34,12 +34,12 @@ export interface Records {
   ): Promise<Value | undefined>;
   /** In no order. Without `walletId`, those of every wallet. */
   list<Value>(collection: Collection<Value>, walletId?: string): Promise<Value[]>;
-  /** Those of these ids that exist and can be read, by id. It costs one query, however many they are. */
+  /** Those of these ids that can be read, and how many records have other ids. It costs one query. */
   find<Value>(
     collection: Collection<Value>,
     walletId: string,
     ids: Iterable<string>,
-  ): Promise<Map<string, Value>>;
+  ): Promise<{ found: Map<string, Value>; others: number }>;
   /** A wallet's records that can be read, and how many others are damaged. */
   salvage<Value>(
     collection: Collection<Value>,

@@ -43,8 +43,8 @@ test("many ids are found at once, among the wallet's sound records", async () =>
     putRecord(MEMOS, 'a', 'unasked', 'second'),
     putRecord(MEMOS, 'b', 'two', 'other'),
   ]);
-  const found = await records.find(MEMOS, 'a', ['damaged', 'two', 'one', 'one']);
-  expect([...found]).toEqual([['one', 'first']]);
+  const { found, others } = await records.find(MEMOS, 'a', ['damaged', 'two', 'one', 'one']);
+  expect([[...found], others]).toEqual([[['one', 'first']], 1]);
 });
 
 test('neither an id nor a value is stored in the clear, and wallets cannot be matched by id', async () => {

@@ -128,7 +128,7 @@ export function createRecords(database: Database, syncKey: StoredKey): Records {
           unmatched.delete(row.id);
           for (const value of await openIfSound(collection, row)) found.set(id, value);
         }
-        return found;
+        return { found, others: unmatched.size };
       }),
 
     salvage: <Value>(collection: Collection<Value>, walletId: string) =>

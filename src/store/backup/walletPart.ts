@@ -2,10 +2,12 @@
 import type { WalletPart } from '../../monero/backup/contents';
 import { mergeNotes, mergeSubaddresses } from '../../monero/backup/mergeNotes';
 import { mergeLosses, mergePayments, paymentsToKeep } from '../../monero/backup/mergePayments';
+import type { WalletView } from '../../monero/ledger/view';
 import { putRecord } from '../../services/records/Records';
 import type { Services } from '../../services/Services';
 import { COLLECTIONS } from '../collections';
 import { changeLedger, readLedger } from '../ledger/changeLedger';
+import type { LedgerRecords } from '../ledger/LedgerRecords';
 import { withAddresses } from '../ledger/readChainChanges';
 import { readyAddress } from '../ledger/settleWallet';
 import { watchSweeps } from '../links/linkListeners';
@@ -20,21 +22,14 @@ export const readPart =
     dispatch(
       readLedger(wallet.id, async (view, records) => {
         const { id, name, renamedAt, createdAt, restoreHeight, startCheck } = wallet;
-        const { head, subaddresses, choices, payments, losses } = view.facts;
+        const { subaddresses, choices, losses } = view.facts;
         const notes = await records.readAllNotes();
-        // A key's record does not show its transaction, and its note may have been lost.
-        const txids = [
-          ...payments.flatMap(({ attempts }) => attempts),
-          ...(await records.readChain(0, head.count)).filter(({ spends }) => spends),
-        ]
-          .map(({ txid }) => txid)
-          .concat(notes.map(([txid]) => txid));
         return {
           ...{ id, name, renamedAt, createdAt, restoreHeight, notes, choices },
           isStartCertain: startCheck === 'certain',
           lookahead: wallet.lookahead,
           addressesUnknown: wallet.addressesUnknown === true,
-          transactionKeys: await openTransactionKeys(services, id, txids),
+          transactionKeys: await openTransactionKeys(services, view, records, notes),
           subaddresses: subaddresses.map(({ address: _derived, ...entry }) => entry),
           rings: await services.engine.readRings({ walletId: id }),
           payments: paymentsToKeep(view),
@@ -43,9 +38,23 @@ export const readPart =
       }),
     );
 
-async function openTransactionKeys({ records, vault }: Services, walletId: string, ids: string[]) {
+/** A key's record does not show its transaction. The notes name nearly all, and the history the rest. */
+async function openTransactionKeys(
+  { records, vault }: Services,
+  { walletId, facts }: WalletView,
+  ledger: LedgerRecords,
+  notes: WalletPart['notes'],
+) {
+  const find = (txids: string[]) => records.find(COLLECTIONS.transactionKeys, walletId, txids);
+  const noted = notes.map(([txid]) => txid);
+  let result = await find(noted);
+  if (result.others > 0) {
+    const attempts = facts.payments.flatMap((payment) => payment.attempts);
+    const spends = (await ledger.readChain(0, facts.head.count)).filter((it) => it.spends);
+    result = await find([...attempts, ...spends].map(({ txid }) => txid).concat(noted));
+  }
   const keys: [string, string][] = [];
-  for (const [txid, sealed] of await records.find(COLLECTIONS.transactionKeys, walletId, ids)) {
+  for (const [txid, sealed] of result.found) {
     keys.push([txid, await vault.open(transactionKeyId(txid), sealed)]);
   }
   return keys;
@@ -58,7 +67,7 @@ export async function sealTransactionKeys(
   keys: WalletPart['transactionKeys'],
 ) {
   const txids = keys.map(([txid]) => txid);
-  const known = await records.find(COLLECTIONS.transactionKeys, walletId, txids);
+  const { found: known } = await records.find(COLLECTIONS.transactionKeys, walletId, txids);
   const changes = [];
   for (const [txid, key] of keys.filter(([id]) => !known.has(id))) {
     const sealed = await vault.seal(transactionKeyId(txid), key);
