@@ -38,6 +38,16 @@ test('no file or log line holds a secret, an address, a name or a memo in the cl
   expect(findLeaks({ ...journey.secrets, ...journey.shown }, { log, ...files })).toEqual([]);
 });
 
+test('a backup shows nothing, and once opened holds nothing that spends or unlocks', () => {
+  const { secrets, shown, backup, openedBackup } = journey;
+  const pieces = backup.split(/\s/).map((piece) => Buffer.from(piece, 'base64'));
+  expect(findLeaks({ ...secrets, ...shown }, { backup, ...pieces })).toEqual([]);
+  expect(findLeaks(secrets, { openedBackup })).toEqual([
+    'transactionKey in openedBackup',
+    'nodePassword in openedBackup',
+  ]);
+});
+
 test('a deleted wallet leaves no file, and not even its sealed seed in a free page', async () => {
   const database = openSqlFile(join(directory, 'records.db'));
   const sql = 'SELECT wallet, sealed FROM records WHERE collection = ?';

@@ -1,4 +1,5 @@
 import { parseClaimLink } from '../../src/monero/link/claimLink';
+import { backupKeyOf, openBackup } from '../../src/store/backup/backupFile';
 import { saveNode } from '../../src/store/network/editNetwork';
 import { saveSettings } from '../../src/store/persistence';
 import { revealSeed } from '../../src/store/wallets/manageWallets';
@@ -60,6 +61,11 @@ async function main(directory: string) {
   await dispatch(saveNode({ url: 'http://127.0.0.1:1', login }));
   await dispatch(saveSettings());
 
+  const backup = await driver.backUp();
+  await driver.importBackup(backup);
+  const key = backupKeyOf(await copy.secret('spend_key'));
+  const opened = await openBackup(services, backup, new Map([[walletId, key]]));
+
   const created = await app.approve(dispatch(revealSeed(otherId)));
   const record = await readWalletRecord(services, walletId);
   const secrets = {
@@ -79,7 +85,13 @@ async function main(directory: string) {
   const shown = { ...typed, address: copy.address, subaddress, txid };
   await driver.stop();
   await chain.stop();
-  return { secrets, shown: { ...shown, recipient: chain.faucetAddress }, states: [...states] };
+  return {
+    secrets,
+    shown: { ...shown, recipient: chain.faucetAddress },
+    states: [...states],
+    backup: `${Buffer.from(backup)}`,
+    openedBackup: JSON.stringify([opened.shared, ...opened.parts]),
+  };
 }
 
 void main(process.argv[2]).then((result) => process.send(result, () => process.exit(0)));
