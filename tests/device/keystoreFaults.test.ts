@@ -21,18 +21,7 @@ const RUNS = Number(process.env.TACIT_RUNS ?? 150);
 const SHOPS = Array.from({ length: 17 }, (_, n) => primaryAddressOf(seedNamed(`${n}`).spendKey));
 
 const SECOND = '246810';
-const ACTS = [
-  'guess',
-  'guess',
-  'pay',
-  'changePin',
-  'leave',
-  'hide',
-  'hide',
-  'giveIn',
-  'giveIn',
-  'unhide',
-];
+const ACTS = ['guess', 'guess', 'pay', 'changePin', 'leave', 'hide', 'hide', 'giveIn', 'unhide'];
 
 const oneOf = fc.constantFrom;
 const span = (max) => fc.record({ from: fc.nat({ max }), length: oneOf(1, 1, 2, 5, Infinity) });
