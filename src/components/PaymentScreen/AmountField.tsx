@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { NO_AMOUNT } from '../../hooks/payment/AmountEntry';
 import type { PaymentForm } from '../../hooks/payment/usePaymentForm';
 import { AmountInput } from '../AmountInput/AmountInput';
 
-export function AmountField({ form, position = 0 }: { form: PaymentForm; position?: number }) {
+/** The amount of a payment that has one recipient. */
+export function AmountField({ form }: { form: PaymentForm }) {
   const { t } = useTranslation();
-  const isAlone = form.payees.length === 1;
   return (
     <AmountInput
-      label={isAlone ? t('payment.amount') : t('send.nthAmount', { number: position + 1 })}
-      stored={form.payees[position]?.amount ?? NO_AMOUNT}
-      offersMax={isAlone}
-      error={form.errorOf('amount', position)}
-      onChange={(amount) => form.changePayee(position, { amount })}
-      onTouch={(isTouched) => form.touch('amount', position, isTouched)}
+      offersMax
+      label={t('payment.amount')}
+      stored={form.values.payees[0].amount}
+      error={form.errorOf('amount')}
+      onChange={(amount) => form.changePayee(0, { amount })}
+      onTouch={(isTouched) => form.touch('amount', 0, isTouched)}
     />
   );
 }

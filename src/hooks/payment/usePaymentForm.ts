@@ -1,4 +1,5 @@
 import { getIn, setIn, useFormik } from 'formik';
+import { useState } from 'react';
 import type { AtomicText } from '../../monero/amount';
 import { checkMemo } from '../../monero/ledger/memo';
 import { type ErrorCode, type Problem, toProblem, WalletError } from '../../monero/WalletError';
@@ -71,9 +72,20 @@ export function usePaymentForm(options: PaymentFormOptions) {
     if (amount.isMax && payeesOf(values).length > 1) throw new WalletError('recipientsWithMax');
     return readAmount(amount, format.decimalMark);
   }
+  // A key changes one payee, and checking fifteen addresses would take half a frame.
+  const [checked] = useState(() => new WeakMap<PayeeValues, Problem | undefined>());
+  function recipientFaultOf(payee: PayeeValues) {
+    if (!checkRecipient) return undefined;
+    if (!checked.has(payee))
+      checked.set(
+        payee,
+        problemOf(() => checkRecipient(payee.recipient)),
+      );
+    return checked.get(payee);
+  }
   const faultsOf = (values: PaymentValues) =>
     payeesOf(values).map((payee) => ({
-      recipient: problemOf(() => checkRecipient?.(payee.recipient)),
+      recipient: recipientFaultOf(payee),
       amount: problemOf(() => amountOf(payee, values)),
       memo: problemOf(() => checkMemo(values.memo)),
     }));

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/TextField/TextField';
 
-interface RecipientFieldProps extends Pick<PayeeValues, 'recipient' | 'request'> {
+export interface RecipientFieldProps extends Pick<PayeeValues, 'recipient' | 'request'> {
   /** Among several. */
   number?: number;
   error?: string;

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AmountInput } from '../../components/AmountInput/AmountInput';
 import { Button } from '../../components/Button/Button';
 import { Column } from '../../components/Layout/Layout';
-import { AmountField } from '../../components/PaymentScreen/AmountField';
+import type { AmountEntry } from '../../hooks/payment/AmountEntry';
 import { MAX_RECIPIENTS } from '../../monero/chain';
-import { RecipientField } from './RecipientField';
+import { memoWithHandlers } from '../../utils/memoWithHandlers';
+import { RecipientField, type RecipientFieldProps } from './RecipientField';
 import type { SendForm } from './useSendForm';
 
 /** One recipient's field, or for several each one's with its amount. */
@@ -12,28 +14,20 @@ export function Recipients({ form }: { form: SendForm }) {
   const isAlone = form.payees.length === 1;
   return (
     <>
-      {form.payees.map(({ recipient, request }, position) => (
-        <Column key={position} $gap="sm">
-          <RecipientField
-            recipient={recipient}
-            request={request}
-            number={isAlone ? undefined : position + 1}
-            error={form.errorOf('recipient', position)}
-            onEdit={(text) => form.editRecipient(position, text)}
-            onTake={(text) => form.takeRecipient(position, text)}
-            onLeave={() => form.leaveRecipient(position)}
-          />
-          {!isAlone && <AmountField form={form} position={position} />}
-          {!isAlone && (
-            <Button
-              compact
-              variant="text"
-              icon="trash"
-              label={t('send.removeRecipient', { number: position + 1 })}
-              onPress={() => form.removePayee(position)}
-            />
-          )}
-        </Column>
+      {form.payees.map((payee, position) => (
+        <Payee
+          key={position}
+          {...payee}
+          number={isAlone ? undefined : position + 1}
+          error={form.errorOf('recipient', position)}
+          amountError={form.errorOf('amount', position)}
+          onEdit={(text) => form.editRecipient(position, text)}
+          onTake={(text) => form.takeRecipient(position, text)}
+          onLeave={() => form.leaveRecipient(position)}
+          onAmountChange={(amount) => form.changePayee(position, { amount })}
+          onAmountTouch={(isTouched) => form.touch('amount', position, isTouched)}
+          onRemove={() => form.removePayee(position)}
+        />
       ))}
       {!isAlone && form.payees.length < MAX_RECIPIENTS && (
         <Button
@@ -47,3 +41,39 @@ export function Recipients({ form }: { form: SendForm }) {
     </>
   );
 }
+
+interface PayeeProps extends RecipientFieldProps {
+  amount: AmountEntry;
+  amountError?: string;
+  onAmountChange: (amount: AmountEntry) => void;
+  onAmountTouch: (isTouched: boolean) => void;
+  onRemove: () => void;
+}
+
+const Payee = memoWithHandlers(function Payee(props: PayeeProps) {
+  const { t } = useTranslation();
+  const { number } = props;
+  return (
+    <Column $gap="sm">
+      <RecipientField {...props} />
+      {number !== undefined && (
+        <>
+          <AmountInput
+            label={t('send.nthAmount', { number })}
+            stored={props.amount}
+            error={props.amountError}
+            onChange={props.onAmountChange}
+            onTouch={props.onAmountTouch}
+          />
+          <Button
+            compact
+            variant="text"
+            icon="trash"
+            label={t('send.removeRecipient', { number })}
+            onPress={props.onRemove}
+          />
+        </>
+      )}
+    </Column>
+  );
+});

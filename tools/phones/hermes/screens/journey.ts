@@ -1,6 +1,7 @@
 // Runs on Hermes. It uses the real screens, and times the JavaScript that each touch causes.
 import { ROUTES } from '../../../../src/constants/routes';
 import english from '../../../../src/locales/en.json';
+import { MAX_RECIPIENTS } from '../../../../src/monero/chain';
 import addresses from '../../../../tests/vectors/addresses.json';
 import seeds from '../../../../tests/vectors/seeds.json';
 import { runFor } from './eventLoop';
@@ -115,6 +116,17 @@ export function timeScreens(...bundle: Parameters<typeof startApp>) {
     expectShown(english.review.title.normal);
     perform(...tap(english.common.close));
   };
-  time('The longest task from Continue to Review', () => tap(english.common.continue), closeReview, longest);
+  time(
+    'The longest task from Continue to Review',
+    () => tap(english.common.continue),
+    closeReview,
+    longest,
+  );
+
+  const payees = [...seeds.words25, ...seeds.polyseed16].slice(0, MAX_RECIPIENTS);
+  const list = payees.map(({ primaryAddress }) => `${primaryAddress} 0.1`).join('\n');
+  perform(() => fabric.find(english.send.recipient).type(list));
+  const lastAmount = english.send.nthAmount.replace('{{number}}', `${MAX_RECIPIENTS}`);
+  timeLastKeys(`A key among ${MAX_RECIPIENTS} recipients`, lastAmount, '0.25');
   return results;
 }
