@@ -161,7 +161,8 @@ test('a keys file restores alone, with its cache, and from Monerujo’s zip', as
   const spendKey = await old.rpc.secret('spend_key');
   await chain.mine(1);
 
-  await phone.open('/restore');
+  await phone.open();
+  await button(page, 'Restore a wallet').click();
   await pick(page, keys.subarray(0, 700));
   await expect(page.getByRole('alert')).toContainText('cut short');
   await pick(page, zipSync({ 'Mine.keys': keys, Mine: cache }));
