@@ -1,10 +1,11 @@
-import { PIN, seedNamed } from '../../tests/support/keyedApp';
+import { addNamed, PIN, seedNamed } from '../../tests/support/keyedApp';
 import { SECOND, setUpHidden } from '../../tests/support/secondPinApp';
 import { pass, POLL_MS } from '../../tests/support/syncingApp';
 import { xmr } from '../../tests/support/xmr';
 import { runBackgroundSync } from './background/runBackgroundSync';
 import { backupKeyOf, openBackup } from './backup/backupFile';
-import { pickBackup } from './backup/importBackup';
+import { readLedger } from './ledger/changeLedger';
+import { importBackup, pickBackup } from './backup/importBackup';
 import { makeBackup } from './backup/makeBackup';
 import { exportContacts, importContacts } from './contacts/importContacts';
 import { setMemo } from './history/setMemo';
@@ -48,7 +49,7 @@ test('from the lock on, the store holds no trace of a hidden wallet, and nor doe
   expect(app.getState().backup.madeAt).toBeNull();
 
   await app.approve(makeBackup(), SECOND);
-  const keys = new Map([['main', backupKeyOf(seedNamed('Main').spendKey)]]);
+  const keys = new Map([['main', backupKeyOf(seedNamed('Main'))]]);
   const { shared, parts, unopened } = await openBackup(
     app.services,
     app.services.files.shared.bytes,
@@ -127,7 +128,46 @@ test('a backup that was picked under the first PIN is not imported under the sec
   expect([await importing, app.contacts()]).toEqual([null, []]);
 });
 
-test('nor are contacts', async () => {
+test("the copy of a hidden wallet is backed up, and gets none of that wallet's notes", async () => {
+  const app = await setUpHidden();
+  const txid = await app.transfer(app.savings.id, app.walletId);
+  await app.mine(1);
+  await app.enter(SECOND);
+  // So that the copy first finds the transfer under the first PIN.
+  const scan = Promise.withResolvers();
+  app.node.scanGate = scan.promise;
+  const copy = await app.dispatch(addNamed('Savings'));
+  await app.dispatch(setMemo(copy.id, 'ab'.repeat(32), 'Of the copy'));
+  await app.enter(PIN);
+  scan.resolve();
+  await app.mine(1);
+  await app.approve(makeBackup(), PIN);
+  expect(await app.dispatch(importBackup(app.services.files.shared.bytes))).toMatchObject({
+    missing: 0,
+  });
+
+  const memosOf = async (id) =>
+    new Map(await app.dispatch(readLedger(id, (_view, records) => records.readAllNotes())));
+  expect((await memosOf(copy.id)).get(txid)?.memo).toBeUndefined();
+  expect((await memosOf(app.savings.id)).get('ab'.repeat(32)).memo).toBe('Of the copy');
+  await app.enter(SECOND);
+  expect(app.readable()).not.toMatch(/Nest egg/);
+});
+
+test('a backup that is shared after the lock leaves no date under the second PIN', async () => {
+  const app = await setUpHidden();
+  const shared = Promise.withResolvers();
+  app.services.files.share = () => shared.promise;
+  const making = app.dispatch(makeBackup());
+  await app.dispatch(submitPin(PIN));
+  await pass();
+  await app.enter(SECOND);
+  shared.resolve();
+  await making;
+  expect(app.getState().backup.madeAt).toBeNull();
+});
+
+test('contacts that were picked under the first PIN are not imported under the second', async () => {
   const app = await setUpHidden();
   await app.dispatch(exportContacts());
   const picked = Promise.withResolvers();

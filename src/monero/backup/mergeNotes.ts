@@ -49,14 +49,20 @@ function changeOfNote(ours: Note, theirs: Note, isHere: (walletId?: string) => b
 export function mergeSubaddresses(
   book: readonly Subaddress[],
   theirs: readonly SubaddressEntry[],
+  isHere: (walletId?: string) => boolean = () => false,
 ): SubaddressEntry[] {
   const known = new Map(book.map((entry) => [indexKey(entry), entry]));
   return theirs.flatMap((entry) => {
     const ours = known.get(indexKey(entry));
     if (!ours) return { ...entry, address: undefined };
     const takesTheirs = replaces({ ...entry, text: entry.label }, { ...ours, text: ours.label });
+    const [newer, older] = takesTheirs ? [entry, ours] : [ours, entry];
+    const keepsSender = isHere(ours.fromWalletId) || !entry.fromWalletId;
     const merged = {
-      ...(takesTheirs ? entry : ours),
+      ...newer,
+      // Null is one that was removed.
+      request: newer.request === undefined ? older.request : newer.request,
+      fromWalletId: (keepsSender ? ours : entry).fromWalletId,
       address: ours.address,
       used: ours.used || entry.used,
       forTransfer: ours.forTransfer ?? entry.forTransfer,

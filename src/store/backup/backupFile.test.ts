@@ -51,6 +51,7 @@ test('a file made by the rules in the docs opens', async () => {
   expect(await open(file, 'A')).toEqual({
     shared,
     parts: new Map([['A', partOf('A')]]),
+    copies: [],
     unopened: 0,
   });
 });
@@ -78,6 +79,7 @@ test('any wallets open the shared part and their own, and no other', () =>
         expect(await opening).toEqual({
           shared,
           parts: new Map(here.map((part) => [part.id, part])),
+          copies: [],
           unopened: parts.length - here.length,
         });
       },

@@ -29,8 +29,8 @@ const SLOT = /^([\da-f]{64})(\d{4})$/;
 const SLOTS_PER_GROUP = 8;
 
 /** From the spend key where there is one, so that someone who was given the view key can read nothing. */
-export const backupKeyOf = (keys: WalletKeys) =>
-  hmac(sha256, hexToBytes(keys.spendKey ?? keys.viewKey), utf8ToBytes('Tacit backup key 1'));
+export const backupKeyOf = ({ spendKey = '', viewKey = '' }: WalletKeys) =>
+  hmac(sha256, hexToBytes(spendKey + viewKey), utf8ToBytes('Tacit backup key 1'));
 
 const checksumOf = (slots: string) => bytesToHex(sha256(utf8ToBytes(slots)));
 
@@ -74,6 +74,8 @@ export interface OpenedBackup {
   shared: SharedPart;
   /** By the id that each wallet has on this phone. */
   parts: Map<string, WalletPart>;
+  /** Further parts of those wallets: a second PIN can hold a copy of a hidden one. */
+  copies: [string, WalletPart][];
   /** How many parts none of the keys opened. */
   unopened: number;
 }
@@ -106,10 +108,13 @@ export async function openBackup(
 
   const { shared, wallets } = readBody(await open(hexToBytes(opener.bodyKey), sealed, 'body'));
   const parts = new Map<string, WalletPart>();
+  const copies: OpenedBackup['copies'] = [];
   for (const { walletId, key, place } of found) {
-    parts.set(walletId, readWalletPart(await open(key, wallets[place], 'wallet')));
+    const part = readWalletPart(await open(key, wallets[place], 'wallet'));
+    if (parts.has(walletId)) copies.push([walletId, part]);
+    else parts.set(walletId, part);
   }
-  return { shared, parts, unopened: wallets.length - parts.size };
+  return { shared, parts, copies, unopened: wallets.length - found.length };
 }
 
 /** Without the checksum, a damaged slot would look like another wallet's. */

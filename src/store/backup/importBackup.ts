@@ -15,7 +15,7 @@ import { syncRequested } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
 import { widenLookahead } from '../wallets/manageWallets';
 import { openWallets } from '../wallets/openWallets';
-import { selectWallets } from '../wallets/walletSelectors';
+import { selectIsCopy, selectWallets } from '../wallets/walletSelectors';
 import { MAX_BACKUP_BYTES, openBackup } from './backupFile';
 import { backupImported } from './backupSlice';
 import { readBackupKey, requireOpen } from './makeBackup';
@@ -66,17 +66,19 @@ export const importBackup =
   (dispatch, getState, services) =>
     inQueue(services, 'backup', async () => {
       const keys = new Map<string, Uint8Array>();
-      for (const { id } of selectWallets(getState())) {
-        keys.set(id, await readBackupKey(services, id));
+      for (const wallet of selectWallets(getState())) {
+        if (selectIsCopy(getState(), wallet)) continue;
+        keys.set(wallet.id, await readBackupKey(services, wallet.id));
       }
-      const { shared, parts, unopened } = await openBackup(services, bytes, keys);
+      const { shared, parts, copies, unopened } = await openBackup(services, bytes, keys);
       await dispatch(openWallets({ retry: true }));
       for (const walletId of parts.keys()) requireOpen(getState(), walletId);
 
       const { changedSince } = getState().backup;
-      const localIds = new Map([...parts].map(([walletId, { id }]) => [id, walletId]));
-      const paidHere = await dispatch(findPaidHere([...parts.values()]));
-      for (const [walletId, part] of parts) {
+      const all = [...parts, ...copies];
+      const localIds = new Map(all.map(([walletId, { id }]) => [id, walletId]));
+      const paidHere = await dispatch(findPaidHere(all.map(([, part]) => part)));
+      for (const [walletId, part] of all) {
         // The start first: to a scan that began too late, a payment's coins would seem lost.
         await dispatch(widenLookahead(walletId, part.lookahead));
         await dispatch(mergeStart(walletId, part));

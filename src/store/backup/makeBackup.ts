@@ -6,6 +6,7 @@ import { saveSettings } from '../persistence';
 import { inQueue } from '../queues';
 import { requestApproval } from '../security/approval';
 import { withoutLeaving } from '../security/leaving';
+import { selectOpenSetId } from '../security/pinSetsSlice';
 import type { AppThunk, RootState } from '../types';
 import { openWallets } from '../wallets/openWallets';
 import { openSeed, readWalletRecord } from '../wallets/walletRecord';
@@ -24,14 +25,12 @@ import { readPart } from './walletPart';
 export const makeBackup =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState, services) => {
     if (!(await dispatch(requestApproval('backUp')))) return false;
+    const setId = selectOpenSetId(getState());
     const { bytes, madeAt } = await inQueue(services, 'backup', async () => {
       await dispatch(openWallets({ retry: true }));
       const shared = await dispatch(readSharedPart());
       const wallets = [];
-      const listed = selectWallets(getState());
-      for (const wallet of listed) {
-        // A hidden wallet that was restored again under a second PIN. A key opens only one part.
-        if (listed.find(({ address }) => address === wallet.address) !== wallet) continue;
+      for (const wallet of selectWallets(getState())) {
         requireOpen(getState(), wallet.id);
         const key = await readBackupKey(services, wallet.id);
         const isWatchOnly = selectIsWatchOnly(getState(), wallet.id);
@@ -43,7 +42,8 @@ export const makeBackup =
     const name = `Tacit ${dayjs(madeAt).format('YYYY-MM-DD')}.tacit`;
     const file = { name, mimeType: 'application/octet-stream', bytes };
     await dispatch(withoutLeaving(services.files.share(file)));
-    dispatch(backupMade(madeAt));
+    // After a lock, the date would stand among another PIN's wallets.
+    if (setId === selectOpenSetId(getState())) dispatch(backupMade(madeAt));
     await dispatch(saveSettings());
     return true;
   };

@@ -109,7 +109,7 @@ export const mergePart =
         subaddresses: await withAddresses(
           services,
           walletId,
-          mergeSubaddresses(facts.subaddresses, subaddresses),
+          mergeSubaddresses(facts.subaddresses, subaddresses, isHere),
         ),
         choices: part.choices,
         imported: mergePayments(facts.payments, payments, { paidHere, isHere }),

@@ -3,7 +3,7 @@ import type { ChainTransaction, Note } from '../../monero/ledger/facts';
 import { isTransferBetween } from '../../monero/ledger/pastTransfers';
 import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
-import { selectWallets } from '../wallets/walletSelectors';
+import { selectIsCopy, selectWallets } from '../wallets/walletSelectors';
 import { changeLedger, readLedger } from './changeLedger';
 import { selectHead } from './ledgerSelectors';
 
@@ -16,9 +16,11 @@ export const findTransfers =
 const match =
   (walletId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const others = selectWallets(getState()).filter(({ id }) => id !== walletId);
+    // A transfer that named a copy would show its memo under the second PIN.
+    const wallets = selectWallets(getState()).filter((it) => !selectIsCopy(getState(), it));
+    const others = wallets.filter(({ id }) => id !== walletId);
     const { matched = 0, count } = selectHead(getState(), walletId);
-    if (others.length === 0 || matched === count) return;
+    if (others.length === 0 || others.length === wallets.length || matched === count) return;
 
     const { ours, cursor } = await dispatch(
       readLedger(walletId, async ({ facts: { head } }, records) => ({

@@ -191,6 +191,17 @@ test('the first PIN marks wallets and changes the second, which ends with its la
   expect(contacts).toHaveLength(1);
 });
 
+test("the phone's very last wallet takes both PINs with it", async () => {
+  let app = await setUpHidden();
+  await app.approve(deleteWallet(app.savings.id), PIN);
+  await app.enter(SECOND);
+  await app.approve(deleteWallet(app.walletId), SECOND);
+  await app.dispatch(choosePin(OTHER));
+  await app.dispatch(addNamed('New'));
+  app = await app.relaunch();
+  expect([await app.enter(PIN), await app.enter(OTHER)]).toEqual([false, true]);
+});
+
 test('Forgot PIN erases the hidden wallets too, and leaves no PIN behind', async () => {
   let app = await setUpHidden();
   await app.lock();

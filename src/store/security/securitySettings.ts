@@ -3,6 +3,7 @@ import { FIRST_SET } from '../../services/pin/PinGuard';
 import { COLLECTIONS } from '../collections';
 import { enterSet } from '../openSet';
 import { saveSettings } from '../persistence';
+import { eraseApp } from '../startApp';
 import type { AppThunk } from '../types';
 import { approveWeakening, requestApproval, requestPinChoice } from './approval';
 import { openKeys } from './keys';
@@ -20,10 +21,13 @@ import {
 export const choosePin =
   (pin: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    const openId = selectOpenSetId(getState());
     const stored = await services.records.owners(COLLECTIONS.wallets);
     const isVacant = stored.every((id) => hiddenOf(services).ids.has(id));
     if (!isVacant || getState().security.hasPin) throw new WalletError('walletLocked');
+    // With no hidden wallet left, the old first PIN must not open the new ones.
+    if (stored.length === 0 && selectOpenSetId(getState()) !== FIRST_SET)
+      await dispatch(eraseApp());
+    const openId = selectOpenSetId(getState());
     await services.biometrics.forget();
     if (openId === FIRST_SET) {
       await services.vault.renew();

@@ -41,3 +41,13 @@ export const selectUnreadableWalletIds = (state: RootState) => state.wallets.unr
 /** It has the view key alone, and pays through an offline signer. */
 export const selectIsWatchOnly = (state: RootState, walletId: string) =>
   selectWallet(state, walletId)?.seedType === 'watchOnly';
+
+/** A hidden wallet's seed was restored under a second PIN, as this one. It must learn nothing of that wallet. */
+export function selectIsCopy(state: RootState, { id, address }: Wallet): boolean {
+  const depthOf = (walletId: string) =>
+    state.pinSets.inner.filter(({ walletIds }) => walletIds.includes(walletId)).length;
+  const [original] = state.wallets.list
+    .filter((it) => it.address === address)
+    .sort((first, second) => depthOf(first.id) - depthOf(second.id));
+  return original?.id !== id;
+}
