@@ -9,6 +9,7 @@ import { startChain } from '../../tools/chain/Chain';
 import { callJsonRpc } from '../../tools/chain/rpc';
 import { startMoneroProgram } from '../../tools/chain/startMoneroProgram';
 import { buildMoneroProgram } from '../../tools/engine/buildMonero';
+import { selectIsWatchOnly } from '../../src/store/wallets/walletSelectors';
 import { openDriver } from '../../tools/headless/openDriver';
 import { endChild } from '../../tools/support/spawnChild';
 import { removeDirectory, temporaryDirectory } from '../../tools/support/temporaryDirectory';
@@ -236,7 +237,7 @@ test("a watch-only wallet's files give a watch-only wallet", async () => {
     primaryAddress: address,
     privateViewKey: viewkey,
   });
-  expect(driver.wallets()).toMatchObject([{ seedType: 'watchOnly' }]);
+  expect(selectIsWatchOnly(driver.app.getState(), id)).toBe(true);
 });
 
 test('each file that cannot be restored has its own refusal, and leaves nothing behind', async () => {

@@ -66,3 +66,10 @@ export function lookaheadFor(own: Lookahead, cache: WalletCache | null): Lookahe
   const affordable = Math.floor(MOST_WATCHED / indices) - lastAccount;
   return { accounts: Math.max(accounts, Math.min(LOOKAHEAD.accounts, affordable)), indices };
 }
+
+/** As far as both look, as long as memory allows. */
+export function widest(first: Lookahead, second: Lookahead): Lookahead {
+  const indices = Math.min(Math.max(first.indices, second.indices), MOST_WATCHED);
+  const accounts = Math.max(first.accounts, second.accounts);
+  return { accounts: Math.min(accounts, Math.floor(MOST_WATCHED / indices)), indices };
+}

@@ -9,7 +9,7 @@ import { addressOfKeys, primaryAddressOf, viewKeyOf } from '../keys';
 import { watchCodeOf } from '../signer/watchCode';
 import { WalletError } from '../WalletError';
 import { fitKeys } from './fitKeys';
-import { lookaheadFor } from './WalletCache';
+import { lookaheadFor, widest } from './WalletCache';
 import { readPickedFiles } from './walletFiles';
 import { hasSeveralParts, readWalletText } from './walletText';
 
@@ -53,6 +53,26 @@ test.each([
     undefined,
     address,
   ]);
+});
+
+test.each([
+  `${phrase}\nClave de vista: ${viewKey}`,
+  `Seed: ${phrase}\nAddress: ${address}\nView key: ${viewKey}`,
+  `${viewKey}\n${phrase}`,
+])('the words count, and not the view key beside them, in %j', (text) =>
+  expect(readWalletText(text)).toMatchObject({ form: 'words', words: phrase }),
+);
+
+test('two look-aheads join into one that is as wide as both, within the limit', () => {
+  const [wide, long] = [
+    { accounts: 100, indices: 200 },
+    { accounts: 50, indices: 5000 },
+  ];
+  expect(widest(wide, long)).toEqual({ accounts: 100, indices: 5000 });
+  expect(widest(wide, { accounts: 2 ** 31, indices: 2 ** 31 })).toEqual({
+    accounts: 1,
+    indices: 1e6,
+  });
 });
 
 test('a view key of its own is kept, in any order', async () => {

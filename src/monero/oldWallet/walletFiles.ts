@@ -1,6 +1,6 @@
 // Tells picked files apart by their contents, since a phone's picker gives no names to trust.
 import { base64 } from '@scure/base';
-import { unzipSync } from 'fflate';
+import { type UnzipFileInfo, unzipSync } from 'fflate';
 import { MAX_PHRASE_LENGTH } from '../seed/typedWords';
 import { WalletError } from '../WalletError';
 
@@ -60,11 +60,11 @@ const isZip = (bytes: Uint8Array) => [0x50, 0x4b, 3, 4].every((byte, at) => byte
 
 function unzip(zip: Uint8Array): Uint8Array[] {
   let [entries, total] = [0, 0];
-  const filter = ({ name, originalSize }: { name: string; originalSize: number }) => {
+  const filter = ({ name, size, originalSize }: UnzipFileInfo) => {
     if (++entries > MOST_ZIP_ENTRIES) throw new WalletError('walletFileUnknown');
     // macOS adds a hidden twin of each file, and a wallet's background files cannot spend.
     if (originalSize === 0 || /(^|\/)\.|\.background(\.keys)?$/.test(name)) return false;
-    if ((total += originalSize) > MAX_WALLET_FILE_BYTES) throw walletFileTooLarge();
+    if ((total += Math.max(size, originalSize)) > MAX_WALLET_FILE_BYTES) throw walletFileTooLarge();
     return true;
   };
   try {

@@ -33,6 +33,12 @@ export function readWalletText(pasted: string): WalletText {
     const words = address === '' && restorePoint === '' ? pasted : rest;
     return { form: 'words', words, passphrase: '', address, restorePoint };
   }
+  // Beside a seed, a lone key is most likely its view key, which would open less or another wallet.
+  if (keys.length === 1 && keys[0]?.role !== 'spend') {
+    const line = rest.split(/[\n:"]/).find(hasWholePhrase);
+    const words = line?.trim() ?? (address === '' && hasWholePhrase(rest) ? rest : '');
+    if (words) return { form: 'words', words, passphrase: '', address, restorePoint };
+  }
   // Whatever the language of their labels, an address tells its public keys.
   const known = keys.length > 2 && parseOwnAddress(address);
   const publicKeys: string[] = known ? Object.values(publicKeysOf(known)) : [];

@@ -43,7 +43,8 @@ export const addContacts =
       const isShort = destination.length <= CONTACT_NAME_LIMIT;
       const name = entry.name.trim() || (isShort ? destination : shorten(destination));
       await newContact(services, { name, destination }, []).then(
-        (contact) => sound.push(contact),
+        // Nobody knows how old it is, so any edit in a backup wins.
+        (contact) => sound.push({ ...contact, editedAt: undefined }),
         (error: unknown) => refused.push({ entry, problem: toProblem(error) }),
       );
     }

@@ -41,14 +41,14 @@ export const saveDraft =
 const importCache =
   (walletId: string, cache: WalletCache): AppThunk<Promise<void>> =>
   async (dispatch, _getState, services) => {
-    const notes = notesIn(cache);
+    const [notes, book] = [notesIn(cache), addressBookIn(cache)];
     await dispatch(
       changeLedger(walletId, async ({ facts }, records) => ({
         notes: mergeNotes(await records.readNotes(notes.map(([txid]) => txid)), notes, () => false),
         subaddresses: await withAddresses(
           services,
           walletId,
-          mergeSubaddresses(facts.subaddresses, addressBookIn(cache)),
+          mergeSubaddresses(facts.subaddresses, book),
         ),
         choices: choicesIn(cache),
         also: await sealTransactionKeys(services, walletId, cache.transactionKeys),
@@ -59,7 +59,11 @@ const importCache =
       destination,
     }));
     await dispatch(addContacts(contacts));
-    await dispatch(updateWallet(walletId, { addressesUnknown: false }));
+    // With no room for a new one, Receive offers an address that may have been handed out.
+    const addressesUnknown = !book.some(
+      (it) => it.account === 0 && it.index >= (cache.labels[0]?.length ?? 0),
+    );
+    await dispatch(updateWallet(walletId, { addressesUnknown }));
   };
 
 function notesIn(cache: WalletCache): [string, Note][] {

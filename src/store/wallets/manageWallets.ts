@@ -1,6 +1,7 @@
 import { editTime } from '../../monero/editTime';
 import { keysIn } from '../../monero/keys';
 import { LOOKAHEAD } from '../../monero/ledger/addressBook';
+import { widest } from '../../monero/oldWallet/WalletCache';
 import type { Seed, StartCheck } from '../../monero/seed/Seed';
 import { WalletError } from '../../monero/WalletError';
 import { createNamer } from '../../utils/createNamer';
@@ -10,7 +11,7 @@ import { admitWallet } from '../security/pinSets';
 import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
 import { openWallets, takeStep } from './openWallets';
-import { selectAccess, selectWallet, selectWallets } from './walletSelectors';
+import { selectAccess, selectWallet, selectWalletProblem, selectWallets } from './walletSelectors';
 import { foldName, type Wallet, WALLET_NAME_LIMIT } from './Wallet';
 import { openSeed, readWalletRecord, sealWalletRecord, writeWalletRecord } from './walletRecord';
 import { walletAdded, walletUpdated } from './walletsSlice';
@@ -72,10 +73,20 @@ const buildNewWallet =
 export const widenLookahead =
   (walletId: string, wanted: Wallet['lookahead']): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    const { accounts, indices } = selectWallet(getState(), walletId)?.lookahead ?? LOOKAHEAD;
-    if (!wanted || (wanted.accounts <= accounts && wanted.indices <= indices)) return;
-    await dispatch(updateWallet(walletId, { lookahead: wanted }));
-    await inQueue(services, 'wallet files', () => dispatch(takeStep({ walletId, kind: 'build' })));
+    const before = selectWallet(getState(), walletId)?.lookahead ?? LOOKAHEAD;
+    const lookahead = wanted && widest(before, wanted);
+    if (
+      !lookahead ||
+      (lookahead.accounts <= before.accounts && lookahead.indices <= before.indices)
+    )
+      return;
+    const step = { walletId, kind: 'build', lookahead } as const;
+    if (!(await inQueue(services, 'wallet files', () => dispatch(takeStep(step))))) {
+      const { code = 'walletLocked', details } = selectWalletProblem(getState(), walletId) ?? {};
+      throw new WalletError(code, details);
+    }
+    // Last, so that after a lock or a kill the same import scans anew again.
+    await dispatch(updateWallet(walletId, { lookahead }));
   };
 
 /** On disk when it resolves. */

@@ -5,7 +5,7 @@ import type { Services } from '../../services/Services';
 import { keysOpened } from '../security/securitySlice';
 import { inQueue } from '../queues';
 import type { AppThunk, RootState, StartListening } from '../types';
-import type { WalletRecord } from './Wallet';
+import type { Wallet, WalletRecord } from './Wallet';
 import { selectAccess, selectWallet, selectWalletProblem } from './walletSelectors';
 import { openPassword, openSeed, readWalletRecord } from './walletRecord';
 import { walletFailed, walletOpened } from './walletsSlice';
@@ -13,6 +13,8 @@ import { walletFailed, walletOpened } from './walletsSlice';
 interface Step {
   walletId: string;
   kind: 'open' | 'unlock' | 'build';
+  /** For a build, in place of the wallet's own. */
+  lookahead?: Wallet['lookahead'];
 }
 
 /** Faults that pass by themselves, such as a full disk. */
@@ -59,9 +61,9 @@ function nextStep(state: RootState, mayRetry: (walletId: string) => boolean): St
   return undefined;
 }
 
-/** The caller holds the file queue. */
+/** The caller holds the file queue. False if the step failed. */
 export const takeStep =
-  ({ walletId, kind }: Step): AppThunk<Promise<void>> =>
+  ({ walletId, kind, lookahead }: Step): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
     const { engine } = services;
     const { session } = getState().security;
@@ -87,18 +89,21 @@ export const takeStep =
         await engine.unlockWallet({ walletId, password });
       } else {
         const watched = sweptCoinsOf(getState().ledger.facts[walletId]?.payments ?? []);
-        await buildFiles(services, record, watched, checkKeysKept);
+        const wallet = { ...record.wallet, ...(lookahead && { lookahead }) };
+        await buildFiles(services, { ...record, wallet }, watched, checkKeysKept);
       }
       // The lock may have reached the engine before this step's key did.
       if (kind !== 'open' && !keysKept()) await engine.lockWallets();
       const access = kind !== 'open' && keysKept() ? 'full' : 'view';
       if (listed()) dispatch(walletOpened({ walletId, access, rebuilt: kind === 'build', height }));
+      return true;
     } catch (error) {
-      if (!listed() || (hasCode(error, 'walletLocked', 'stopped') && !keysKept())) return;
+      if (!listed() || (hasCode(error, 'walletLocked', 'stopped') && !keysKept())) return false;
       // Files that are damaged when new would be built for ever.
       const hopeless = kind === 'build' && hasCode(error, 'walletDamaged');
       const problem = toProblem(hopeless ? new WalletError('unexpected') : error);
       dispatch(walletFailed({ walletId, problem }));
+      return false;
     }
   };
 
