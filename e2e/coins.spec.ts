@@ -199,6 +199,7 @@ test('sources, fee levels, several recipients and accounts stay out of the way u
     await button(page, `Edit the label of subaddress ${index + 1}`).click();
     await field(page, 'Label').fill(label);
     await button(page, 'Save').click();
+    await expect(field(page, 'Label')).toBeHidden();
     await expect(shown(page, label)).toBeVisible();
   }
   await button(page, 'Back').click();

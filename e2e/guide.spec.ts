@@ -27,9 +27,6 @@ test.use({ viewport: { width: 375, height: 760 }, deviceScaleFactor: 2 });
 
 test('draw the pictures of the guide', async ({ page, tour }, { outputDir }) => {
   test.slow();
-  // Headless Chromium denies notifications, which the Price screen would point out.
-  await page.addInitScript(`Notification.requestPermission = async () => 'granted';
-    Object.defineProperty(Notification, 'permission', { value: 'granted' });`);
   const fileOf = (name: string) => join(outputDir, `${name}.png`);
   const wanted = new Set(Object.values(STRIPS).flat());
   await tour('en', async (stop) => {

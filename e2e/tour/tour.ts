@@ -16,6 +16,9 @@ export const test = base.extend<{ tour: Tour }>({
   async tour({ phone, preview, chain, relay }, use) {
     const prices = await startSamplePrices();
     preview.settings.priceUrl = prices.url;
+    // Headless Chromium denies notifications, which the Price screen would point out.
+    await phone.page.addInitScript(`Notification.requestPermission = async () => 'granted';
+    Object.defineProperty(Notification, 'permission', { value: 'granted' });`);
     await use(async (language, look) => {
       const user = new Visitor(phone.page, language, look);
       await phone.open();

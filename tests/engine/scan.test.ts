@@ -70,18 +70,16 @@ test('takes keys and Cake’s code, each to the address and balance of monero-wa
     const params = { seed, seed_offset: passphrase };
     await add(await old.make('', 'restore_deterministic_wallet', params), code);
 
-    const others = [
-      `${odd.address} ${odd.viewKey}`,
-      vectors.words25[1].phrase.split(' ').toSpliced(6, 1).join(' '),
-    ];
-    const { lines } = await scan(
-      ['--regtest', '--node', chain.url],
-      [...cases.map(({ line }) => line), ...others],
-    );
+    const watching = `${odd.address} ${odd.viewKey}`;
+    const refused = vectors.words25[1].phrase.split(' ').toSpliced(6, 1).join(' ');
+    const flags = ['--regtest', '--node', chain.url];
+    const { lines } = await scan(flags, [watching, ...cases.map(({ line }) => line), refused]);
     expect(lines).toMatchObject([
-      ...cases.map(({ address, balance }) => ({ address, balance })),
-      { address: odd.address, balance: null, received: cases[0].balance },
+      ...[cases[0], ...cases].map(({ address, balance }) => ({ address, balance })),
       { error: english.errors.seedWordMissing },
+    ]);
+    expect((await scan(flags, [watching])).lines).toMatchObject([
+      { address: odd.address, balance: null, received: cases[0].balance },
     ]);
   } finally {
     await old.rpc.stop();

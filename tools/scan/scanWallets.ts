@@ -56,13 +56,15 @@ export async function scanWallets(
   if (offline)
     return drafts.map((draft) => ('error' in draft ? draft : { address: draft.address }));
 
-  // One wallet may be given twice, even as two kinds of seed. Its earliest start counts.
+  // One wallet may be given twice, even as two kinds of seed. Its earliest start counts, and its spend key.
   const walletOf = (address: string) => selectWalletAt(getState(), address);
   const valid = drafts
     .filter((draft) => 'address' in draft)
     .sort((a, b) => a.restoreHeight - b.restoreHeight);
   for (const draft of valid) {
-    if (!walletOf(draft.address)) await dispatch(addWallet({ ...draft, name: 'Scan' }));
+    if (walletOf(draft.address)) continue;
+    const { seed } = valid.find((it) => it.address === draft.address && it.seed.spendKey) ?? draft;
+    await dispatch(addWallet({ ...draft, seed, name: 'Scan' }));
   }
   const problems = await syncAll(store);
 
