@@ -35,7 +35,9 @@ export async function contacts(user: Visitor, chain: Chain) {
   await user.press('common.save');
   await expect(user.button('contacts.editNamed', { name: 'Ada' })).toBeVisible();
   await user.look('contacts');
-  await user.press('common.back');
+  await user.press('contacts.files');
+  await user.look('contact-files');
+  await user.press('common.close', 'common.back');
 }
 
 export async function send(user: Visitor, chain: Chain, relay: Relay) {

@@ -27,6 +27,7 @@ export async function settings(user: Visitor) {
     ['proofs.title', 'proofs', 'common.back'],
     ['rescan.title', 'rescan', 'common.back'],
     ['settings.security', 'security', 'common.back'],
+    ['backup.title', 'backup', 'common.back'],
     ['tor.title', 'tor', 'common.back'],
     ['syncSettings.title', 'background-sync', 'common.back'],
     ['priceSettings.title', 'price-settings', 'common.back'],
