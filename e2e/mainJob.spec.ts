@@ -43,7 +43,8 @@ test('acceptance 4: the main job, from a new wallet through a payment to a resto
     await expect(page.getByText(/still locked.*about 2 min/)).toBeVisible();
 
     await chain.mine(1);
-    await expect(shown(page, '2 XMR less the network fee')).toBeVisible();
+    await expect(shown(page, 'Up to 2 XMR, less the network fee')).toBeVisible();
+    await expect(page.getByText(/still locked/)).toBeHidden();
     await button(page, 'Continue').click();
     const fee = await readXmr(detail(review(page), 'Network fee'));
     expect(await readXmr(page.getByTestId('review-amount'))).toBe(xmr('2') - fee);

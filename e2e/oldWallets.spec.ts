@@ -114,7 +114,8 @@ test('keys and Cake’s code restore by typing, paste and camera, and View seed 
   const spendKey = await old.rpc.secret('spend_key');
   await restoreAnother(page);
   await wordBox(page, 1).fill(`View key: ${await old.rpc.secret('view_key')}`);
-  await expect(page.getByRole('alert')).toContainText('watch-only');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toContainText('primary address is needed too');
   await page.evaluate((text) => navigator.clipboard.writeText(text), spendKey);
   await button(page, 'Paste').click();
   await finish(page, old);

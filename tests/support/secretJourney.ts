@@ -63,7 +63,7 @@ async function main(directory: string) {
 
   const backup = await driver.backUp();
   await driver.importBackup(backup);
-  const key = backupKeyOf(await copy.secret('spend_key'));
+  const key = backupKeyOf({ spendKey: await copy.secret('spend_key') });
   const opened = await openBackup(services, backup, new Map([[walletId, key]]));
 
   const created = await app.approve(dispatch(revealSeed(otherId)));

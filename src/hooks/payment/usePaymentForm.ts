@@ -1,9 +1,9 @@
 import { getIn, setIn, useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { AtomicText } from '../../monero/amount';
 import { checkMemo } from '../../monero/ledger/memo';
 import { type ErrorCode, type Problem, toProblem, WalletError } from '../../monero/WalletError';
-import { selectFundedAccounts } from '../../store/ledger/ledgerSelectors';
+import { selectBalance, selectFundedAccounts } from '../../store/ledger/ledgerSelectors';
 import type { PaymentFields } from '../../store/payments/preparePayment';
 import { selectIsSynced } from '../../store/sync/syncSelectors';
 import { problemOf } from '../../utils/problemOf';
@@ -111,6 +111,11 @@ export function usePaymentForm(options: PaymentFormOptions) {
   const { values, touched } = formik;
   const faults = faultsOf(values);
   const refusal: Problem | undefined = formik.status;
+  const unlocked = useAppSelector((state) => selectBalance(state, walletId).unlocked);
+  const forgetLock = useEffectEvent(
+    () => refusal?.code === 'fundsLocked' && formik.setStatus(undefined),
+  );
+  useEffect(() => void forgetLock(), [unlocked]);
   const kind = FIELD_OF_REFUSAL.find(([codes]) => refusal && codes.test(refusal.code))?.[1];
   const number = Number(refusal?.details?.number ?? (faults.length === 1 ? 1 : 0));
   const refusedPath = kind && number > 0 ? pathOf(kind, number - 1) : undefined;
