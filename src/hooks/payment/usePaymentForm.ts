@@ -112,10 +112,10 @@ export function usePaymentForm(options: PaymentFormOptions) {
   const faults = faultsOf(values);
   const refusal: Problem | undefined = formik.status;
   const unlocked = useAppSelector((state) => selectBalance(state, walletId).unlocked);
-  const forgetLock = useEffectEvent(
-    () => refusal?.code === 'fundsLocked' && formik.setStatus(undefined),
+  const forgetShortfall = useEffectEvent(
+    () => refusal?.code.startsWith('funds') && formik.setStatus(undefined),
   );
-  useEffect(() => void forgetLock(), [unlocked]);
+  useEffect(() => void forgetShortfall(), [unlocked]);
   const kind = FIELD_OF_REFUSAL.find(([codes]) => refusal && codes.test(refusal.code))?.[1];
   const number = Number(refusal?.details?.number ?? (faults.length === 1 ? 1 : 0));
   const refusedPath = kind && number > 0 ? pathOf(kind, number - 1) : undefined;
