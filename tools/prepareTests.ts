@@ -9,5 +9,6 @@ runCommand(async () => {
   await buildAddon();
   await chainTemplate();
   await buildMoneroProgram('monerod');
+  await buildMoneroProgram('monero-wallet-rpc');
   await debianProgram('nginx');
 });
