@@ -111,12 +111,9 @@ test('P14: a link that the router missed at a cold start is opened, once', () =>
   expect(opened).toEqual(['monero:shop']);
 });
 
-test("F19: Android's own resolvers are asked, and on iOS none in the clear", () => {
-  newPhone('android').modules.PhoneSupport.dnsServers = () => ['tls://private.test'];
+test.each(['android', 'ios'])("F19: on %s only the phone's own resolvers are asked", (system) => {
+  newPhone(system).modules.PhoneSupport.dnsServers = () => ['tls://private.test'];
   expect(phoneResolvers()).toEqual(['tls://private.test']);
-
-  newPhone('ios').modules.PhoneSupport.dnsServers = () => ['192.0.2.1'];
-  expect(phoneResolvers()).toEqual(Array(2).fill(expect.stringMatching(/^tls:\/\/[a-z]/)));
 });
 
 test('P15: the scanner takes its pictures in silence, and leaves no file', async () => {

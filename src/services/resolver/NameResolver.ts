@@ -7,7 +7,7 @@ export interface TxtAnswer {
 
 export interface NameResolver {
   /**
-   * Asks the phone's resolvers, or through Tor `torResolvers`, where empty means Monero's list.
+   * Asks the phone's own resolver, or through Tor `torResolvers`, where empty means Monero's list.
    * Rejects with `nameTimedOut`, `nameLookupFailed` or the proxy's fault.
    */
   lookUp(name: string, torResolvers: readonly string[]): Promise<TxtAnswer>;
