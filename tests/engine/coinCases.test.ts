@@ -158,7 +158,7 @@ test('H7: each level has its price and wait, and a node can inflate none', async
   }
   const claimFeeAt = async (level) =>
     Number((await phone.reviewLink(phone.id, xmr(1), '', level)).claimFee);
-  expect((await claimFeeAt(3)) / (await claimFeeAt(2))).toBeCloseTo(1, 1);
+  expect(await claimFeeAt(3)).toBe(await claimFeeAt(1));
   phone.relay.on(FEE_ESTIMATE, multiplyFees(2));
   for (const level of [undefined, 1, 2, 3, 4]) {
     for (const amount of [1, 'max'])
