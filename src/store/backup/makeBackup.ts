@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 
-import { WalletError } from '../../monero/WalletError';
 import type { Services } from '../../services/Services';
 import { saveSettings } from '../persistence';
 import { inQueue } from '../queues';
@@ -13,8 +12,8 @@ import { openSeed, readWalletRecord } from '../wallets/walletRecord';
 import {
   selectAccess,
   selectIsWatchOnly,
-  selectWalletProblem,
   selectWallets,
+  whyNotOpen,
 } from '../wallets/walletSelectors';
 import { backupKeyOf, sealBackup } from './backupFile';
 import { backupMade } from './backupSlice';
@@ -54,7 +53,5 @@ export async function readBackupKey(services: Services, walletId: string) {
 
 /** The engine has a wallet's rings, and gives its addresses. */
 export function requireOpen(state: RootState, walletId: string): void {
-  if (selectAccess(state, walletId) === 'full') return;
-  const { code, details } = selectWalletProblem(state, walletId) ?? { code: 'walletLocked' };
-  throw new WalletError(code, details);
+  if (selectAccess(state, walletId) !== 'full') throw whyNotOpen(state, walletId);
 }

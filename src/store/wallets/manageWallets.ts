@@ -11,7 +11,7 @@ import { admitWallet } from '../security/pinSets';
 import { inQueue } from '../queues';
 import type { AppThunk } from '../types';
 import { openWallets, takeStep } from './openWallets';
-import { selectAccess, selectWallet, selectWalletProblem, selectWallets } from './walletSelectors';
+import { selectAccess, selectWallet, selectWallets, whyNotOpen } from './walletSelectors';
 import { foldName, type Wallet, WALLET_NAME_LIMIT } from './Wallet';
 import { openSeed, readWalletRecord, sealWalletRecord, writeWalletRecord } from './walletRecord';
 import { walletAdded, walletUpdated } from './walletsSlice';
@@ -82,8 +82,7 @@ export const widenLookahead =
       return;
     const step = { walletId, kind: 'build', lookahead } as const;
     if (!(await inQueue(services, 'wallet files', () => dispatch(takeStep(step))))) {
-      const { code = 'walletLocked', details } = selectWalletProblem(getState(), walletId) ?? {};
-      throw new WalletError(code, details);
+      throw whyNotOpen(getState(), walletId);
     }
     // Last, so that after a lock or a kill the same import scans anew again.
     await dispatch(updateWallet(walletId, { lookahead }));

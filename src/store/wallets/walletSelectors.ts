@@ -1,4 +1,4 @@
-import type { Problem } from '../../monero/WalletError';
+import { type Problem, WalletError } from '../../monero/WalletError';
 import { selectInnermostSet } from '../security/pinSetsSlice';
 import type { RootState } from '../types';
 import type { Wallet, WalletAccess } from './Wallet';
@@ -35,6 +35,12 @@ export const selectAccess = (state: RootState, walletId: string): WalletAccess =
 
 export const selectWalletProblem = (state: RootState, walletId: string): Problem | undefined =>
   state.wallets.problems[walletId];
+
+/** For a wallet whose spend key the engine lacks: its fault, or else the lock. */
+export function whyNotOpen(state: RootState, walletId: string): WalletError {
+  const { code, details } = selectWalletProblem(state, walletId) ?? { code: 'walletLocked' };
+  return new WalletError(code, details);
+}
 
 export const selectUnreadableWalletIds = (state: RootState) => state.wallets.unreadableIds;
 
